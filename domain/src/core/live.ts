@@ -1,0 +1,23 @@
+import * as z from 'zod';
+import { id } from './fields';
+
+export const livePath = '/api/v1/live';
+
+/** A kind of data that can go stale. A hint names one, and screens that show it refetch. */
+export type Topic = 'me' | 'buildings' | 'units' | 'requests';
+
+export const clientFrame = z.discriminatedUnion('type', [
+  z.object({ type: z.literal('auth'), token: z.string() }),
+  // Without a room: the hints meant for this membership.
+  z.object({ type: z.literal('join'), membershipId: id, room: z.string().max(80).optional() }),
+  z.object({ type: z.literal('leave'), membershipId: id, room: z.string().max(80).optional() }),
+  z.object({ type: z.literal('ping') }),
+]);
+export type ClientFrame = z.infer<typeof clientFrame>;
+
+export type ServerFrame =
+  | { type: 'ready' | 'pong' }
+  | { type: 'joined' | 'refused'; membershipId: string; room?: string }
+  | { type: 'hint'; topic: Topic; id?: string };
+
+export const closeCodes = { badFrame: 4400, signedOut: 4401, resync: 4409 };

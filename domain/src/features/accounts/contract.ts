@@ -1,0 +1,99 @@
+import * as z from 'zod';
+import { normaliseCode } from '../../core/codes';
+import { API, endpoint } from '../../core/endpoint';
+import { done, email, id, line, optional, phone, says } from '../../core/fields';
+import { roles } from '../../core/roles';
+import { building } from '../portfolio/contract';
+
+const tokens = z.object({
+  accessToken: z.string(),
+  /** Absent for a browser, which gets an HttpOnly cookie instead. */
+  refreshToken: z.string().optional(),
+});
+export type Tokens = z.infer<typeof tokens>;
+
+const membership = z.object({
+  id,
+  role: z.enum(roles),
+  status: z.enum(['active', 'former']),
+  building,
+  unit: z.object({ id, label: z.string() }).nullable(),
+});
+export type Membership = z.infer<typeof membership>;
+
+const me = z.object({
+  id,
+  email: z.string(),
+  /** Empty until the first sign-in has asked for it. */
+  name: z.string(),
+  phone: z.string().nullable(),
+  phoneVisible: z.boolean(),
+  isAdmin: z.boolean(),
+  memberships: z.array(membership),
+});
+export type Me = z.infer<typeof me>;
+
+export const accountsApi = {
+  signInOptions: endpoint({
+    summary: 'What the sign-in screen offers. Only the demo has sample accounts.',
+    method: 'GET',
+    path: `${API}/auth/options`,
+    access: 'public',
+    output: z.object({ sampleAccounts: z.array(z.object({ email: z.string(), label: z.string() })) }),
+  }),
+  requestCode: endpoint({
+    summary: 'Email a sign-in code. The answer is the same whether or not the address has an account.',
+    method: 'POST',
+    path: `${API}/auth/code`,
+    access: 'public',
+    body: z.object({ email }),
+    output: done,
+  }),
+  signIn: endpoint({
+    summary: 'Exchange an emailed code for tokens',
+    method: 'POST',
+    path: `${API}/auth/session`,
+    access: 'public',
+    body: z.object({
+      email,
+      code: z
+        .string()
+        .overwrite(normaliseCode)
+        .regex(/^\d{6}$/, says('accounts.codeFormat')),
+    }),
+    output: tokens,
+  }),
+  refresh: endpoint({
+    summary: 'Exchange the refresh token, or the cookie, for new tokens',
+    method: 'POST',
+    path: `${API}/auth/refresh`,
+    access: 'public',
+    body: z.object({ refreshToken: z.string().max(200).optional() }),
+    output: tokens,
+  }),
+  signOut: endpoint({
+    summary: 'End this sign-in, or every sign-in of this person',
+    method: 'POST',
+    path: `${API}/auth/sign-out`,
+    access: 'user',
+    body: z.object({ everywhere: z.boolean().default(false) }),
+    output: done,
+  }),
+  me: endpoint({
+    summary: 'The signed-in person and their memberships',
+    method: 'GET',
+    path: `${API}/me`,
+    access: 'user',
+    output: me,
+    topics: ['me'],
+  }),
+  saveProfile: endpoint({
+    summary: 'Set name, phone number and whether neighbours see the number',
+    method: 'PUT',
+    path: `${API}/me/profile`,
+    access: 'user',
+    body: z.object({ name: line(1, 80), phone: optional(phone), phoneVisible: z.boolean().default(false) }),
+    output: done,
+    topics: ['me'],
+  }),
+};

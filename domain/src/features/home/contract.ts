@@ -1,0 +1,20 @@
+import * as z from 'zod';
+import { endpoint, M } from '../../core/endpoint';
+import { requestSummary } from '../maintenance/contract';
+
+const home = z.object({
+  /** The first few open requests. */
+  requests: z.array(requestSummary),
+});
+export type Home = z.infer<typeof home>;
+
+export const homeApi = {
+  get: endpoint({
+    summary: "Every card of a resident's Home, in one call",
+    method: 'GET',
+    path: `${M}/home`,
+    access: 'home.read',
+    output: home,
+    topics: ['requests'],
+  }),
+};

@@ -1,0 +1,115 @@
+import * as z from 'zod';
+import { API, endpoint } from '../../core/endpoint';
+import { done, email, id, line, optional, phone, says } from '../../core/fields';
+import { page, pageQuery } from '../../core/page';
+import { staffRoles } from '../../core/roles';
+import { building } from './contract';
+import { canonicalLocale, canonicalTimezone, isCurrency, mostUnitsAtOnce } from './rules';
+
+const buildingFields = z.object({
+  name: line(1, 80),
+  timezone: line(1, 64)
+    .overwrite((typed) => canonicalTimezone(typed) ?? typed)
+    .refine((zone) => canonicalTimezone(zone) !== null, says('portfolio.admin.timezoneFormat')),
+  currency: line(1, 8)
+    .toUpperCase()
+    .refine(isCurrency, says('portfolio.admin.currencyFormat'))
+    .default('USD'),
+  locale: line(1, 20)
+    .overwrite((typed) => canonicalLocale(typed) ?? typed)
+    .refine((locale) => canonicalLocale(locale) !== null, says('portfolio.admin.localeFormat'))
+    .default('en-US'),
+  address: optional(line(1, 200)),
+  officeEmail: optional(email),
+  officePhone: optional(phone),
+  emergencyPhone: optional(phone),
+  hasAmenities: z.boolean().default(true),
+});
+
+const floor = z.int().min(-20).max(200);
+
+/** What the "Add units" form asks; `unitsOfPlan` turns it into the list that is sent. */
+export const unitPlan = z
+  .object({ firstFloor: floor, lastFloor: floor, doors: line(1, 200) })
+  .refine((plan) => plan.lastFloor >= plan.firstFloor, {
+    path: ['lastFloor'],
+    ...says('portfolio.admin.floorOrder'),
+  });
+
+const staffMember = z.object({
+  id,
+  name: z.string(),
+  email: z.string(),
+  role: z.enum(staffRoles),
+  isAdmin: z.boolean(),
+});
+export type StaffMember = z.infer<typeof staffMember>;
+
+const buildingSummary = building.extend({ unitCount: z.int() });
+const buildings = `${API}/admin/buildings` as const;
+const admin = { access: 'admin', topics: ['buildings'] } as const;
+
+export const adminApi = {
+  listBuildings: endpoint({
+    ...admin,
+    summary: "The operator's buildings, by name",
+    method: 'GET',
+    path: buildings,
+    query: pageQuery,
+    output: page(buildingSummary),
+  }),
+  getBuilding: endpoint({
+    ...admin,
+    summary: 'A building with its staff',
+    method: 'GET',
+    path: `${buildings}/{buildingId}`,
+    output: buildingSummary.extend({ staff: z.array(staffMember) }),
+  }),
+  createBuilding: endpoint({
+    ...admin,
+    summary: 'Add a building. Every admin becomes one of its managers.',
+    method: 'POST',
+    path: buildings,
+    body: buildingFields,
+    output: building,
+    topics: ['buildings', 'me'],
+  }),
+  saveBuilding: endpoint({
+    ...admin,
+    summary: "Set a building's name, time zone and contacts",
+    method: 'PUT',
+    path: `${buildings}/{buildingId}`,
+    body: buildingFields,
+    output: building,
+    topics: ['buildings', 'me'],
+  }),
+  addUnits: endpoint({
+    ...admin,
+    summary: 'Add units. Labels that the building already has are skipped and listed.',
+    method: 'POST',
+    path: `${buildings}/{buildingId}/units`,
+    body: z.object({
+      units: z
+        .array(z.object({ label: line(1, 20), floor }))
+        .min(1)
+        .max(mostUnitsAtOnce),
+    }),
+    output: z.object({ added: z.int(), skipped: z.array(z.string()) }),
+    topics: ['buildings', 'units'],
+  }),
+  addStaff: endpoint({
+    ...admin,
+    summary: 'Give a person a staff role in a building, and tell them by email',
+    method: 'POST',
+    path: `${buildings}/{buildingId}/staff`,
+    body: z.object({ email, role: z.enum(staffRoles) }),
+    output: z.object({ id }),
+  }),
+  removeStaff: endpoint({
+    ...admin,
+    summary: 'Take a staff role away at once, freeing its open assignments',
+    method: 'DELETE',
+    path: `${buildings}/{buildingId}/staff/{staffId}`,
+    output: done,
+  }),
+};

@@ -1,0 +1,137 @@
+import * as z from 'zod';
+import { normaliseCode } from '../../core/codes';
+import { API, endpoint, M } from '../../core/endpoint';
+import { calendarDate, done, email, id, instant, line, optional } from '../../core/fields';
+import { page, pageQuery } from '../../core/page';
+import { tenancyPhases } from './rules';
+
+export const building = z.object({
+  id,
+  name: z.string(),
+  timezone: z.string(),
+  currency: z.string(),
+  locale: z.string(),
+  address: z.string().nullable(),
+  officeEmail: z.string().nullable(),
+  officePhone: z.string().nullable(),
+  emergencyPhone: z.string().nullable(),
+  hasAmenities: z.boolean(),
+  isSample: z.boolean(),
+});
+export type Building = z.infer<typeof building>;
+
+const unit = z.object({ id, label: z.string(), floor: z.int() });
+
+const household = z.object({
+  tenancyId: id,
+  phase: z.enum(tenancyPhases),
+  /** Members who have joined, and those invited by name. */
+  names: z.array(z.string()),
+  joined: z.int(),
+  invited: z.int(),
+});
+export type Household = z.infer<typeof household>;
+
+const unitSummary = unit.extend({ households: z.array(household) });
+export type UnitSummary = z.infer<typeof unitSummary>;
+
+const member = z.object({ id, name: z.string(), email: z.string(), phone: z.string().nullable() });
+export type Member = z.infer<typeof member>;
+
+const invite = z.object({
+  id,
+  inviteCode: z.string(),
+  name: z.string().nullable(),
+  email: z.string().nullable(),
+  expiresAt: instant,
+  expired: z.boolean(),
+});
+export type Invite = z.infer<typeof invite>;
+
+const tenancy = z.object({
+  id,
+  phase: z.enum(tenancyPhases),
+  startsOn: calendarDate,
+  leaseEndsOn: calendarDate.nullable(),
+  movedOutOn: calendarDate.nullable(),
+  members: z.array(member),
+  /** Empty unless the caller manages tenancies. */
+  invites: z.array(invite),
+});
+export type Tenancy = z.infer<typeof tenancy>;
+
+const unitDetail = unit.extend({ tenancies: z.array(tenancy) });
+export type UnitDetail = z.infer<typeof unitDetail>;
+
+const manage = { method: 'POST', access: 'tenancies.manage', topics: ['units'] } as const;
+
+export const portfolioApi = {
+  redeemInvite: endpoint({
+    summary: 'Join a household with an invite code',
+    method: 'POST',
+    path: `${API}/invites/redeem`,
+    access: 'user',
+    body: z.object({ inviteCode: line(1, 40).overwrite(normaliseCode) }),
+    output: z.object({ membershipId: id }),
+    topics: ['me'],
+  }),
+  listUnits: endpoint({
+    summary: "The building's units with their present and next households, by floor",
+    method: 'GET',
+    path: `${M}/units`,
+    access: 'units.find',
+    query: pageQuery.extend({ search: line(0, 80).optional() }),
+    output: page(unitSummary),
+    topics: ['units'],
+  }),
+  getUnit: endpoint({
+    summary: 'A unit with its tenancies and their members',
+    method: 'GET',
+    path: `${M}/units/{unitId}`,
+    access: 'directory.read',
+    output: unitDetail,
+    topics: ['units'],
+  }),
+  startTenancy: endpoint({
+    ...manage,
+    summary: "Start a household's stay in a unit, beside the outgoing one if there is one",
+    path: `${M}/tenancies`,
+    body: z.object({ unitId: id, startsOn: calendarDate, leaseEndsOn: optional(calendarDate) }),
+    output: z.object({ id }),
+  }),
+  endTenancy: endpoint({
+    ...manage,
+    summary: 'Move a household out now. It keeps access to its ledger and nothing else.',
+    path: `${M}/tenancies/{tenancyId}/end`,
+    output: done,
+  }),
+  invite: endpoint({
+    ...manage,
+    summary: 'Invite one person to a household. With an email, only that address can use the code.',
+    path: `${M}/tenancies/{tenancyId}/invites`,
+    body: z.object({
+      name: optional(line(1, 80)),
+      email: optional(email),
+      sendEmail: z.boolean().default(true),
+    }),
+    output: invite,
+  }),
+  resendInvite: endpoint({
+    ...manage,
+    summary: 'Give an invite 14 more days, with a new code if it had expired, and email it again',
+    path: `${M}/invites/{inviteId}/resend`,
+    output: invite,
+  }),
+  revokeInvite: endpoint({
+    ...manage,
+    summary: 'Withdraw an unused invite',
+    path: `${M}/invites/{inviteId}/revoke`,
+    output: done,
+  }),
+  removeMember: endpoint({
+    ...manage,
+    summary: 'Remove one person from a household, with all their access',
+    path: `${M}/members/{memberId}/remove`,
+    output: done,
+  }),
+};
