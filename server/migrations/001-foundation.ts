@@ -1,0 +1,144 @@
+export const foundation = `
+create table installation (
+  "only" boolean primary key default true check ("only"),
+  mode text not null check (mode in ('demo', 'serve')),
+  "demoSecret" text check (("demoSecret" is not null) = (mode = 'demo'))
+);
+
+create table users (
+  id uuid primary key default gen_random_uuid(),
+  email text not null unique check (email = lower(email)),
+  name text not null default '',
+  phone text,
+  "phoneVisible" boolean not null default false,
+  "isAdmin" boolean not null default false,
+  "createdAt" timestamptz not null
+);
+create index users_admins on users (id) where "isAdmin";
+
+create table sign_in_codes (
+  email text primary key,
+  hash text not null,
+  guesses int not null,
+  "expiresAt" timestamptz not null
+);
+
+create table sessions (
+  id uuid primary key default gen_random_uuid(),
+  "userId" uuid not null references users on delete cascade,
+  salt text not null,
+  generation int not null,
+  parent int,
+  "rotatedAt" timestamptz not null,
+  "expiresAt" timestamptz not null
+);
+create index sessions_user on sessions ("userId");
+
+create table attempts (
+  name text,
+  subject text,
+  count int not null,
+  "resetsAt" timestamptz not null,
+  primary key (name, subject)
+);
+
+create table idempotency_keys (
+  "userId" uuid references users on delete cascade,
+  key text,
+  fingerprint text not null,
+  answer json,
+  "createdAt" timestamptz not null,
+  primary key ("userId", key)
+);
+
+create table buildings (
+  id uuid primary key default gen_random_uuid(),
+  name text not null,
+  timezone text not null,
+  currency text not null,
+  locale text not null,
+  address text,
+  "officeEmail" text,
+  "officePhone" text,
+  "emergencyPhone" text,
+  "hasAmenities" boolean not null,
+  "isSample" boolean not null default false
+);
+create unique index buildings_name on buildings (lower(name));
+
+create table units (
+  id uuid primary key default gen_random_uuid(),
+  "buildingId" uuid not null references buildings,
+  label text not null,
+  floor int not null,
+  -- Padding puts 4B before 4AA and 99 before 100.
+  "sortLabel" text collate "C" not null generated always as (lpad(upper(label), 24)) stored,
+  unique (id, "buildingId")
+);
+create unique index units_label on units ("buildingId", lower(label));
+create index units_order on units ("buildingId", floor, "sortLabel");
+
+create table tenancies (
+  id uuid primary key default gen_random_uuid(),
+  "buildingId" uuid not null,
+  "unitId" uuid not null,
+  "startsOn" date not null,
+  "leaseEndsOn" date check ("leaseEndsOn" >= "startsOn"),
+  "movedOutOn" date,
+  foreign key ("unitId", "buildingId") references units (id, "buildingId"),
+  unique (id, "buildingId"),
+  unique (id, "unitId")
+);
+create index tenancies_unit on tenancies ("unitId");
+create index tenancies_building on tenancies ("buildingId") where "movedOutOn" is null;
+create unique index tenancies_start on tenancies ("unitId", "startsOn") where "movedOutOn" is null;
+
+create table memberships (
+  id uuid primary key default gen_random_uuid(),
+  "buildingId" uuid not null references buildings,
+  "tenancyId" uuid,
+  "userId" uuid references users,
+  role text not null check (role in ('resident', 'manager', 'desk', 'maintenance')),
+  status text not null check (status in ('invited', 'active', 'former', 'ended')),
+  "inviteCode" text unique,
+  "inviteName" text,
+  "inviteEmail" text,
+  "inviteExpiresAt" timestamptz,
+  "createdAt" timestamptz not null,
+  foreign key ("tenancyId", "buildingId") references tenancies (id, "buildingId"),
+  check ((role = 'resident') = ("tenancyId" is not null)),
+  check (role = 'resident' or status in ('active', 'ended')),
+  check ((status = 'invited') = ("inviteCode" is not null)),
+  check (status <> 'invited' or ("userId" is null and "inviteExpiresAt" is not null)),
+  check (status in ('invited', 'ended') or "userId" is not null)
+);
+create index memberships_user on memberships ("userId");
+create index memberships_tenancy on memberships ("tenancyId");
+create unique index memberships_resident on memberships ("tenancyId", "userId") where status = 'active';
+create unique index memberships_staff on memberships ("buildingId", role, "userId")
+  where status = 'active' and "tenancyId" is null;
+
+create table files (
+  key uuid primary key,
+  "uploaderId" uuid not null references memberships,
+  name text not null,
+  "contentType" text not null,
+  size int not null,
+  "ownerKind" text,
+  "ownerId" uuid,
+  "createdAt" timestamptz not null,
+  check (("ownerKind" is null) = ("ownerId" is null))
+);
+create index files_owner on files ("ownerId");
+
+create table audit_entries (
+  id bigint primary key generated always as identity,
+  "buildingId" uuid references buildings,
+  "userId" uuid references users,
+  action text not null,
+  "subjectId" uuid not null,
+  details jsonb not null,
+  at timestamptz not null
+);
+create index audit_entries_building on audit_entries ("buildingId", id);
+`;

@@ -1,0 +1,57 @@
+export const maintenance = `
+create table request_numbers (
+  "buildingId" uuid primary key references buildings,
+  last int not null
+);
+
+create table requests (
+  id uuid primary key default gen_random_uuid(),
+  "buildingId" uuid not null references buildings,
+  "unitId" uuid,
+  "tenancyId" uuid,
+  number int not null,
+  category text not null check (category in ('plumbing', 'electrical', 'appliance', 'hvac', 'other')),
+  location text not null,
+  description text not null,
+  "photoKeys" uuid[] not null check (cardinality("photoKeys") <= 5),
+  "entryPermitted" boolean not null,
+  "preferredTime" text,
+  urgent boolean not null,
+  status text not null check (status in ('submitted', 'in_progress', 'on_hold', 'resolved', 'cancelled')),
+  "assigneeId" uuid references memberships,
+  "visitAt" timestamptz,
+  rating int check (rating is null or (rating between 1 and 5 and status = 'resolved')),
+  "followsId" uuid references requests,
+  "createdBy" uuid not null references memberships,
+  "createdAt" timestamptz not null,
+  "updatedAt" timestamptz not null,
+  -- Lists sort by this alone: urgent, then open, then closed, each newest first.
+  position bigint not null generated always as (
+    number + 10000000000 * case when status in ('resolved', 'cancelled') then 0 when urgent then 2 else 1 end
+  ) stored,
+  foreign key ("unitId", "buildingId") references units (id, "buildingId"),
+  foreign key ("tenancyId", "unitId") references tenancies (id, "unitId"),
+  check ("tenancyId" is null or "unitId" is not null),
+  unique ("buildingId", number)
+);
+create index requests_household on requests ("tenancyId", position);
+create index requests_queue on requests ("buildingId", position);
+create index requests_cancelled on requests ("buildingId", position) where status = 'cancelled';
+create unique index requests_follow_up on requests ("followsId")
+  where "followsId" is not null and status <> 'cancelled';
+
+create table request_events (
+  id uuid primary key default gen_random_uuid(),
+  sequence bigint not null generated always as identity,
+  "requestId" uuid not null references requests,
+  type text not null check (type in ('status', 'comment', 'note', 'assignment', 'visit', 'rating')),
+  "fromStatus" text,
+  "toStatus" text check (("toStatus" is not null) = (type = 'status')),
+  text text,
+  "visitAt" timestamptz,
+  "photoKeys" uuid[] not null default '{}',
+  "authorId" uuid not null references memberships,
+  at timestamptz not null
+);
+create index request_events_timeline on request_events ("requestId", sequence);
+`;

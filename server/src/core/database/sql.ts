@@ -1,0 +1,25 @@
+import { type Expression, type RawBuilder, sql, type SqlBool } from 'kysely';
+
+/** A timestamp as the API writes it. JSON built in the database would otherwise use another form. */
+export function iso<Moment extends Date | null>(
+  moment: Expression<Moment>,
+): RawBuilder<Moment extends null ? null : string> {
+  return sql`to_char(${moment} at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
+}
+
+/** Like `in (…)`, but one prepared statement for lists of every length, the empty one too. */
+export function anyOf<Value>(values: readonly Value[]): RawBuilder<Value> {
+  return sql`any(${values})`;
+}
+
+/** `%` and `_` in what a person typed are plain characters here. */
+export function contains(text: Expression<string | null>, typed: string): RawBuilder<SqlBool> {
+  return sql`strpos(lower(${text}), lower(${typed})) > 0`;
+}
+
+/** Splits rows so that one insert stays under PostgreSQL's limit on parameters. */
+export function inBatches<Row>(rows: readonly Row[], size = 500): Row[][] {
+  return Array.from({ length: Math.ceil(rows.length / size) }, (_, index) =>
+    rows.slice(index * size, (index + 1) * size),
+  );
+}

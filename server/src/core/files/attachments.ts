@@ -1,0 +1,60 @@
+import { randomUUID } from 'node:crypto';
+import type { StoredFile } from '@resident/domain/core/files';
+import { Refusal } from '@resident/domain/core/refusal';
+import type { SqlBool } from 'kysely';
+import type { Actor } from '../access/actor';
+import type { Statement } from '../access/statement';
+import { anyOf } from '../database/sql';
+import type { Work } from '../work';
+import type { CleanFile } from './clean';
+
+/** A kind of row that files hang on. Whoever may see the row may see its files. */
+export interface FileOwner {
+  kind: string;
+  photosOnly?: boolean;
+  /** Whether the actor may see the row with this id. */
+  visible: Statement<{ id: string }, SqlBool>;
+}
+
+export function thumbnailName(key: string): string {
+  return `${key}.thumbnail`;
+}
+
+/** Keeps a file, which only its uploader can see until it is attached. */
+export async function storeFile(
+  { db, now, services }: Work,
+  uploaderId: string,
+  name: string,
+  { contentType, bytes, thumbnail }: CleanFile,
+): Promise<StoredFile> {
+  const file = { key: randomUUID(), name: name || 'file', contentType, size: bytes.length };
+  await services.fileStore.put(file.key, bytes);
+  if (thumbnail) await services.fileStore.put(thumbnailName(file.key), thumbnail);
+  await db
+    .insertInto('files')
+    .values({ ...file, uploaderId, createdAt: now })
+    .execute();
+  return file;
+}
+
+/** Hands the actor's own unattached uploads to a row, or refuses, naming `field`. */
+export async function attachFiles(
+  { db, actor }: Pick<Work, 'db'> & { actor: Pick<Actor, 'membershipId'> },
+  owner: FileOwner,
+  ownerId: string,
+  { keys, field }: { keys: string[]; field: string },
+): Promise<void> {
+  if (keys.length === 0) return;
+  const attached = await db
+    .updateTable('files')
+    .set({ ownerKind: owner.kind, ownerId })
+    .where('key', '=', anyOf(keys))
+    .where('uploaderId', '=', actor.membershipId)
+    .where('ownerId', 'is', null)
+    .returning('contentType')
+    .execute();
+  if (attached.length < keys.length) throw new Refusal(404, 'errors.file_gone', { field });
+  if (owner.photosOnly && attached.some(({ contentType }) => contentType === 'application/pdf')) {
+    throw new Refusal(422, 'errors.file_not_photo', { field });
+  }
+}

@@ -1,0 +1,33 @@
+import { filesApi } from '@resident/domain/core/files';
+import { found, notFound } from '@resident/domain/core/refusal';
+import { checked, type Handler } from '../http/handler';
+import { readUpload } from '../http/upload';
+import { type FileOwner, storeFile, thumbnailName } from './attachments';
+import { cleanFile } from './clean';
+
+export function fileHandlers(owners: FileOwner[]): Handler[] {
+  return [
+    checked(filesApi.upload, async ({ request, write }) => {
+      const { name, bytes } = await readUpload(request);
+      const file = await cleanFile(bytes);
+      return write((work) => storeFile(work, work.actor.membershipId, name, file));
+    }),
+
+    checked(filesApi.download, async ({ db, actor, ask, params, query, services }) => {
+      const { key, name, contentType, uploaderId, ownerKind, ownerId } = found(
+        await db.selectFrom('files').selectAll().where('key', '=', params.fileKey).executeTakeFirst(),
+        'fileKey',
+      );
+      const owner = owners.find(({ kind }) => kind === ownerKind);
+      const visible =
+        ownerId === null
+          ? uploaderId === actor.membershipId
+          : owner && (await ask(owner.visible, { id: ownerId }));
+      if (!visible) throw notFound('fileKey');
+
+      return query.size === 'thumbnail' && contentType !== 'application/pdf'
+        ? { name, contentType: 'image/jpeg', bytes: await services.fileStore.get(thumbnailName(key)) }
+        : { name, contentType, bytes: await services.fileStore.get(key) };
+    }),
+  ];
+}

@@ -1,0 +1,19 @@
+import { mkdir, readFile, writeFile } from 'node:fs/promises';
+import { dirname, join } from 'node:path';
+
+/** Private bytes by name. Names are ours, never a user's. */
+export interface FileStore {
+  put: (name: string, bytes: Buffer) => Promise<void>;
+  get: (name: string) => Promise<Buffer>;
+}
+
+export function diskStore(folder: string): FileStore {
+  const pathOf = (name: string): string => join(folder, name.slice(0, 2), name);
+  return {
+    async put(name, bytes) {
+      await mkdir(dirname(pathOf(name)), { recursive: true, mode: 0o700 });
+      await writeFile(pathOf(name), bytes, { mode: 0o600, flush: true });
+    },
+    get: (name) => readFile(pathOf(name)),
+  };
+}

@@ -1,0 +1,26 @@
+import { Refusal } from '@resident/domain/core/refusal';
+import type { FastifyReply, FastifyRequest } from 'fastify';
+import { DatabaseUnavailable } from '../database/database';
+import { translatorFor } from './mount';
+
+function asRefusal(error: unknown): Refusal {
+  if (error instanceof Refusal) return error;
+  if (error instanceof DatabaseUnavailable) return new Refusal(503, 'errors.unavailable');
+  // Fastify and its plugins mark what they could not read with a 4xx status.
+  const { statusCode = 500 } = error as { statusCode?: number };
+  if (statusCode === 413) return new Refusal(413, 'errors.body_too_large', { field: 'body' });
+  if (statusCode === 415) return new Refusal(415, 'errors.malformed', { field: 'body' });
+  if (statusCode === 403 || statusCode === 404) return new Refusal(404, 'errors.not_found');
+  if (statusCode >= 400 && statusCode < 500) return new Refusal(400, 'errors.malformed', { field: 'body' });
+  return new Refusal(500, 'errors.internal');
+}
+
+export function answerError(error: unknown, request: FastifyRequest, reply: FastifyReply): void {
+  const refusal = asRefusal(error);
+  if (refusal.status >= 500)
+    request.log.error({ err: error, route: request.routeOptions.url }, 'A request failed');
+  void reply
+    .status(refusal.status)
+    .type('application/json')
+    .send(refusal.toBody(translatorFor(request)));
+}

@@ -1,0 +1,107 @@
+import { closeCodes, type ServerFrame } from '@resident/domain/core/live';
+import type { WebSocket } from 'ws';
+import type { Caller } from '../access/tokens';
+import type { LiveEvent, Revocation } from './events';
+
+export interface Subscription {
+  client: Client;
+  membershipId?: string;
+  /** The room that the client asked for by name, if any. */
+  room?: string;
+  rooms: string[];
+}
+
+export interface Client extends Caller {
+  socket: WebSocket;
+  subscriptions: Set<Subscription>;
+}
+
+const mostUnreadBytes = 256 * 1024;
+
+export function send(socket: WebSocket, frame: ServerFrame | string): void {
+  // A client that stops reading must not grow our memory. It will reconnect and refetch.
+  if (socket.bufferedAmount > mostUnreadBytes) socket.terminate();
+  else socket.send(typeof frame === 'string' ? frame : JSON.stringify(frame));
+}
+
+/** The sockets of this process, by room. */
+export class Hub {
+  readonly #clients = new Set<Client>();
+  readonly #rooms = new Map<string, Set<Subscription>>();
+
+  add(socket: WebSocket, caller: Caller): Client {
+    const client = { ...caller, socket, subscriptions: new Set<Subscription>() };
+    this.#clients.add(client);
+    return client;
+  }
+
+  remove(client: Client): void {
+    for (const subscription of client.subscriptions) this.leave(subscription);
+    this.#clients.delete(client);
+  }
+
+  /**
+   * The subscription exists before `admit` asks the database, so that a revocation arriving meanwhile
+   * finds it. Resolves to whether it still stands.
+   */
+  async join(wanted: Omit<Subscription, 'rooms'>, admit: () => Promise<string[]>): Promise<boolean> {
+    const subscription: Subscription = { ...wanted, rooms: [] };
+    const { subscriptions } = wanted.client;
+    if (this.#clients.has(wanted.client)) subscriptions.add(subscription);
+    const rooms = await admit();
+    if (rooms.length === 0) subscriptions.delete(subscription);
+    if (!subscriptions.has(subscription)) return false;
+
+    subscription.rooms = rooms;
+    for (const room of rooms) this.#rooms.set(room, (this.#rooms.get(room) ?? new Set()).add(subscription));
+    return true;
+  }
+
+  leave(subscription: Subscription): void {
+    subscription.client.subscriptions.delete(subscription);
+    for (const room of subscription.rooms) {
+      const members = this.#rooms.get(room);
+      members?.delete(subscription);
+      if (members?.size === 0) this.#rooms.delete(room);
+    }
+  }
+
+  deliver(event: LiveEvent): void {
+    if ('revoke' in event) {
+      this.#revoke(event.revoke);
+      return;
+    }
+    const text = JSON.stringify(event.frame);
+    const members = event.rooms.flatMap((room) => [...(this.#rooms.get(room) ?? [])]);
+    for (const socket of new Set(members.map(({ client }) => client.socket))) send(socket, text);
+  }
+
+  /** Revocations may have been missed too, so every client must be admitted afresh. */
+  resync(): void {
+    for (const client of this.#clients) this.#close(client, closeCodes.resync);
+  }
+
+  #close(client: Client, code: number): void {
+    this.remove(client);
+    client.socket.close(code);
+  }
+
+  #revoke(revocation: Revocation): void {
+    for (const client of this.#clients) {
+      if ('membershipId' in revocation) {
+        const { membershipId } = revocation;
+        for (const subscription of client.subscriptions) {
+          if (subscription.membershipId !== membershipId) continue;
+          this.leave(subscription);
+          send(client.socket, { type: 'refused', membershipId, room: subscription.room });
+        }
+      } else if (
+        'userId' in revocation
+          ? client.userId === revocation.userId
+          : client.sessionId === revocation.sessionId
+      ) {
+        this.#close(client, closeCodes.signedOut);
+      }
+    }
+  }
+}

@@ -1,0 +1,140 @@
+import websocket from '@fastify/websocket';
+import { id } from '@resident/domain/core/fields';
+import { limits } from '@resident/domain/core/limits';
+import { clientFrame, type ClientFrame, closeCodes, livePath } from '@resident/domain/core/live';
+import { Refusal } from '@resident/domain/core/refusal';
+import type { FastifyInstance } from 'fastify';
+import type { WebSocket } from 'ws';
+import { type Actor, resolveActor, resolveMember } from '../access/actor';
+import { asking, type Claim, type RunSql } from '../access/statement';
+import { type Db, queryOnce } from '../database/database';
+import { isForeignOrigin } from '../http/origin';
+import type { Services } from '../services';
+import { type LiveEvent, liveChannel, roomsHeardBy, roomsOf } from './events';
+import { type Client, Hub, send } from './hub';
+
+export type RoomGuard = (db: Db, actor: Actor, id: string) => Promise<boolean>;
+
+const authWithinMs = 10_000;
+const heartbeatMs = 30_000;
+const mostWaitingFrames = 64;
+const mostSubscriptions = 32;
+
+function parseFrame(text: string): ClientFrame | undefined {
+  try {
+    return clientFrame.parse(JSON.parse(text));
+  } catch {
+    return undefined;
+  }
+}
+
+function serve(socket: WebSocket, hub: Hub, services: Services, guards: Map<string, RoomGuard>): void {
+  const run: RunSql = (text, values) => queryOnce(services.database.pool, text, values);
+  let client: Client | undefined;
+
+  async function authenticate(token: string): Promise<void> {
+    const caller = services.tokens.verify(token, services.clock());
+    const claim: Claim = { caller, membershipId: undefined, access: 'user' };
+    client = hub.add(socket, caller);
+    await hub.join({ client }, async () => {
+      const { userId } = await resolveActor(asking(run, claim), claim);
+      return roomsOf({ userId });
+    });
+    clearTimeout(authTimer);
+    send(socket, { type: 'ready' });
+  }
+
+  async function admit(caller: Client, membershipId: string, room: string | undefined): Promise<string[]> {
+    try {
+      const ask = asking(run, { caller, membershipId, access: 'live.listen' });
+      const actor = await resolveMember(ask, { userId: caller.userId, sessionId: caller.sessionId });
+      if (room === undefined) return roomsHeardBy(actor);
+      const [kind = '', ...rest] = room.split('.');
+      const roomId = id.safeParse(rest.join('.')).data;
+      return roomId && (await guards.get(kind)?.(services.db, actor, roomId)) ? [`${kind}.${roomId}`] : [];
+    } catch (error) {
+      if (error instanceof Refusal && error.status !== 401) return [];
+      throw error;
+    }
+  }
+
+  async function handle(frame: ClientFrame | undefined): Promise<void> {
+    if (socket.readyState !== socket.OPEN) return;
+    if (frame?.type === 'auth' && !client) return authenticate(frame.token);
+    if (!frame || frame.type === 'auth' || !client) {
+      socket.close(closeCodes.badFrame);
+    } else if (frame.type === 'ping') {
+      send(socket, { type: 'pong' });
+    } else {
+      const { membershipId, room } = frame;
+      const member = client;
+      for (const held of member.subscriptions) {
+        if (held.membershipId === membershipId && held.room === room) hub.leave(held);
+      }
+      if (frame.type === 'leave') return;
+      const joined =
+        member.subscriptions.size < mostSubscriptions &&
+        (await hub.join({ client: member, membershipId, room }, () => admit(member, membershipId, room)));
+      send(socket, { type: joined ? 'joined' : 'refused', membershipId, room });
+    }
+  }
+
+  let queue = Promise.resolve();
+  let waiting = 0;
+  socket.on('message', (data: Buffer) => {
+    if (++waiting > mostWaitingFrames) {
+      socket.terminate();
+      return;
+    }
+    queue = queue
+      .then(() => handle(parseFrame(data.toString())))
+      .catch((error: unknown) => {
+        if (!(error instanceof Refusal)) services.log.warn({ err: error }, 'A socket could not be served');
+        socket.close(error instanceof Refusal ? closeCodes.signedOut : closeCodes.resync);
+      })
+      .finally(() => waiting--);
+  });
+
+  const authTimer = setTimeout(() => {
+    socket.close(closeCodes.signedOut);
+  }, authWithinMs);
+  let answered = true;
+  const heartbeat = setInterval(() => {
+    if (answered) socket.ping();
+    else socket.terminate();
+    answered = false;
+  }, heartbeatMs);
+  socket.on('pong', () => (answered = true));
+  socket.on('close', () => {
+    clearTimeout(authTimer);
+    clearInterval(heartbeat);
+    if (client) hub.remove(client);
+  });
+}
+
+/** The live socket. A client sends its token in the first frame, never in the URL. */
+export async function mountLive(
+  app: FastifyInstance,
+  services: Services,
+  guards: Map<string, RoomGuard>,
+): Promise<void> {
+  const hub = new Hub();
+  await services.database.listen(liveChannel, {
+    onMessage: (payload) => {
+      hub.deliver(JSON.parse(payload) as LiveEvent);
+    },
+    onGap: () => {
+      hub.resync();
+    },
+  });
+
+  await app.register(websocket, {
+    options: { maxPayload: limits.socketFrameBytes },
+    // An oversized or broken frame is the client's fault, and `ws` has already told it so.
+    errorHandler: () => undefined,
+  });
+  app.get(livePath, { websocket: true }, (socket, request) => {
+    if (isForeignOrigin(request, services.publicUrl)) socket.close(closeCodes.badFrame);
+    else serve(socket, hub, services, guards);
+  });
+}

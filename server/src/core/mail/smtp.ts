@@ -1,0 +1,35 @@
+import { createTransport } from 'nodemailer';
+import { isLoopback } from '../http/origin';
+import { type Mailer, MailRejected } from './mailer';
+
+/** `url` is `smtp://user:password@host:587`, or `smtps://…` for TLS from the first byte. */
+export function smtpMailer(url: string, from: string): Mailer {
+  const { protocol, hostname, port, username, password } = new URL(url);
+  const secure = protocol === 'smtps:' || port === '465';
+  const transport = createTransport({
+    host: hostname.replace(/^\[|\]$/g, ''),
+    port: Number(port || (secure ? 465 : 587)),
+    secure,
+    // Left alone, nodemailer sends in the clear to a server that offers no STARTTLS.
+    ...(isLoopback(hostname) ? { ignoreTLS: true } : { requireTLS: true }),
+    ...(username && { auth: { user: decodeURIComponent(username), pass: decodeURIComponent(password) } }),
+    connectionTimeout: 8000,
+    greetingTimeout: 8000,
+    socketTimeout: 20_000,
+  });
+
+  return {
+    async send({ to, subject, text }) {
+      try {
+        await transport.sendMail({ from, to: { name: '', address: to }, subject, text });
+      } catch (error) {
+        // A refused login or STARTTLS is permanent too, but it is the operator's to mend, so the mail waits.
+        const { permanent, command } = error as { permanent?: boolean; command?: string };
+        if (permanent && (command === 'RCPT TO' || command === 'DATA')) {
+          throw new MailRejected('The message was rejected', { cause: error });
+        }
+        throw error;
+      }
+    },
+  };
+}

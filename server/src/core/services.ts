@@ -1,0 +1,27 @@
+import type { Logger } from 'pino';
+import type { AccessTokens } from './access/tokens';
+import type { Database, Db } from './database/database';
+import type { FileStore } from './files/store';
+import type { Queue } from './jobs/queue';
+import type { Mailer } from './mail/mailer';
+
+/** What a run mode chooses. The demo, `serve` and the tests differ in these alone. */
+export interface Environment {
+  database: Database;
+  /** The only source of the time. */
+  clock: () => Date;
+  log: Logger;
+  secret: string;
+  /** Where people reach the app, with no slash at the end. */
+  publicUrl: string;
+  mailer: Mailer;
+  fileStore: FileStore;
+  /** Offered on the demo's sign-in screen. */
+  sampleAccounts: { email: string; label: string }[];
+}
+
+export interface Services extends Environment {
+  db: Db;
+  tokens: AccessTokens;
+  queue: Queue;
+}

@@ -1,0 +1,68 @@
+import type { Topic } from '@resident/domain/core/live';
+import { sql } from 'kysely';
+import type { Db } from './database/database';
+import type { Job } from './jobs/job';
+import { type Audience, type LiveEvent, liveChannel, type Revocation, roomsOf } from './live/events';
+import type { Services } from './services';
+
+interface AuditEntry {
+  /** Null for the system or the command line. */
+  by: { userId: string } | null;
+  buildingId: string | null;
+  action: string;
+  subjectId: string;
+  details?: Record<string, unknown>;
+}
+
+/** One transaction. Everything done through it happens together or not at all. */
+export interface Work {
+  db: Db;
+  now: Date;
+  services: Services;
+  /** Tells the audience's open screens to refetch `topic`. */
+  announce: (audience: Audience, topic: Topic, id?: string) => void;
+  /** Cuts open sockets off from what they may no longer hear. */
+  revoke: (revocation: Revocation) => void;
+  enqueue: <Data extends object>(job: Job<Data>, data: Data | Data[], startAfter?: Date) => Promise<void>;
+  audit: (entry: AuditEntry) => Promise<void>;
+}
+
+export async function inTransaction<Result>(
+  services: Services,
+  run: (work: Work) => Promise<Result>,
+): Promise<Result> {
+  const now = services.clock();
+  const events: LiveEvent[] = [];
+  const queues = new Set<string>();
+
+  const result = await services.db.transaction().execute(async (db) => {
+    const outcome = await run({
+      db,
+      now,
+      services,
+      announce: (audience, topic, id) =>
+        events.push({ rooms: roomsOf(audience), frame: { type: 'hint', topic, id } }),
+      revoke: (revoke) => events.push({ revoke }),
+      async enqueue(job, data, startAfter) {
+        await services.queue.insert(db, job, Array.isArray(data) ? data : [data], startAfter);
+        queues.add(job.name);
+      },
+      async audit({ by, details = {}, ...entry }) {
+        await db
+          .insertInto('audit_entries')
+          .values({ ...entry, userId: by?.userId, details: JSON.stringify(details), at: now })
+          .execute();
+      },
+    });
+    if (events.length > 0) {
+      const payloads = events.map((event) => JSON.stringify(event));
+      await sql`select pg_notify(${liveChannel}, payload) from unnest(${payloads}::text[]) payload`.execute(
+        db,
+      );
+    }
+    return outcome;
+  });
+
+  for (const name of queues) services.queue.wake(name);
+  return result;
+}

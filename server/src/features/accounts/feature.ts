@@ -1,0 +1,4 @@
+import type { Feature } from '../../core/feature';
+import { handlers } from './handlers';
+
+export const accounts: Feature = { handlers };

@@ -1,0 +1,75 @@
+import { Refusal } from '@resident/domain/core/refusal';
+import { accountsApi } from '@resident/domain/features/accounts/contract';
+import { signInLimits } from '@resident/domain/features/accounts/rules';
+import { refundAttempt, spendAttempt } from '../../core/access/attempts';
+import { signedOut } from '../../core/access/tokens';
+import { type Handler, open, quickRead, write } from '../../core/http/handler';
+import { MailRejected } from '../../core/mail/mailer';
+import { inTransaction } from '../../core/work';
+import { consumeCode, issueCode, spendGuess } from './codes';
+import { clearCookie, deliverTokens, isBrowser, readCookie } from './cookie';
+import { me } from './queries';
+import { endSessions, refreshSession, startSession } from './sessions';
+import { ensureUser } from './surface';
+
+export const handlers: Handler[] = [
+  open(accountsApi.signInOptions, ({ services }) =>
+    Promise.resolve({ sampleAccounts: services.sampleAccounts }),
+  ),
+
+  open(accountsApi.requestCode, async ({ body: { email }, services, request, now, t }) => {
+    await spendAttempt(services.db, signInLimits.callsPerAddress, request.ip, now);
+    const code = await issueCode(services, email, now);
+    // Sent directly, because a queued job would store the code.
+    try {
+      await services.mailer.send({
+        to: email,
+        subject: t('accounts.mail.subject'),
+        text: t('accounts.mail.text', { code }),
+      });
+    } catch (error) {
+      services.log.warn({ err: error }, 'A sign-in code could not be sent');
+      if (error instanceof MailRejected) return { ok: true };
+      await refundAttempt(services.db, signInLimits.codesPerEmail, email);
+      throw new Refusal(503, 'accounts.errors.sign_in_unavailable');
+    }
+    return { ok: true };
+  }),
+
+  open(accountsApi.signIn, async (call) => {
+    const { body, services, request, now } = call;
+    // Refuses another site before the code is used up.
+    isBrowser(call);
+    await spendAttempt(services.db, signInLimits.callsPerAddress, request.ip, now);
+    await spendGuess(services, body.email, now);
+    const tokens = await inTransaction(services, async (work) => {
+      if (!(await consumeCode(work, body.email, body.code))) {
+        throw new Refusal(401, 'accounts.errors.wrong_code', { field: 'code' });
+      }
+      return startSession(work, await ensureUser(work, body.email));
+    });
+    return deliverTokens(call, tokens);
+  }),
+
+  open(accountsApi.refresh, async (call) => {
+    const token = readCookie(call) ?? call.body.refreshToken;
+    const tokens = token && (await inTransaction(call.services, (work) => refreshSession(work, token)));
+    if (!tokens) throw signedOut();
+    return deliverTokens(call, tokens);
+  }),
+
+  write(accountsApi.signOut, async (work, call) => {
+    const { userId, sessionId } = work.actor;
+    await endSessions(work, call.body.everywhere ? { userId } : { sessionId });
+    clearCookie(call);
+    return { ok: true };
+  }),
+
+  quickRead(accountsApi.me, ({ ask }) => ask(me, {})),
+
+  write(accountsApi.saveProfile, async ({ db, actor, announce }, { body }) => {
+    await db.updateTable('users').set(body).where('id', '=', actor.userId).execute();
+    announce({ userId: actor.userId }, 'me');
+    return { ok: true };
+  }),
+];

@@ -1,0 +1,41 @@
+import { Refusal } from '@resident/domain/core/refusal';
+import { maintenanceApi } from '@resident/domain/features/maintenance/contract';
+import { canRate, nextStatuses } from '@resident/domain/features/maintenance/rules';
+import * as z from 'zod';
+import { readCursor, toPage } from '../../core/database/paging';
+import { type Handler, quickRead, write } from '../../core/http/handler';
+import { createRequest } from './create';
+import { requestList } from './queries';
+import { changeRequest, lockRequest, showRequest } from './timeline';
+
+const position = z.int();
+
+export const handlers: Handler[] = [
+  quickRead(maintenanceApi.list, async ({ ask, query: { status, cursor, limit } }) => {
+    const before = readCursor(cursor, position) ?? Number.MAX_SAFE_INTEGER;
+    return toPage(await ask(requestList(status), { before, rows: limit + 1 }), limit);
+  }),
+
+  quickRead(maintenanceApi.get, ({ ask, params }) => showRequest({ ask }, params.requestId)),
+
+  write(maintenanceApi.create, (work, { body }) => createRequest(work, body)),
+
+  write(maintenanceApi.comment, async (work, { params, body }) =>
+    changeRequest(work, await lockRequest(work, params.requestId), {}, { type: 'comment', ...body }),
+  ),
+
+  write(maintenanceApi.cancel, async (work, { params }) => {
+    const request = await lockRequest(work, params.requestId);
+    if (!nextStatuses(request.status, work.actor.standing).includes('cancelled')) {
+      throw new Refusal(409, 'maintenance.errors.too_late_to_cancel');
+    }
+    const event = { type: 'status', fromStatus: request.status, toStatus: 'cancelled' } as const;
+    return changeRequest(work, request, { status: 'cancelled' }, event);
+  }),
+
+  write(maintenanceApi.rate, async (work, { params, body }) => {
+    const request = await lockRequest(work, params.requestId);
+    if (!canRate(request)) throw new Refusal(409, 'maintenance.errors.cannot_rate', { field: 'rating' });
+    return changeRequest(work, request, body, { type: 'rating' });
+  }),
+];

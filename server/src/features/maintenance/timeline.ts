@@ -1,0 +1,65 @@
+import { found } from '@resident/domain/core/refusal';
+import type { RequestDetail } from '@resident/domain/features/maintenance/contract';
+import type { Insertable, Selectable, Updateable } from 'kysely';
+import { attachFiles } from '../../core/files/attachments';
+import type { ActorWork } from '../../core/http/handler';
+import type { Work } from '../../core/work';
+import type { Tables } from '../../schema/tables';
+import { eventPhotos } from './photos';
+import { lockedRequest, requestDetail } from './queries';
+
+type RequestRow = Selectable<Tables['requests']>;
+type Subject = Pick<RequestRow, 'id' | 'number' | 'buildingId' | 'tenancyId' | 'urgent' | 'assigneeId'>;
+type Locked = Subject & Pick<RequestRow, 'unitId' | 'status' | 'rating'> & { visitAt: string | null };
+type NewEvent = Omit<Insertable<Tables['request_events']>, 'requestId' | 'authorId' | 'at'>;
+
+export async function lockRequest(
+  { ask }: ActorWork,
+  requestId: string,
+  field = 'requestId',
+): Promise<Locked> {
+  return found(await ask(lockedRequest, { requestId }), field);
+}
+
+export async function showRequest(
+  { ask }: Pick<ActorWork, 'ask'>,
+  requestId: string,
+  ownNew = false,
+): Promise<RequestDetail> {
+  return found(await ask(requestDetail, { requestId, ownNew }), 'requestId');
+}
+
+export function announceRequest(
+  { announce }: Work,
+  { id, buildingId, tenancyId }: Pick<Subject, 'id' | 'buildingId' | 'tenancyId'>,
+): void {
+  announce({ staffOf: buildingId, permission: 'requests.work' }, 'requests', id);
+  if (tenancyId !== null) announce({ tenancyId }, 'requests', id);
+}
+
+export async function addEvent(work: ActorWork, request: Subject, event: NewEvent): Promise<void> {
+  const { id } = await work.db
+    .insertInto('request_events')
+    .values({ ...event, requestId: request.id, authorId: work.actor.membershipId, at: work.now })
+    .returning('id')
+    .executeTakeFirstOrThrow();
+  await attachFiles(work, eventPhotos, id, { keys: event.photoKeys ?? [], field: 'photoKeys' });
+  // For a note, the household must not learn even that something happened.
+  announceRequest(work, event.type === 'note' ? { ...request, tenancyId: null } : request);
+}
+
+/** The one way a request changes: with a timeline entry, and word to those who can see it. */
+export async function changeRequest(
+  work: ActorWork,
+  request: Subject,
+  change: Updateable<Tables['requests']>,
+  event: NewEvent,
+): Promise<RequestDetail> {
+  await work.db
+    .updateTable('requests')
+    .set({ ...change, updatedAt: work.now })
+    .where('id', '=', request.id)
+    .execute();
+  await addEvent(work, { ...request, ...change }, event);
+  return showRequest(work, request.id);
+}

@@ -1,0 +1,176 @@
+import { line } from '@resident/domain/core/fields';
+import { found, Refusal } from '@resident/domain/core/refusal';
+import type { StaffRole } from '@resident/domain/core/roles';
+import { translator } from '@resident/domain/core/text';
+import { adminApi } from '@resident/domain/features/portfolio/admin-contract';
+import type { Building } from '@resident/domain/features/portfolio/contract';
+import { type SelectQueryBuilder, sql } from 'kysely';
+import type { Db } from '../../core/database/database';
+import { readCursor, toPage } from '../../core/database/paging';
+import { inBatches } from '../../core/database/sql';
+import { checked, type Handler, write } from '../../core/http/handler';
+import { sendMail } from '../../core/mail/mailer';
+import type { Work } from '../../core/work';
+import type { Tables } from '../../schema/tables';
+import { ensureUser } from '../accounts/surface';
+import { freeAssignments } from '../maintenance/surface';
+import { announceUnits, withdrawAccess } from './access-changes';
+import { lockPortfolio, seatAdmins } from './admins';
+
+type BuildingQuery = SelectQueryBuilder<Tables, 'buildings', Building & { unitCount: number }>;
+
+function buildings(db: Db): BuildingQuery {
+  const unitCount = sql<number>`(select count(*) from units where units."buildingId" = buildings.id)`;
+  return db.selectFrom('buildings').selectAll().select(unitCount.as('unitCount'));
+}
+
+async function getBuilding(db: Db, id: string): Promise<Building & { unitCount: number }> {
+  return found(await buildings(db).where('id', '=', id).executeTakeFirst(), 'buildingId');
+}
+
+async function claimName(work: Work, name: string, ownId?: string): Promise<void> {
+  await lockPortfolio(work);
+  const holder = await work.db
+    .selectFrom('buildings')
+    .select('id')
+    .where(sql<boolean>`lower(name) = lower(${name})`)
+    .executeTakeFirst();
+  if (holder && holder.id !== ownId) throw new Refusal(409, 'portfolio.errors.name_taken', { field: 'name' });
+}
+
+export const adminHandlers: Handler[] = [
+  checked(adminApi.listBuildings, async ({ db, query: { cursor, limit } }) => {
+    const sortName = sql<string>`lower(name)`;
+    const rows = await buildings(db)
+      .select(sortName.as('cursor'))
+      .where(sortName, '>', readCursor(cursor, line(1, 200)) ?? '')
+      .orderBy(sortName)
+      .limit(limit + 1)
+      .execute();
+    return toPage(rows, limit);
+  }),
+
+  checked(adminApi.getBuilding, async ({ db, params: { buildingId } }) => ({
+    ...(await getBuilding(db, buildingId)),
+    staff: await db
+      .selectFrom('memberships as m')
+      .innerJoin('users as u', 'u.id', 'm.userId')
+      .select(['m.id', 'm.role', 'u.name', 'u.email', 'u.isAdmin'])
+      .where('m.buildingId', '=', buildingId)
+      .where(sql<boolean>`m.status = 'active' and m."tenancyId" is null`)
+      .$narrowType<{ role: StaffRole }>()
+      .orderBy('m.createdAt')
+      .orderBy('u.email')
+      .execute(),
+  })),
+
+  write(adminApi.createBuilding, async (work, { body }) => {
+    await claimName(work, body.name);
+    const building = await work.db
+      .insertInto('buildings')
+      .values(body)
+      .returningAll()
+      .executeTakeFirstOrThrow();
+    await seatAdmins(work);
+    await work.audit({
+      by: work.actor,
+      buildingId: building.id,
+      action: 'building.created',
+      subjectId: building.id,
+    });
+    return building;
+  }),
+
+  write(adminApi.saveBuilding, async (work, { params: { buildingId }, body }) => {
+    await claimName(work, body.name, buildingId);
+    const saved = await work.db
+      .updateTable('buildings')
+      .set(body)
+      .where('id', '=', buildingId)
+      .returningAll()
+      .executeTakeFirst();
+    const building = found(saved, 'buildingId');
+    await work.audit({
+      by: work.actor,
+      buildingId,
+      action: 'building.changed',
+      subjectId: buildingId,
+      details: body,
+    });
+    work.announce({ buildingId, permission: 'live.listen' }, 'me');
+    return building;
+  }),
+
+  write(adminApi.addUnits, async (work, { params: { buildingId }, body }) => {
+    await getBuilding(work.db, buildingId);
+    const fresh = new Set<string>();
+    for (const batch of inBatches(body.units)) {
+      const rows = await work.db
+        .insertInto('units')
+        .values(batch.map((unit) => ({ ...unit, buildingId })))
+        .onConflict((conflict) => conflict.doNothing())
+        .returning('label')
+        .execute();
+      for (const { label } of rows) fresh.add(label);
+    }
+    const added = fresh.size;
+    await work.audit({
+      by: work.actor,
+      buildingId,
+      action: 'units.added',
+      subjectId: buildingId,
+      details: { added },
+    });
+    announceUnits(work, buildingId);
+    return { added, skipped: body.units.map(({ label }) => label).filter((label) => !fresh.delete(label)) };
+  }),
+
+  write(adminApi.addStaff, async (work, { params: { buildingId }, body: { email, role } }) => {
+    const building = await getBuilding(work.db, buildingId);
+    const userId = await ensureUser(work, email);
+    const added = await work.db
+      .insertInto('memberships')
+      .values({ buildingId, userId, role, status: 'active', createdAt: work.now })
+      .onConflict((conflict) => conflict.doNothing())
+      .returning('id')
+      .executeTakeFirst();
+    if (!added) throw new Refusal(409, 'portfolio.errors.already_staff', { field: 'email' });
+
+    const t = translator(building.locale);
+    const values = { building: building.name, role: t(`roles.${role}`), link: work.services.publicUrl };
+    await work.enqueue(sendMail, {
+      to: email,
+      subject: t('portfolio.mail.staffSubject', values),
+      text: t('portfolio.mail.staffText', values),
+    });
+    await work.audit({
+      by: work.actor,
+      buildingId,
+      action: 'staff.added',
+      subjectId: added.id,
+      details: { role },
+    });
+    work.announce({ userId }, 'me');
+    return added;
+  }),
+
+  write(adminApi.removeStaff, async (work, { params: { buildingId, staffId } }) => {
+    const removed = await work.db
+      .updateTable('memberships as m')
+      .from('users as u')
+      .set({ status: 'ended' })
+      .whereRef('u.id', '=', 'm.userId')
+      .where((eb) => eb.and({ 'm.id': staffId, 'm.buildingId': buildingId, 'm.status': 'active' }))
+      .where('m.role', '!=', 'resident')
+      .returning(['m.id', 'm.userId', 'm.role', 'u.isAdmin'])
+      .executeTakeFirst();
+    const staff = found(removed, 'staffId');
+    if (staff.isAdmin && staff.role === 'manager')
+      throw new Refusal(409, 'portfolio.errors.admin_stays', { field: 'staffId' });
+
+    await freeAssignments(work, buildingId, staffId);
+    await work.audit({ by: work.actor, buildingId, action: 'staff.removed', subjectId: staffId });
+    withdrawAccess(work, [staff]);
+    return { ok: true };
+  }),
+];

@@ -1,0 +1,27 @@
+import { sql } from 'kysely';
+import type { Work } from '../../core/work';
+import { ensureUser } from '../accounts/surface';
+
+/** Admins and buildings change one at a time, so that no pair of them misses its membership. */
+export async function lockPortfolio({ db }: Work): Promise<void> {
+  await sql`select pg_advisory_xact_lock(hashtext('portfolio'))`.execute(db);
+}
+
+/** Gives every admin a manager's membership in every building. */
+export async function seatAdmins({ db, now, announce }: Work): Promise<void> {
+  const { rows } = await sql<{ userId: string }>`
+    insert into memberships ("buildingId", "userId", role, status, "createdAt")
+    select b.id, u.id, 'manager', 'active', ${now} from buildings b cross join users u where u."isAdmin"
+    on conflict do nothing
+    returning "userId"`.execute(db);
+  for (const userId of new Set(rows.map((row) => row.userId))) announce({ userId }, 'me');
+}
+
+export async function addAdmin(work: Work, email: string): Promise<void> {
+  await lockPortfolio(work);
+  const userId = await ensureUser(work, email);
+  await work.db.updateTable('users').set({ isAdmin: true }).where('id', '=', userId).execute();
+  await seatAdmins(work);
+  await work.audit({ by: null, buildingId: null, action: 'admin.added', subjectId: userId });
+  work.announce({ userId }, 'me');
+}

@@ -1,0 +1,6 @@
+import type { Feature } from '../../core/feature';
+import { adminHandlers } from './admin-handlers';
+import { handlers } from './handlers';
+import { inviteHandlers } from './invite-handlers';
+
+export const portfolio: Feature = { handlers: [...handlers, ...inviteHandlers, ...adminHandlers] };

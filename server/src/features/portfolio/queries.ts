@@ -1,0 +1,153 @@
+import { line } from '@resident/domain/core/fields';
+import type { Page, PageQuery } from '@resident/domain/core/page';
+import { found } from '@resident/domain/core/refusal';
+import { can } from '@resident/domain/core/roles';
+import type { Invite, UnitDetail, UnitSummary } from '@resident/domain/features/portfolio/contract';
+import { phaseOf } from '@resident/domain/features/portfolio/rules';
+import { type Selectable, sql } from 'kysely';
+import { jsonArrayFrom } from 'kysely/helpers/postgres';
+import * as z from 'zod';
+import type { Actor } from '../../core/access/actor';
+import type { Db } from '../../core/database/database';
+import { readCursor, toPage } from '../../core/database/paging';
+import { anyOf, contains } from '../../core/database/sql';
+import type { Tables } from '../../schema/tables';
+
+const unitCursor = z.tuple([z.int32(), line(1, 60)]);
+
+export async function listUnits(
+  db: Db,
+  actor: Actor,
+  { search, cursor, limit }: PageQuery & { search?: string },
+  today: string,
+): Promise<Page<UnitSummary>> {
+  let query = db
+    .selectFrom('units as u')
+    .select(['u.id', 'u.label', 'u.floor', sql`json_build_array(u.floor, u."sortLabel")`.as('cursor')])
+    .select((eb) =>
+      jsonArrayFrom(
+        eb
+          .selectFrom('tenancies as t')
+          .select(['t.id', 't.startsOn', 't.movedOutOn'])
+          .select((tenancy) =>
+            jsonArrayFrom(
+              tenancy
+                .selectFrom('memberships as m')
+                .leftJoin('users', 'users.id', 'm.userId')
+                .select((member) => ['m.status', member.fn.coalesce('users.name', 'm.inviteName').as('name')])
+                .whereRef('m.tenancyId', '=', 't.id')
+                .where('m.status', 'in', ['active', 'invited'])
+                .orderBy('m.createdAt'),
+            ).as('people'),
+          )
+          .whereRef('t.unitId', '=', 'u.id')
+          .where('t.movedOutOn', 'is', null)
+          .orderBy('t.startsOn'),
+      ).as('tenancies'),
+    )
+    .where('u.buildingId', '=', actor.buildingId);
+
+  const after = readCursor(cursor, unitCursor);
+  if (after)
+    query = query.where(sql<boolean>`(u.floor, u."sortLabel") > (${after[0]}, lpad(${after[1]}, 24))`);
+  if (search) {
+    query = query.where((eb) =>
+      eb.or([
+        contains(eb.ref('u.label'), search.replaceAll(' ', '')),
+        contains(eb.ref('u.label'), search),
+        eb.exists(
+          eb
+            .selectFrom('tenancies as t')
+            .innerJoin('memberships as m', 'm.tenancyId', 't.id')
+            .leftJoin('users', 'users.id', 'm.userId')
+            .select('m.id')
+            .whereRef('t.unitId', '=', 'u.id')
+            .where('m.status', 'in', ['active', 'invited'])
+            .where((member) => contains(member.fn.coalesce('users.name', 'm.inviteName'), search)),
+        ),
+      ]),
+    );
+  }
+
+  const rows = await query
+    .orderBy('u.floor')
+    .orderBy('u.sortLabel')
+    .limit(limit + 1)
+    .execute();
+  const units = rows.map(({ tenancies, ...unit }) => ({
+    ...unit,
+    households: tenancies.map((tenancy) => ({
+      tenancyId: tenancy.id,
+      phase: phaseOf(tenancy, tenancies, today),
+      names: tenancy.people.flatMap(({ name }) => (name ? [name] : [])),
+      joined: tenancy.people.filter(({ status }) => status === 'active').length,
+      invited: tenancy.people.filter(({ status }) => status === 'invited').length,
+    })),
+  }));
+  return toPage(units, limit);
+}
+
+export function asInvite(row: Selectable<Tables['memberships']>, now: Date): Invite {
+  const expiresAt = row.inviteExpiresAt ?? now;
+  return {
+    id: row.id,
+    inviteCode: row.inviteCode ?? '',
+    name: row.inviteName,
+    email: row.inviteEmail,
+    expiresAt: expiresAt.toISOString(),
+    expired: expiresAt <= now,
+  };
+}
+
+export async function getUnit(
+  db: Db,
+  actor: Actor,
+  unitId: string,
+  now: Date,
+  today: string,
+): Promise<UnitDetail> {
+  const unit = found(
+    await db
+      .selectFrom('units')
+      .select(['id', 'label', 'floor'])
+      .where('id', '=', unitId)
+      .where('buildingId', '=', actor.buildingId)
+      .executeTakeFirst(),
+    'unitId',
+  );
+  const manages = can(actor.standing, 'tenancies.manage');
+  const tenancies = await db
+    .selectFrom('tenancies')
+    .select(['id', 'startsOn', 'leaseEndsOn', 'movedOutOn'])
+    .where('unitId', '=', unit.id)
+    .$if(!manages, (query) => query.where('movedOutOn', 'is', null))
+    .orderBy('movedOutOn', (order) => order.desc().nullsFirst())
+    .orderBy('startsOn')
+    .execute();
+  const people = await db
+    .selectFrom('memberships as m')
+    .leftJoin('users', 'users.id', 'm.userId')
+    .selectAll('m')
+    .select(['users.name', 'users.email', 'users.phone'])
+    .where('m.tenancyId', '=', anyOf(tenancies.map(({ id }) => id)))
+    .where('m.status', '!=', 'ended')
+    .orderBy('m.createdAt')
+    .execute();
+
+  return {
+    ...unit,
+    tenancies: tenancies.map((tenancy) => {
+      const household = people.filter(({ tenancyId }) => tenancyId === tenancy.id);
+      return {
+        ...tenancy,
+        phase: phaseOf(tenancy, tenancies, today),
+        members: household.flatMap(({ id, name, email, phone }) =>
+          email ? [{ id, name: name ?? '', email, phone }] : [],
+        ),
+        invites: household
+          .filter(({ status }) => manages && status === 'invited')
+          .map((row) => asInvite(row, now)),
+      };
+    }),
+  };
+}

@@ -1,0 +1,98 @@
+import type { FileType } from '@resident/domain/core/files';
+import type { Role } from '@resident/domain/core/roles';
+import type { ColumnType, Generated, GeneratedAlways } from 'kysely';
+
+/** Written as text, because the driver would send an array as a PostgreSQL array. */
+export type Json<Value> = ColumnType<Value, string, string>;
+
+export interface FoundationTables {
+  installation: { mode: 'demo' | 'serve'; demoSecret: string | null };
+  users: {
+    id: Generated<string>;
+    email: string;
+    name: Generated<string>;
+    phone: string | null;
+    phoneVisible: Generated<boolean>;
+    isAdmin: Generated<boolean>;
+    createdAt: Date;
+  };
+  sign_in_codes: { email: string; hash: string; guesses: number; expiresAt: Date };
+  sessions: {
+    id: Generated<string>;
+    userId: string;
+    salt: string;
+    generation: number;
+    parent: number | null;
+    rotatedAt: Date;
+    expiresAt: Date;
+  };
+  attempts: { name: string; subject: string; count: number; resetsAt: Date };
+  idempotency_keys: {
+    userId: string;
+    key: string;
+    fingerprint: string;
+    answer: ColumnType<unknown, undefined, string>;
+    createdAt: Date;
+  };
+  buildings: {
+    id: Generated<string>;
+    name: string;
+    timezone: string;
+    currency: string;
+    locale: string;
+    address: string | null;
+    officeEmail: string | null;
+    officePhone: string | null;
+    emergencyPhone: string | null;
+    hasAmenities: boolean;
+    isSample: Generated<boolean>;
+  };
+  units: {
+    id: Generated<string>;
+    buildingId: string;
+    label: string;
+    floor: number;
+    sortLabel: GeneratedAlways<string>;
+  };
+  tenancies: {
+    id: Generated<string>;
+    buildingId: string;
+    unitId: string;
+    startsOn: string;
+    leaseEndsOn: string | null;
+    movedOutOn: string | null;
+  };
+  memberships: {
+    id: Generated<string>;
+    buildingId: string;
+    tenancyId: string | null;
+    userId: string | null;
+    role: Role;
+    /** `former`: the household moved out. `ended`: removed, or the invite was withdrawn. */
+    status: 'invited' | 'active' | 'former' | 'ended';
+    inviteCode: string | null;
+    inviteName: string | null;
+    inviteEmail: string | null;
+    inviteExpiresAt: Date | null;
+    createdAt: Date;
+  };
+  files: {
+    key: string;
+    uploaderId: string;
+    name: string;
+    contentType: FileType;
+    size: number;
+    ownerKind: string | null;
+    ownerId: string | null;
+    createdAt: Date;
+  };
+  audit_entries: {
+    id: GeneratedAlways<number>;
+    buildingId: string | null;
+    userId: string | null;
+    action: string;
+    subjectId: string;
+    details: Json<Record<string, unknown>>;
+    at: Date;
+  };
+}

@@ -1,0 +1,4 @@
+import type { FoundationTables } from './foundation';
+import type { MaintenanceTables } from './maintenance';
+
+export interface Tables extends FoundationTables, MaintenanceTables {}

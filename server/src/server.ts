@@ -1,0 +1,36 @@
+import type { FastifyInstance } from 'fastify';
+import { accessTokens } from './core/access/tokens';
+import { kyselyOn } from './core/database/database';
+import type { Feature } from './core/feature';
+import { createApp, type HttpOptions } from './core/http/app';
+import { openQueue } from './core/jobs/queue';
+import { sendMail } from './core/mail/mailer';
+import type { Environment, Services } from './core/services';
+import { accounts } from './features/accounts/feature';
+import { home } from './features/home/feature';
+import { maintenance } from './features/maintenance/feature';
+import { portfolio } from './features/portfolio/feature';
+
+const features: Feature[] = [accounts, home, maintenance, portfolio];
+
+/** What requests, jobs and commands work with. The database must be migrated. */
+export async function openServices(environment: Environment): Promise<Services> {
+  const { database, secret, log } = environment;
+  const jobs = [sendMail, ...features.flatMap((feature) => feature.jobs ?? [])];
+  return {
+    ...environment,
+    db: kyselyOn(database.pool),
+    tokens: accessTokens(secret),
+    queue: await openQueue(database, jobs, log),
+  };
+}
+
+export async function closeServices({ queue, database }: Services): Promise<void> {
+  await queue.stop();
+  await database.close();
+}
+
+/** The whole HTTP app, not yet listening. */
+export function createServer(services: Services, options: HttpOptions = {}): Promise<FastifyInstance> {
+  return createApp(services, features, options);
+}
