@@ -1,0 +1,44 @@
+import { focusManager } from '@tanstack/react-query';
+import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
+import { type ReactNode, useEffect } from 'react';
+import { AppState } from 'react-native';
+import { onSignedOutElsewhere } from '../platform/token-store';
+import { queryClient, savedCache } from './cache';
+import { connectLive } from './live';
+import { useOnline, watchConnection } from './online';
+import { finishSignOut, forgetSession, restoreSession, useSession } from './session';
+
+/** Restores the session, then its saved data, and keeps both live. */
+export function DataProvider({ children }: { children: ReactNode }): ReactNode {
+  const { status } = useSession();
+  const online = useOnline();
+
+  useEffect(() => {
+    void restoreSession();
+    const foreground = AppState.addEventListener('change', (state) =>
+      focusManager.setFocused(state === 'active'),
+    );
+    return () => foreground.remove();
+  }, []);
+  useEffect(watchConnection, []);
+
+  useEffect(() => {
+    if (status !== 'signedIn') return;
+    const stops = [connectLive(), onSignedOutElsewhere(() => void forgetSession())];
+    return () => {
+      for (const stop of stops) stop();
+      queryClient.clear();
+    };
+  }, [status]);
+
+  useEffect(() => {
+    if (status === 'signedOut' && online) void finishSignOut();
+  }, [status, online]);
+
+  if (status === 'loading') return null;
+  return (
+    <PersistQueryClientProvider client={queryClient} persistOptions={savedCache}>
+      {children}
+    </PersistQueryClientProvider>
+  );
+}

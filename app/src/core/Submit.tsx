@@ -1,0 +1,27 @@
+import type { ReactNode } from 'react';
+import { Banner } from '../ui/Banner';
+import { Button } from '../ui/Button';
+import { Stack } from '../ui/Stack';
+import { Text } from '../ui/Text';
+import { t } from '../ui/text';
+import { useOnline } from './online';
+import type { FormState } from './useForm';
+
+interface Props {
+  form: FormState;
+  label: string;
+  /** Why the form cannot be sent yet. */
+  blocked?: string;
+}
+
+/** A form's button, with its busy, offline and failed states. The fields stay editable throughout. */
+export function Submit({ form, label, blocked }: Props): ReactNode {
+  const reason = useOnline() ? blocked : t('connection.offlineAction');
+  return (
+    <Stack>
+      {form.error !== undefined && <Banner tone="danger" message={form.error} />}
+      {reason !== undefined && <Text variant="muted">{reason}</Text>}
+      <Button label={label} onPress={form.submit} busy={form.busy} disabled={reason !== undefined} />
+    </Stack>
+  );
+}

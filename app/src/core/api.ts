@@ -1,0 +1,47 @@
+import { type Endpoint, type OutputOf, urlOf } from '@resident/domain/core/endpoint';
+import { filesApi, type StoredFile } from '@resident/domain/core/files';
+import { randomId } from '../platform/ids';
+import { deviceLocale } from '../platform/locale';
+import { serverUrl } from '../platform/server';
+import { failure, type Given, send, unreachable } from './http';
+import { withToken } from './session';
+
+export async function call<E extends Endpoint>(endpoint: E, given: Given<E> = {}): Promise<OutputOf<E>> {
+  const keyed = endpoint.method === 'GET' ? given : { idempotencyKey: randomId(), ...given };
+  const response = await (endpoint.access === 'public'
+    ? send(endpoint, given)
+    : withToken((token) => send(endpoint, keyed, token)));
+  return (await response.json().catch(() => Promise.reject(unreachable()))) as OutputOf<E>;
+}
+
+export async function download<E extends Endpoint>(endpoint: E, given: Given<E>): Promise<Blob> {
+  return (await withToken((token) => send(endpoint, given, token))).blob();
+}
+
+/** `onProgress` gets a fraction from 0 to 1, which `fetch` cannot report. */
+export function upload(
+  membershipId: string,
+  file: Blob | { uri: string; name: string; type: string },
+  onProgress: (fraction: number) => void,
+): Promise<StoredFile> {
+  return withToken(
+    (token) =>
+      new Promise((resolve, reject) => {
+        const form = new FormData();
+        form.append('file', file as Blob);
+        const request = new XMLHttpRequest();
+        request.open('POST', serverUrl + urlOf(filesApi.upload, { params: { membershipId } }));
+        request.setRequestHeader('authorization', `Bearer ${token}`);
+        request.setRequestHeader('accept-language', deviceLocale);
+        request.setRequestHeader('idempotency-key', randomId());
+        request.responseType = 'json';
+        request.upload.onprogress = ({ loaded, total }) => onProgress(total > 0 ? loaded / total : 0);
+        request.onerror = () => reject(unreachable());
+        request.onload = () => {
+          if (request.status === 200) resolve(request.response as StoredFile);
+          else reject(failure(request.status, request.response));
+        };
+        request.send(form);
+      }),
+  );
+}

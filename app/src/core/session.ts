@@ -1,0 +1,101 @@
+import { accountsApi, type Tokens } from '@resident/domain/features/accounts/contract';
+import { create } from 'zustand';
+import { storage } from '../platform/storage';
+import { exclusively, tokenStore } from '../platform/token-store';
+import { ApiError, asApiError, send } from './http';
+
+export const useSession = create<{ status: 'loading' | 'signedOut' | 'signedIn' }>(() => ({
+  status: 'loading',
+}));
+
+let accessToken: string | undefined;
+let refreshing: Promise<string> | undefined;
+
+// Set when a sign-out could not reach the server: until it does, a browser still holds its cookie.
+const unfinishedKey = 'resident.unfinished-sign-out';
+let unfinishedToken: string | undefined;
+
+async function exchange(refreshToken: string | undefined): Promise<Tokens> {
+  const response = await send(accountsApi.refresh, { body: { refreshToken } });
+  return (await response.json()) as Tokens;
+}
+
+/** Leaves nothing of this person on the device. */
+export async function forgetSession(): Promise<void> {
+  accessToken = undefined;
+  useSession.setState({ status: 'signedOut' });
+  await Promise.all([tokenStore.clear(), storage.clear()]);
+}
+
+export async function restoreSession(): Promise<void> {
+  useSession.setState({ status: (await tokenStore.load()) ? 'signedIn' : 'signedOut' });
+}
+
+export async function startSession(tokens: Tokens): Promise<void> {
+  await storage.clear();
+  await tokenStore.save({ refreshToken: tokens.refreshToken });
+  accessToken = tokens.accessToken;
+  useSession.setState({ status: 'signedIn' });
+}
+
+/** One refresh in flight, across tabs too. Only the server's refusal signs anyone out. */
+function refresh(): Promise<string> {
+  refreshing ??= exclusively(async () => {
+    try {
+      const stored = await tokenStore.load();
+      if (!stored) throw new ApiError(401, { code: 'signed_out', message: '' });
+      const tokens = await exchange(stored.refreshToken);
+      if (useSession.getState().status === 'signedIn') {
+        await tokenStore.save({ refreshToken: tokens.refreshToken });
+        accessToken = tokens.accessToken;
+      }
+      return tokens.accessToken;
+    } catch (error) {
+      if (asApiError(error).status === 401 && useSession.getState().status === 'signedIn')
+        await forgetSession();
+      throw error;
+    }
+  }).finally(() => (refreshing = undefined));
+  return refreshing;
+}
+
+/** A token to try. Pass the one that was just refused to get another. */
+export function tokenAfter(refused?: string): Promise<string> {
+  return accessToken !== undefined && accessToken !== refused ? Promise.resolve(accessToken) : refresh();
+}
+
+export async function withToken<Result>(attempt: (token: string) => Promise<Result>): Promise<Result> {
+  const token = await tokenAfter();
+  try {
+    return await attempt(token);
+  } catch (error) {
+    if (asApiError(error).status !== 401) throw error;
+    return attempt(await tokenAfter(token));
+  }
+}
+
+/** Signing out here always works. Everywhere needs the server, and fails without it. */
+export async function signOut(everywhere = false): Promise<void> {
+  let unfinished = false;
+  try {
+    await withToken((token) => send(accountsApi.signOut, { body: { everywhere } }, token));
+  } catch (error) {
+    if (everywhere) throw error;
+    unfinished = !asApiError(error).refused;
+  }
+  unfinishedToken = unfinished ? (await tokenStore.load())?.refreshToken : undefined;
+  await forgetSession();
+  if (unfinished) await storage.setItem(unfinishedKey, 'true');
+}
+
+/** Ends on the server a session that was signed out while offline. */
+export async function finishSignOut(): Promise<void> {
+  if ((await storage.getItem(unfinishedKey)) === null) return;
+  try {
+    await send(accountsApi.signOut, { body: {} }, (await exchange(unfinishedToken)).accessToken);
+  } catch (error) {
+    if (!asApiError(error).refused) return;
+  }
+  unfinishedToken = undefined;
+  await storage.removeItem(unfinishedKey);
+}

@@ -1,0 +1,91 @@
+import { validate } from '@resident/domain/core/validation';
+import { use, useRef, useState } from 'react';
+import type * as z from 'zod';
+import { queryClient } from './cache';
+import { type ApiError, asApiError } from './http';
+import { MembershipContext } from './membership';
+
+export interface FormState {
+  busy: boolean;
+  /** What went wrong, when no field shows it. */
+  error: string | undefined;
+  submit: () => void;
+}
+
+export interface Form<Values> extends FormState {
+  values: Values;
+  field: <Name extends keyof Values & string>(
+    name: Name,
+  ) => { value: Values[Name]; onChange: (value: Values[Name]) => void; error: string | undefined };
+  reset: () => void;
+}
+
+interface Options<Schema extends z.ZodType, Values> {
+  /** Usually the endpoint's own body, so that the form and the server agree. */
+  schema: Schema;
+  initial: Values;
+  submit: (valid: z.output<Schema>) => Promise<unknown>;
+  /** Keeps what was typed under this name while the app runs, if the form is left unsent. */
+  draft?: string;
+}
+
+export function useForm<Schema extends z.ZodType, Values extends object>(
+  options: Options<Schema, Values>,
+): Form<Values> {
+  const { schema, initial, draft } = options;
+  // Drafts live in the query cache, so that signing out clears them with everything else.
+  const draftKey = ['draft', use(MembershipContext)?.id, draft];
+  const [values, setValues] = useState(
+    () => (draft && queryClient.getQueryData<Values>(draftKey)) || initial,
+  );
+  const [failure, setFailure] = useState<{ error: ApiError; values: Values }>();
+  const [busy, setBusy] = useState(false);
+  const sending = useRef(false);
+
+  const dropDraft = (): void => queryClient.removeQueries({ queryKey: draftKey, exact: true });
+
+  async function submit(): Promise<void> {
+    if (sending.current) return;
+    sending.current = true;
+    setBusy(true);
+    setFailure(undefined);
+    try {
+      await options.submit(validate(schema, values));
+      dropDraft();
+    } catch (error) {
+      setFailure({ error: asApiError(error), values });
+    }
+    sending.current = false;
+    setBusy(false);
+  }
+
+  const faults = Object.entries(failure?.error.fields ?? {}).map(([path, message]) => ({
+    name: path.split('.')[0] ?? '',
+    message,
+  }));
+  const shownByFields = faults.length > 0 && faults.every(({ name }) => name in values);
+
+  return {
+    values,
+    busy,
+    error: shownByFields ? undefined : failure?.error.message,
+    submit: () => void submit(),
+    reset() {
+      dropDraft();
+      setValues(initial);
+      setFailure(undefined);
+    },
+    field: (name) => ({
+      value: values[name],
+      error:
+        failure?.values[name] === values[name]
+          ? faults.find((fault) => fault.name === name)?.message
+          : undefined,
+      onChange(value) {
+        setValues((before) => ({ ...before, [name]: value }));
+        if (draft)
+          queryClient.setQueryData<Values>(draftKey, (kept = values) => ({ ...kept, [name]: value }));
+      },
+    }),
+  };
+}
