@@ -1,0 +1,13 @@
+/** Reports the present state, then every change. */
+export function watchNetwork(listener: (online: boolean) => void): () => void {
+  const report = (): void => {
+    listener(navigator.onLine);
+  };
+  window.addEventListener('online', report);
+  window.addEventListener('offline', report);
+  report();
+  return () => {
+    window.removeEventListener('online', report);
+    window.removeEventListener('offline', report);
+  };
+}

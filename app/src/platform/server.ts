@@ -1,0 +1,3 @@
+import settings from '../../app.json';
+
+export const serverUrl: string = settings.serverUrl;

@@ -1,0 +1,57 @@
+import { defineConfig } from 'vite';
+import { VitePWA } from 'vite-plugin-pwa';
+import settings from '../app.json' with { type: 'json' };
+import { icons } from './icon.mjs';
+import { precompress } from './precompress.mjs';
+
+// A web twin wins over the phone's file.
+const extensions = ['.web.tsx', '.web.ts', '.web.js', '.tsx', '.ts', '.mjs', '.js', '.json'];
+// React Native libraries publish JSX in .js files.
+const moduleTypes = { '.js': 'jsx' } as const;
+
+export default defineConfig(({ mode }) => ({
+  root: import.meta.dirname,
+  define: { __DEV__: mode === 'development', global: 'globalThis' },
+  resolve: { alias: { 'react-native': 'react-native-web' }, extensions },
+  optimizeDeps: { rolldownOptions: { resolve: { extensions }, moduleTypes } },
+  build: {
+    outDir: '../../dist/web',
+    emptyOutDir: true,
+    reportCompressedSize: false,
+    chunkSizeWarningLimit: 1200,
+    rolldownOptions: { moduleTypes },
+  },
+  server: {
+    proxy: {
+      // The server accepts its cookie only from its own origin.
+      '^/(api|local)/': { target: settings.serverUrl, ws: true, headers: { origin: settings.serverUrl } },
+    },
+  },
+  plugins: [
+    icons(),
+    precompress(),
+    VitePWA({
+      injectRegister: 'script-defer',
+      manifest: {
+        name: settings.displayName,
+        short_name: settings.displayName,
+        background_color: '#F6F5F1',
+        theme_color: '#F6F5F1',
+        icons: [
+          { src: '/icon-192.png', sizes: '192x192', type: 'image/png' },
+          { src: '/icon-512.png', sizes: '512x512', type: 'image/png' },
+          { src: '/icon-512.png', sizes: '512x512', type: 'image/png', purpose: 'maskable' },
+        ],
+      },
+      // Only the app's own files are cached here. A new version takes over once the old one's tabs
+      // are closed, so an open tab never loses the chunks that it may still load.
+      workbox: {
+        globPatterns: ['**/*.{js,css,html,svg,png}'],
+        navigateFallback: '/index.html',
+        navigateFallbackDenylist: [/^\/(api|local|healthz|\.well-known)([/?]|$)/],
+        clientsClaim: true,
+        inlineWorkboxRuntime: true,
+      },
+    }),
+  ],
+}));
