@@ -17,6 +17,9 @@ export const coreMessages = {
     openSettings: 'Open settings',
     copied: 'Copied',
     choose: 'Choose',
+    clear: 'Clear',
+    stars_one: '1 star',
+    stars_other: '{{count}} stars',
     showMore: 'Show more',
   },
   navigation: {

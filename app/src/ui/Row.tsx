@@ -1,0 +1,66 @@
+import type { LucideIcon } from 'lucide-react-native';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { IconTile } from './IconTile';
+import { Pressable } from './Pressable';
+import { Text } from './Text';
+import { space, type Tone, useColors } from './theme';
+
+interface Props {
+  title: string;
+  subtitle?: string | null;
+  icon?: LucideIcon;
+  tone?: Tone;
+  /** Takes the place of the chevron. It holds a button only in a row that cannot itself be pressed. */
+  trailing?: ReactNode;
+  selected?: boolean;
+  onPress?: () => void;
+}
+
+export function Row({ title, subtitle, icon, tone, trailing, selected, onPress }: Props): ReactElement {
+  const colors = useColors();
+  const content = (
+    <>
+      {icon && <IconTile icon={icon} tone={tone} />}
+      <View style={styles.words}>
+        <Text variant="strong">{title}</Text>
+        {subtitle ? <Text variant="muted">{subtitle}</Text> : null}
+      </View>
+      {trailing ? (
+        <View style={styles.trailing}>{trailing}</View>
+      ) : (
+        onPress && <ChevronRight size={18} color={colors.muted} aria-hidden />
+      )}
+    </>
+  );
+  if (!onPress) return <View style={styles.row}>{content}</View>;
+
+  const chosen = selected ? { backgroundColor: colors.accentSoft } : undefined;
+  return (
+    <Pressable
+      onPress={onPress}
+      accessibilityState={{ selected }}
+      {...{ 'aria-current': selected }}
+      style={[styles.row, chosen]}
+      hoverStyle={chosen}
+    >
+      {content}
+    </Pressable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    minHeight: 56,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.md,
+    // The card around a row would clip an outline drawn outside it.
+    outlineOffset: -3,
+  },
+  words: { flex: 1 },
+  trailing: { maxWidth: '50%', alignItems: 'flex-end' },
+});

@@ -1,0 +1,27 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
+import { type FieldProps, useFieldLinks, useInputStyle } from './field';
+import { FieldFrame } from './FieldFrame';
+import { useColors } from './theme';
+
+type Props = FieldProps<string> & Omit<TextInputProps, 'value' | 'onChange' | 'onChangeText'>;
+
+export function TextField({ label, value, onChange, error, hint, style, ...input }: Props): ReactElement {
+  const colors = useColors();
+  const look = useInputStyle(error);
+  const { noteId, control } = useFieldLinks({ label, error, hint });
+  return (
+    <FieldFrame label={label} error={error} hint={hint} noteId={noteId}>
+      <TextInput
+        {...control}
+        placeholderTextColor={colors.muted}
+        {...input}
+        value={value ?? ''}
+        onChangeText={onChange}
+        style={[look, input.multiline && styles.multiline, style]}
+      />
+    </FieldFrame>
+  );
+}
+
+const styles = StyleSheet.create({ multiline: { minHeight: 104, textAlignVertical: 'top' } });
