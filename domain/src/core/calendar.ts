@@ -13,6 +13,11 @@ export function dateIn(timezone: string, moment: Date): string {
   return DateTime.fromJSDate(moment, { zone: timezone }).toFormat('yyyy-MM-dd');
 }
 
+/** What the building's clock shows at `moment`, as `14:30`. */
+export function timeIn(timezone: string, moment: Date): string {
+  return DateTime.fromJSDate(moment, { zone: timezone }).toFormat('HH:mm');
+}
+
 export function addDays(date: string, days: number): string {
   return later(new Date(date), days * DAY)
     .toISOString()

@@ -1,0 +1,50 @@
+import { useNavigation } from '@react-navigation/native';
+import Plus from 'lucide-react-native/icons/plus';
+import Wrench from 'lucide-react-native/icons/wrench';
+import type { ReactNode } from 'react';
+import { useOnline } from '../../core/online';
+import { PagedList } from '../../core/PagedList';
+import { Button } from '../../ui/Button';
+import { Screen } from '../../ui/Screen';
+import { Text } from '../../ui/Text';
+import { t } from '../../ui/text';
+import { EmergencyLine } from './EmergencyLine';
+import { useRequests } from './queries';
+import { RequestRow } from './surface';
+
+export function RequestsScreen(): ReactNode {
+  const navigation = useNavigation();
+  const requests = useRequests('all');
+  const online = useOnline();
+  return (
+    <Screen
+      title={t('maintenance.requests')}
+      scroll={false}
+      actions={
+        <Button
+          icon={Plus}
+          label={t('maintenance.new')}
+          disabled={!online}
+          onPress={() => navigation.navigate('NewRequest')}
+        />
+      }
+    >
+      {!online && (
+        <>
+          <Text variant="muted">{t('maintenance.offline')}</Text>
+          <EmergencyLine />
+        </>
+      )}
+      <PagedList
+        query={requests}
+        empty={{ icon: Wrench, title: t('maintenance.empty'), hint: t('maintenance.emptyHint') }}
+        renderItem={(request) => (
+          <RequestRow
+            request={request}
+            onPress={() => navigation.navigate('Request', { requestId: request.id })}
+          />
+        )}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,36 @@
+import type { RequestSummary } from '@resident/domain/features/maintenance/contract';
+import { isOpen, type RequestCategory } from '@resident/domain/features/maintenance/rules';
+import type { LucideIcon } from 'lucide-react-native';
+import Droplets from 'lucide-react-native/icons/droplets';
+import Refrigerator from 'lucide-react-native/icons/refrigerator';
+import Thermometer from 'lucide-react-native/icons/thermometer';
+import Wrench from 'lucide-react-native/icons/wrench';
+import Zap from 'lucide-react-native/icons/zap';
+import { t } from '../../ui/text';
+
+export const categoryIcons: Record<RequestCategory, LucideIcon> = {
+  plumbing: Droplets,
+  electrical: Zap,
+  appliance: Refrigerator,
+  hvac: Thermometer,
+  other: Wrench,
+};
+
+const longestHeadline = 60;
+
+/** The start of the description, cut between words, to stand for the request in a list. */
+export function headline({ description }: RequestSummary): string {
+  const letters = Array.from(description.replace(/\s+/g, ' '));
+  if (letters.length <= longestHeadline) return letters.join('');
+  const start = letters.slice(0, longestHeadline).join('');
+  return `${start.replace(/[.,;:]? \S{0,20}$/, '')}…`;
+}
+
+export function placeOf({ unitLabel }: RequestSummary): string {
+  return unitLabel ?? t('maintenance.commonArea');
+}
+
+/** A closed request is no longer urgent. */
+export function isPressing({ urgent, status }: RequestSummary): boolean {
+  return urgent && isOpen(status);
+}

@@ -1,0 +1,43 @@
+import { isStaff } from '@resident/domain/core/roles';
+import type { RequestSummary } from '@resident/domain/features/maintenance/contract';
+import { isOpen } from '@resident/domain/features/maintenance/rules';
+import type { ReactNode } from 'react';
+import { useFormats, useNow, useStanding } from '../../core/membership';
+import { Row } from '../../ui/Row';
+import { t } from '../../ui/text';
+import { categoryIcons, headline, isPressing, placeOf } from './describe';
+import { useRequestCounts } from './queries';
+import { StatusBadge } from './StatusBadge';
+
+export function RequestRow({
+  request,
+  onPress,
+}: {
+  request: RequestSummary;
+  onPress: () => void;
+}): ReactNode {
+  const formats = useFormats();
+  const now = useNow();
+  const { visitAt, status } = request;
+  const facts = [
+    isStaff(useStanding()) && placeOf(request),
+    isPressing(request) && t('maintenance.urgent'),
+    visitAt !== null && isOpen(status)
+      ? t('maintenance.detail.visit', { when: formats.dayAndTime(visitAt, now) })
+      : t('maintenance.updated', { ago: formats.ago(request.updatedAt, now) }),
+  ];
+  return (
+    <Row
+      icon={categoryIcons[request.category]}
+      tone={isPressing(request) ? 'danger' : isOpen(status) ? 'accent' : 'neutral'}
+      title={headline(request)}
+      subtitle={facts.filter(Boolean).join(' · ')}
+      trailing={<StatusBadge status={status} />}
+      onPress={onPress}
+    />
+  );
+}
+
+export function useOpenRequestCount(): number | undefined {
+  return useRequestCounts().open;
+}

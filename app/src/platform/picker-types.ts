@@ -1,0 +1,13 @@
+export type PhotoSource = 'camera' | 'library' | 'file';
+
+export interface PickedFile {
+  name: string;
+  /** For showing it before it is uploaded. */
+  uri: string;
+  content: Blob | { uri: string; name: string; type: string };
+  /** Removes the app's temporary copy, never the person's original. */
+  release: () => void;
+}
+
+/** Backing out of the picker picks nothing. */
+export type Picked = PickedFile[] | 'denied';

@@ -1,0 +1,51 @@
+import { errorCodes, isErrorWithCode, pick, types } from '@react-native-documents/picker';
+import ImagePicker, { type Image } from 'react-native-image-crop-picker';
+import type { PhotoSource, Picked, PickedFile } from './picker-types';
+
+export const photoSources: readonly [PhotoSource, ...PhotoSource[]] = ['camera', 'library', 'file'];
+
+// The server cannot read HEIC. Compressing also means that the path is always a copy, and safe to remove.
+const asJpeg = {
+  mediaType: 'photo',
+  forceJpg: true,
+  compressImageQuality: 0.8,
+  compressImageMaxWidth: 2560,
+  compressImageMaxHeight: 2560,
+} as const;
+
+const backedOut: string[] = ['E_PICKER_CANCELLED', errorCodes.OPERATION_CANCELED];
+const denied: string[] = ['E_NO_CAMERA_PERMISSION', 'E_NO_LIBRARY_PERMISSION'];
+
+function pickedFile(uri: string, name: string, type: string): PickedFile {
+  function release(): void {
+    // Android lends a document as content://, with no copy. The system clears what cannot be removed now.
+    if (!uri.startsWith('file://')) return;
+    ImagePicker.cleanSingle(decodeURIComponent(uri.slice('file://'.length))).catch(() => undefined);
+  }
+  return { name, uri, content: { uri, name, type }, release };
+}
+
+function fromImage({ path, mime }: Image): PickedFile {
+  const uri = path.startsWith('/') ? `file://${path}` : path;
+  return pickedFile(uri, path.slice(path.lastIndexOf('/') + 1), mime);
+}
+
+async function open(source: PhotoSource, most: number): Promise<PickedFile[]> {
+  if (source === 'camera') return [fromImage(await ImagePicker.openCamera(asJpeg))];
+  if (source === 'library') {
+    return (await ImagePicker.openPicker({ ...asJpeg, multiple: true, maxFiles: most })).map(fromImage);
+  }
+  const documents = await pick({ type: types.images, allowMultiSelection: most > 1 });
+  return documents.map(({ uri, name, type }) => pickedFile(uri, name ?? 'photo', type ?? 'image/jpeg'));
+}
+
+/** Not every picker enforces `most`, so the caller checks too. */
+export async function pickPhotos(source: PhotoSource, most: number): Promise<Picked> {
+  try {
+    return await open(source, most);
+  } catch (error) {
+    if (isErrorWithCode(error) && backedOut.includes(error.code)) return [];
+    if (isErrorWithCode(error) && denied.includes(error.code)) return 'denied';
+    throw error;
+  }
+}
