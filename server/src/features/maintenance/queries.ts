@@ -29,12 +29,17 @@ export const filters: Record<RequestFilter, RawBuilder<SqlBool>> = {
   unassigned: sql`${open} and r."assigneeId" is null`,
 };
 
-export function summaries(eb: Scope): Requests<RequestSummary> {
+const requestUnit = sql<string | null>`(select label from units where id = r."unitId")`;
+/** The same for a household's own requests, looked up once instead of for each row. */
+const householdUnit = sql<string | null>`(
+  select u.label from tenancies t join units u on u.id = t."unitId" where t.id = actor."tenancyId")`;
+
+export function summaries(eb: Scope, unitLabel = requestUnit): Requests<RequestSummary> {
   return eb
     .selectFrom('requests as r')
     .select(['r.id', 'r.number', 'r.category', 'r.location', 'r.description', 'r.status', 'r.urgent'])
     .select((row) => [
-      row.selectFrom('units').select('label').whereRef('units.id', '=', 'r.unitId').as('unitLabel'),
+      unitLabel.as('unitLabel'),
       sql<string | null>`case when r."assigneeId" is not null then ${nameOf(row.ref('r.assigneeId'))} end`.as(
         'assigneeName',
       ),
@@ -50,18 +55,24 @@ function nameOf(membershipId: Expression<string | null>): RawBuilder<string> {
 
 export const requestList = variants((filter: RequestFilter) =>
   statement({ before: 'int8', rows: 'int8' }, (eb, { before, rows }) => {
-    const listOf = (scope: Expression<SqlBool>): RawBuilder<(RequestSummary & { cursor: number })[]> =>
+    const listOf = (
+      requests: Requests<RequestSummary>,
+    ): RawBuilder<(RequestSummary & { cursor: number })[]> =>
       jsonArrayFrom(
-        summaries(eb)
+        requests
           .select('r.position as cursor')
-          .where(scope)
           .where(filters[filter])
           .where('r.position', '<', before)
           .orderBy('r.position', 'desc')
           .limit(rows),
       );
     // Two branches, because each has an index of its own.
-    return eb.case().when(actorCan('requests.work')).then(listOf(inBuilding)).else(listOf(inHousehold)).end();
+    return eb
+      .case()
+      .when(actorCan('requests.work'))
+      .then(listOf(summaries(eb).where(inBuilding)))
+      .else(listOf(summaries(eb, householdUnit).where(inHousehold)))
+      .end();
   }),
 );
 
