@@ -4,7 +4,7 @@ import type { Plugin } from 'vite';
 const green = '#0F5F4C';
 
 /** An apartment house with one lit window. It keeps to the middle, which every launcher's mask spares. */
-export function drawIcon(cornerRadius: number): string {
+function drawIcon(cornerRadius: number): string {
   const windows = [0, 1, 2, 3].map((index) => {
     const [x, y] = [38.5 + (index % 2) * 14, 31 + Math.floor(index / 2) * 13];
     return `<rect x="${x}" y="${y}" width="9" height="8" rx="1.5" fill="${index === 1 ? '#E39B2D' : green}"/>`;

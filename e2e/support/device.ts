@@ -1,0 +1,19 @@
+import { expect, type Page } from '@playwright/test';
+
+/** Everything that the browser keeps for the app, as text. */
+export async function keptOnDevice(page: Page): Promise<string> {
+  const stored = await page.context().storageState({ indexedDB: true });
+  const rest = await page.evaluate(async () => {
+    const opened = await Promise.all((await caches.keys()).map((name) => caches.open(name)));
+    const requests = await Promise.all(opened.map((cache) => cache.keys()));
+    return { sessionStorage: Object.entries(sessionStorage), cached: requests.flat().map(({ url }) => url) };
+  });
+  return JSON.stringify([stored, rest]);
+}
+
+/** Waits until the app itself and these words are saved, then cuts the network. */
+export async function goOffline(page: Page, ...saved: string[]): Promise<void> {
+  await page.evaluate(async () => void (await navigator.serviceWorker.ready));
+  for (const words of saved) await expect.poll(() => keptOnDevice(page)).toContain(words);
+  await page.context().setOffline(true);
+}

@@ -1,0 +1,36 @@
+import { expect, type Locator, type Page } from '@playwright/test';
+import type { World } from '@resident/server/testing/world';
+
+/** Screens further back in a stack stay in the page, hidden. */
+export function text(page: Page, words: string | RegExp): Locator {
+  return page.getByText(words).filter({ visible: true }).first();
+}
+
+export function button(page: Page, name: string | RegExp): Locator {
+  return page.getByRole('button', { name, exact: true });
+}
+
+export function field(page: Page, name: string): Locator {
+  return page.getByRole('textbox', { name });
+}
+
+/** Follows a tab on a phone, or the sidebar at a desk. */
+export async function goTo(page: Page, name: string): Promise<void> {
+  await page.getByRole('navigation').getByText(name, { exact: true }).click();
+}
+
+/** From the sign-in screen, with the code that the server mails. */
+export async function signIn(page: Page, world: World, email: string): Promise<void> {
+  const codes = (): string[] =>
+    world.outbox.mail
+      .filter(({ to }) => to === email)
+      .flatMap((mail) => /code is (\d{6})\b/.exec(mail.text)?.[1] ?? []);
+  const earlier = codes().length;
+  await field(page, 'Email').fill(email);
+  await button(page, 'Email me a code').click();
+  await expect.poll(() => codes().length).toBe(earlier + 1);
+  const code = page.getByRole('textbox', { name: 'Code', exact: true });
+  await code.fill(codes()[earlier] ?? '');
+  await button(page, 'Sign in').click();
+  await expect(code).toBeHidden();
+}
