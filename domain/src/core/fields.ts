@@ -26,16 +26,20 @@ export function line(min: number, max: number): z.ZodString {
     .max(max);
 }
 
+/** A field of an edit: left out it keeps its value, and null or blank clears it. */
+export function clearable<Value, Input>(
+  field: z.ZodType<Value, Input>,
+): z.ZodOptional<z.ZodType<Value | null, Input | '' | null>> {
+  const blankToNull = (value: Input | '' | null): unknown =>
+    typeof value === 'string' && value.trim() === '' ? null : value;
+  return z.preprocess(blankToNull, field.nullable()).optional();
+}
+
 /** A field that may be left out, null or blank, all of which mean "none". */
 export function optional<Value, Input>(
   field: z.ZodType<Value, Input>,
-): z.ZodType<Value | null, Input | '' | null | undefined> {
-  const blankToNull = (value: Input | '' | null | undefined): unknown =>
-    typeof value === 'string' && value.trim() === '' ? null : value;
-  return z
-    .preprocess(blankToNull, field.nullable())
-    .optional()
-    .default(null as never);
+): z.ZodDefault<ReturnType<typeof clearable<Value, Input>>> {
+  return clearable(field).default(null as never);
 }
 
 export const email = z

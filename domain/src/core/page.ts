@@ -2,7 +2,7 @@ import * as z from 'zod';
 import { limits } from './limits';
 
 export const pageQuery = z.object({
-  cursor: z.string().max(400).optional(),
+  cursor: z.string().max(1000).optional(),
   limit: z.coerce.number<number>().int().min(1).max(limits.pageItems).default(20),
 });
 export type PageQuery = z.output<typeof pageQuery>;

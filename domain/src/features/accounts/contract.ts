@@ -1,7 +1,7 @@
 import * as z from 'zod';
 import { normaliseCode } from '../../core/codes';
 import { API, endpoint } from '../../core/endpoint';
-import { done, email, id, line, optional, phone, says } from '../../core/fields';
+import { clearable, done, email, id, line, phone, says } from '../../core/fields';
 import { roles } from '../../core/roles';
 import { building } from '../portfolio/contract';
 
@@ -88,11 +88,11 @@ export const accountsApi = {
     topics: ['me'],
   }),
   saveProfile: endpoint({
-    summary: 'Set name, phone number and whether neighbours see the number',
+    summary: 'Set name, phone number and whether neighbours see the number. What is left out stays.',
     method: 'PUT',
     path: `${API}/me/profile`,
     access: 'user',
-    body: z.object({ name: line(1, 80), phone: optional(phone), phoneVisible: z.boolean().default(false) }),
+    body: z.object({ name: line(1, 80), phone: clearable(phone), phoneVisible: z.boolean().optional() }),
     output: done,
     topics: ['me'],
   }),

@@ -1,28 +1,33 @@
 import * as z from 'zod';
 import { API, endpoint } from '../../core/endpoint';
-import { done, email, id, line, optional, phone, says } from '../../core/fields';
+import { clearable, done, email, id, line, phone, says } from '../../core/fields';
 import { page, pageQuery } from '../../core/page';
 import { staffRoles } from '../../core/roles';
 import { building } from './contract';
 import { canonicalLocale, canonicalTimezone, isCurrency, mostUnitsAtOnce } from './rules';
+
+const currency = line(1, 8).toUpperCase().refine(isCurrency, says('portfolio.admin.currencyFormat'));
+const locale = line(1, 20)
+  .overwrite((typed) => canonicalLocale(typed) ?? typed)
+  .refine((tag) => canonicalLocale(tag) !== null, says('portfolio.admin.localeFormat'));
 
 const buildingFields = z.object({
   name: line(1, 80),
   timezone: line(1, 64)
     .overwrite((typed) => canonicalTimezone(typed) ?? typed)
     .refine((zone) => canonicalTimezone(zone) !== null, says('portfolio.admin.timezoneFormat')),
-  currency: line(1, 8)
-    .toUpperCase()
-    .refine(isCurrency, says('portfolio.admin.currencyFormat'))
-    .default('USD'),
-  locale: line(1, 20)
-    .overwrite((typed) => canonicalLocale(typed) ?? typed)
-    .refine((locale) => canonicalLocale(locale) !== null, says('portfolio.admin.localeFormat'))
-    .default('en-US'),
-  address: optional(line(1, 200)),
-  officeEmail: optional(email),
-  officePhone: optional(phone),
-  emergencyPhone: optional(phone),
+  currency: currency.optional(),
+  locale: locale.optional(),
+  address: clearable(line(1, 200)),
+  officeEmail: clearable(email),
+  officePhone: clearable(phone),
+  emergencyPhone: clearable(phone),
+  hasAmenities: z.boolean().optional(),
+});
+
+const newBuilding = buildingFields.extend({
+  currency: currency.default('USD'),
+  locale: locale.default('en-US'),
   hasAmenities: z.boolean().default(true),
 });
 
@@ -70,13 +75,13 @@ export const adminApi = {
     summary: 'Add a building. Every admin becomes one of its managers.',
     method: 'POST',
     path: buildings,
-    body: buildingFields,
+    body: newBuilding,
     output: building,
     topics: ['buildings', 'me'],
   }),
   saveBuilding: endpoint({
     ...admin,
-    summary: "Set a building's name, time zone and contacts",
+    summary: "Set a building's name, time zone and contacts. What is left out stays.",
     method: 'PUT',
     path: `${buildings}/{buildingId}`,
     body: buildingFields,

@@ -61,9 +61,16 @@ function expandDoors(part: string): string[] {
     return range(from.charCodeAt(0), to.charCodeAt(0)).map((code) => String.fromCharCode(code));
   }
   if (/^\d{1,3}$/.test(from) && /^\d{1,3}$/.test(to)) {
-    return range(Number(from), Number(to)).map((door) => String(door).padStart(2, '0'));
+    return range(Number(from), Number(to)).map(String);
   }
-  return /^[A-Z\d]{1,8}$/.test(part) ? [part.replace(/^\d$/, '0$&')] : [];
+  return /^[A-Z\d]{1,8}$/.test(part) ? [part] : [];
+}
+
+/** Numbered doors get one width, or door 101 on floor 1 and door 1 on floor 11 would both be 1101. */
+function padDoors(doors: string[]): string[] {
+  const numbered = /^\d+$/;
+  const width = doors.reduce((most, door) => (numbered.test(door) ? Math.max(most, door.length) : most), 2);
+  return doors.map((door) => (numbered.test(door) ? door.padStart(width, '0') : door));
 }
 
 /** Floors 1 to 2 with doors "A-C" give 1A…2C; with "1-3", 101…203. Lists such as "A, B, D-F" work too. */
@@ -81,7 +88,7 @@ export function unitsOfPlan(plan: {
   if (parts.length === 0 || parts.some((doors) => doors.length === 0)) {
     throw new Refusal(400, 'portfolio.errors.doors_unclear', { field: 'doors' });
   }
-  const doors = [...new Set(parts.flat())];
+  const doors = [...new Set(padDoors(parts.flat()))];
   const floors = Array.from(
     { length: plan.lastFloor - plan.firstFloor + 1 },
     (_, index) => plan.firstFloor + index,
@@ -95,9 +102,14 @@ export function unitsOfPlan(plan: {
   return floors.flatMap((floor) => doors.map((door) => ({ label: `${floor}${door}`, floor })));
 }
 
-/** The IANA name of a zone typed in any letter case, or null. Fixed offsets would ignore clock changes. */
+/**
+ * The IANA name of a zone typed in any letter case, or null. Fixed offsets would ignore clock changes.
+ * A renamed zone may come back under its older name (Asia/Calcutta for Asia/Kolkata). That one is kept,
+ * because Hermes on iOS is reported to refuse the newer.
+ */
 export function canonicalTimezone(typed: string): string | null {
-  if (!typed.includes('/') && typed.toUpperCase() !== 'UTC') return null;
+  const namesPlace = typed.includes('/') && !/^etc\/gmt[+-]/i.test(typed);
+  if (!namesPlace && typed.toUpperCase() !== 'UTC') return null;
   try {
     return new Intl.DateTimeFormat('en', { timeZone: typed.replaceAll(' ', '_') }).resolvedOptions().timeZone;
   } catch {

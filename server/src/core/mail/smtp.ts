@@ -1,6 +1,8 @@
-import { createTransport } from 'nodemailer';
+import { createTransport, type NodemailerError } from 'nodemailer';
 import { isLoopback } from '../http/origin';
 import { type Mailer, MailRejected } from './mailer';
+
+const loginRequired = 530;
 
 /** `url` is `smtp://user:password@host:587`, or `smtps://…` for TLS from the first byte. */
 export function smtpMailer(url: string, from: string): Mailer {
@@ -24,8 +26,8 @@ export function smtpMailer(url: string, from: string): Mailer {
         await transport.sendMail({ from, to: { name: '', address: to }, subject, text });
       } catch (error) {
         // A refused login or STARTTLS is permanent too, but it is the operator's to mend, so the mail waits.
-        const { permanent, command } = error as { permanent?: boolean; command?: string };
-        if (permanent && (command === 'RCPT TO' || command === 'DATA')) {
+        const { permanent, command, responseCode } = error as NodemailerError;
+        if (permanent && responseCode !== loginRequired && (command === 'RCPT TO' || command === 'DATA')) {
           throw new MailRejected('The message was rejected', { cause: error });
         }
         throw error;

@@ -1,7 +1,10 @@
 import { later } from '@resident/domain/core/calendar';
+import { Refusal } from '@resident/domain/core/refusal';
+import type { Translate } from '@resident/domain/core/text';
 import { lifetimes, signInLimits } from '@resident/domain/features/accounts/rules';
-import { clearAttempts, randomCode, spendAttempt } from '../../core/access/attempts';
+import { clearAttempts, randomCode, refundAttempt, spendAttempt } from '../../core/access/attempts';
 import { keyedHash } from '../../core/access/keys';
+import { MailRejected } from '../../core/mail/mailer';
 import type { Services } from '../../core/services';
 import type { Work } from '../../core/work';
 
@@ -11,10 +14,17 @@ function hashOf({ secret }: Services, email: string, code: string): string {
   return keyedHash(secret, 'sign-in-code', `${email} ${code}`);
 }
 
-/** A new code for this address, in place of any earlier one. */
-export async function issueCode(services: Services, email: string, now: Date): Promise<string> {
-  await spendAttempt(services.db, codesPerEmail, email, now);
-  const code = randomCode(6, '0123456789');
+function newCode(): string {
+  return randomCode(6, '0123456789');
+}
+
+/** Makes a code the valid one for this address, in place of any earlier one. */
+export async function issueCode(
+  services: Services,
+  email: string,
+  now: Date,
+  code = newCode(),
+): Promise<string> {
   const fresh = {
     hash: hashOf(services, email, code),
     guesses: 0,
@@ -26,6 +36,27 @@ export async function issueCode(services: Services, email: string, now: Date): P
     .onConflict((conflict) => conflict.column('email').doUpdateSet(fresh))
     .execute();
   return code;
+}
+
+/** The earlier code stays valid until the new one has gone out, so a failed resend costs nothing. */
+export async function mailCode(services: Services, t: Translate, email: string, now: Date): Promise<void> {
+  const { db, mailer, log } = services;
+  await spendAttempt(db, codesPerEmail, email, now);
+  const code = newCode();
+  // Sent directly, because a queued job would store the code.
+  try {
+    await mailer.send({
+      to: email,
+      subject: t('accounts.mail.subject'),
+      text: t('accounts.mail.text', { code }),
+    });
+  } catch (error) {
+    log.warn({ err: error }, 'A sign-in code could not be sent');
+    if (error instanceof MailRejected) return;
+    await refundAttempt(db, codesPerEmail, email);
+    throw new Refusal(503, 'accounts.errors.sign_in_unavailable');
+  }
+  await issueCode(services, email, now, code);
 }
 
 /** Counted by address as well as by code, so that asking for another code buys no more guesses. */

@@ -1,4 +1,5 @@
 import type { Feature } from '../../core/feature';
 import { handlers } from './handlers';
+import { forgetExpired } from './jobs';
 
-export const accounts: Feature = { handlers };
+export const accounts: Feature = { handlers, jobs: [forgetExpired] };

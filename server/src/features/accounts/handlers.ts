@@ -1,12 +1,12 @@
 import { Refusal } from '@resident/domain/core/refusal';
 import { accountsApi } from '@resident/domain/features/accounts/contract';
 import { signInLimits } from '@resident/domain/features/accounts/rules';
-import { refundAttempt, spendAttempt } from '../../core/access/attempts';
+import { spendAttempt } from '../../core/access/attempts';
 import { signedOut } from '../../core/access/tokens';
 import { type Handler, open, quickRead, write } from '../../core/http/handler';
-import { MailRejected } from '../../core/mail/mailer';
 import { inTransaction } from '../../core/work';
-import { consumeCode, issueCode, spendGuess } from './codes';
+import { announcePerson } from '../portfolio/surface';
+import { consumeCode, mailCode, spendGuess } from './codes';
 import { clearCookie, deliverTokens, isBrowser, readCookie } from './cookie';
 import { me } from './queries';
 import { endSessions, refreshSession, startSession } from './sessions';
@@ -19,20 +19,7 @@ export const handlers: Handler[] = [
 
   open(accountsApi.requestCode, async ({ body: { email }, services, request, now, t }) => {
     await spendAttempt(services.db, signInLimits.callsPerAddress, request.ip, now);
-    const code = await issueCode(services, email, now);
-    // Sent directly, because a queued job would store the code.
-    try {
-      await services.mailer.send({
-        to: email,
-        subject: t('accounts.mail.subject'),
-        text: t('accounts.mail.text', { code }),
-      });
-    } catch (error) {
-      services.log.warn({ err: error }, 'A sign-in code could not be sent');
-      if (error instanceof MailRejected) return { ok: true };
-      await refundAttempt(services.db, signInLimits.codesPerEmail, email);
-      throw new Refusal(503, 'accounts.errors.sign_in_unavailable');
-    }
+    await mailCode(services, t, email, now);
     return { ok: true };
   }),
 
@@ -67,9 +54,11 @@ export const handlers: Handler[] = [
 
   quickRead(accountsApi.me, ({ ask }) => ask(me, {})),
 
-  write(accountsApi.saveProfile, async ({ db, actor, announce }, { body }) => {
+  write(accountsApi.saveProfile, async (work, { body }) => {
+    const { db, actor, announce } = work;
     await db.updateTable('users').set(body).where('id', '=', actor.userId).execute();
     announce({ userId: actor.userId }, 'me');
+    await announcePerson(work, actor.userId);
     return { ok: true };
   }),
 ];

@@ -1,14 +1,15 @@
-import { Refusal } from '@resident/domain/core/refusal';
+import { notFound, Refusal } from '@resident/domain/core/refusal';
 import type { NewRequest, RequestDetail } from '@resident/domain/features/maintenance/contract';
 import { canFollowUp } from '@resident/domain/features/maintenance/rules';
 import { sql } from 'kysely';
 import { attachFiles } from '../../core/files/attachments';
 import type { ActorWork } from '../../core/http/handler';
-import { findPlace } from '../portfolio/surface';
+import { findPlace, placeToday } from '../portfolio/surface';
 import { requestPhotos } from './photos';
 import { addEvent, lockRequest, showRequest } from './timeline';
 
 const firstNumber = 1001;
+const commonArea = { unitId: null, tenancyId: null };
 
 /** A follow-up belongs where the first request did, a resident's to their home, and staff say where. */
 async function placeOf(
@@ -21,10 +22,12 @@ async function placeOf(
     if (!canFollowUp(await showRequest(work, earlier.id))) {
       throw new Refusal(409, 'maintenance.errors.cannot_follow_up', { field: 'followsId' });
     }
-    return { unitId: earlier.unitId, tenancyId: earlier.tenancyId };
+    const { unitId, tenancyId } = earlier;
+    return unitId === null ? commonArea : placeToday(db, { unitId, tenancyId });
   }
-  const named = actor.tenancyId === null ? body : { unitId: null, tenancyId: actor.tenancyId };
-  return (await findPlace(db, actor, named)) ?? { unitId: null, tenancyId: null };
+  const tenancyId = actor.tenancyId ?? body.tenancyId;
+  if (body.tenancyId !== null && body.tenancyId !== tenancyId) throw notFound('tenancyId');
+  return (await findPlace(db, actor, { unitId: body.unitId, tenancyId })) ?? commonArea;
 }
 
 export async function createRequest(work: ActorWork, body: NewRequest): Promise<RequestDetail> {

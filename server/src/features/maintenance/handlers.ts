@@ -6,7 +6,7 @@ import { readCursor, toPage } from '../../core/database/paging';
 import { type Handler, quickRead, write } from '../../core/http/handler';
 import { createRequest } from './create';
 import { requestList } from './queries';
-import { changeRequest, lockRequest, showRequest } from './timeline';
+import { changeRequest, changeStatus, lockRequest, showRequest } from './timeline';
 
 const position = z.int();
 
@@ -29,8 +29,7 @@ export const handlers: Handler[] = [
     if (!nextStatuses(request.status, work.actor.standing).includes('cancelled')) {
       throw new Refusal(409, 'maintenance.errors.too_late_to_cancel');
     }
-    const event = { type: 'status', fromStatus: request.status, toStatus: 'cancelled' } as const;
-    return changeRequest(work, request, { status: 'cancelled' }, event);
+    return changeStatus(work, request, 'cancelled');
   }),
 
   write(maintenanceApi.rate, async (work, { params, body }) => {

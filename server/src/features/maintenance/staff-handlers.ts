@@ -1,10 +1,13 @@
 import { momentAt } from '@resident/domain/core/calendar';
 import { found, Refusal } from '@resident/domain/core/refusal';
+import { holdersOf } from '@resident/domain/core/roles';
 import { maintenanceApi, type RequestDetail } from '@resident/domain/features/maintenance/contract';
 import { isOpen, nextStatuses } from '@resident/domain/features/maintenance/rules';
+import { sql } from 'kysely';
+import { anyOf } from '../../core/database/sql';
 import { type ActorWork, type Handler, quickRead, write } from '../../core/http/handler';
 import { assignees, requestCounts } from './queries';
-import { addEvent, changeRequest, lockRequest, showRequest } from './timeline';
+import { addEvent, changeRequest, changeStatus, lockRequest, showRequest } from './timeline';
 
 async function lockOpenRequest(work: ActorWork, requestId: string): ReturnType<typeof lockRequest> {
   const request = await lockRequest(work, requestId);
@@ -12,11 +15,25 @@ async function lockOpenRequest(work: ActorWork, requestId: string): ReturnType<t
   return request;
 }
 
+/** Locked, so that a removal from the staff waits for this assignment and then frees it. */
+async function holdAssignee({ db, actor }: ActorWork, assigneeId: string): Promise<{ name: string }> {
+  const assignee = await db
+    .selectFrom('memberships as m')
+    .innerJoin('users as u', 'u.id', 'm.userId')
+    .select('u.name')
+    .where((eb) => eb.and({ 'm.id': assigneeId, 'm.buildingId': actor.buildingId, 'm.status': 'active' }))
+    .where(sql<string>`m.role`, '=', anyOf<string>(holdersOf('requests.work')))
+    .forShare('m')
+    .executeTakeFirst();
+  return found(assignee, 'assigneeId');
+}
+
 async function setVisit(work: ActorWork, requestId: string, visitAt: Date | null): Promise<RequestDetail> {
   const request = await lockOpenRequest(work, requestId);
   if (visitAt !== null && visitAt <= work.now)
     throw new Refusal(400, 'maintenance.errors.visit_in_past', { field: 'time' });
-  if (visitAt === null && request.visitAt === null) return showRequest(work, requestId);
+  const planned = request.visitAt === null ? undefined : Date.parse(request.visitAt);
+  if (visitAt?.getTime() === planned) return showRequest(work, requestId);
   return changeRequest(work, request, { visitAt }, { type: 'visit', visitAt });
 }
 
@@ -36,27 +53,13 @@ export const staffHandlers: Handler[] = [
     if (!nextStatuses(request.status, work.actor.standing).includes(status)) {
       throw new Refusal(409, 'maintenance.errors.status_not_allowed', { field: 'status' });
     }
-    return changeRequest(
-      work,
-      request,
-      { status },
-      { type: 'status', fromStatus: request.status, toStatus: status, text },
-    );
+    return changeStatus(work, request, status, text);
   }),
 
   write(maintenanceApi.assign, async (work, { params, body: { assigneeId } }) => {
     const request = await lockOpenRequest(work, params.requestId);
     if (assigneeId === request.assigneeId) return showRequest(work, request.id);
-    const staff = await work.ask(assignees, {});
-    const assignee =
-      assigneeId === null
-        ? null
-        : found(
-            staff.find(({ id }) => id === assigneeId),
-            'assigneeId',
-          );
-    // The household reads this, so an assignee with no name yet is not shown by their email.
-    const text = assignee && (assignee.name.includes('@') ? '' : assignee.name);
+    const text = assigneeId && (await holdAssignee(work, assigneeId)).name;
     return changeRequest(work, request, { assigneeId }, { type: 'assignment', text });
   }),
 

@@ -2,6 +2,7 @@ import type { RequestSummary } from '@resident/domain/features/maintenance/contr
 import { type RawBuilder, sql } from 'kysely';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
 import type { Scope } from '../../core/access/statement';
+import { inBatches } from '../../core/database/sql';
 import type { Work } from '../../core/work';
 import { filters, inHousehold, summaries } from './queries';
 import { announceRequest } from './timeline';
@@ -12,13 +13,28 @@ export function openRequestsCard(eb: Scope): RawBuilder<RequestSummary[]> {
   );
 }
 
-export async function freeAssignments(work: Work, buildingId: string, assigneeId: string): Promise<void> {
-  const freed = await work.db
+/** `by` is an admin, who appears on each timeline as the building's manager. */
+export async function freeAssignments(
+  work: Work,
+  { buildingId, assigneeId, by }: { buildingId: string; assigneeId: string; by: { userId: string } },
+): Promise<void> {
+  const { db, now } = work;
+  const freed = await db
     .updateTable('requests as r')
-    .set({ assigneeId: null })
+    .set({ assigneeId: null, updatedAt: now })
     .where((eb) => eb.and({ buildingId, assigneeId }))
     .where(filters.open)
     .returning(['id', 'buildingId', 'tenancyId'])
     .execute();
+  const authorId = db
+    .selectFrom('memberships')
+    .select('id')
+    .where((eb) => eb.and({ buildingId, userId: by.userId, role: 'manager', status: 'active' }));
+  for (const batch of inBatches(freed)) {
+    await db
+      .insertInto('request_events')
+      .values(batch.map(({ id }) => ({ requestId: id, type: 'assignment', authorId, at: now })))
+      .execute();
+  }
   for (const request of freed) announceRequest(work, request);
 }

@@ -1,5 +1,6 @@
 import { found } from '@resident/domain/core/refusal';
 import type { RequestDetail } from '@resident/domain/features/maintenance/contract';
+import { isOpen, type RequestStatus } from '@resident/domain/features/maintenance/rules';
 import type { Insertable, Selectable, Updateable } from 'kysely';
 import { attachFiles } from '../../core/files/attachments';
 import type { ActorWork } from '../../core/http/handler';
@@ -62,4 +63,27 @@ export async function changeRequest(
     .execute();
   await addEvent(work, { ...request, ...change }, event);
   return showRequest(work, request.id);
+}
+
+export async function changeStatus(
+  work: ActorWork,
+  request: Locked,
+  status: RequestStatus,
+  text: string | null = null,
+): Promise<RequestDetail> {
+  await work.audit({
+    by: work.actor,
+    buildingId: request.buildingId,
+    action: 'request.status_changed',
+    subjectId: request.id,
+    details: { from: request.status, to: status },
+  });
+  // Nobody should wait at home for a visit on a request that is closed.
+  const dropsVisit = !isOpen(status) && request.visitAt !== null && new Date(request.visitAt) > work.now;
+  return changeRequest(
+    work,
+    request,
+    { status, ...(dropsVisit && { visitAt: null }) },
+    { type: 'status', fromStatus: request.status, toStatus: status, text },
+  );
 }

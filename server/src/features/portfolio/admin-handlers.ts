@@ -15,7 +15,7 @@ import type { Tables } from '../../schema/tables';
 import { ensureUser } from '../accounts/surface';
 import { freeAssignments } from '../maintenance/surface';
 import { announceUnits, withdrawAccess } from './access-changes';
-import { lockPortfolio, seatAdmins } from './admins';
+import { announceBuildings, lockPortfolio, seatAdmins } from './admins';
 
 type BuildingQuery = SelectQueryBuilder<Tables, 'buildings', Building & { unitCount: number }>;
 
@@ -72,6 +72,7 @@ export const adminHandlers: Handler[] = [
       .returningAll()
       .executeTakeFirstOrThrow();
     await seatAdmins(work);
+    await announceBuildings(work);
     await work.audit({
       by: work.actor,
       buildingId: building.id,
@@ -98,6 +99,7 @@ export const adminHandlers: Handler[] = [
       details: body,
     });
     work.announce({ buildingId, permission: 'live.listen' }, 'me');
+    await announceBuildings(work);
     return building;
   }),
 
@@ -122,6 +124,7 @@ export const adminHandlers: Handler[] = [
       details: { added },
     });
     announceUnits(work, buildingId);
+    await announceBuildings(work);
     return { added, skipped: body.units.map(({ label }) => label).filter((label) => !fresh.delete(label)) };
   }),
 
@@ -151,6 +154,7 @@ export const adminHandlers: Handler[] = [
       details: { role },
     });
     work.announce({ userId }, 'me');
+    await announceBuildings(work);
     return added;
   }),
 
@@ -168,9 +172,10 @@ export const adminHandlers: Handler[] = [
     if (staff.isAdmin && staff.role === 'manager')
       throw new Refusal(409, 'portfolio.errors.admin_stays', { field: 'staffId' });
 
-    await freeAssignments(work, buildingId, staffId);
+    await freeAssignments(work, { buildingId, assigneeId: staffId, by: work.actor });
     await work.audit({ by: work.actor, buildingId, action: 'staff.removed', subjectId: staffId });
     withdrawAccess(work, [staff]);
+    await announceBuildings(work);
     return { ok: true };
   }),
 ];

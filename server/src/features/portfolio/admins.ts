@@ -17,6 +17,15 @@ export async function seatAdmins({ db, now, announce }: Work): Promise<void> {
   for (const userId of new Set(rows.map((row) => row.userId))) announce({ userId }, 'me');
 }
 
+export async function announceBuildings({ db, announce }: Work): Promise<void> {
+  const admins = await db
+    .selectFrom('users')
+    .select('id')
+    .where(sql<boolean>`"isAdmin"`)
+    .execute();
+  for (const { id } of admins) announce({ userId: id }, 'buildings');
+}
+
 export async function addAdmin(work: Work, email: string): Promise<void> {
   await lockPortfolio(work);
   const userId = await ensureUser(work, email);

@@ -1,4 +1,4 @@
-import { line } from '@resident/domain/core/fields';
+import { id, line } from '@resident/domain/core/fields';
 import type { Page, PageQuery } from '@resident/domain/core/page';
 import { found } from '@resident/domain/core/refusal';
 import { can } from '@resident/domain/core/roles';
@@ -13,7 +13,7 @@ import { readCursor, toPage } from '../../core/database/paging';
 import { anyOf, contains } from '../../core/database/sql';
 import type { Tables } from '../../schema/tables';
 
-const unitCursor = z.tuple([z.int32(), line(1, 60)]);
+const unitCursor = z.tuple([z.int32(), line(1, 60), id]);
 
 export async function listUnits(
   db: Db,
@@ -23,7 +23,7 @@ export async function listUnits(
 ): Promise<Page<UnitSummary>> {
   let query = db
     .selectFrom('units as u')
-    .select(['u.id', 'u.label', 'u.floor', sql`json_build_array(u.floor, u."sortLabel")`.as('cursor')])
+    .select(['u.id', 'u.label', 'u.floor', sql`json_build_array(u.floor, u."sortLabel", u.id)`.as('cursor')])
     .select((eb) =>
       jsonArrayFrom(
         eb
@@ -49,7 +49,9 @@ export async function listUnits(
 
   const after = readCursor(cursor, unitCursor);
   if (after)
-    query = query.where(sql<boolean>`(u.floor, u."sortLabel") > (${after[0]}, lpad(${after[1]}, 24))`);
+    query = query.where(
+      sql<boolean>`(u.floor, u."sortLabel", u.id) > (${after[0]}, lpad(${after[1]}, 24), ${after[2]})`,
+    );
   if (search) {
     query = query.where((eb) =>
       eb.or([
@@ -72,6 +74,7 @@ export async function listUnits(
   const rows = await query
     .orderBy('u.floor')
     .orderBy('u.sortLabel')
+    .orderBy('u.id')
     .limit(limit + 1)
     .execute();
   const units = rows.map(({ tenancies, ...unit }) => ({

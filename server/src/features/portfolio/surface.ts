@@ -1,6 +1,8 @@
 import { found, Refusal } from '@resident/domain/core/refusal';
 import type { Actor } from '../../core/access/actor';
 import type { Db } from '../../core/database/database';
+import type { Work } from '../../core/work';
+import { announceUnits } from './access-changes';
 
 export interface Place {
   unitId: string;
@@ -8,7 +10,7 @@ export interface Place {
   tenancyId: string | null;
 }
 
-/** A tenancy of the actor's building that has not ended. It cannot end before this transaction does. */
+/** A tenancy of the actor's building that has not ended. Until this transaction does, it can neither end nor be held by another. */
 export async function holdTenancy(
   db: Db,
   actor: Actor,
@@ -19,7 +21,7 @@ export async function holdTenancy(
     .select(['unitId', 'movedOutOn'])
     .where('id', '=', tenancyId)
     .where('buildingId', '=', actor.buildingId)
-    .forShare()
+    .forNoKeyUpdate()
     .executeTakeFirst();
   const { unitId, movedOutOn } = found(tenancy, 'tenancyId');
   if (movedOutOn !== null) throw new Refusal(409, 'portfolio.errors.tenancy_ended', { field: 'tenancyId' });
@@ -45,5 +47,29 @@ export async function findPlace(
     .where('u.buildingId', '=', actor.buildingId)
     .execute();
   if (places.length > 1) throw new Refusal(409, 'portfolio.errors.household_unclear', { field: 'tenancyId' });
-  return found(places[0], 'unitId');
+  const place = found(places[0], 'unitId');
+  return place.tenancyId === null ? place : holdTenancy(db, actor, place.tenancyId);
+}
+
+/** For new work at the place of earlier work. A household that has left since is no longer part of it. */
+export async function placeToday(db: Db, { unitId, tenancyId }: Place): Promise<Place> {
+  const stay = await db
+    .selectFrom('tenancies')
+    .select('id')
+    .where('id', '=', tenancyId)
+    .where('movedOutOn', 'is', null)
+    .forNoKeyUpdate()
+    .executeTakeFirst();
+  return { unitId, tenancyId: stay?.id ?? null };
+}
+
+/** After a name or number changes: the directories that list this person look again. */
+export async function announcePerson(work: Work, userId: string): Promise<void> {
+  const homes = await work.db
+    .selectFrom('memberships')
+    .select('buildingId')
+    .distinct()
+    .where((eb) => eb.and({ userId, role: 'resident', status: 'active' }))
+    .execute();
+  for (const { buildingId } of homes) announceUnits(work, buildingId);
 }
