@@ -4,7 +4,7 @@ import type { StaffRole } from '@resident/domain/core/roles';
 import type { Insertable } from 'kysely';
 import { inTransaction } from '../core/work';
 import { startSession } from '../features/accounts/sessions';
-import { addAdmin } from '../features/portfolio/admins';
+import { addAdmin, seatAdmins } from '../features/portfolio/admins';
 import type { Tables } from '../schema/tables';
 import { Client } from './client';
 import type { World } from './world';
@@ -138,5 +138,6 @@ export async function addBuilding(
     })
     .returningAll()
     .executeTakeFirstOrThrow();
+  await inTransaction(world.services, seatAdmins);
   return new TestBuilding(world, id, name, timezone);
 }

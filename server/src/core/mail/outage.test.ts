@@ -1,0 +1,81 @@
+import { accountsApi } from '@resident/domain/features/accounts/contract';
+import { portfolioApi } from '@resident/domain/features/portfolio/contract';
+import { pino } from 'pino';
+import { afterAll, expect, onTestFinished, test } from 'vitest';
+import { startMailServer } from '../../testing/mail-server';
+import { addBuilding } from '../../testing/people';
+import { freePort } from '../../testing/ports';
+import { newEmail } from '../../testing/sign-in';
+import { startWorld } from '../../testing/world';
+import { smtpMailer } from './smtp';
+
+const port = await freePort();
+const plain = { disabledCommands: ['STARTTLS'] };
+const logged: string[] = [];
+const world = await startWorld({
+  mailer: smtpMailer(`smtp://127.0.0.1:${port}`, 'office@example.com'),
+  log: pino({ level: 'trace' }, { write: (line) => logged.push(line) }),
+});
+afterAll(world.close);
+
+const building = await addBuilding(world);
+const [manager, { tenancyId }] = [await building.staff('manager'), await building.resident('4B')];
+const invite = (email: string) =>
+  manager.call(portfolioApi.invite, { params: { tenancyId }, body: { email } });
+const askCode = (email: string) => world.anonymous.send(accountsApi.requestCode, { body: { email } });
+
+async function mailComesUp(options = {}) {
+  const server = await startMailServer(port, { ...plain, ...options });
+  onTestFinished(server.close);
+  return server;
+}
+
+test('during an outage sign-in says so, and the failed tries cost nothing afterwards', async () => {
+  const email = newEmail();
+  for (let tries = 0; tries < 7; tries++) {
+    expect(await world.anonymous.refused(accountsApi.requestCode, { body: { email } })).toMatchObject({
+      status: 503,
+      message: "Can't sign in right now, try again",
+    });
+  }
+  await manager.call(accountsApi.me);
+
+  const server = await mailComesUp();
+  expect((await askCode(email)).status).toBe(200);
+  const code = server.received[0]!.mail.text!.match(/\d{6}/)![0];
+  await world.anonymous.call(accountsApi.signIn, { body: { email, code } });
+  expect(logged.join()).not.toMatch(new RegExp(`\\b${code}\\b`));
+});
+
+test('a code that has arrived survives a resend that fails', async () => {
+  const email = newEmail();
+  const server = await startMailServer(port, plain);
+  await askCode(email);
+  await server.close();
+  expect((await askCode(email)).status).toBe(503);
+  const code = server.received[0]!.mail.text!.match(/\d{6}/)![0];
+  await world.anonymous.call(accountsApi.signIn, { body: { email, code } });
+});
+
+test('invites made during an outage go out once each when it ends', async () => {
+  const emails = [newEmail(), newEmail(), newEmail()];
+  for (const email of emails) await invite(email);
+  await world.runJobs();
+  await world.runJobs();
+
+  const server = await mailComesUp();
+  await world.runJobs();
+  await world.runJobs();
+  expect(server.received.flatMap(({ recipients }) => recipients).sort()).toEqual(emails.sort());
+});
+
+test('a rejected address is not tried again, and sign-in does not give the rejection away', async () => {
+  const server = await mailComesUp({
+    onRcptTo: (_address, _session, done) => done(Object.assign(new Error('Unknown'), { responseCode: 550 })),
+  });
+  await invite(newEmail());
+  await world.runJobs();
+  await world.runJobs();
+  expect(server.connections).toBe(1);
+  expect(await (await askCode(newEmail())).json()).toEqual({ ok: true });
+});
