@@ -19,7 +19,8 @@ export default defineConfig(({ mode }) => ({
     emptyOutDir: true,
     reportCompressedSize: false,
     chunkSizeWarningLimit: 1200,
-    rolldownOptions: { moduleTypes },
+    // Libraries mark files "use client", which means nothing without server rendering.
+    rolldownOptions: { moduleTypes, checks: { moduleLevelDirective: false } },
   },
   server: {
     proxy: {
