@@ -1,0 +1,41 @@
+import { existsSync } from 'node:fs';
+import { join } from 'node:path';
+import { Command } from 'commander';
+import { version } from '../../../package.json';
+import { OperatorError } from '../core/operator-error';
+import { adminAdd } from './admin';
+import { demo } from './demo';
+import { serve } from './serve';
+
+// The build puts the web app beside this file. Run from source, the server has the API alone.
+const besideBundle = join(import.meta.dirname, 'web');
+const webRoot = existsSync(besideBundle) ? besideBundle : undefined;
+
+const program = new Command('resident')
+  .description('Runs Resident. Settings are environment variables: see docs/running.md.')
+  .version(version);
+
+program
+  .command('demo')
+  .description('try it on this computer, with a sample portfolio')
+  .action(() => demo(webRoot));
+
+program
+  .command('serve')
+  .description('run it for real, on PostgreSQL and your mail server')
+  .action(() => serve(webRoot));
+
+program
+  .command('admin')
+  .description("manage the operator's admins")
+  .command('add')
+  .description('make someone an admin of the portfolio in DATABASE_URL')
+  .argument('<email>', 'the address with which they will sign in')
+  .action(adminAdd);
+
+try {
+  await program.parseAsync();
+} catch (error) {
+  console.error(error instanceof OperatorError ? error.message : error);
+  process.exit(1);
+}
