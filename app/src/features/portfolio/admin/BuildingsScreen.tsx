@@ -1,0 +1,44 @@
+import Building from 'lucide-react-native/icons/building';
+import Plus from 'lucide-react-native/icons/plus';
+import type { ReactNode } from 'react';
+import type { ScreenProps } from '../../../core/navigation';
+import { PagedList } from '../../../core/PagedList';
+import { Badge } from '../../../ui/Badge';
+import { Button } from '../../../ui/Button';
+import { Row } from '../../../ui/Row';
+import { Screen } from '../../../ui/Screen';
+import { t } from '../../../ui/text';
+import { useBuildings } from '../queries';
+
+export function BuildingsScreen({ navigation }: ScreenProps<'Buildings'>): ReactNode {
+  const buildings = useBuildings();
+  return (
+    <Screen
+      title={t('portfolio.admin.buildings')}
+      scroll={false}
+      actions={
+        <Button
+          icon={Plus}
+          label={t('portfolio.admin.add')}
+          onPress={() => navigation.navigate('BuildingForm')}
+        />
+      }
+    >
+      <PagedList
+        query={buildings}
+        empty={{ icon: Building, title: t('portfolio.admin.empty'), hint: t('portfolio.admin.emptyHint') }}
+        renderItem={({ id, name, address, unitCount, isSample }) => (
+          <Row
+            icon={Building}
+            title={name}
+            subtitle={[t('portfolio.admin.unitCount', { count: unitCount }), address]
+              .filter(Boolean)
+              .join(' · ')}
+            trailing={isSample && <Badge tone="neutral" label={t('portfolio.sample')} />}
+            onPress={() => navigation.navigate('Building', { buildingId: id })}
+          />
+        )}
+      />
+    </Screen>
+  );
+}

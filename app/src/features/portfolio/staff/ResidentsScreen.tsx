@@ -1,0 +1,88 @@
+import DoorClosed from 'lucide-react-native/icons/door-closed';
+import Search from 'lucide-react-native/icons/search';
+import Users from 'lucide-react-native/icons/users';
+import type { ReactNode } from 'react';
+import { ScrollView } from 'react-native';
+import type { ScreenProps } from '../../../core/navigation';
+import { PagedList } from '../../../core/PagedList';
+import { QueryView } from '../../../core/QueryView';
+import { Card } from '../../../ui/Card';
+import { Notice } from '../../../ui/Notice';
+import { Screen } from '../../../ui/Screen';
+import { SearchField } from '../../../ui/SearchField';
+import { SplitView } from '../../../ui/SplitView';
+import { Stack } from '../../../ui/Stack';
+import { Text } from '../../../ui/Text';
+import { t } from '../../../ui/text';
+import { space } from '../../../ui/theme';
+import { useLayout } from '../../../ui/useLayout';
+import { useUnit, useUnits } from '../queries';
+import { Tenancies } from './Tenancies';
+import { UnitRow } from './UnitRow';
+
+function UnitPane({ unitId }: { unitId: string }): ReactNode {
+  const query = useUnit(unitId);
+  return (
+    <ScrollView contentContainerStyle={{ gap: space.md, paddingBottom: space.xl }}>
+      <QueryView query={query}>
+        {(unit) => (
+          <>
+            <Stack gap={0}>
+              <Text variant="heading">{t('portfolio.unit', { label: unit.label })}</Text>
+              <Text variant="muted">{t('portfolio.floor', { floor: unit.floor })}</Text>
+            </Stack>
+            <Tenancies unit={unit} />
+          </>
+        )}
+      </QueryView>
+    </ScrollView>
+  );
+}
+
+/** The search and the chosen unit are in the address, so a reload or a shared link keeps them. */
+export function ResidentsScreen({ route, navigation }: ScreenProps<'Residents'>): ReactNode {
+  const { split } = useLayout();
+  const search = route.params?.search ?? '';
+  const chosenId = route.params?.unitId;
+  const units = useUnits(search);
+
+  function open(unitId: string): void {
+    if (split) navigation.setParams({ unitId });
+    else navigation.navigate('Unit', { unitId });
+  }
+
+  const list = (
+    <>
+      <SearchField
+        label={t('portfolio.search')}
+        value={search}
+        onChange={(typed) => navigation.setParams({ search: typed || undefined })}
+      />
+      <PagedList
+        query={units}
+        empty={
+          search
+            ? { icon: Search, title: t('portfolio.noMatches'), hint: t('portfolio.noMatchesHint') }
+            : { icon: DoorClosed, title: t('portfolio.noUnits'), hint: t('portfolio.noUnitsHint') }
+        }
+        renderItem={(unit) => (
+          <UnitRow unit={unit} selected={split && unit.id === chosenId} onPress={() => open(unit.id)} />
+        )}
+      />
+    </>
+  );
+  const detail =
+    chosenId === undefined ? (
+      <Card>
+        <Notice icon={Users} title={t('portfolio.selectUnit')} />
+      </Card>
+    ) : (
+      <UnitPane key={chosenId} unitId={chosenId} />
+    );
+
+  return (
+    <Screen title={t('portfolio.residents')} width={split ? 'full' : 'reading'} scroll={false}>
+      {split ? <SplitView list={list} detail={detail} /> : list}
+    </Screen>
+  );
+}

@@ -1,0 +1,95 @@
+import { type Member, portfolioApi, type Tenancy } from '@resident/domain/features/portfolio/contract';
+import User from 'lucide-react-native/icons/user';
+import UserMinus from 'lucide-react-native/icons/user-minus';
+import UserPlus from 'lucide-react-native/icons/user-plus';
+import { type ReactNode, useState } from 'react';
+import { ActionButton } from '../../../core/ActionButton';
+import { useCan, useFormats } from '../../../core/membership';
+import { Badge } from '../../../ui/Badge';
+import { Button } from '../../../ui/Button';
+import { Card } from '../../../ui/Card';
+import { Row } from '../../../ui/Row';
+import { Sheet } from '../../../ui/Sheet';
+import { Stack } from '../../../ui/Stack';
+import { Text } from '../../../ui/Text';
+import { t } from '../../../ui/text';
+import { space } from '../../../ui/theme';
+import { InviteForm } from './InviteForm';
+import { InviteRow } from './InviteRow';
+
+const phaseTones = { current: 'accent', upcoming: 'info', ended: 'neutral' } as const;
+const padded = { padding: space.lg };
+
+function MemberRow({ member, removable }: { member: Member; removable: boolean }): ReactNode {
+  const name = member.name || member.email;
+  return (
+    <Row
+      icon={User}
+      title={member.name || t('portfolio.unnamed')}
+      subtitle={[member.email, member.phone].filter(Boolean).join('\n')}
+      trailing={
+        removable && (
+          <ActionButton
+            iconOnly
+            icon={UserMinus}
+            label={t('portfolio.tenancy.removeMember', { name })}
+            endpoint={portfolioApi.removeMember}
+            params={{ memberId: member.id }}
+            confirm={{
+              title: t('portfolio.tenancy.removeTitle', { name }),
+              hint: t('portfolio.tenancy.removeHint'),
+            }}
+          />
+        )
+      }
+    />
+  );
+}
+
+export function TenancyCard({ tenancy, unitLabel }: { tenancy: Tenancy; unitLabel: string }): ReactNode {
+  const { id, phase, startsOn, leaseEndsOn, movedOutOn, members, invites } = tenancy;
+  const { date } = useFormats();
+  const editable = useCan('tenancies.manage') && phase !== 'ended';
+  const [inviting, setInviting] = useState(false);
+  const dates = [
+    t('portfolio.tenancy.since', { date: date(startsOn) }),
+    movedOutOn
+      ? t('portfolio.tenancy.movedOut', { date: date(movedOutOn) })
+      : leaseEndsOn && t('portfolio.tenancy.leaseEnds', { date: date(leaseEndsOn) }),
+  ];
+
+  return (
+    <Card padded={false}>
+      <Stack row wrap gap={space.sm} style={padded}>
+        <Badge label={t(`portfolio.phase.${phase}`)} tone={phaseTones[phase]} />
+        <Text variant="muted">{dates.filter(Boolean).join(', ')}</Text>
+      </Stack>
+      {members.map((member) => (
+        <MemberRow key={member.id} member={member} removable={editable} />
+      ))}
+      {invites.map((invite) => (
+        <InviteRow key={invite.id} invite={invite} unitLabel={unitLabel} />
+      ))}
+      {phase !== 'ended' && members.length + invites.length === 0 && (
+        <Text tone="neutral" style={padded}>
+          {t(editable ? 'portfolio.nobodyYet' : 'portfolio.nobodyJoined')}
+        </Text>
+      )}
+      {editable && (
+        <Stack key="actions" row wrap gap={space.sm} justify="space-between" style={padded}>
+          <Button icon={UserPlus} label={t('portfolio.invite.add')} onPress={() => setInviting(true)} />
+          <ActionButton
+            kind="secondary"
+            label={t('portfolio.tenancy.end')}
+            endpoint={portfolioApi.endTenancy}
+            params={{ tenancyId: id }}
+            confirm={{ title: t('portfolio.tenancy.endTitle'), hint: t('portfolio.tenancy.endHint') }}
+          />
+          <Sheet open={inviting} title={t('portfolio.invite.add')} onClose={() => setInviting(false)}>
+            <InviteForm tenancyId={id} onDone={() => setInviting(false)} />
+          </Sheet>
+        </Stack>
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,49 @@
+import type { UnitSummary } from '@resident/domain/features/portfolio/contract';
+import DoorClosed from 'lucide-react-native/icons/door-closed';
+import type { ComponentProps, ReactNode } from 'react';
+import { Badge } from '../../../ui/Badge';
+import { Row } from '../../../ui/Row';
+import { t } from '../../../ui/text';
+
+/** What the office may want to act on. A settled household has no badge. */
+function flagOf({ households }: UnitSummary): ComponentProps<typeof Badge> | undefined {
+  if (households.length === 0) return { tone: 'neutral', label: t('portfolio.vacant') };
+  if (households.some(({ phase }) => phase === 'upcoming')) {
+    return { tone: 'info', label: t('portfolio.phase.upcoming') };
+  }
+  const invited = households.reduce((sum, household) => sum + household.invited, 0);
+  if (invited > 0) return { tone: 'warning', label: t('portfolio.invitedCount', { count: invited }) };
+  if (households.some(({ joined }) => joined === 0))
+    return { tone: 'warning', label: t('portfolio.notJoined') };
+  return undefined;
+}
+
+function namesIn({ households }: UnitSummary): string {
+  return households
+    .map(({ phase, names }) => {
+      const listed = names.filter(Boolean).join(', ');
+      return listed && phase === 'upcoming' ? t('portfolio.nextHousehold', { names: listed }) : listed;
+    })
+    .filter(Boolean)
+    .join(' · ');
+}
+
+interface Props {
+  unit: UnitSummary;
+  selected: boolean;
+  onPress: () => void;
+}
+
+export function UnitRow({ unit, ...row }: Props): ReactNode {
+  const flag = flagOf(unit);
+  return (
+    <Row
+      {...row}
+      icon={DoorClosed}
+      tone={unit.households.length === 0 ? 'neutral' : 'accent'}
+      title={t('portfolio.unit', { label: unit.label })}
+      subtitle={namesIn(unit) || t('portfolio.floor', { floor: unit.floor })}
+      trailing={flag && <Badge {...flag} />}
+    />
+  );
+}

@@ -1,0 +1,20 @@
+import type { ReactNode } from 'react';
+import type { ScreenProps } from '../../../core/navigation';
+import { QueryView } from '../../../core/QueryView';
+import { Screen } from '../../../ui/Screen';
+import { t } from '../../../ui/text';
+import { useUnit } from '../queries';
+import { Tenancies } from './Tenancies';
+
+export function UnitScreen({ route, navigation }: ScreenProps<'Unit'>): ReactNode {
+  const query = useUnit(route.params.unitId);
+  return (
+    <Screen
+      title={query.data ? t('portfolio.unit', { label: query.data.label }) : t('portfolio.residents')}
+      onBack={() => navigation.goBack()}
+      onRefresh={query.refetch}
+    >
+      <QueryView query={query}>{(unit) => <Tenancies unit={unit} />}</QueryView>
+    </Screen>
+  );
+}
