@@ -10,11 +10,18 @@ export const id = z.uuid().toLowerCase();
 
 // PostgreSQL stores neither NUL nor half a surrogate pair.
 const unstorable = /[\0\ud800-\udfff]/u;
-const storable = z.string().refine((value) => !unstorable.test(value), says('fields.characters'));
+const invisible = /^[\s\p{Cc}\p{Cf}]*$/u;
+const storable = z
+  .string()
+  .refine((value) => !unstorable.test(value), says('fields.characters'))
+  .overwrite((value) => (invisible.test(value) ? '' : value));
+
+// Later checks never meet huge text, on which a pattern that backtracks would hold up the server.
+const thenStop = { abort: true };
 
 /** Text that may span lines. */
 export function paragraph(min: number, max: number): z.ZodString {
-  return storable.trim().min(min).max(max);
+  return storable.trim().min(min).max(max, thenStop);
 }
 
 /** Text on one line: pasted line breaks and runs of spaces become one space. */
@@ -23,7 +30,7 @@ export function line(min: number, max: number): z.ZodString {
     .overwrite((value) => value.replace(/[\s\p{Cc}]+/gu, ' '))
     .trim()
     .min(min)
-    .max(max);
+    .max(max, thenStop);
 }
 
 /** A field of an edit: left out it keeps its value, and null or blank clears it. */
@@ -46,7 +53,7 @@ export const email = z
   .string()
   .trim()
   .toLowerCase()
-  .max(254)
+  .max(254, thenStop)
   .check(z.regex(z.regexes.html5Email, says('fields.email')))
   .refine((value) => /@.+\./.test(value), says('fields.email'));
 

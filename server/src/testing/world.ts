@@ -20,6 +20,7 @@ export interface World {
   app: FastifyInstance;
   services: Services;
   db: Db;
+  filesFolder: string;
   outbox: Outbox;
   anonymous: Client;
   now: () => Date;
@@ -68,6 +69,7 @@ export async function startWorld({ webRoot, workers, ...overrides }: Options = {
     app,
     services,
     db: services.db,
+    filesFolder: folder,
     outbox,
     anonymous: new Client(url),
     now,

@@ -68,7 +68,7 @@ export const accountsApi = {
     method: 'POST',
     path: `${API}/auth/refresh`,
     access: 'public',
-    body: z.object({ refreshToken: z.string().max(200).optional() }),
+    body: z.object({ refreshToken: line(0, 200).optional() }),
     output: tokens,
   }),
   signOut: endpoint({

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import type { StoredFile } from '@resident/domain/core/files';
+import type { FileType, StoredFile } from '@resident/domain/core/files';
 import { Refusal } from '@resident/domain/core/refusal';
 import type { SqlBool } from 'kysely';
 import type { Actor } from '../access/actor';
@@ -20,6 +20,19 @@ export function thumbnailName(key: string): string {
   return `${key}.thumbnail`;
 }
 
+const extensions: Record<FileType, [string, ...string[]]> = {
+  'image/jpeg': ['.jpg', '.jpeg'],
+  'image/png': ['.png'],
+  'application/pdf': ['.pdf'],
+};
+
+/** A saved download opens by its extension, so a PDF must not be called `lease.html`. */
+function nameFor(given: string, contentType: FileType): string {
+  const fitting = extensions[contentType];
+  const fits = fitting.some((extension) => given.toLowerCase().endsWith(extension));
+  return fits ? given : `${given || 'file'}${fitting[0]}`;
+}
+
 /** Keeps a file, which only its uploader can see until it is attached. */
 export async function storeFile(
   { db, now, services }: Work,
@@ -27,13 +40,13 @@ export async function storeFile(
   name: string,
   { contentType, bytes, thumbnail }: CleanFile,
 ): Promise<StoredFile> {
-  const file = { key: randomUUID(), name: name || 'file', contentType, size: bytes.length };
-  await services.fileStore.put(file.key, bytes);
-  if (thumbnail) await services.fileStore.put(thumbnailName(file.key), thumbnail);
+  const file = { key: randomUUID(), name: nameFor(name, contentType), contentType, size: bytes.length };
   await db
     .insertInto('files')
     .values({ ...file, uploaderId, createdAt: now })
     .execute();
+  await services.fileStore.put(file.key, bytes);
+  if (thumbnail) await services.fileStore.put(thumbnailName(file.key), thumbnail);
   return file;
 }
 

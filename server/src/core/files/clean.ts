@@ -43,6 +43,7 @@ async function cleanImage(original: Buffer, contentType: 'image/jpeg' | 'image/p
 export async function cleanFile(bytes: Buffer): Promise<CleanFile> {
   const { mime = '' } = (await fileTypeFromBuffer(bytes).catch(() => undefined)) ?? {};
   if (mime === 'application/pdf') return { contentType: mime, bytes };
+  if (mime === 'image/apng') return cleanImage(bytes, 'image/png');
   if (mime === 'image/jpeg' || mime === 'image/png') return cleanImage(bytes, mime);
   throw new Refusal(415, /^image\/hei[cf]/.test(mime) ? 'errors.file_heic' : 'errors.file_type', { field });
 }

@@ -1,10 +1,12 @@
-import { mkdir, readFile, writeFile } from 'node:fs/promises';
+import { mkdir, readFile, rm, writeFile } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 
 /** Private bytes by name. Names are ours, never a user's. */
 export interface FileStore {
   put: (name: string, bytes: Buffer) => Promise<void>;
   get: (name: string) => Promise<Buffer>;
+  /** Succeeds when there is nothing of that name. */
+  remove: (name: string) => Promise<void>;
 }
 
 export function diskStore(folder: string): FileStore {
@@ -15,5 +17,6 @@ export function diskStore(folder: string): FileStore {
       await writeFile(pathOf(name), bytes, { mode: 0o600, flush: true });
     },
     get: (name) => readFile(pathOf(name)),
+    remove: (name) => rm(pathOf(name), { force: true }),
   };
 }

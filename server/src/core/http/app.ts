@@ -1,3 +1,4 @@
+import { maxHeaderSize } from 'node:http';
 import multipart from '@fastify/multipart';
 import { API } from '@resident/domain/core/endpoint';
 import { limits } from '@resident/domain/core/limits';
@@ -41,6 +42,8 @@ export async function createApp(
     bodyLimit: limits.jsonBytes,
     trustProxy: options.trustProxy ?? false,
     frameworkErrors: answerError,
+    // Any length that fits in a request reaches validation, which names the parameter.
+    routerOptions: { maxParamLength: maxHeaderSize },
     forceCloseConnections: 'idle',
   });
   acceptEmptyJson(app);

@@ -6,6 +6,7 @@ import type { FastifyRequest } from 'fastify';
 import * as z from 'zod';
 import type { Caller } from '../access/tokens';
 import type { Work } from '../work';
+import { uploadDigest } from './upload';
 
 const header = z.object({ 'Idempotency-Key': line(1, 200) });
 
@@ -19,7 +20,8 @@ export async function once<Answer>(
   const given = request.headers['idempotency-key'];
   if (given === undefined) return run();
   const key = validate(header, { 'Idempotency-Key': given })['Idempotency-Key'];
-  const fingerprint = hash('sha256', JSON.stringify([request.method, request.url, body]), 'base64url');
+  const content = [request.method, request.url, body ?? uploadDigest(request)];
+  const fingerprint = hash('sha256', JSON.stringify(content), 'base64url');
 
   // A twin that is still running holds this row, so we wait here for its outcome.
   const claimed = await db

@@ -1,3 +1,4 @@
+import { createServer, type Server } from 'node:http';
 import websocket from '@fastify/websocket';
 import { id } from '@resident/domain/core/fields';
 import { limits } from '@resident/domain/core/limits';
@@ -112,6 +113,20 @@ function serve(socket: WebSocket, hub: Hub, services: Services, guards: Map<stri
   });
 }
 
+/** Passes on upgrades of the live path. On any other route the plugin would leave the connection open for ever. */
+function liveUpgrades(server: Server): Server {
+  const relay = createServer();
+  server.on('upgrade', (request, socket, head) => {
+    if (request.method === 'GET' && request.url?.split('?', 1)[0] === livePath) {
+      relay.emit('upgrade', request, socket, head);
+      return;
+    }
+    const close = (): void => void socket.destroy();
+    socket.on('error', close).end('HTTP/1.1 400 Bad Request\r\nConnection: close\r\n\r\n', close);
+  });
+  return relay;
+}
+
 /** The live socket. A client sends its token in the first frame, never in the URL. */
 export async function mountLive(
   app: FastifyInstance,
@@ -121,7 +136,13 @@ export async function mountLive(
   const hub = new Hub();
   await services.database.listen(liveChannel, {
     onMessage: (payload) => {
-      hub.deliver(JSON.parse(payload) as LiveEvent);
+      try {
+        hub.deliver(JSON.parse(payload) as LiveEvent);
+      } catch (error) {
+        // Thrown from here it would end the process. It may have been a revocation, so everyone starts afresh.
+        services.log.warn({ err: error }, 'A live event could not be delivered');
+        hub.resync();
+      }
     },
     onGap: () => {
       hub.resync();
@@ -129,7 +150,7 @@ export async function mountLive(
   });
 
   await app.register(websocket, {
-    options: { maxPayload: limits.socketFrameBytes },
+    options: { maxPayload: limits.socketFrameBytes, server: liveUpgrades(app.server) },
     // An oversized or broken frame is the client's fault, and `ws` has already told it so.
     errorHandler: () => undefined,
   });

@@ -83,6 +83,7 @@ export const adminHandlers: Handler[] = [
   }),
 
   write(adminApi.saveBuilding, async (work, { params: { buildingId }, body }) => {
+    await getBuilding(work.db, buildingId);
     await claimName(work, body.name, buildingId);
     const saved = await work.db
       .updateTable('buildings')
@@ -159,6 +160,7 @@ export const adminHandlers: Handler[] = [
   }),
 
   write(adminApi.removeStaff, async (work, { params: { buildingId, staffId } }) => {
+    await getBuilding(work.db, buildingId);
     const removed = await work.db
       .updateTable('memberships as m')
       .from('users as u')

@@ -1,0 +1,81 @@
+import { portfolioApi as api } from '@resident/domain/features/portfolio/contract';
+import type { Resident } from '../people';
+import { type FeatureScenes, scene } from '../scene';
+import { inBuilding, managers, staff, type Stage, unique } from '../stage';
+
+const managing = { allowed: managers, hints: staff };
+
+function newHousehold({ building }: Stage): Promise<Resident> {
+  return building.resident(`9-${unique()}`);
+}
+
+async function openInvite(stage: Stage): Promise<{ params: { inviteId: string } }> {
+  const { manager, resident } = stage.cast;
+  const { id, inviteCode } = await manager.call(api.invite, {
+    params: { tenancyId: resident.tenancyId },
+    body: { email: `${unique()}@example.com` },
+  });
+  stage.marker('invite code', managers, inviteCode);
+  stage.hide(inviteCode, managers);
+  return { params: { inviteId: stage.hide(id, managers) } };
+}
+
+export const portfolio: FeatureScenes = {
+  async furnish(stage) {
+    const { resident, previousTenant } = stage.cast;
+    stage.marker('building', inBuilding, stage.building.name);
+    stage.marker('previous tenant', ['previousTenant', ...managers], previousTenant.email);
+    stage.hide(resident.tenancyId, ['resident', ...staff]);
+    await openInvite(stage);
+  },
+  scenes: [
+    scene(api.redeemInvite, {
+      about: "bound to the neighbour's address",
+      allowed: ['neighbour'],
+      hints: ['neighbour', ...staff],
+      async prepare(stage) {
+        const { manager, neighbour } = stage.cast;
+        const { inviteCode } = await manager.call(api.invite, {
+          params: { tenancyId: (await newHousehold(stage)).tenancyId },
+          body: { email: neighbour.email },
+        });
+        return { body: { inviteCode } };
+      },
+    }),
+    scene(api.listUnits, { allowed: [...staff, 'otherManager'] }),
+    scene(api.listUnits, {
+      about: 'searched',
+      allowed: [...staff, 'otherManager'],
+      prepare: () => ({ query: { search: 'resident' } }),
+    }),
+    scene(api.getUnit, {
+      allowed: [...managers, 'desk'],
+      prepare: ({ cast }) => ({ params: { unitId: cast.resident.unitId } }),
+    }),
+    scene(api.startTenancy, {
+      ...managing,
+      prepare: async ({ building }) => ({
+        body: { unitId: await building.unit(`9-${unique()}`), startsOn: '2027-01-01' },
+      }),
+    }),
+    scene(api.endTenancy, {
+      ...managing,
+      prepare: async (stage) => ({ params: { tenancyId: (await newHousehold(stage)).tenancyId } }),
+    }),
+    scene(api.invite, {
+      ...managing,
+      prepare: ({ cast }) => ({
+        params: { tenancyId: cast.resident.tenancyId },
+        body: { name: 'Sam Reyes', email: `${unique()}@example.com` },
+      }),
+    }),
+    scene(api.resendInvite, { ...managing, prepare: openInvite }),
+    scene(api.revokeInvite, { ...managing, prepare: openInvite }),
+    scene(api.removeMember, {
+      ...managing,
+      prepare: async ({ building, cast }) => ({
+        params: { memberId: (await building.roommate(cast.resident)).membershipId },
+      }),
+    }),
+  ],
+};

@@ -1,0 +1,22 @@
+import { readdir } from 'node:fs/promises';
+import { sql } from 'kysely';
+import type { World } from './world';
+
+/** A digest of each table, the job queue, stored files and sent mail. Attempt counters are left out. */
+export async function everythingStored({ db, filesFolder, outbox }: World): Promise<Record<string, unknown>> {
+  const { rows: tables } = await sql<{ name: string }>`
+    select schemaname || '.' || tablename as name from pg_tables
+    where schemaname = 'public' and tablename <> 'attempts'`.execute(db);
+  const digests = [...tables.map(({ name }) => name), 'pgboss.job'].map(
+    (name) => sql`
+      select ${sql.lit(name)} as name, md5(string_agg(t::text, '' order by t::text)) as digest
+      from ${sql.table(name)} t`,
+  );
+  const { rows } = await sql<{ name: string; digest: string | null }>`
+    ${sql.join(digests, sql` union all `)}`.execute(db);
+  return {
+    ...Object.fromEntries(rows.map(({ name, digest }) => [name, digest])),
+    files: (await readdir(filesFolder, { recursive: true })).length,
+    sent: outbox.mail.length + outbox.push.length,
+  };
+}
