@@ -11,9 +11,13 @@ export async function keptOnDevice(page: Page): Promise<string> {
   return JSON.stringify([stored, rest]);
 }
 
-/** Waits until the app itself and these words are saved, then cuts the network. */
-export async function goOffline(page: Page, ...saved: string[]): Promise<void> {
-  await page.evaluate(async () => void (await navigator.serviceWorker.ready));
+/** Waits until the app itself and these words are saved. */
+export async function savedOnDevice(page: Page, ...saved: string[]): Promise<void> {
+  await expect.poll(() => page.evaluate(() => navigator.serviceWorker.controller?.state)).toBe('activated');
   for (const words of saved) await expect.poll(() => keptOnDevice(page)).toContain(words);
+}
+
+export async function goOffline(page: Page, ...saved: string[]): Promise<void> {
+  await savedOnDevice(page, ...saved);
   await page.context().setOffline(true);
 }

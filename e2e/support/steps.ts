@@ -34,3 +34,15 @@ export async function signIn(page: Page, world: World, email: string): Promise<v
   await button(page, 'Sign in').click();
   await expect(code).toBeHidden();
 }
+
+export async function openProfile(page: Page): Promise<void> {
+  await goTo(page, 'More');
+  await button(page, /Profile/).click();
+  await expect(button(page, 'Sign out')).toBeVisible();
+}
+
+export async function signOut(page: Page): Promise<void> {
+  await openProfile(page);
+  await button(page, 'Sign out').click();
+  await expect(field(page, 'Email')).toBeVisible();
+}
