@@ -1,3 +1,4 @@
+import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { readdirSync, writeFileSync } from 'node:fs';
 import { get } from 'node:http';
@@ -6,7 +7,7 @@ import { accountsApi } from '@resident/domain/features/accounts/contract';
 import { maintenanceApi } from '@resident/domain/features/maintenance/contract';
 import { afterAll, beforeAll, expect, test, vi } from 'vitest';
 import { Client } from '../testing/client';
-import { cleanUpCommands, demoOutbox, newFolder, resident, signInAt } from '../testing/command';
+import { cleanUpCommands, demoOutbox, main, newFolder, resident, signInAt } from '../testing/command';
 import { freePort } from '../testing/ports';
 
 vi.setConfig({ testTimeout: 180_000, hookTimeout: 180_000 });
@@ -92,4 +93,15 @@ test.each([
   expect(await new Client(url, maya.accessToken, maya.membershipId).call(maintenanceApi.list)).toEqual(
     before,
   );
+});
+
+test('stopping npm stops the demo, even if its shell keeps the signal', async () => {
+  await demo.stop();
+  const shell = spawn('/bin/sh', ['-c', '"$0" --import tsx "$1" demo; exit', process.execPath, main], {
+    env: { DATA_DIR, PORT: '0', npm_lifecycle_event: 'start' },
+  });
+  await once(shell.stdout, 'data');
+  expect(readdirSync(join(DATA_DIR, 'lock'))).toHaveLength(1);
+  shell.kill();
+  await expect.poll(() => readdirSync(join(DATA_DIR, 'lock'))).toEqual([]);
 });

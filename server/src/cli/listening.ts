@@ -32,6 +32,15 @@ export async function checkAddress(wanted: Address): Promise<Address> {
   return { host: wanted.host, port };
 }
 
+/** npm signals only the shell between it and us, and some shells die without passing the signal on. */
+function whenNpmStops(stop: () => void): void {
+  if (!['start', 'resident'].includes(process.env.npm_lifecycle_event ?? '')) return;
+  const shell = process.ppid;
+  setInterval(() => {
+    if (process.ppid !== shell) stop();
+  }, 200).unref();
+}
+
 /** Resolves at the first signal to stop. Repeats are ignored, since npm passes on the terminal's as well. */
 export function stopSignal(): Promise<void> {
   return new Promise((resolve) => {
@@ -40,6 +49,7 @@ export function stopSignal(): Promise<void> {
       resolve();
     };
     for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) process.on(signal, stop);
+    whenNpmStops(stop);
   });
 }
 

@@ -23,7 +23,7 @@ interface Running {
   stop: (signal?: NodeJS.Signals) => Promise<Outcome>;
 }
 
-const main = join(import.meta.dirname, '../cli/main.ts');
+export const main = join(import.meta.dirname, '../cli/main.ts');
 const started: Running[] = [];
 const folders: string[] = [];
 
