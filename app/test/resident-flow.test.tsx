@@ -120,7 +120,7 @@ test('a photo that fails holds the request back until it is retried or removed',
     await takePhoto(path);
   }
   await screen.findByRole('button', { name: 'Upload Photo 2 again' });
-  expect(screen.getByText('Upload a JPEG, PNG or PDF file.')).toBeOnTheScreen();
+  expect(screen.getByText('Only JPEG and PNG photos can be added here.')).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Send request' })).toBeDisabled();
 
   await press('Remove Photo 2');

@@ -72,7 +72,9 @@ export function useUploads(field: KeysField, most: number): Uploads {
       latest.current.onChange(latest.current.value);
       discard(file);
     } catch (error) {
-      show({ file, progress: 0, error: asApiError(error).message });
+      // The server's own wording offers PDFs too.
+      const { code, message } = asApiError(error);
+      show({ file, progress: 0, error: code === 'file_type' ? t('errors.file_not_photo') : message });
     }
   }
 

@@ -24,7 +24,12 @@ type Values = { kind: (typeof kinds)[number]; text: string; photoKeys: string[] 
 // The kind is part of the draft, so that a half-written note never comes back as a reply.
 const blank: Values = { kind: 'comment', text: '', photoKeys: [] };
 
-export function Composer({ request }: { request: RequestDetail }): ReactNode {
+interface Props {
+  request: RequestDetail;
+  onSent?: () => void;
+}
+
+export function Composer({ request, onSent }: Props): ReactNode {
   const colors = useColors();
   const staff = useCan('requests.work');
   const actions = { comment: useAction(maintenanceApi.comment), note: useAction(maintenanceApi.note) };
@@ -37,6 +42,7 @@ export function Composer({ request }: { request: RequestDetail }): ReactNode {
       form.reset();
       form.field('kind').onChange(form.values.kind);
       toast(t(`maintenance.composer.sent.${form.values.kind}`));
+      onSent?.();
     },
   });
   const uploads = useUploads(form.field('photoKeys'), mostPhotos);
@@ -85,4 +91,4 @@ export function Composer({ request }: { request: RequestDetail }): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ input: { flex: 1 } });
+const styles = StyleSheet.create({ input: { flex: 1, lineHeight: 22 } });

@@ -1,4 +1,3 @@
-import { StackActions, useNavigation } from '@react-navigation/native';
 import type { RequestDetail } from '@resident/domain/features/maintenance/contract';
 import { type ReactNode, useState } from 'react';
 import { useCan } from '../../core/membership';
@@ -10,8 +9,7 @@ import { toast } from '../../ui/toast';
 import { useRequest } from './queries';
 import { RequestForm } from './RequestForm';
 
-export function NewRequestScreen({ route }: ScreenProps<'NewRequest'>): ReactNode {
-  const navigation = useNavigation();
+export function NewRequestScreen({ route, navigation }: ScreenProps<'NewRequest'>): ReactNode {
   const followsId = route.params?.followsId;
   const canRead = useCan('requests.read');
   const [lastSentId, setLastSentId] = useState<string>();
@@ -19,7 +17,7 @@ export function NewRequestScreen({ route }: ScreenProps<'NewRequest'>): ReactNod
   function onSent({ id, number }: RequestDetail): void {
     toast(t('maintenance.form.sent', { number }));
     // The desk logs repairs but may not read them, so it gets a fresh form for the next.
-    if (canRead) navigation.dispatch(StackActions.replace('Request', { requestId: id }));
+    if (canRead) navigation.replace('Request', { requestId: id });
     else setLastSentId(id);
   }
 

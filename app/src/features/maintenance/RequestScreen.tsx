@@ -1,4 +1,3 @@
-import { StackActions, useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import type { ScreenProps } from '../../core/navigation';
 import { QueryView } from '../../core/QueryView';
@@ -11,11 +10,10 @@ import { useRequest } from './queries';
 import { RequestOverview } from './RequestOverview';
 import { Timeline } from './Timeline';
 
-export function RequestScreen({ route }: ScreenProps<'Request'>): ReactNode {
-  const navigation = useNavigation();
+export function RequestScreen({ route, navigation }: ScreenProps<'Request'>): ReactNode {
   const query = useRequest(route.params.requestId);
   const shown = query.error?.refused ? undefined : query.data;
-  const open = (requestId: string): void => navigation.dispatch(StackActions.push('Request', { requestId }));
+  const open = (requestId: string): void => navigation.push('Request', { requestId });
 
   return (
     <Screen

@@ -1,7 +1,7 @@
-import { useNavigation } from '@react-navigation/native';
 import Plus from 'lucide-react-native/icons/plus';
 import Wrench from 'lucide-react-native/icons/wrench';
 import type { ReactNode } from 'react';
+import type { ScreenProps } from '../../core/navigation';
 import { useOnline } from '../../core/online';
 import { PagedList } from '../../core/PagedList';
 import { Button } from '../../ui/Button';
@@ -12,8 +12,7 @@ import { EmergencyLine } from './EmergencyLine';
 import { useRequests } from './queries';
 import { RequestRow } from './surface';
 
-export function RequestsScreen(): ReactNode {
-  const navigation = useNavigation();
+export function RequestsScreen({ navigation }: ScreenProps<'Requests'>): ReactNode {
   const requests = useRequests('all');
   const online = useOnline();
   return (

@@ -6,7 +6,6 @@ import { useStanding } from '../../core/membership';
 import { Submit } from '../../core/Submit';
 import { useAction } from '../../core/useAction';
 import { useForm } from '../../core/useForm';
-import { Divider } from '../../ui/Divider';
 import { Stars } from '../../ui/Stars';
 import { t } from '../../ui/text';
 
@@ -38,7 +37,6 @@ function RatingForm({ requestId }: { requestId: string }): ReactNode {
   });
   return (
     <>
-      <Divider />
       <Stars label={t('maintenance.detail.rateTitle')} {...form.field('rating')} />
       <Submit form={form} label={t('maintenance.detail.sendRating')} />
     </>

@@ -16,7 +16,7 @@ export const categoryIcons: Record<RequestCategory, LucideIcon> = {
   other: Wrench,
 };
 
-const longestHeadline = 60;
+const longestHeadline = 48;
 
 /** The start of the description, cut between words, to stand for the request in a list. */
 export function headline({ description }: RequestSummary): string {

@@ -12,6 +12,7 @@ import { Notice } from '../../../ui/Notice';
 import { Screen } from '../../../ui/Screen';
 import { SplitView } from '../../../ui/SplitView';
 import { t } from '../../../ui/text';
+import { space } from '../../../ui/theme';
 import { useLayout } from '../../../ui/useLayout';
 import { useRequestCounts, useRequests } from '../queries';
 import { RequestRow } from '../surface';
@@ -60,7 +61,7 @@ export function QueueScreen({ route, navigation }: ScreenProps<'Queue'>): ReactN
     />
   );
   const detail = (
-    <Card style={{ flex: 1 }}>
+    <Card style={{ flex: 1, marginBottom: space.lg }}>
       {chosenId === undefined ? (
         <Notice icon={Wrench} title={t('maintenance.select')} />
       ) : (

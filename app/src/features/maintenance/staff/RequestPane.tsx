@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { type ComponentRef, type ReactNode, useRef } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { QueryView } from '../../../core/QueryView';
 import { Divider } from '../../../ui/Divider';
@@ -17,11 +17,16 @@ interface Props {
 
 /** The chosen request, beside the queue. */
 export function RequestPane({ requestId, onOpen }: Props): ReactNode {
+  const scroller = useRef<ComponentRef<typeof ScrollView>>(null);
   return (
     <QueryView query={useRequest(requestId)}>
       {(request) => (
         <View style={styles.pane}>
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+          <ScrollView
+            ref={scroller}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={styles.content}
+          >
             <View>
               <Text variant="muted">{t('maintenance.numbered', { number: request.number })}</Text>
               <RequestOverview request={request} onOpen={onOpen} />
@@ -30,7 +35,7 @@ export function RequestPane({ requestId, onOpen }: Props): ReactNode {
           </ScrollView>
           <Divider />
           <View style={styles.composer}>
-            <Composer request={request} />
+            <Composer request={request} onSent={() => scroller.current?.scrollToEnd()} />
           </View>
         </View>
       )}
