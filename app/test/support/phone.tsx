@@ -1,4 +1,4 @@
-import { afterEach } from '@jest/globals';
+import { afterEach, beforeEach } from '@jest/globals';
 import { cleanup, fireEvent, render, screen } from '@testing-library/react-native';
 import { Dimensions } from 'react-native';
 import { queryClient } from '../../src/core/cache';
@@ -9,6 +9,8 @@ import { signInCode } from './backstage';
 const size = { width: 390, height: 844, scale: 3, fontScale: 1 };
 Dimensions.set({ window: size, screen: size });
 
+// A real server answers when it likes, so updates cannot all be wrapped in `act`.
+beforeEach(() => void Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false }));
 afterEach(async () => {
   await cleanup();
   await forgetSession();

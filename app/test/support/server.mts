@@ -16,7 +16,6 @@ async function building() {
   return {
     manager: { accessToken, membershipId, email },
     resident: { email: resident.email, tenancyId: resident.tenancyId },
-    desk: { email: (await added.staff('desk')).email },
   };
 }
 

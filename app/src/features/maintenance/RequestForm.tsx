@@ -54,6 +54,10 @@ export function RequestForm({ follows, onSent }: Props): ReactNode {
   });
   const uploads = useUploads(form.field('photoKeys'), mostPhotos);
   const atHome: boolean = form.values.place === 'home';
+  // On a phone the field at fault may have scrolled out of sight of the button.
+  const faulty = (Object.keys(form.values) as (keyof typeof form.values)[]).some(
+    (name) => form.field(name).error,
+  );
 
   return (
     <Stack gap={space.lg}>
@@ -101,7 +105,11 @@ export function RequestForm({ follows, onSent }: Props): ReactNode {
         placeholder={t('maintenance.form.preferredTimeExample')}
         {...form.field('preferredTime')}
       />
-      <Submit form={form} label={t('maintenance.form.submit')} blocked={uploads.blocked} />
+      <Submit
+        form={{ ...form, error: form.error ?? (faulty ? t('errors.invalid') : undefined) }}
+        label={t('maintenance.form.submit')}
+        blocked={uploads.blocked}
+      />
     </Stack>
   );
 }
