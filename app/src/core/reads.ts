@@ -61,7 +61,7 @@ export function useList<E extends Endpoint>(
     queryKey: [...queryKey, 'pages'],
     initialPageParam: null as string | null,
     queryFn: ({ pageParam: cursor }) =>
-      call(endpoint, { ...given, query: { ...(given.query as object), cursor } } as Given<E>) as Promise<
+      call(endpoint, { ...given, query: { ...(given.query ?? {}), cursor } } as Given<E>) as Promise<
         Page<ItemOf<E>>
       >,
     getNextPageParam: ({ nextCursor }) => nextCursor,

@@ -74,13 +74,12 @@ export async function withToken<Result>(attempt: (token: string) => Promise<Resu
   }
 }
 
-/** Signing out here always works. Everywhere needs the server, and fails without it. */
-export async function signOut(everywhere = false): Promise<void> {
+/** Signing out here always works. Offline, the server is told later. */
+export async function signOut(): Promise<void> {
   let unfinished = false;
   try {
-    await withToken((token) => send(accountsApi.signOut, { body: { everywhere } }, token));
+    await withToken((token) => send(accountsApi.signOut, { body: {} }, token));
   } catch (error) {
-    if (everywhere) throw error;
     unfinished = !asApiError(error).refused;
   }
   unfinishedToken = unfinished ? (await tokenStore.load())?.refreshToken : undefined;

@@ -1,0 +1,77 @@
+import { useNavigation } from '@react-navigation/native';
+import { firstName } from '@resident/domain/features/accounts/rules';
+import { homeApi } from '@resident/domain/features/home/contract';
+import { partOfDay } from '@resident/domain/features/home/rules';
+import Phone from 'lucide-react-native/icons/phone';
+import Plus from 'lucide-react-native/icons/plus';
+import Siren from 'lucide-react-native/icons/siren';
+import type { ReactNode } from 'react';
+import { Linking } from 'react-native';
+import { placeName, useMembership, useNow } from '../../core/membership';
+import { QueryView } from '../../core/QueryView';
+import { useMe, useRead } from '../../core/reads';
+import { Card } from '../../ui/Card';
+import { Row } from '../../ui/Row';
+import { Screen } from '../../ui/Screen';
+import { Section } from '../../ui/Section';
+import { t } from '../../ui/text';
+import { RequestRow } from '../maintenance/surface';
+
+const dial = (phone: string) => (): void =>
+  void Linking.openURL(`tel:${phone.replace(/x|ext/i, ',').replace(/[^\d+,]/g, '')}`);
+
+export function HomeScreen(): ReactNode {
+  const navigation = useNavigation();
+  const membership = useMembership();
+  const { timezone, officePhone, emergencyPhone, isSample } = membership.building;
+  const name = firstName(useMe().data?.name ?? '');
+  const home = useRead(homeApi.get);
+  const open = (screen: 'Request' | 'NewRequest', params?: object): void =>
+    navigation.navigate('RequestsTab', { screen, params, initial: false });
+
+  return (
+    <Screen
+      title={t(`home.greeting.${partOfDay(timezone, useNow())}`, { name })}
+      eyebrow={placeName(membership) + (isSample ? ` · ${t('portfolio.sample')}` : '')}
+      onRefresh={home.refetch}
+    >
+      <QueryView query={home}>
+        {({ requests }) => (
+          <Card padded={false}>
+            {requests.map((request) => (
+              <RequestRow
+                key={request.id}
+                request={request}
+                onPress={() => open('Request', { requestId: request.id })}
+              />
+            ))}
+            <Row
+              icon={Plus}
+              title={t('home.reportRepair')}
+              subtitle={t('home.reportRepairHint')}
+              onPress={() => open('NewRequest')}
+            />
+          </Card>
+        )}
+      </QueryView>
+      {(officePhone ?? emergencyPhone) !== null && (
+        <Section title={t('home.building')}>
+          <Card padded={false}>
+            {officePhone !== null && (
+              <Row icon={Phone} title={t('home.office')} subtitle={officePhone} onPress={dial(officePhone)} />
+            )}
+            {emergencyPhone !== null && (
+              <Row
+                icon={Siren}
+                tone="danger"
+                title={t('home.emergency')}
+                subtitle={emergencyPhone}
+                onPress={dial(emergencyPhone)}
+              />
+            )}
+          </Card>
+        </Section>
+      )}
+    </Screen>
+  );
+}

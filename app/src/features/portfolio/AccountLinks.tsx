@@ -1,0 +1,34 @@
+import { useNavigation } from '@react-navigation/native';
+import KeyRound from 'lucide-react-native/icons/key-round';
+import Settings from 'lucide-react-native/icons/settings';
+import User from 'lucide-react-native/icons/user';
+import type { ReactNode } from 'react';
+import { useMe } from '../../core/reads';
+import { Card } from '../../ui/Card';
+import { Row } from '../../ui/Row';
+import { t } from '../../ui/text';
+
+/** Where a person can go whichever residence they are in. */
+export function AccountLinks({ children }: { children?: ReactNode }): ReactNode {
+  const navigation = useNavigation();
+  const { name, isAdmin } = useMe().data ?? {};
+  return (
+    <Card padded={false}>
+      {isAdmin && (
+        <Row
+          icon={Settings}
+          title={t('portfolio.admin.area')}
+          onPress={() => navigation.navigate('Buildings')}
+        />
+      )}
+      <Row
+        icon={User}
+        title={t('accounts.profile')}
+        subtitle={name}
+        onPress={() => navigation.navigate('Profile')}
+      />
+      {children}
+      <Row icon={KeyRound} title={t('portfolio.joinAnother')} onPress={() => navigation.navigate('Join')} />
+    </Card>
+  );
+}

@@ -1,0 +1,42 @@
+import { standingOf } from '@resident/domain/core/roles';
+import Building from 'lucide-react-native/icons/building';
+import House from 'lucide-react-native/icons/house';
+import type { ReactNode } from 'react';
+import type { ScreenProps } from '../../core/navigation';
+import { useMe } from '../../core/reads';
+import { Card } from '../../ui/Card';
+import { Row } from '../../ui/Row';
+import { Screen } from '../../ui/Screen';
+import { t } from '../../ui/text';
+import { AccountLinks } from './AccountLinks';
+
+export function PickerScreen({ navigation }: ScreenProps<'Picker'>): ReactNode {
+  const { memberships = [] } = useMe().data ?? {};
+  const cameFromPlace = navigation.getState().routes[0]?.name === 'Place';
+  return (
+    <Screen
+      title={t('portfolio.choose')}
+      width="narrow"
+      onBack={cameFromPlace ? () => navigation.goBack() : undefined}
+    >
+      {memberships.length > 0 && (
+        <Card padded={false}>
+          {memberships.map((membership) => (
+            <Row
+              key={membership.id}
+              icon={membership.unit ? House : Building}
+              title={membership.building.name}
+              subtitle={[membership.unit?.label, t(`roles.${standingOf(membership)}`)]
+                .filter(Boolean)
+                .join(' · ')}
+              onPress={() =>
+                navigation.reset({ routes: [{ name: 'Place', params: { membershipId: membership.id } }] })
+              }
+            />
+          ))}
+        </Card>
+      )}
+      <AccountLinks />
+    </Screen>
+  );
+}
