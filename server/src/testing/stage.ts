@@ -91,7 +91,7 @@ export class Stage {
   /** The same person on a second device, so that a call which signs them out spares the cast. */
   async onAnotherDevice(part: Part): Promise<Client> {
     const client = this.cast[part];
-    return 'userId' in client ? signInAgain(this.world, client as Person) : client;
+    return 'userId' in client ? signInAgain(this.world, client) : client;
   }
 }
 

@@ -154,7 +154,7 @@ export async function mountLive(
     // An oversized or broken frame is the client's fault, and `ws` has already told it so.
     errorHandler: () => undefined,
   });
-  app.get(livePath, { websocket: true }, (socket, request) => {
+  app.get(livePath, { websocket: true }, (socket: WebSocket, request) => {
     if (isForeignOrigin(request, services.publicUrl)) socket.close(closeCodes.badFrame);
     else serve(socket, hub, services, guards);
   });
