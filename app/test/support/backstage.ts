@@ -5,6 +5,7 @@ interface Building {
   manager: { accessToken: string; membershipId: string; email: string };
   /** Lives in 4B. */
   resident: { email: string; tenancyId: string };
+  desk: { email: string };
 }
 
 async function ask<Answer>(path: string) {

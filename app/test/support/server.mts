@@ -16,6 +16,7 @@ async function building() {
   return {
     manager: { accessToken, membershipId, email },
     resident: { email: resident.email, tenancyId: resident.tenancyId },
+    desk: { email: (await added.staff('desk')).email },
   };
 }
 

@@ -23,11 +23,12 @@ export function NewRequestScreen({ route, navigation }: ScreenProps<'NewRequest'
 
   return (
     <Screen
+      key={lastSentId}
       title={t(canRead ? 'maintenance.new' : 'maintenance.logRepair')}
       onBack={canRead ? () => navigation.goBack() : undefined}
     >
       {followsId === undefined ? (
-        <RequestForm key={lastSentId} onSent={onSent} />
+        <RequestForm onSent={onSent} />
       ) : (
         <FollowUpForm followsId={followsId} onSent={onSent} />
       )}

@@ -34,7 +34,7 @@ export function RequestForm({ follows, onSent }: Props): ReactNode {
     schema: maintenanceApi.create.body,
     draft: `request:${follows?.id ?? 'new'}`,
     initial: {
-      place: (follows?.unitLabel === null ? 'commonArea' : 'home') as (typeof places)[number],
+      place: follows?.unitLabel === null ? 'commonArea' : 'home',
       household: null as { unitId: string; tenancyId: string | null } | null,
       category: follows?.category ?? null,
       location: follows?.location ?? '',
@@ -49,7 +49,10 @@ export function RequestForm({ follows, onSent }: Props): ReactNode {
       // The server would take a missing home for a common area.
       if (household === null) throw new Refusal(400, 'fields.required', { field: 'household' });
       const { unitId, tenancyId } = household ?? {};
-      onSent(await create.run({ body: { ...valid, unitId, tenancyId, followsId: follows?.id } }));
+      const request = await create.run({ body: { ...valid, unitId, tenancyId, followsId: follows?.id } });
+      // First, or the next form would start from this one's draft.
+      form.reset();
+      onSent(request);
     },
   });
   const uploads = useUploads(form.field('photoKeys'), mostPhotos);

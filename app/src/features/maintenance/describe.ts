@@ -18,9 +18,11 @@ export const categoryIcons: Record<RequestCategory, LucideIcon> = {
 
 const longestHeadline = 48;
 
-/** The start of the description, cut between words, to stand for the request in a list. */
-export function headline({ description }: RequestSummary): string {
-  const letters = Array.from(description.replace(/\s+/g, ' '));
+/** The description's first sentence, cut between words if long, to stand for the request in a list. */
+export function headline({ description }: Pick<RequestSummary, 'description'>): string {
+  // A very short opening, such as a greeting, says too little.
+  const opening = description.replace(/\s+/g, ' ').replace(/^(.{15,}?)\.( .*)?$/, '$1');
+  const letters = Array.from(opening);
   if (letters.length <= longestHeadline) return letters.join('');
   const start = letters.slice(0, longestHeadline).join('');
   return `${start.replace(/[.,;:]? \S{0,20}$/, '')}…`;
