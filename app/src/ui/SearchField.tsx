@@ -29,7 +29,7 @@ export function SearchField({ label, value, onChange }: Props): ReactElement {
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"
-        style={[look, styles.input]}
+        style={{ ...look, paddingHorizontal: touchTarget }}
       />
       <View aria-hidden style={styles.icon}>
         <Search size={18} color={colors.muted} />
@@ -45,7 +45,7 @@ export function SearchField({ label, value, onChange }: Props): ReactElement {
 
 const styles = StyleSheet.create({
   frame: { justifyContent: 'center' },
-  input: { paddingLeft: 40, paddingRight: touchTarget },
-  icon: { position: 'absolute', left: space.md, pointerEvents: 'none' },
+
+  icon: { position: 'absolute', left: space.lg, pointerEvents: 'none' },
   clear: { position: 'absolute', right: 0 },
 });

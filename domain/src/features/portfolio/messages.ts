@@ -56,6 +56,7 @@ export const portfolioMessages = {
     sendEmail: 'Email the invite now',
     create: 'Create invite',
     anyone: 'Anyone with the code',
+    invited: 'Invited',
     expires: 'Expires {{date}}',
     expired: 'Expired',
     share: 'Share',

@@ -15,6 +15,7 @@ export function BuildingsScreen({ navigation }: ScreenProps<'Buildings'>): React
   return (
     <Screen
       title={t('portfolio.admin.buildings')}
+      onBack={() => navigation.goBack()}
       scroll={false}
       actions={
         <Button

@@ -49,7 +49,7 @@ function StaffRow({ buildingId, person }: { buildingId: string; person: StaffMem
     <Row
       icon={User}
       title={name}
-      subtitle={[t(`roles.${person.role}`), person.name && person.email].filter(Boolean).join(' · ')}
+      subtitle={[t(`roles.${person.role}`), person.name && person.email].filter(Boolean).join('\n')}
       trailing={
         person.isAdmin && person.role === 'manager' ? (
           <Badge tone="neutral" label={t('portfolio.admin.areaHint')} />

@@ -36,10 +36,8 @@ export function InviteRow({ invite, unitLabel }: { invite: Invite; unitLabel: st
       <Row
         icon={Mail}
         tone={expired ? 'neutral' : 'warning'}
-        title={name ?? email ?? t('portfolio.invite.anyone')}
-        subtitle={[name && email, !expired && t('portfolio.invite.expires', { date })]
-          .filter(Boolean)
-          .join('\n')}
+        title={name ?? t(email ? 'portfolio.invite.invited' : 'portfolio.invite.anyone')}
+        subtitle={[email, !expired && t('portfolio.invite.expires', { date })].filter(Boolean).join('\n')}
         trailing={
           expired ? (
             <Badge tone="danger" label={t('portfolio.invite.expired')} />
