@@ -53,7 +53,7 @@ test('5. Request validation and tracking: both sides follow it live', async ({ b
   const chooser = page.waitForEvent('filechooser');
   await button(page, 'Add photo').click();
   await (await chooser).setFiles({ name: 'tap.jpg', mimeType: 'image/jpeg', buffer: await jpeg() });
-  await expect(button(page, 'Remove tap.jpg')).toBeVisible();
+  await expect(button(page, 'Remove Photo 1')).toBeVisible();
   await button(page, 'Send request').click();
   const timeline = page.getByRole('list', { name: 'Timeline' });
   await expect(timeline.getByRole('listitem')).toHaveText([/^Submitted/]);

@@ -1,4 +1,3 @@
-import { join } from 'node:path';
 import { type BrowserContext, test as base, expect, type Page } from '@playwright/test';
 import { addBuilding, type TestBuilding } from '@resident/server/testing/people';
 import { startWorld, type World } from '@resident/server/testing/world';
@@ -9,8 +8,6 @@ interface Fixtures {
   /** Opens the app in a browser of its own, and signs this address in with an emailed code. */
   openAs: (person: { email: string }) => Promise<Page>;
 }
-
-const webRoot = join(import.meta.dirname, '../../dist/web');
 
 /** Collects uncaught errors, and whatever the content security policy blocked. */
 function watchFaults(context: BrowserContext, faults: string[]): void {
@@ -26,7 +23,7 @@ function watchFaults(context: BrowserContext, faults: string[]): void {
 export const test = base.extend<Fixtures, { world: World }>({
   world: [
     async ({ browserName: _ }, provide) => {
-      const world = await startWorld({ webRoot, workers: true });
+      const world = await startWorld({ webRoot: process.env.TEST_WEB_ROOT, workers: true });
       await provide(world);
       await world.close();
     },

@@ -8,6 +8,11 @@ import { connectLive } from './live';
 import { useOnline, watchConnection } from './online';
 import { finishSignOut, forgetSession, restoreSession, useSession } from './session';
 
+/** However recent, saved data missed whatever happened while the app was closed. */
+function distrustSaved(): void {
+  void queryClient.invalidateQueries({ refetchType: 'none' });
+}
+
 /** Restores the session, then its saved data, and keeps both live. */
 export function DataProvider({ children }: { children: ReactNode }): ReactNode {
   const { status } = useSession();
@@ -37,7 +42,7 @@ export function DataProvider({ children }: { children: ReactNode }): ReactNode {
 
   if (status === 'loading') return null;
   return (
-    <PersistQueryClientProvider client={queryClient} persistOptions={savedCache}>
+    <PersistQueryClientProvider client={queryClient} persistOptions={savedCache} onSuccess={distrustSaved}>
       {children}
     </PersistQueryClientProvider>
   );

@@ -48,7 +48,9 @@ export function connectLive(): () => void {
 
   function open(token: string): void {
     const socket = new WebSocket(serverUrl.replace(/^http/, 'ws') + livePath);
-    const send = (frame: ClientFrame): void => socket.send(JSON.stringify(frame));
+    const send = (frame: ClientFrame): void => {
+      if (socket.readyState === WebSocket.OPEN) socket.send(JSON.stringify(frame));
+    };
     let heard = false;
     const heartbeat = setInterval(() => {
       if (heard) send({ type: 'ping' });

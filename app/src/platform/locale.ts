@@ -1,1 +1,1 @@
-export const deviceLocale: string = new Intl.DateTimeFormat().resolvedOptions().locale;
+export const deviceLocale = new Intl.DateTimeFormat().resolvedOptions().locale;

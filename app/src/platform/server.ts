@@ -1,3 +1,3 @@
 import settings from '../../app.json';
 
-export const serverUrl: string = settings.serverUrl;
+export const serverUrl = settings.serverUrl;

@@ -1,1 +1,1 @@
-export const serverUrl: string = location.origin;
+export const serverUrl = location.origin;

@@ -1,7 +1,7 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import Building2 from 'lucide-react-native/icons/building';
 import type { ReactNode } from 'react';
-import { StyleSheet, Text, View } from 'react-native';
+import { Platform, StyleSheet, Text, View } from 'react-native';
 import { useMembership } from '../core/membership';
 import { useOpenRequestCount } from '../features/maintenance/surface';
 import { Pressable } from '../ui/Pressable';
@@ -45,8 +45,8 @@ export function TabBar({ state, navigation, insets, tabs }: BottomTabBarProps & 
           <Pressable
             key={name}
             onPress={onPress}
-            accessibilityState={{ selected }}
-            {...{ 'aria-current': selected }}
+            // A button cannot be "selected" in ARIA, and phones have no "current".
+            {...(Platform.OS === 'web' ? { 'aria-current': selected } : { 'aria-selected': selected })}
             style={[wide ? styles.item : styles.tab, chosen]}
             hoverStyle={chosen}
           >
