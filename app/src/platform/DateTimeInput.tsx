@@ -29,7 +29,10 @@ export function DateTimeInput({
 
   function open(): void {
     Keyboard.dismiss();
-    if (Platform.OS === 'android') return DateTimePickerAndroid.open(picker);
+    if (Platform.OS === 'android') {
+      DateTimePickerAndroid.open(picker);
+      return;
+    }
     // The picker of iOS reports only changes, so what it first shows has to count as chosen.
     if (!chosen) choose(picker.value);
     setExpanded(!expanded);

@@ -1,4 +1,4 @@
-import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { TabBarLayoutContext } from '@react-navigation/bottom-tabs';
 import { type ReactElement, type ReactNode, useContext, useState } from 'react';
 import { RefreshControl, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -33,7 +33,7 @@ export function Screen({
   const colors = useColors();
   const insets = useSafeAreaInsets();
   const { wide } = useLayout();
-  const aboveTabBar = useContext(BottomTabBarHeightContext) !== undefined && !wide;
+  const aboveTabBar = useContext(TabBarLayoutContext) !== undefined && !wide;
   const [refreshing, setRefreshing] = useState(false);
 
   async function refresh(): Promise<void> {

@@ -15,7 +15,7 @@ export function Section({ title, action, children }: Props): ReactElement {
     <Stack gap={action ? 0 : space.sm}>
       <Stack row justify="space-between" style={!action && { paddingTop: space.sm }}>
         <Text variant="heading">{title}</Text>
-        {action && (isValidElement(action) ? action : <Button kind="quiet" {...(action as ButtonProps)} />)}
+        {action && (isValidElement(action) ? action : <Button kind="quiet" {...action} />)}
       </Stack>
       <Stack>{children}</Stack>
     </Stack>
