@@ -1,9 +1,10 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import Building2 from 'lucide-react-native/icons/building';
 import type { ReactNode } from 'react';
-import { Platform, StyleSheet, Text, View } from 'react-native';
+import { StyleSheet, Text, View } from 'react-native';
 import { useMembership } from '../core/membership';
 import { useOpenRequestCount } from '../features/maintenance/surface';
+import { markCurrent } from '../platform/current';
 import { Pressable } from '../ui/Pressable';
 import { Row } from '../ui/Row';
 import { t } from '../ui/text';
@@ -45,8 +46,7 @@ export function TabBar({ state, navigation, insets, tabs }: BottomTabBarProps & 
           <Pressable
             key={name}
             onPress={onPress}
-            // A button cannot be "selected" in ARIA, and phones have no "current".
-            {...(Platform.OS === 'web' ? { 'aria-current': selected } : { 'aria-selected': selected })}
+            {...markCurrent(selected)}
             style={[wide ? styles.item : styles.tab, chosen]}
             hoverStyle={chosen}
           >
