@@ -5,7 +5,7 @@ import { IconButton } from '../ui/IconButton';
 import { Sheet } from '../ui/Sheet';
 import { Stack } from '../ui/Stack';
 import { Text } from '../ui/Text';
-import { t } from '../ui/text';
+import { t } from '../ui/translate';
 import { toast } from '../ui/toast';
 import { asApiError, type Given } from './http';
 import { useOnline } from './online';

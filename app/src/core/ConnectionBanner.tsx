@@ -2,7 +2,7 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import type { ReactNode } from 'react';
 import { Banner } from '../ui/Banner';
-import { t } from '../ui/text';
+import { t } from '../ui/translate';
 import { useOnline } from './online';
 
 export type Loaded<Data> = Pick<UseQueryResult<Data>, 'data' | 'error' | 'isPlaceholderData'> & {

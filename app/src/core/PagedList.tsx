@@ -2,7 +2,7 @@ import type { UseInfiniteQueryResult } from '@tanstack/react-query';
 import { type ComponentProps, type ReactElement, type ReactNode, useState } from 'react';
 import { ActivityIndicator, FlatList, StyleSheet, View } from 'react-native';
 import { Notice } from '../ui/Notice';
-import { t } from '../ui/text';
+import { t } from '../ui/translate';
 import { radius, space, useColors } from '../ui/theme';
 import { QueryView } from './QueryView';
 

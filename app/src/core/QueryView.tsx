@@ -3,7 +3,7 @@ import CloudOff from 'lucide-react-native/icons/cloud-off';
 import type { ReactNode } from 'react';
 import { Loading } from '../ui/Loading';
 import { Notice } from '../ui/Notice';
-import { t } from '../ui/text';
+import { t } from '../ui/translate';
 import { ConnectionBanner, type Loaded } from './ConnectionBanner';
 import { useOnline } from './online';
 

@@ -3,7 +3,7 @@ import { Banner } from '../ui/Banner';
 import { Button } from '../ui/Button';
 import { Stack } from '../ui/Stack';
 import { Text } from '../ui/Text';
-import { t } from '../ui/text';
+import { t } from '../ui/translate';
 import { useOnline } from './online';
 import type { FormState } from './useForm';
 
@@ -20,6 +20,8 @@ export function Submit({ form, label, blocked }: Props): ReactNode {
   return (
     <Stack>
       {form.error !== undefined && <Banner tone="danger" message={form.error} />}
+      {/* On a phone the field at fault may have scrolled out of sight. */}
+      {form.faulty && form.error === undefined && <Text tone="danger">{t('errors.invalid')}</Text>}
       {reason !== undefined && <Text variant="muted">{reason}</Text>}
       <Button label={label} onPress={form.submit} busy={form.busy} disabled={reason !== undefined} />
     </Stack>

@@ -1,10 +1,10 @@
-import type { BodyInput, Endpoint, ParamsOf, QueryInput } from '@resident/domain/core/endpoint';
+import type { Arguments, BodyInput, Endpoint, ParamsOf, QueryInput } from '@resident/domain/core/endpoint';
 import { urlOf } from '@resident/domain/core/endpoint';
 import { errorBody, type ErrorBody, Refusal } from '@resident/domain/core/refusal';
 import { onlineManager } from '@tanstack/react-query';
 import { deviceLocale } from '../platform/locale';
 import { serverUrl } from '../platform/server';
-import { t } from '../ui/text';
+import { t } from '../ui/translate';
 
 export class ApiError extends Error {
   readonly code: string;
@@ -53,6 +53,8 @@ export interface Given<E extends Endpoint> {
   idempotencyKey?: string;
 }
 
+type AnyGiven = Arguments & { body?: unknown; idempotencyKey?: string };
+
 const giveUpAfterMs = 30_000;
 
 /** One HTTP exchange. It resolves only on success. */
@@ -61,10 +63,10 @@ export async function send<E extends Endpoint>(
   given: Given<E>,
   token?: string,
 ): Promise<Response> {
-  const { params, query, body, idempotencyKey } = given;
+  const { params, query, body, idempotencyKey }: AnyGiven = given;
   const abort = new AbortController();
   const timer = setTimeout(() => abort.abort(), giveUpAfterMs);
-  const response = await fetch(serverUrl + urlOf(endpoint, { params, query: query ?? {} }), {
+  const response = await fetch(serverUrl + urlOf(endpoint, { params, query }), {
     method: endpoint.method,
     headers: {
       'accept-language': deviceLocale,

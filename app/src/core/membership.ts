@@ -3,7 +3,7 @@ import { type Formats, formatsFor } from '@resident/domain/core/format';
 import { can, type Permission, type Standing, standingOf } from '@resident/domain/core/roles';
 import type { Membership } from '@resident/domain/features/accounts/contract';
 import { createContext, use, useEffect, useState } from 'react';
-import { t } from '../ui/text';
+import { t } from '../ui/translate';
 
 export const MembershipContext = createContext<Membership | null>(null);
 

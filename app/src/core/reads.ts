@@ -1,4 +1,4 @@
-import type { Endpoint, OutputOf } from '@resident/domain/core/endpoint';
+import type { Arguments, Endpoint, OutputOf } from '@resident/domain/core/endpoint';
 import type { Page } from '@resident/domain/core/page';
 import { accountsApi, type Me } from '@resident/domain/features/accounts/contract';
 import {
@@ -61,7 +61,7 @@ export function useList<E extends Endpoint>(
     queryKey: [...queryKey, 'pages'],
     initialPageParam: null as string | null,
     queryFn: ({ pageParam: cursor }) =>
-      call(endpoint, { ...given, query: { ...(given.query ?? {}), cursor } } as Given<E>) as Promise<
+      call(endpoint, { ...given, query: { ...(given as Arguments).query, cursor } } as Given<E>) as Promise<
         Page<ItemOf<E>>
       >,
     getNextPageParam: ({ nextCursor }) => nextCursor,

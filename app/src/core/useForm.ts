@@ -9,6 +9,8 @@ export interface FormState {
   busy: boolean;
   /** What went wrong, when no field shows it. */
   error: string | undefined;
+  /** Whether a field shows an error. */
+  faulty: boolean;
   submit: () => void;
 }
 
@@ -65,8 +67,14 @@ export function useForm<Schema extends z.ZodType, Values extends object>(
   }));
   const shownByFields = faults.length > 0 && faults.every(({ name }) => name in values);
 
+  const errorOf = (name: string): string | undefined =>
+    failure?.values[name as keyof Values] === values[name as keyof Values]
+      ? faults.find((fault) => fault.name === name)?.message
+      : undefined;
+
   return {
     values,
+    faulty: Object.keys(values).some(errorOf),
     busy,
     error: shownByFields ? undefined : failure?.error.message,
     submit: () => void submit(),
@@ -77,10 +85,7 @@ export function useForm<Schema extends z.ZodType, Values extends object>(
     },
     field: (name) => ({
       value: values[name],
-      error:
-        failure?.values[name] === values[name]
-          ? faults.find((fault) => fault.name === name)?.message
-          : undefined,
+      error: errorOf(name),
       onChange(value) {
         setValues((before) => ({ ...before, [name]: value }));
         if (draft)

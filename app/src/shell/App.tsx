@@ -9,7 +9,7 @@ import { SignInScreen } from '../features/accounts/SignInScreen';
 import { PlatformProviders } from '../platform/Providers';
 import { Notice } from '../ui/Notice';
 import { Screen } from '../ui/Screen';
-import { t } from '../ui/text';
+import { t } from '../ui/translate';
 import { ToastHost } from '../ui/ToastHost';
 import { RootNavigator } from './RootNavigator';
 

@@ -5,7 +5,7 @@ import { placeName, useMembership } from '../core/membership';
 import { AccountLinks } from '../features/portfolio/AccountLinks';
 import { Row } from '../ui/Row';
 import { Screen } from '../ui/Screen';
-import { t } from '../ui/text';
+import { t } from '../ui/translate';
 
 export function MoreScreen(): ReactNode {
   const navigation = useNavigation();

@@ -7,7 +7,7 @@ import { JoinScreen } from '../features/portfolio/JoinScreen';
 import { PickerScreen } from '../features/portfolio/PickerScreen';
 import { Notice } from '../ui/Notice';
 import { Screen } from '../ui/Screen';
-import { t } from '../ui/text';
+import { t } from '../ui/translate';
 import { useColors } from '../ui/theme';
 import { linking } from './links';
 import { PlaceNavigator } from './PlaceNavigator';

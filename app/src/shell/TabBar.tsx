@@ -7,7 +7,7 @@ import { useOpenRequestCount } from '../features/maintenance/surface';
 import { markCurrent } from '../platform/current';
 import { Pressable } from '../ui/Pressable';
 import { Row } from '../ui/Row';
-import { t } from '../ui/text';
+import { t } from '../ui/translate';
 import { radius, space, useColors } from '../ui/theme';
 import { useLayout } from '../ui/useLayout';
 import type { Tab } from './tabs';

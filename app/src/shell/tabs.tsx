@@ -13,7 +13,7 @@ import { HomeScreen } from '../features/home/HomeScreen';
 import { NewRequestScreen } from '../features/maintenance/NewRequestScreen';
 import { Notice } from '../ui/Notice';
 import { Screen } from '../ui/Screen';
-import { t } from '../ui/text';
+import { t } from '../ui/translate';
 import { MoreScreen } from './MoreScreen';
 import { QueueStack, RequestsStack, ResidentsStack } from './stacks';
 

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { DateTimeInput } from '../platform/DateTimeInput';
 import { type FieldProps, useFieldLinks, useInputStyle } from './field';
 import { FieldFrame } from './FieldFrame';
-import { t } from './text';
+import { t } from './translate';
 
 export function DateTimeField({
   mode,

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Card } from './Card';
 import { Stack } from './Stack';
-import { t } from './text';
+import { t } from './translate';
 import { radius, space, useColors } from './theme';
 
 const lineWidths = ['55%', '70%', '45%'] as const;

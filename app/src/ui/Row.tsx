@@ -2,6 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { markCurrent } from '../platform/current';
 import { IconTile } from './IconTile';
 import { Pressable } from './Pressable';
 import { Text } from './Text';
@@ -38,13 +39,7 @@ export function Row({ title, subtitle, icon, tone, trailing, selected, onPress }
 
   const chosen = selected ? { backgroundColor: colors.accentSoft } : undefined;
   return (
-    <Pressable
-      onPress={onPress}
-      accessibilityState={{ selected }}
-      {...{ 'aria-current': selected }}
-      style={[styles.row, chosen]}
-      hoverStyle={chosen}
-    >
+    <Pressable onPress={onPress} {...markCurrent(selected)} style={[styles.row, chosen]} hoverStyle={chosen}>
       {content}
     </Pressable>
   );

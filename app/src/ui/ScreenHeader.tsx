@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { IconButton } from './IconButton';
 import { Stack } from './Stack';
 import { Text } from './Text';
-import { t } from './text';
+import { t } from './translate';
 import { space, touchTarget } from './theme';
 
 export interface ScreenHeaderProps {

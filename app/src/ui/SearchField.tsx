@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { useInputStyle } from './field';
 import { IconButton } from './IconButton';
-import { t } from './text';
+import { t } from './translate';
 import { space, touchTarget, useColors } from './theme';
 
 interface Props {

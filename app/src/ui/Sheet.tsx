@@ -5,7 +5,7 @@ import { SheetFrame } from '../platform/SheetFrame';
 import { IconButton } from './IconButton';
 import { Stack } from './Stack';
 import { Text } from './Text';
-import { t } from './text';
+import { t } from './translate';
 import { space, useColors } from './theme';
 import { useLayout } from './useLayout';
 

@@ -5,7 +5,7 @@ import { type FieldProps, useFieldLinks } from './field';
 import { FieldFrame } from './FieldFrame';
 import { Pressable } from './Pressable';
 import { Stack } from './Stack';
-import { t } from './text';
+import { t } from './translate';
 import { radius, useColors } from './theme';
 
 export function Stars({ value, onChange, ...words }: FieldProps<number>): ReactElement {

@@ -2,10 +2,10 @@ import * as z from 'zod';
 import { endpoint, M } from './endpoint';
 import { id } from './fields';
 
-export const fileTypes = ['image/jpeg', 'image/png', 'application/pdf'] as const;
+const fileTypes = ['image/jpeg', 'image/png', 'application/pdf'] as const;
 export type FileType = (typeof fileTypes)[number];
 
-export const storedFile = z.object({
+const storedFile = z.object({
   key: id,
   name: z.string(),
   contentType: z.enum(fileTypes),

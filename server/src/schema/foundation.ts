@@ -3,7 +3,7 @@ import type { Role } from '@resident/domain/core/roles';
 import type { ColumnType, Generated, GeneratedAlways } from 'kysely';
 
 /** Written as text, because the driver would send an array as a PostgreSQL array. */
-export type Json<Value> = ColumnType<Value, string, string>;
+type Json<Value> = ColumnType<Value, string, string>;
 
 export interface FoundationTables {
   installation: { mode: 'demo' | 'serve'; demoSecret: string | null };

@@ -35,7 +35,7 @@ export class Client {
     const json = body !== undefined && !(body instanceof FormData);
     const path = urlOf(endpoint, {
       params: { membershipId: this.membershipId, ...params },
-      query: query ?? {},
+      query,
     });
     return fetch(this.url + path, {
       method: endpoint.method,

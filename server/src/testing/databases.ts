@@ -8,7 +8,7 @@ import { openPostgres } from '../core/database/postgres';
 
 export const templateName = 'resident_template';
 
-export function databaseUrl(clusterUrl: string, name: string): string {
+function databaseUrl(clusterUrl: string, name: string): string {
   const url = new URL(clusterUrl);
   url.pathname = name;
   return url.href;

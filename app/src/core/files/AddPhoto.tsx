@@ -11,7 +11,7 @@ import { Card } from '../../ui/Card';
 import { IconButton } from '../../ui/IconButton';
 import { Row } from '../../ui/Row';
 import { Sheet } from '../../ui/Sheet';
-import { t } from '../../ui/text';
+import { t } from '../../ui/translate';
 import type { Uploads } from './useUploads';
 
 const icons = { camera: Camera, library: Images, file: Paperclip };

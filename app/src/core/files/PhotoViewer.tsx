@@ -7,7 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from '../../ui/IconButton';
 import { Stack } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
-import { t } from '../../ui/text';
+import { t } from '../../ui/translate';
 import { space, useColors } from '../../ui/theme';
 import { QueryView } from '../QueryView';
 import { usePhoto } from './usePhoto';

@@ -1,7 +1,7 @@
 import { type ReactNode, useState } from 'react';
 import { Pressable } from '../../ui/Pressable';
 import { Stack } from '../../ui/Stack';
-import { t } from '../../ui/text';
+import { t } from '../../ui/translate';
 import { radius, space } from '../../ui/theme';
 import { PhotoViewer } from './PhotoViewer';
 import { Thumbnail } from './Thumbnail';

@@ -5,7 +5,7 @@ import { Image, StyleSheet, View } from 'react-native';
 import { IconButton } from '../../ui/IconButton';
 import { Pressable } from '../../ui/Pressable';
 import { Stack } from '../../ui/Stack';
-import { t } from '../../ui/text';
+import { t } from '../../ui/translate';
 import { radius, space, useColors } from '../../ui/theme';
 import { Thumbnail, tile } from './Thumbnail';
 import type { PendingUpload, Uploads } from './useUploads';

@@ -1,7 +1,7 @@
 import { Refusal } from '@resident/domain/core/refusal';
 import { useEffect, useRef, useState } from 'react';
 import type { PickedFile } from '../../platform/picker-types';
-import { t } from '../../ui/text';
+import { t } from '../../ui/translate';
 import { toast } from '../../ui/toast';
 import { upload } from '../api';
 import { asApiError } from '../http';

@@ -12,7 +12,7 @@ import { Card } from '../../ui/Card';
 import { Screen } from '../../ui/Screen';
 import { Stack } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
-import { t } from '../../ui/text';
+import { t } from '../../ui/translate';
 import { TextField } from '../../ui/TextField';
 import { toast } from '../../ui/toast';
 import { Toggle } from '../../ui/Toggle';

@@ -3,7 +3,7 @@ import { call } from '../../core/api';
 import { ApiError, asApiError } from '../../core/http';
 import { startSession } from '../../core/session';
 import { serverUrl } from '../../platform/server';
-import { t } from '../../ui/text';
+import { t } from '../../ui/translate';
 
 function explain(thrown: unknown): never {
   const error = asApiError(thrown);

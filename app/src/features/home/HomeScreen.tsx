@@ -14,7 +14,7 @@ import { Card } from '../../ui/Card';
 import { Row } from '../../ui/Row';
 import { Screen } from '../../ui/Screen';
 import { Section } from '../../ui/Section';
-import { t } from '../../ui/text';
+import { t } from '../../ui/translate';
 import { RequestRow } from '../maintenance/surface';
 
 const dial = (phone: string) => (): void =>

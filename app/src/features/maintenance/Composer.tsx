@@ -15,7 +15,7 @@ import { FieldNote } from '../../ui/FieldNote';
 import { Filters } from '../../ui/Filters';
 import { IconButton } from '../../ui/IconButton';
 import { Stack } from '../../ui/Stack';
-import { t } from '../../ui/text';
+import { t } from '../../ui/translate';
 import { space, useColors } from '../../ui/theme';
 import { toast } from '../../ui/toast';
 

@@ -5,7 +5,7 @@ import { useMembership } from '../../core/membership';
 import { Banner } from '../../ui/Banner';
 import { Stack } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
-import { t } from '../../ui/text';
+import { t } from '../../ui/translate';
 import { space } from '../../ui/theme';
 import { toast } from '../../ui/toast';
 

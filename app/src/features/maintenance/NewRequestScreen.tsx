@@ -4,7 +4,7 @@ import { useCan } from '../../core/membership';
 import type { ScreenProps } from '../../core/navigation';
 import { QueryView } from '../../core/QueryView';
 import { Screen } from '../../ui/Screen';
-import { t } from '../../ui/text';
+import { t } from '../../ui/translate';
 import { toast } from '../../ui/toast';
 import { useRequest } from './queries';
 import { RequestForm } from './RequestForm';

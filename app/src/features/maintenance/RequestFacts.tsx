@@ -13,7 +13,7 @@ import { Button } from '../../ui/Button';
 import { Detail } from '../../ui/Detail';
 import { Stack } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
-import { t } from '../../ui/text';
+import { t } from '../../ui/translate';
 import { space } from '../../ui/theme';
 import { isPressing, placeOf } from './describe';
 import { StatusBadge } from './StatusBadge';

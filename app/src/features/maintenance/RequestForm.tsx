@@ -12,11 +12,11 @@ import { useForm } from '../../core/useForm';
 import { Banner } from '../../ui/Banner';
 import { Choice } from '../../ui/Choice';
 import { Stack } from '../../ui/Stack';
-import { t } from '../../ui/text';
+import { t } from '../../ui/translate';
 import { TextField } from '../../ui/TextField';
 import { space } from '../../ui/theme';
 import { Toggle } from '../../ui/Toggle';
-import { HouseholdPicker } from '../portfolio/surface';
+import { HouseholdPicker, type Place } from '../portfolio/surface';
 import { EmergencyLine } from './EmergencyLine';
 
 const places = ['home', 'commonArea'] as const;
@@ -35,7 +35,7 @@ export function RequestForm({ follows, onSent }: Props): ReactNode {
     draft: `request:${follows?.id ?? 'new'}`,
     initial: {
       place: follows?.unitLabel === null ? 'commonArea' : 'home',
-      household: null as { unitId: string; tenancyId: string | null } | null,
+      household: null as Place | null,
       category: follows?.category ?? null,
       location: follows?.location ?? '',
       description: '',
@@ -57,10 +57,6 @@ export function RequestForm({ follows, onSent }: Props): ReactNode {
   });
   const uploads = useUploads(form.field('photoKeys'), mostPhotos);
   const atHome: boolean = form.values.place === 'home';
-  // On a phone the field at fault may have scrolled out of sight of the button.
-  const faulty = (Object.keys(form.values) as (keyof typeof form.values)[]).some(
-    (name) => form.field(name).error,
-  );
 
   return (
     <Stack gap={space.lg}>
@@ -108,11 +104,7 @@ export function RequestForm({ follows, onSent }: Props): ReactNode {
         placeholder={t('maintenance.form.preferredTimeExample')}
         {...form.field('preferredTime')}
       />
-      <Submit
-        form={{ ...form, error: form.error ?? (faulty ? t('errors.invalid') : undefined) }}
-        label={t('maintenance.form.submit')}
-        blocked={uploads.blocked}
-      />
+      <Submit form={form} label={t('maintenance.form.submit')} blocked={uploads.blocked} />
     </Stack>
   );
 }

@@ -5,7 +5,7 @@ import type { ReactNode } from 'react';
 import { useCan } from '../../core/membership';
 import { Button } from '../../ui/Button';
 import { Stack } from '../../ui/Stack';
-import { t } from '../../ui/text';
+import { t } from '../../ui/translate';
 import { isPressing } from './describe';
 import { EmergencyLine } from './EmergencyLine';
 import { RequestFacts } from './RequestFacts';

@@ -4,7 +4,7 @@ import { QueryView } from '../../core/QueryView';
 import { Card } from '../../ui/Card';
 import { Screen } from '../../ui/Screen';
 import { Section } from '../../ui/Section';
-import { t } from '../../ui/text';
+import { t } from '../../ui/translate';
 import { Composer } from './Composer';
 import { useRequest } from './queries';
 import { RequestOverview } from './RequestOverview';

@@ -7,7 +7,7 @@ import { PagedList } from '../../core/PagedList';
 import { Button } from '../../ui/Button';
 import { Screen } from '../../ui/Screen';
 import { Text } from '../../ui/Text';
-import { t } from '../../ui/text';
+import { t } from '../../ui/translate';
 import { EmergencyLine } from './EmergencyLine';
 import { useRequests } from './queries';
 import { RequestRow } from './surface';

@@ -7,7 +7,7 @@ import { Submit } from '../../core/Submit';
 import { useAction } from '../../core/useAction';
 import { useForm } from '../../core/useForm';
 import { Stars } from '../../ui/Stars';
-import { t } from '../../ui/text';
+import { t } from '../../ui/translate';
 
 export function ResidentActions({ request }: { request: RequestDetail }): ReactNode {
   const standing = useStanding();

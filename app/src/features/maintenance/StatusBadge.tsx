@@ -1,7 +1,7 @@
 import type { RequestStatus } from '@resident/domain/features/maintenance/rules';
 import type { ReactNode } from 'react';
 import { Badge } from '../../ui/Badge';
-import { t } from '../../ui/text';
+import { t } from '../../ui/translate';
 import type { Tone } from '../../ui/theme';
 
 const tones: Record<RequestStatus, Tone> = {

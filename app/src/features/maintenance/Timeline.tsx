@@ -7,7 +7,7 @@ import { useFormats, useNow } from '../../core/membership';
 import { Badge } from '../../ui/Badge';
 import { Stack } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
-import { t } from '../../ui/text';
+import { t } from '../../ui/translate';
 import { radius, space, useColors } from '../../ui/theme';
 
 interface Wording {

@@ -6,7 +6,7 @@ import Refrigerator from 'lucide-react-native/icons/refrigerator';
 import Thermometer from 'lucide-react-native/icons/thermometer';
 import Wrench from 'lucide-react-native/icons/wrench';
 import Zap from 'lucide-react-native/icons/zap';
-import { t } from '../../ui/text';
+import { t } from '../../ui/translate';
 
 export const categoryIcons: Record<RequestCategory, LucideIcon> = {
   plumbing: Droplets,

@@ -4,7 +4,7 @@ import { isOpen } from '@resident/domain/features/maintenance/rules';
 import type { ReactNode } from 'react';
 import { useFormats, useNow, useStanding } from '../../core/membership';
 import { Row } from '../../ui/Row';
-import { t } from '../../ui/text';
+import { t } from '../../ui/translate';
 import { categoryIcons, headline, isPressing, placeOf } from './describe';
 import { useRequestCounts } from './queries';
 import { StatusBadge } from './StatusBadge';

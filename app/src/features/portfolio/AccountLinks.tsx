@@ -6,7 +6,7 @@ import type { ReactNode } from 'react';
 import { useMe } from '../../core/reads';
 import { Card } from '../../ui/Card';
 import { Row } from '../../ui/Row';
-import { t } from '../../ui/text';
+import { t } from '../../ui/translate';
 
 /** Where a person can go whichever residence they are in. */
 export function AccountLinks({ children }: { children?: ReactNode }): ReactNode {

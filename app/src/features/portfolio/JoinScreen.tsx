@@ -8,7 +8,7 @@ import { useForm } from '../../core/useForm';
 import { Button } from '../../ui/Button';
 import { Screen } from '../../ui/Screen';
 import { Text } from '../../ui/Text';
-import { t } from '../../ui/text';
+import { t } from '../../ui/translate';
 import { TextField } from '../../ui/TextField';
 
 export function JoinScreen({ route, navigation }: ScreenProps<'Join'>): ReactNode {

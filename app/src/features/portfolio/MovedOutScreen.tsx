@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { placeName } from '../../core/membership';
 import { Screen } from '../../ui/Screen';
 import { Text } from '../../ui/Text';
-import { t } from '../../ui/text';
+import { t } from '../../ui/translate';
 import { AccountLinks } from './AccountLinks';
 
 export function MovedOutScreen({ membership }: { membership: Membership }): ReactNode {

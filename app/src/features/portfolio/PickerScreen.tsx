@@ -7,7 +7,7 @@ import { useMe } from '../../core/reads';
 import { Card } from '../../ui/Card';
 import { Row } from '../../ui/Row';
 import { Screen } from '../../ui/Screen';
-import { t } from '../../ui/text';
+import { t } from '../../ui/translate';
 import { AccountLinks } from './AccountLinks';
 
 export function PickerScreen({ navigation }: ScreenProps<'Picker'>): ReactNode {

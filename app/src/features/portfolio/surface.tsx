@@ -6,12 +6,14 @@ import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { Row } from '../../ui/Row';
 import { Stack } from '../../ui/Stack';
-import { t } from '../../ui/text';
+import { t } from '../../ui/translate';
 import { TextField } from '../../ui/TextField';
 
-interface Place {
+export interface Place {
   unitId: string;
   tenancyId: string | null;
+  title: string;
+  subtitle: string;
 }
 
 interface Props {
@@ -22,11 +24,7 @@ interface Props {
 }
 
 /** One choice for each household, so that around a turnover staff say which one they mean. */
-function choicesOf({
-  id: unitId,
-  label,
-  households,
-}: UnitSummary): (Place & { title: string; subtitle: string })[] {
+function choicesOf({ id: unitId, label, households }: UnitSummary): Place[] {
   const title = t('portfolio.unit', { label });
   if (households.length === 0) return [{ unitId, tenancyId: null, title, subtitle: t('portfolio.vacant') }];
   return households.map(({ tenancyId, names, phase }) => ({
@@ -41,15 +39,12 @@ export function HouseholdPicker({ label, value, onChange, error }: Props): React
   const [search, setSearch] = useState('');
   const units = useList(portfolioApi.listUnits, { query: { search, limit: 6 } }, { enabled: search !== '' });
   const choices = search === '' ? [] : (units.data ?? []).flatMap(choicesOf);
-  const chosen = choices.find(
-    ({ unitId, tenancyId }) => unitId === value?.unitId && tenancyId === value.tenancyId,
-  );
 
   if (value) {
     const change = <Button kind="quiet" label={t('portfolio.change')} onPress={() => onChange(null)} />;
     return (
       <Card padded={false}>
-        <Row title={chosen?.title ?? label} subtitle={chosen?.subtitle} trailing={change} />
+        <Row title={value.title} subtitle={value.subtitle} trailing={change} />
       </Card>
     );
   }
@@ -67,11 +62,11 @@ export function HouseholdPicker({ label, value, onChange, error }: Props): React
           {() => (
             <Card padded={false}>
               {choices.length === 0 && <Row title={t('portfolio.noMatches')} />}
-              {choices.map(({ title, subtitle, ...place }) => (
+              {choices.map((place) => (
                 <Row
                   key={place.tenancyId ?? place.unitId}
-                  title={title}
-                  subtitle={subtitle}
+                  title={place.title}
+                  subtitle={place.subtitle}
                   onPress={() => onChange(place)}
                 />
               ))}

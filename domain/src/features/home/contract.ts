@@ -6,7 +6,6 @@ const home = z.object({
   /** The first few open requests. */
   requests: z.array(requestSummary),
 });
-export type Home = z.infer<typeof home>;
 
 export const homeApi = {
   get: endpoint({

@@ -30,7 +30,6 @@ const household = z.object({
   joined: z.int(),
   invited: z.int(),
 });
-export type Household = z.infer<typeof household>;
 
 const unitSummary = unit.extend({ households: z.array(household) });
 export type UnitSummary = z.infer<typeof unitSummary>;

@@ -36,8 +36,9 @@ export async function createApp(
   features: Feature[],
   options: HttpOptions,
 ): Promise<FastifyInstance> {
+  const loggerInstance: FastifyBaseLogger = services.log;
   const app = fastify({
-    loggerInstance: services.log as FastifyBaseLogger,
+    loggerInstance,
     logController: new LogController({ disableRequestLogging: true }),
     bodyLimit: limits.jsonBytes,
     trustProxy: options.trustProxy ?? false,

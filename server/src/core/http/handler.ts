@@ -1,7 +1,7 @@
 import type { BodyOf, Endpoint, OutputOf, ParamsOf, QueryOf } from '@resident/domain/core/endpoint';
 import type { Translate } from '@resident/domain/core/text';
 import type { FastifyReply, FastifyRequest } from 'fastify';
-import { fromKysely } from 'pg-boss';
+import { CompiledQuery } from 'kysely';
 import { type Actor, resolveActor } from '../access/actor';
 import { type Ask, asking, type Claim } from '../access/statement';
 import type { Caller } from '../access/tokens';
@@ -47,7 +47,7 @@ export type ActorWork = Work & Acting;
 function guarded<E extends Guarded>(endpoint: E, run: (call: Call<E>, claim: Claim) => Answer<E>): Handler {
   return {
     endpoint,
-    run(call, claim) {
+    run(call: Call<E>, claim: Claim | undefined) {
       if (!claim) throw new Error(`${endpoint.path} was called with no caller`);
       return run(call, claim);
     },
@@ -74,10 +74,10 @@ function writing<E extends Guarded>(
   run: (work: Work & Acting<ActorOf<E>>) => Answer<E>,
 ): Answer<E> {
   return inTransaction(call.services, async (work) => {
-    const ask = asking(fromKysely(work.db).executeSql, claim);
+    const ask = asking((text, values) => work.db.executeQuery(CompiledQuery.raw(text, values)), claim);
     const actor = (await resolveActor(ask, claim)) as ActorOf<E>;
     return once(work, actor, call, () => run({ ...work, actor, ask }));
-  }) as Answer<E>;
+  });
 }
 
 /** A change: the access check, the handler and its idempotency record share one transaction. */

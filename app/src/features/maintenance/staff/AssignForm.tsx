@@ -6,7 +6,7 @@ import { Submit } from '../../../core/Submit';
 import { useAction } from '../../../core/useAction';
 import { useForm } from '../../../core/useForm';
 import { Choice } from '../../../ui/Choice';
-import { t } from '../../../ui/text';
+import { t } from '../../../ui/translate';
 
 const nobody = 'nobody';
 

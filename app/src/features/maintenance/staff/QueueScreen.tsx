@@ -11,7 +11,7 @@ import { Filters } from '../../../ui/Filters';
 import { Notice } from '../../../ui/Notice';
 import { Screen } from '../../../ui/Screen';
 import { SplitView } from '../../../ui/SplitView';
-import { t } from '../../../ui/text';
+import { t } from '../../../ui/translate';
 import { space } from '../../../ui/theme';
 import { useLayout } from '../../../ui/useLayout';
 import { useRequestCounts, useRequests } from '../queries';

@@ -1,11 +1,12 @@
 import type { RequestSummary } from '@resident/domain/features/maintenance/contract';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { markCurrent } from '../../../platform/current';
 import { useFormats, useNow } from '../../../core/membership';
 import { Badge } from '../../../ui/Badge';
 import { Pressable } from '../../../ui/Pressable';
 import { Text } from '../../../ui/Text';
-import { t } from '../../../ui/text';
+import { t } from '../../../ui/translate';
 import { space, useColors } from '../../../ui/theme';
 import { headline, isPressing, placeOf } from '../describe';
 import { StatusBadge } from '../StatusBadge';
@@ -35,13 +36,7 @@ export function QueueRow({ request, selected, onPress }: Props): ReactNode {
   const age = useFormats().age(request.createdAt, useNow());
   const chosen = selected ? { backgroundColor: colors.background } : undefined;
   return (
-    <Pressable
-      onPress={onPress}
-      accessibilityState={{ selected }}
-      {...{ 'aria-current': selected }}
-      style={[styles.row, chosen]}
-      hoverStyle={chosen}
-    >
+    <Pressable onPress={onPress} {...markCurrent(selected)} style={[styles.row, chosen]} hoverStyle={chosen}>
       {selected && <View style={[styles.mark, { backgroundColor: colors.accent }]} />}
       <Text variant={request.unitLabel === null ? 'muted' : 'strong'} style={columns.unit}>
         {placeOf(request)}

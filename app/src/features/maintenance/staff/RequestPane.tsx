@@ -3,7 +3,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { QueryView } from '../../../core/QueryView';
 import { Divider } from '../../../ui/Divider';
 import { Text } from '../../../ui/Text';
-import { t } from '../../../ui/text';
+import { t } from '../../../ui/translate';
 import { space } from '../../../ui/theme';
 import { Composer } from '../Composer';
 import { useRequest } from '../queries';

@@ -6,7 +6,7 @@ import { type ReactNode, useState } from 'react';
 import { Button } from '../../../ui/Button';
 import { Sheet } from '../../../ui/Sheet';
 import { Stack } from '../../../ui/Stack';
-import { t } from '../../../ui/text';
+import { t } from '../../../ui/translate';
 import { space } from '../../../ui/theme';
 import { AssignForm } from './AssignForm';
 import { StatusActions } from './StatusActions';

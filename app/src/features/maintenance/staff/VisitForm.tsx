@@ -7,7 +7,7 @@ import { Submit } from '../../../core/Submit';
 import { useAction } from '../../../core/useAction';
 import { useForm } from '../../../core/useForm';
 import { DateField } from '../../../ui/DateField';
-import { t } from '../../../ui/text';
+import { t } from '../../../ui/translate';
 import { TimeField } from '../../../ui/TimeField';
 
 export function VisitForm({ request, onDone }: { request: RequestDetail; onDone: () => void }): ReactNode {

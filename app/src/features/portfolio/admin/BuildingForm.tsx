@@ -5,7 +5,7 @@ import { Submit } from '../../../core/Submit';
 import { useAction } from '../../../core/useAction';
 import { useForm } from '../../../core/useForm';
 import { Card } from '../../../ui/Card';
-import { t } from '../../../ui/text';
+import { t } from '../../../ui/translate';
 import { TextField } from '../../../ui/TextField';
 import { Toggle } from '../../../ui/Toggle';
 import { othersEmail } from '../keyboards';

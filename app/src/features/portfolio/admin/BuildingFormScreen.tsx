@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import type { ScreenProps } from '../../../core/navigation';
 import { QueryView } from '../../../core/QueryView';
 import { Screen } from '../../../ui/Screen';
-import { t } from '../../../ui/text';
+import { t } from '../../../ui/translate';
 import { toast } from '../../../ui/toast';
 import { useBuilding } from '../queries';
 import { BuildingForm } from './BuildingForm';

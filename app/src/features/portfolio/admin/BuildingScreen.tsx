@@ -10,7 +10,7 @@ import { Section } from '../../../ui/Section';
 import { Sheet } from '../../../ui/Sheet';
 import { Stack } from '../../../ui/Stack';
 import { Text } from '../../../ui/Text';
-import { t } from '../../../ui/text';
+import { t } from '../../../ui/translate';
 import { space } from '../../../ui/theme';
 import { type BuildingDetail, useBuilding } from '../queries';
 import { StaffSection } from './StaffSection';

@@ -7,7 +7,7 @@ import { Badge } from '../../../ui/Badge';
 import { Button } from '../../../ui/Button';
 import { Row } from '../../../ui/Row';
 import { Screen } from '../../../ui/Screen';
-import { t } from '../../../ui/text';
+import { t } from '../../../ui/translate';
 import { useBuildings } from '../queries';
 
 export function BuildingsScreen({ navigation }: ScreenProps<'Buildings'>): ReactNode {

@@ -14,7 +14,7 @@ import { Row } from '../../../ui/Row';
 import { Section } from '../../../ui/Section';
 import { Sheet } from '../../../ui/Sheet';
 import { Stack } from '../../../ui/Stack';
-import { t } from '../../../ui/text';
+import { t } from '../../../ui/translate';
 import { TextField } from '../../../ui/TextField';
 import { space } from '../../../ui/theme';
 import { othersEmail } from '../keyboards';

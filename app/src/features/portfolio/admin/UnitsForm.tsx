@@ -10,7 +10,7 @@ import { useForm } from '../../../core/useForm';
 import { Banner } from '../../../ui/Banner';
 import { NumberField } from '../../../ui/NumberField';
 import { Stack } from '../../../ui/Stack';
-import { t } from '../../../ui/text';
+import { t } from '../../../ui/translate';
 import { TextField } from '../../../ui/TextField';
 import { space } from '../../../ui/theme';
 import { toast } from '../../../ui/toast';

@@ -4,7 +4,7 @@ import { Submit } from '../../../core/Submit';
 import { useAction } from '../../../core/useAction';
 import { useForm } from '../../../core/useForm';
 import { Stack } from '../../../ui/Stack';
-import { t } from '../../../ui/text';
+import { t } from '../../../ui/translate';
 import { TextField } from '../../../ui/TextField';
 import { space } from '../../../ui/theme';
 import { Toggle } from '../../../ui/Toggle';

@@ -13,7 +13,7 @@ import { Button } from '../../../ui/Button';
 import { Row } from '../../../ui/Row';
 import { Stack } from '../../../ui/Stack';
 import { Text } from '../../../ui/Text';
-import { t } from '../../../ui/text';
+import { t } from '../../../ui/translate';
 import { space } from '../../../ui/theme';
 import { toast } from '../../../ui/toast';
 

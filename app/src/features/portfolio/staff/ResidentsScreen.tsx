@@ -13,7 +13,7 @@ import { SearchField } from '../../../ui/SearchField';
 import { SplitView } from '../../../ui/SplitView';
 import { Stack } from '../../../ui/Stack';
 import { Text } from '../../../ui/Text';
-import { t } from '../../../ui/text';
+import { t } from '../../../ui/translate';
 import { space } from '../../../ui/theme';
 import { useLayout } from '../../../ui/useLayout';
 import { useUnit, useUnits } from '../queries';

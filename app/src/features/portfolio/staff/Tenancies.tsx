@@ -8,7 +8,7 @@ import { Button } from '../../../ui/Button';
 import { Card } from '../../../ui/Card';
 import { Notice } from '../../../ui/Notice';
 import { Sheet } from '../../../ui/Sheet';
-import { t } from '../../../ui/text';
+import { t } from '../../../ui/translate';
 import { TenancyCard } from './TenancyCard';
 import { TenancyForm } from './TenancyForm';
 

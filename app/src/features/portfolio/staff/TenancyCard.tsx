@@ -12,7 +12,7 @@ import { Row } from '../../../ui/Row';
 import { Sheet } from '../../../ui/Sheet';
 import { Stack } from '../../../ui/Stack';
 import { Text } from '../../../ui/Text';
-import { t } from '../../../ui/text';
+import { t } from '../../../ui/translate';
 import { space } from '../../../ui/theme';
 import { InviteForm } from './InviteForm';
 import { InviteRow } from './InviteRow';

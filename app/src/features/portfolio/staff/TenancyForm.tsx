@@ -8,7 +8,7 @@ import { useForm } from '../../../core/useForm';
 import { DateField } from '../../../ui/DateField';
 import { Stack } from '../../../ui/Stack';
 import { Text } from '../../../ui/Text';
-import { t } from '../../../ui/text';
+import { t } from '../../../ui/translate';
 import { space } from '../../../ui/theme';
 
 interface Props {

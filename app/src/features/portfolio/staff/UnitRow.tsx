@@ -3,7 +3,7 @@ import DoorClosed from 'lucide-react-native/icons/door-closed';
 import type { ComponentProps, ReactNode } from 'react';
 import { Badge } from '../../../ui/Badge';
 import { Row } from '../../../ui/Row';
-import { t } from '../../../ui/text';
+import { t } from '../../../ui/translate';
 
 /** What the office may want to act on. A settled household has no badge. */
 function flagOf({ households }: UnitSummary): ComponentProps<typeof Badge> | undefined {
