@@ -7,8 +7,8 @@ import { App } from '../src/shell/App';
 enableScreens();
 
 // The next person to sign in starts at the beginning, not where the last one left off.
-useSession.subscribe(({ status }, before) => {
-  if (before.status === 'signedIn' && status === 'signedOut') history.replaceState(null, '', '/');
+useSession.subscribe(({ status, lapsed }, before) => {
+  if (before.status === 'signedIn' && status === 'signedOut' && !lapsed) history.replaceState(null, '', '/');
 });
 
 const root = document.getElementById('root');

@@ -4,9 +4,13 @@ import { storage } from '../platform/storage';
 import { exclusively, tokenStore } from '../platform/token-store';
 import { ApiError, asApiError, send } from './http';
 
-export const useSession = create<{ status: 'loading' | 'signedOut' | 'signedIn' }>(() => ({
-  status: 'loading',
-}));
+interface Session {
+  status: 'loading' | 'signedOut' | 'signedIn';
+  /** The server ended it, so the same person is likely to sign in next. */
+  lapsed?: boolean;
+}
+
+export const useSession = create<Session>(() => ({ status: 'loading' }));
 
 let accessToken: string | undefined;
 let refreshing: Promise<string> | undefined;
@@ -15,15 +19,18 @@ let refreshing: Promise<string> | undefined;
 const unfinishedKey = 'resident.unfinished-sign-out';
 let unfinishedToken: string | undefined;
 
+// Someone leaving a shared desk will not wait out a stalled network.
+const signOutWithinMs = 2000;
+
 async function exchange(refreshToken: string | undefined): Promise<Tokens> {
   const response = await send(accountsApi.refresh, { body: { refreshToken } });
   return (await response.json()) as Tokens;
 }
 
 /** Leaves nothing of this person on the device. */
-export async function forgetSession(): Promise<void> {
+export async function forgetSession({ lapsed = false } = {}): Promise<void> {
   accessToken = undefined;
-  useSession.setState({ status: 'signedOut' });
+  useSession.setState({ status: 'signedOut', lapsed });
   await Promise.all([tokenStore.clear(), storage.clear()]);
 }
 
@@ -52,7 +59,7 @@ function refresh(): Promise<string> {
       return tokens.accessToken;
     } catch (error) {
       if (asApiError(error).status === 401 && useSession.getState().status === 'signedIn')
-        await forgetSession();
+        await forgetSession({ lapsed: true });
       throw error;
     }
   }).finally(() => (refreshing = undefined));
@@ -76,12 +83,12 @@ export async function withToken<Result>(attempt: (token: string) => Promise<Resu
 
 /** Signing out here always works. Offline, the server is told later. */
 export async function signOut(): Promise<void> {
-  let unfinished = false;
-  try {
-    await withToken((token) => send(accountsApi.signOut, { body: {} }, token));
-  } catch (error) {
-    unfinished = !asApiError(error).refused;
-  }
+  const told = withToken((token) => send(accountsApi.signOut, { body: {} }, token)).then(
+    () => true,
+    (error: unknown) => asApiError(error).refused,
+  );
+  const gaveUp = new Promise<boolean>((resolve) => setTimeout(() => resolve(false), signOutWithinMs));
+  const unfinished = !(await Promise.race([told, gaveUp]));
   unfinishedToken = unfinished ? (await tokenStore.load())?.refreshToken : undefined;
   await forgetSession();
   if (unfinished) await storage.setItem(unfinishedKey, 'true');

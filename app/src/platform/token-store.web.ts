@@ -2,6 +2,11 @@ import type { TokenStore } from './token-store-types';
 
 const marker = 'signed-in';
 
+// Another tab signed in. The cookie is shared, so this tab is that person's too.
+window.addEventListener('storage', ({ key, newValue }) => {
+  if (key === marker && newValue !== null) location.reload();
+});
+
 /** The token is in a cookie that scripts cannot read. The marker tells an offline start that there is one. */
 export const tokenStore: TokenStore = {
   load: () => Promise.resolve(localStorage.getItem(marker) ? {} : null),

@@ -1,4 +1,5 @@
-import { useNavigation } from '@react-navigation/native';
+import { useNavigation, useRoute } from '@react-navigation/native';
+import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import Settings from 'lucide-react-native/icons/settings';
 import User from 'lucide-react-native/icons/user';
@@ -9,8 +10,9 @@ import { Row } from '../../ui/Row';
 import { t } from '../../ui/translate';
 
 /** Where a person can go whichever residence they are in. */
-export function AccountLinks({ children }: { children?: ReactNode }): ReactNode {
+export function AccountLinks(): ReactNode {
   const navigation = useNavigation();
+  const choosing = useRoute().name === 'Picker';
   const { name, isAdmin } = useMe().data ?? {};
   return (
     <Card padded={false}>
@@ -27,7 +29,13 @@ export function AccountLinks({ children }: { children?: ReactNode }): ReactNode 
         subtitle={name}
         onPress={() => navigation.navigate('Profile')}
       />
-      {children}
+      {!choosing && (
+        <Row
+          icon={ArrowLeftRight}
+          title={t('portfolio.switch')}
+          onPress={() => navigation.navigate('Picker')}
+        />
+      )}
       <Row icon={KeyRound} title={t('portfolio.joinAnother')} onPress={() => navigation.navigate('Join')} />
     </Card>
   );

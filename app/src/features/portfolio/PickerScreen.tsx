@@ -12,7 +12,7 @@ import { AccountLinks } from './AccountLinks';
 
 export function PickerScreen({ navigation }: ScreenProps<'Picker'>): ReactNode {
   const { memberships = [] } = useMe().data ?? {};
-  const cameFromPlace = navigation.getState().routes[0]?.name === 'Place';
+  const cameFromPlace = navigation.getState().routes.some(({ name }) => name === 'Place');
   return (
     <Screen
       title={t('portfolio.choose')}

@@ -16,17 +16,16 @@ function ExistingBuilding({ buildingId, onDone }: { buildingId: string; onDone: 
 
 export function BuildingFormScreen({ route, navigation }: ScreenProps<'BuildingForm'>): ReactNode {
   const buildingId = route.params?.buildingId;
+  const leave = (): void =>
+    buildingId === undefined ? navigation.popTo('Buildings') : navigation.popTo('Building', { buildingId });
   return (
-    <Screen
-      title={t(buildingId ? 'portfolio.admin.edit' : 'portfolio.admin.add')}
-      onBack={() => navigation.goBack()}
-    >
+    <Screen title={t(buildingId ? 'portfolio.admin.edit' : 'portfolio.admin.add')} onBack={leave}>
       {buildingId ? (
         <ExistingBuilding
           buildingId={buildingId}
           onDone={() => {
             toast(t('common.saved'));
-            navigation.goBack();
+            leave();
           }}
         />
       ) : (

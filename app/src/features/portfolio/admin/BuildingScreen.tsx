@@ -70,7 +70,7 @@ export function BuildingScreen({ route, navigation }: ScreenProps<'Building'>): 
   return (
     <Screen
       title={query.data?.name ?? t('portfolio.admin.buildings')}
-      onBack={() => navigation.goBack()}
+      onBack={() => navigation.popTo('Buildings')}
       onRefresh={query.refetch}
     >
       <QueryView query={query}>
