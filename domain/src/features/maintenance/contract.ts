@@ -21,7 +21,8 @@ export const requestSummary = z.object({
   urgent: z.boolean(),
   /** Null for a common area. */
   unitLabel: z.string().nullable(),
-  assigneeName: z.string().nullable(),
+  /** Absent from a household's lists, which do not show it. */
+  assigneeName: z.string().nullable().optional(),
   visitAt: instant.nullable(),
   createdAt: instant,
   updatedAt: instant,
@@ -49,6 +50,7 @@ const requestDetail = requestSummary.extend({
   entryPermitted: z.boolean(),
   preferredTime: z.string().nullable(),
   assigneeId: id.nullable(),
+  assigneeName: z.string().nullable(),
   rating: z.int().nullable(),
   /** The resolved request that this one says was not fixed. */
   follows: linkedRequest.nullable(),

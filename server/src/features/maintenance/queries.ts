@@ -1,6 +1,6 @@
 import { holdersOf } from '@resident/domain/core/roles';
 import type { RequestFilter, RequestSummary } from '@resident/domain/features/maintenance/contract';
-import { type Expression, type RawBuilder, type SelectQueryBuilder, sql, type SqlBool } from 'kysely';
+import { type RawBuilder, type SelectQueryBuilder, sql, type SqlBool } from 'kysely';
 import { jsonArrayFrom, jsonObjectFrom } from 'kysely/helpers/postgres';
 import { actorCan, type Scope, type Scoped, statement, variants } from '../../core/access/statement';
 import { anyOf, iso } from '../../core/database/sql';
@@ -40,18 +40,16 @@ export function summaries(eb: Scope, unitLabel = requestUnit): Requests<RequestS
     .select(['r.id', 'r.number', 'r.category', 'r.location', 'r.description', 'r.status', 'r.urgent'])
     .select((row) => [
       unitLabel.as('unitLabel'),
-      sql<string | null>`case when r."assigneeId" is not null then ${nameOf(row.ref('r.assigneeId'))} end`.as(
-        'assigneeName',
-      ),
       iso(row.ref('r.visitAt')).as('visitAt'),
       iso(row.ref('r.createdAt')).as('createdAt'),
       iso(row.ref('r.updatedAt')).as('updatedAt'),
     ]);
 }
 
-function nameOf(membershipId: Expression<string | null>): RawBuilder<string> {
-  return sql`(select u.name from memberships m join users u on u.id = m."userId" where m.id = ${membershipId})`;
-}
+const assigneeName = sql<string | null>`(
+  select u.name from memberships m join users u on u.id = m."userId" where m.id = r."assigneeId")`.as(
+  'assigneeName',
+);
 
 export const requestList = variants((filter: RequestFilter) =>
   statement({ before: 'int8', rows: 'int8' }, (eb, { before, rows }) => {
@@ -70,7 +68,7 @@ export const requestList = variants((filter: RequestFilter) =>
     return eb
       .case()
       .when(actorCan('requests.work'))
-      .then(listOf(summaries(eb).where(inBuilding)))
+      .then(listOf(summaries(eb).select(assigneeName).where(inBuilding)))
       .else(listOf(summaries(eb, householdUnit).where(inHousehold)))
       .end();
   }),
@@ -82,6 +80,7 @@ export const requestDetail = statement(
   (eb, { requestId, ownNew }) =>
     jsonObjectFrom(
       summaries(eb)
+        .select(assigneeName)
         .select(['r.photoKeys', 'r.entryPermitted', 'r.preferredTime', 'r.assigneeId', 'r.rating'])
         .select((row) => [
           jsonObjectFrom(
