@@ -1,10 +1,19 @@
 import type { Endpoint } from './core/endpoint';
 import { filesApi } from './core/files';
 import { accountsApi } from './features/accounts/contract';
+import { amenitiesApi } from './features/amenities/contract';
+import { communityApi } from './features/community/contract';
 import { homeApi } from './features/home/contract';
+import { importsApi } from './features/imports/contract';
 import { maintenanceApi } from './features/maintenance/contract';
+import { moveInApi } from './features/move-in/contract';
+import { notificationsApi } from './features/notifications/contract';
+import { officeApi } from './features/office/contract';
+import { packagesApi } from './features/packages/contract';
 import { adminApi } from './features/portfolio/admin-contract';
 import { portfolioApi } from './features/portfolio/contract';
+import { rentApi } from './features/rent/contract';
+import { updatesApi } from './features/updates/contract';
 
 const groups: Record<string, Record<string, Endpoint>> = {
   accounts: accountsApi,
@@ -13,6 +22,15 @@ const groups: Record<string, Record<string, Endpoint>> = {
   home: homeApi,
   maintenance: maintenanceApi,
   portfolio: portfolioApi,
+  notifications: notificationsApi,
+  updates: updatesApi,
+  moveIn: moveInApi,
+  packages: packagesApi,
+  amenities: amenitiesApi,
+  rent: rentApi,
+  imports: importsApi,
+  community: communityApi,
+  office: officeApi,
 };
 
 /** The whole API by name, such as `maintenance.list`. The server refuses to start with one unhandled. */

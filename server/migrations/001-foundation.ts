@@ -11,6 +11,7 @@ create table users (
   name text not null default '',
   phone text,
   "phoneVisible" boolean not null default false,
+  language text not null default 'en',
   "isAdmin" boolean not null default false,
   "createdAt" timestamptz not null
 );

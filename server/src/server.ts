@@ -8,11 +8,34 @@ import { openQueue } from './core/jobs/queue';
 import { sendMail } from './core/mail/mailer';
 import type { Environment, Services } from './core/services';
 import { accounts } from './features/accounts/feature';
+import { amenities } from './features/amenities/feature';
+import { community } from './features/community/feature';
 import { home } from './features/home/feature';
+import { imports } from './features/imports/feature';
 import { maintenance } from './features/maintenance/feature';
+import { moveIn } from './features/move-in/feature';
+import { notifications } from './features/notifications/feature';
+import { office } from './features/office/feature';
+import { packages } from './features/packages/feature';
 import { portfolio } from './features/portfolio/feature';
+import { rent } from './features/rent/feature';
+import { updates } from './features/updates/feature';
 
-const features: Feature[] = [accounts, home, maintenance, portfolio];
+const features: Feature[] = [
+  accounts,
+  home,
+  maintenance,
+  portfolio,
+  notifications,
+  updates,
+  moveIn,
+  packages,
+  amenities,
+  rent,
+  imports,
+  community,
+  office,
+];
 
 /** What requests, jobs and commands work with. The database must be migrated. */
 export async function openServices(environment: Environment): Promise<Services> {
@@ -23,6 +46,7 @@ export async function openServices(environment: Environment): Promise<Services> 
     db: kyselyOn(database.pool),
     tokens: accessTokens(secret),
     queue: await openQueue(database, jobs, log),
+    features,
   };
 }
 

@@ -4,7 +4,23 @@ import { id } from './fields';
 export const livePath = '/api/v1/live';
 
 /** A kind of data that can go stale. A hint names one, and screens that show it refetch. */
-export type Topic = 'me' | 'buildings' | 'units' | 'requests';
+export type Topic =
+  | 'me'
+  | 'buildings'
+  | 'units'
+  | 'requests'
+  | 'notifications'
+  | 'posts'
+  | 'moveIn'
+  | 'packages'
+  | 'amenities'
+  | 'bookings'
+  | 'charges'
+  | 'imports'
+  | 'threads'
+  | 'conversations'
+  | 'moderation'
+  | 'office';
 
 export const clientFrame = z.discriminatedUnion('type', [
   z.object({ type: z.literal('auth'), token: z.string() }),

@@ -21,6 +21,28 @@ const permissions = {
   'requests.create': roles,
   'requests.own': ['resident'],
   'requests.work': ['manager', 'maintenance'],
+
+  'posts.read': roles,
+  'posts.write': ['manager'],
+
+  'moveIn.own': ['resident'],
+  'moveIn.manage': ['manager'],
+
+  'packages.read': ['resident', 'manager', 'desk'],
+  'packages.own': ['resident'],
+  'packages.work': ['manager', 'desk'],
+
+  'amenities.use': ['resident', 'manager', 'desk'],
+  'amenities.manage': ['manager'],
+  'bookings.work': ['manager', 'desk'],
+
+  'rent.read': ['resident', 'former', 'manager'],
+  'rent.pay': ['resident', 'former'],
+  'rent.manage': ['manager'],
+
+  'community.use': ['resident', 'manager'],
+  'community.moderate': ['manager'],
+  'office.write': ['resident', 'manager'],
 } satisfies Record<string, readonly Standing[]>;
 
 export type Permission = keyof typeof permissions;

@@ -13,6 +13,9 @@ export type TextKey = Keys<typeof english>;
 export type TextValues = Record<string, string | number>;
 export type Translate = (key: TextKey, values?: TextValues) => string;
 
+export const languages = ['en'] as const;
+export type Language = (typeof languages)[number];
+
 const i18n = createInstance();
 void i18n.init({
   resources: { en: { translation: english } },

@@ -2,6 +2,7 @@ import type { FastifyInstance } from 'fastify';
 import type { FileOwner } from './files/attachments';
 import type { Handler } from './http/handler';
 import type { Job } from './jobs/job';
+import type { PersonalData, Reactions } from './lifecycle';
 import type { RoomGuard } from './live/socket';
 import type { Services } from './services';
 
@@ -10,6 +11,8 @@ export interface Feature {
   handlers: Handler[];
   jobs?: Job<never>[];
   fileOwners?: FileOwner[];
+  on?: Reactions;
+  personalData?: PersonalData;
   /** Who may join the socket rooms `{kind}.{id}`, by kind. */
   rooms?: Record<string, RoomGuard>;
   /** Routes that outside services call in their own formats, such as webhooks. */

@@ -1,6 +1,7 @@
 import type { Logger } from 'pino';
 import type { AccessTokens } from './access/tokens';
 import type { Database, Db } from './database/database';
+import type { Feature } from './feature';
 import type { FileStore } from './files/store';
 import type { Queue } from './jobs/queue';
 import type { Mailer } from './mail/mailer';
@@ -24,4 +25,5 @@ export interface Services extends Environment {
   db: Db;
   tokens: AccessTokens;
   queue: Queue;
+  features: Feature[];
 }

@@ -1,5 +1,6 @@
 import type { FileType } from '@resident/domain/core/files';
 import type { Role } from '@resident/domain/core/roles';
+import type { Language } from '@resident/domain/core/text';
 import type { ColumnType, Generated, GeneratedAlways } from 'kysely';
 
 /** Written as text, because the driver would send an array as a PostgreSQL array. */
@@ -13,6 +14,7 @@ export interface FoundationTables {
     name: Generated<string>;
     phone: string | null;
     phoneVisible: Generated<boolean>;
+    language: Generated<Language>;
     isAdmin: Generated<boolean>;
     createdAt: Date;
   };

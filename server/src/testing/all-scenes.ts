@@ -3,14 +3,39 @@ import { endpoints } from '@resident/domain/endpoints';
 import type { Scene } from './scene';
 import { accounts } from './scenes/accounts';
 import { admin } from './scenes/admin';
+import { amenities } from './scenes/amenities';
+import { community } from './scenes/community';
 import { files } from './scenes/files';
 import { home } from './scenes/home';
+import { imports } from './scenes/imports';
 import { maintenance } from './scenes/maintenance';
+import { moveIn } from './scenes/move-in';
+import { notifications } from './scenes/notifications';
+import { office } from './scenes/office';
+import { packages } from './scenes/packages';
 import { portfolio } from './scenes/portfolio';
+import { rent } from './scenes/rent';
+import { updates } from './scenes/updates';
 import { gatherCast, seeOffLeavers, type Stage } from './stage';
 import type { World } from './world';
 
-const features = [accounts, admin, files, home, maintenance, portfolio];
+const features = [
+  accounts,
+  admin,
+  files,
+  home,
+  maintenance,
+  portfolio,
+  notifications,
+  updates,
+  moveIn,
+  packages,
+  amenities,
+  rent,
+  imports,
+  community,
+  office,
+];
 
 export function scenesOf(endpoint: Endpoint): Scene[] {
   return features.flatMap(({ scenes }) => scenes).filter((scene) => scene.endpoint === endpoint);

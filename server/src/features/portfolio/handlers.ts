@@ -4,6 +4,7 @@ import { portfolioApi } from '@resident/domain/features/portfolio/contract';
 import { checkNewTenancy } from '@resident/domain/features/portfolio/rules';
 import { sql } from 'kysely';
 import { checked, type Handler, write } from '../../core/http/handler';
+import { tellFeatures } from '../../core/lifecycle';
 import { announceUnits, withdrawAccess } from './access-changes';
 import { getUnit, listUnits } from './queries';
 
@@ -67,6 +68,7 @@ export const handlers: Handler[] = [
       .returning(['id', 'userId'])
       .execute();
     await work.audit({ by: actor, buildingId, action: 'tenancy.ended', subjectId: tenancyId });
+    await tellFeatures(work, 'movedOut', { buildingId, tenancyId });
     withdrawAccess(work, household);
     announceUnits(work, buildingId);
     return { ok: true };
@@ -83,8 +85,15 @@ export const handlers: Handler[] = [
       .where('role', '=', 'resident')
       .where('status', 'in', ['active', 'former'])
       .returning(['id', 'userId', 'tenancyId'])
+      .$narrowType<{ tenancyId: string }>()
       .executeTakeFirst();
-    withdrawAccess(work, [found(member, 'memberId')]);
+    const removed = found(member, 'memberId');
+    await tellFeatures(work, 'memberRemoved', {
+      buildingId,
+      tenancyId: removed.tenancyId,
+      membershipId: memberId,
+    });
+    withdrawAccess(work, [removed]);
     await work.audit({ by: actor, buildingId, action: 'member.removed', subjectId: memberId });
     announceUnits(work, buildingId);
     return { ok: true };

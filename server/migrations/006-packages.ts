@@ -1,0 +1,1 @@
+export const packages = `select 1`;

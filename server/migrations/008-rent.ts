@@ -1,0 +1,1 @@
+export const rent = `select 1`;

@@ -1,0 +1,25 @@
+import type { Db } from './database/database';
+import type { Work } from './work';
+
+interface Changes {
+  /** The household's stay has ended, or was called off before it began. */
+  movedOut: { buildingId: string; tenancyId: string };
+  /** One person has left a household that goes on. */
+  memberRemoved: { buildingId: string; tenancyId: string; membershipId: string };
+  /** The user's row stays, emptied, so that the operator's records can still point to it. */
+  accountDeleted: { userId: string };
+}
+
+/** How a feature follows changes in who lives where. Each runs in the transaction of the change. */
+export type Reactions = { [Name in keyof Changes]?: (work: Work, change: Changes[Name]) => Promise<void> };
+
+/** A feature's part of the download of one's own data, by heading. */
+export type PersonalData = (db: Db, userId: string) => Promise<Record<string, unknown>>;
+
+export async function tellFeatures<Name extends keyof Changes>(
+  work: Work,
+  name: Name,
+  change: Changes[Name],
+): Promise<void> {
+  for (const { on } of work.services.features) await on?.[name]?.(work, change);
+}

@@ -1,0 +1,3 @@
+import type { FeatureScenes } from '../scene';
+
+export const rent: FeatureScenes = { scenes: [] };

@@ -1,0 +1,3 @@
+import type { FeatureScenes } from '../scene';
+
+export const updates: FeatureScenes = { scenes: [] };
