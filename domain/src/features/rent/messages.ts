@@ -1,1 +1,3 @@
-export const rentMessages = {};
+export const rentMessages = {
+  fields: { positive: 'Enter an amount above zero', tooLarge: 'This amount is too large' },
+};
