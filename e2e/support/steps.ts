@@ -14,9 +14,13 @@ export function field(page: Page, name: string): Locator {
   return page.getByRole('textbox', { name });
 }
 
-/** Follows a tab on a phone, or the sidebar at a desk. */
+/** Follows the sidebar at a desk; on a phone, a tab or a line under More. */
 export async function goTo(page: Page, name: string): Promise<void> {
-  await page.getByRole('navigation').getByText(name, { exact: true }).click();
+  const tab = (label: string): Locator => page.getByRole('navigation').getByText(label, { exact: true });
+  await tab('More').waitFor();
+  if (await tab(name).isVisible()) return tab(name).click();
+  await tab('More').click();
+  await page.getByRole('main').getByRole('button').getByText(name, { exact: true }).click();
 }
 
 /** From the sign-in screen, with the code that the server mails. */

@@ -1,35 +1,14 @@
-import type { NavigatorScreenParams } from '@react-navigation/native';
+import { useLinkTo } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import { useMembership } from './membership';
 
-export type Tabs = Record<
-  | 'HomeTab'
-  | 'UpdatesTab'
-  | 'CommunityTab'
-  | 'RequestsTab'
-  | 'QueueTab'
-  | 'LogTab'
-  | 'ResidentsTab'
-  | 'MoreTab',
-  { screen: keyof Routes; params?: object; initial?: boolean } | undefined
->;
-
-interface Screens {
+/** Every screen's parameters. Each feature's `sections.ts` adds its own. */
+export interface Screens {
   Start: undefined;
-  Picker: undefined;
-  Join: { code?: string } | undefined;
-  Profile: undefined;
   NotFound: undefined;
-  Buildings: undefined;
-  Building: { buildingId: string };
-  BuildingForm: { buildingId?: string } | undefined;
+  More: undefined;
   /** Everything done as one membership. */
-  Place: { membershipId: string } & Partial<NavigatorScreenParams<Tabs>>;
-  Requests: undefined;
-  Request: { requestId: string };
-  NewRequest: { followsId?: string } | undefined;
-  Queue: { status?: string; requestId?: string } | undefined;
-  Residents: { search?: string; unitId?: string } | undefined;
-  Unit: { unitId: string };
+  Place: { membershipId: string };
 }
 
 export type Routes = { [Name in keyof Screens]: Screens[Name] };
@@ -38,6 +17,14 @@ export type ScreenProps<Name extends keyof Routes> = NativeStackScreenProps<Rout
 declare global {
   // eslint-disable-next-line @typescript-eslint/no-namespace -- how React Navigation learns the routes
   namespace ReactNavigation {
-    interface RootParamList extends Routes, Tabs {}
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- the same
+    interface RootParamList extends Routes {}
   }
+}
+
+/** Opens a screen of any section by its URL under the current membership, such as `requests/new`. */
+export function useOpenPath(): (path: string) => void {
+  const linkTo = useLinkTo();
+  const { id } = useMembership();
+  return (path) => linkTo(`/m/${id}/${path}`);
 }

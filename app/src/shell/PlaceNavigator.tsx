@@ -1,17 +1,17 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import { standingOf } from '@resident/domain/core/roles';
-import type { ComponentType, ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useLiveMembership } from '../core/live';
 import { MembershipContext } from '../core/membership';
-import type { ScreenProps, Tabs } from '../core/navigation';
+import type { ScreenProps } from '../core/navigation';
 import { useMe } from '../core/reads';
-import { MovedOutScreen } from '../features/portfolio/MovedOutScreen';
 import { useLayout } from '../ui/useLayout';
+import { sectionsFor } from './all-sections';
+import { moreSection } from './MoreScreen';
 import { Redirect } from './Redirect';
+import { Stack, stackOptions, stackScreens } from './stack';
 import { TabBar } from './TabBar';
-import { tabsFor } from './tabs';
 
-const Tab = createBottomTabNavigator<Tabs>();
+const Tab = createBottomTabNavigator();
 
 export function PlaceNavigator({ route }: ScreenProps<'Place'>): ReactNode {
   const me = useMe();
@@ -20,17 +20,17 @@ export function PlaceNavigator({ route }: ScreenProps<'Place'>): ReactNode {
   useLiveMembership(membership?.id);
 
   if (!membership) return me.isFetching ? null : <Redirect name="Start" />;
-  if (membership.status === 'former') return <MovedOutScreen membership={membership} />;
-  const tabs = tabsFor(standingOf(membership));
   return (
-    <MembershipContext key={membership.id} value={membership}>
+    <MembershipContext key={`${membership.id} ${membership.status}`} value={membership}>
       <Tab.Navigator
         backBehavior="history"
         screenOptions={{ headerShown: false, tabBarPosition: wide ? 'left' : 'bottom' }}
-        tabBar={(bar) => <TabBar {...bar} tabs={tabs} />}
+        tabBar={(bar) => <TabBar {...bar} />}
       >
-        {tabs.map(({ name, screen }) => (
-          <Tab.Screen key={name} name={name} component={screen as ComponentType} />
+        {[...sectionsFor(membership), moreSection].map(({ path, screens }) => (
+          <Tab.Screen key={path} name={path}>
+            {() => <Stack.Navigator {...stackOptions}>{stackScreens(screens)}</Stack.Navigator>}
+          </Tab.Screen>
         ))}
       </Tab.Navigator>
     </MembershipContext>

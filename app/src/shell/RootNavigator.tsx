@@ -1,28 +1,16 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
-import { lazy, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import type { ScreenProps } from '../core/navigation';
 import { useMe } from '../core/reads';
-import { ProfileScreen } from '../features/accounts/ProfileScreen';
-import { JoinScreen } from '../features/portfolio/JoinScreen';
-import { PickerScreen } from '../features/portfolio/PickerScreen';
 import { Notice } from '../ui/Notice';
 import { Screen } from '../ui/Screen';
 import { t } from '../ui/translate';
 import { useColors } from '../ui/theme';
+import { screensOutsidePlaces } from './all-sections';
 import { linking } from './links';
 import { PlaceNavigator } from './PlaceNavigator';
 import { Redirect } from './Redirect';
-import { Stack, stackOptions } from './stacks';
-
-const Buildings = lazy(async () => ({
-  default: (await import('../features/portfolio/admin/BuildingsScreen')).BuildingsScreen,
-}));
-const Building = lazy(async () => ({
-  default: (await import('../features/portfolio/admin/BuildingScreen')).BuildingScreen,
-}));
-const BuildingForm = lazy(async () => ({
-  default: (await import('../features/portfolio/admin/BuildingFormScreen')).BuildingFormScreen,
-}));
+import { Stack, stackOptions, stackScreens } from './stack';
 
 /** Nobody is asked to choose among one. */
 function StartScreen(): ReactNode {
@@ -53,12 +41,7 @@ export function RootNavigator(): ReactNode {
       <Stack.Navigator {...stackOptions}>
         <Stack.Screen name="Start" component={StartScreen} />
         <Stack.Screen name="Place" component={PlaceNavigator} />
-        <Stack.Screen name="Picker" component={PickerScreen} />
-        <Stack.Screen name="Join" component={JoinScreen} />
-        <Stack.Screen name="Profile" component={ProfileScreen} />
-        <Stack.Screen name="Buildings" component={Buildings} />
-        <Stack.Screen name="Building" component={Building} />
-        <Stack.Screen name="BuildingForm" component={BuildingForm} />
+        {stackScreens(screensOutsidePlaces)}
         <Stack.Screen name="NotFound" component={NotFoundScreen} />
       </Stack.Navigator>
     </NavigationContainer>

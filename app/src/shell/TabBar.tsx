@@ -1,25 +1,41 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import Building2 from 'lucide-react-native/icons/building';
 import type { ReactNode } from 'react';
-import { StyleSheet, Text, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useMembership } from '../core/membership';
-import { useOpenRequestCount } from '../features/maintenance/surface';
-import { markCurrent } from '../platform/current';
-import { Pressable } from '../ui/Pressable';
 import { Row } from '../ui/Row';
+import { space, useColors } from '../ui/theme';
 import { t } from '../ui/translate';
-import { radius, space, useColors } from '../ui/theme';
 import { useLayout } from '../ui/useLayout';
-import type { Tab } from './tabs';
+import { menuFor } from './all-sections';
+import { moreSection } from './MoreScreen';
+import { TabButton } from './TabButton';
 
 /** Tabs along the bottom of a phone, and a sidebar at a desk. */
-export function TabBar({ state, navigation, insets, tabs }: BottomTabBarProps & { tabs: Tab[] }): ReactNode {
+export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
   const colors = useColors();
   const { wide } = useLayout();
-  const { building, unit, role } = useMembership();
-  const openRequests = useOpenRequestCount();
-  const ground = { backgroundColor: colors.surface, borderColor: colors.line, paddingBottom: insets.bottom };
+  const membership = useMembership();
+  const { building, unit, role } = membership;
+  const { bar, more } = menuFor(membership, wide);
+  const current = state.routes[state.index];
+  const marked = more.some(({ path }) => path === current?.name) ? moreSection.path : current?.name;
 
+  function open(path: string): void {
+    const target = state.routes.find(({ name }) => name === path)?.key;
+    navigation.emit({ type: 'tabPress', target, canPreventDefault: true });
+    if (path !== current?.name) navigation.navigate(path);
+  }
+
+  const buttons = [...bar, moreSection].map((section) => (
+    <TabButton
+      key={section.path}
+      section={section}
+      selected={section.path === marked}
+      onPress={() => open(section.path)}
+    />
+  ));
+  const ground = { backgroundColor: colors.surface, borderColor: colors.line, paddingBottom: insets.bottom };
   return (
     <View
       role="navigation"
@@ -34,52 +50,13 @@ export function TabBar({ state, navigation, insets, tabs }: BottomTabBarProps & 
           onPress={() => navigation.navigate('Picker')}
         />
       )}
-      {tabs.map(({ name, label, icon: Icon }, index) => {
-        const selected = index === state.index;
-        const color = selected ? colors.accent : colors.muted;
-        const chosen = wide && selected ? { backgroundColor: colors.accentSoft } : undefined;
-        const onPress = (): void => {
-          navigation.emit({ type: 'tabPress', target: state.routes[index]?.key, canPreventDefault: true });
-          if (!selected) navigation.navigate(name);
-        };
-        return (
-          <Pressable
-            key={name}
-            onPress={onPress}
-            {...markCurrent(selected)}
-            style={[wide ? styles.item : styles.tab, chosen]}
-            hoverStyle={chosen}
-          >
-            <Icon size={wide ? 18 : 22} color={color} aria-hidden />
-            <Text
-              maxFontSizeMultiplier={1.4}
-              style={[wide ? styles.itemLabel : styles.tabLabel, { color }, selected && styles.selected]}
-            >
-              {t(label)}
-            </Text>
-            {wide && name === 'QueueTab' && Boolean(openRequests) && (
-              <Text style={{ color }}>{openRequests}</Text>
-            )}
-          </Pressable>
-        );
-      })}
+      {wide ? <ScrollView contentContainerStyle={styles.list}>{buttons}</ScrollView> : buttons}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   bar: { flexDirection: 'row', borderTopWidth: 1 },
-  tab: { flex: 1, alignItems: 'center', gap: 2, paddingVertical: space.sm, outlineOffset: -3 },
-  tabLabel: { fontSize: 12 },
-  sidebar: { width: 232, borderRightWidth: 1, gap: space.xs },
-  item: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: space.md,
-    marginHorizontal: space.md,
-    paddingHorizontal: space.md,
-    borderRadius: radius.control,
-  },
-  itemLabel: { flex: 1, fontSize: 15 },
-  selected: { fontWeight: '600' },
+  sidebar: { width: 232, borderRightWidth: 1 },
+  list: { paddingVertical: space.xs },
 });

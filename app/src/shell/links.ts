@@ -1,42 +1,28 @@
 import type { LinkingOptions } from '@react-navigation/native';
 import type { Routes } from '../core/navigation';
+import type { ScreenEntry } from '../core/sections';
 import { serverUrl } from '../platform/server';
+import { allSections, screensOutsidePlaces } from './all-sections';
+import { moreSection } from './MoreScreen';
+
+function pathsOf(entries: ScreenEntry[]): Record<string, string> {
+  return Object.fromEntries(entries.map(({ name, path }) => [name, path]));
+}
 
 /** Every screen's URL. A stack's first screen stays beneath a deep link, so that Back has somewhere to go. */
 const config = {
   initialRouteName: 'Start',
   screens: {
     Start: '',
-    Picker: 'choose',
-    Join: 'join',
-    Profile: 'profile',
-    Buildings: 'admin/buildings',
-    BuildingForm: 'admin/building-form',
-    Building: 'admin/buildings/:buildingId',
+    ...pathsOf(screensOutsidePlaces),
     Place: {
       path: 'm/:membershipId',
-      screens: {
-        HomeTab: 'home',
-        UpdatesTab: 'updates',
-        CommunityTab: 'community',
-        RequestsTab: {
-          path: 'requests',
-          initialRouteName: 'Requests',
-          screens: { Requests: '', NewRequest: 'new', Request: ':requestId' },
-        },
-        QueueTab: {
-          path: 'maintenance',
-          initialRouteName: 'Queue',
-          screens: { Queue: '', NewRequest: 'new', Request: ':requestId' },
-        },
-        LogTab: 'log-repair',
-        ResidentsTab: {
-          path: 'residents',
-          initialRouteName: 'Residents',
-          screens: { Residents: '', Unit: ':unitId' },
-        },
-        MoreTab: 'more',
-      },
+      screens: Object.fromEntries(
+        [...allSections, moreSection].map(({ path, screens }) => [
+          path,
+          { path, initialRouteName: screens[0].name, screens: pathsOf(screens) },
+        ]),
+      ),
     },
     NotFound: '*',
   },

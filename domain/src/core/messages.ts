@@ -25,10 +25,6 @@ export const coreMessages = {
   navigation: {
     label: 'Main',
     more: 'More',
-    updates: 'Updates',
-    community: 'Community',
-    unavailable: 'Not available yet',
-    unavailableHint: 'For now, please contact your building office.',
     notFound: 'This page does not exist',
     notFoundHint: 'The link may be out of date, or meant for another account.',
     goHome: 'Go to the start',

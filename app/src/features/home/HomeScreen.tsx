@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { firstName } from '@resident/domain/features/accounts/rules';
 import { homeApi } from '@resident/domain/features/home/contract';
 import { partOfDay } from '@resident/domain/features/home/rules';
@@ -8,6 +7,7 @@ import Siren from 'lucide-react-native/icons/siren';
 import type { ReactNode } from 'react';
 import { Linking } from 'react-native';
 import { placeName, useMembership, useNow } from '../../core/membership';
+import { useOpenPath } from '../../core/navigation';
 import { QueryView } from '../../core/QueryView';
 import { useMe, useRead } from '../../core/reads';
 import { Card } from '../../ui/Card';
@@ -21,13 +21,11 @@ const dial = (phone: string) => (): void =>
   void Linking.openURL(`tel:${phone.replace(/x|ext/i, ',').replace(/[^\d+,]/g, '')}`);
 
 export function HomeScreen(): ReactNode {
-  const navigation = useNavigation();
+  const open = useOpenPath();
   const membership = useMembership();
   const { timezone, officePhone, emergencyPhone, isSample } = membership.building;
   const name = firstName(useMe().data?.name ?? '');
   const home = useRead(homeApi.get);
-  const open = (screen: 'Request' | 'NewRequest', params?: object): void =>
-    navigation.navigate('RequestsTab', { screen, params, initial: false });
 
   return (
     <Screen
@@ -39,17 +37,13 @@ export function HomeScreen(): ReactNode {
         {({ requests }) => (
           <Card padded={false}>
             {requests.map((request) => (
-              <RequestRow
-                key={request.id}
-                request={request}
-                onPress={() => open('Request', { requestId: request.id })}
-              />
+              <RequestRow key={request.id} request={request} onPress={() => open(`requests/${request.id}`)} />
             ))}
             <Row
               icon={Plus}
               title={t('home.reportRepair')}
               subtitle={t('home.reportRepairHint')}
-              onPress={() => open('NewRequest')}
+              onPress={() => open('requests/new')}
             />
           </Card>
         )}

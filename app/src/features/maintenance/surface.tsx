@@ -6,7 +6,6 @@ import { useFormats, useNow, useStanding } from '../../core/membership';
 import { Row } from '../../ui/Row';
 import { t } from '../../ui/translate';
 import { categoryIcons, headline, isPressing, placeOf } from './describe';
-import { useRequestCounts } from './queries';
 import { StatusBadge } from './StatusBadge';
 
 export function RequestRow({
@@ -36,8 +35,4 @@ export function RequestRow({
       onPress={onPress}
     />
   );
-}
-
-export function useOpenRequestCount(): number | undefined {
-  return useRequestCounts().open;
 }

@@ -1,0 +1,3 @@
+import type { Section } from '../../core/sections';
+
+export const moveInSections: Section[] = [];

@@ -1,0 +1,75 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, Text, View } from 'react-native';
+import type { Section } from '../core/sections';
+import { markCurrent } from '../platform/current';
+import { Pressable } from '../ui/Pressable';
+import { radius, space, useColors } from '../ui/theme';
+import { t } from '../ui/translate';
+import { useLayout } from '../ui/useLayout';
+
+interface Props {
+  section: Section;
+  selected: boolean;
+  onPress: () => void;
+}
+
+export function TabButton({ section: { label, icon: Icon, useCount }, selected, onPress }: Props): ReactNode {
+  const colors = useColors();
+  const { wide } = useLayout();
+  const count = useCount?.();
+  const color = selected ? colors.accent : colors.muted;
+  const chosen = wide && selected ? { backgroundColor: colors.accentSoft } : undefined;
+  const countStyle = wide
+    ? { color }
+    : [styles.bubble, { backgroundColor: colors.accent, color: colors.onAccent }];
+
+  return (
+    <Pressable
+      onPress={onPress}
+      {...markCurrent(selected)}
+      style={[wide ? styles.item : styles.tab, chosen]}
+      hoverStyle={chosen}
+    >
+      <Icon size={wide ? 18 : 22} color={color} aria-hidden />
+      <Text
+        maxFontSizeMultiplier={1.4}
+        style={[wide ? styles.itemLabel : styles.tabLabel, { color }, selected && styles.selected]}
+      >
+        {t(label)}
+      </Text>
+      {count ? (
+        <View style={!wide && styles.corner}>
+          <Text maxFontSizeMultiplier={1.2} style={countStyle}>
+            {count}
+          </Text>
+        </View>
+      ) : null}
+    </Pressable>
+  );
+}
+
+const styles = StyleSheet.create({
+  tab: { flex: 1, alignItems: 'center', gap: 2, paddingVertical: space.sm, outlineOffset: -3 },
+  tabLabel: { fontSize: 12 },
+  item: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    marginHorizontal: space.md,
+    paddingHorizontal: space.md,
+    borderRadius: radius.control,
+  },
+  itemLabel: { flex: 1, fontSize: 15 },
+  selected: { fontWeight: '600' },
+  corner: { position: 'absolute', top: 2, start: '54%' },
+  bubble: {
+    minWidth: 18,
+    paddingHorizontal: 5,
+    borderRadius: 9,
+    overflow: 'hidden',
+    fontSize: 11,
+    lineHeight: 18,
+    fontWeight: '700',
+    textAlign: 'center',
+  },
+});

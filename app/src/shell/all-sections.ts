@@ -1,0 +1,52 @@
+import type { Membership } from '@resident/domain/features/accounts/contract';
+import type { ScreenEntry, Section } from '../core/sections';
+import { accountsScreens } from '../features/accounts/sections';
+import { amenitiesSections } from '../features/amenities/sections';
+import { communitySections } from '../features/community/sections';
+import { homeSections } from '../features/home/sections';
+import { importsSections } from '../features/imports/sections';
+import { maintenanceSections } from '../features/maintenance/sections';
+import { moveInSections } from '../features/move-in/sections';
+import { notificationsSections } from '../features/notifications/sections';
+import { officeSections } from '../features/office/sections';
+import { packagesSections } from '../features/packages/sections';
+import { portfolioScreens, portfolioSections } from '../features/portfolio/sections';
+import { rentSections } from '../features/rent/sections';
+import { updatesSections } from '../features/updates/sections';
+
+export const screensOutsidePlaces: ScreenEntry[] = [...accountsScreens, ...portfolioScreens];
+
+/** In the order in which residents see them. */
+export const allSections: Section[] = [
+  homeSections,
+  portfolioSections,
+  updatesSections,
+  communitySections,
+  maintenanceSections,
+  rentSections,
+  packagesSections,
+  amenitiesSections,
+  officeSections,
+  moveInSections,
+  importsSections,
+  notificationsSections,
+].flat();
+
+/** Staff see the day's work first. */
+const staffOrder = new Set([
+  ...[maintenanceSections, packagesSections, portfolioSections, moveInSections, updatesSections].flat(),
+  ...[amenitiesSections, rentSections, officeSections].flat(),
+  ...allSections,
+]);
+
+export function sectionsFor(membership: Membership): Section[] {
+  const ordered = membership.role === 'resident' ? allSections : [...staffOrder];
+  return ordered.filter(({ isFor }) => isFor(membership));
+}
+
+/** A phone's tab bar holds four sections and More, which lists the rest. A sidebar holds them all. */
+export function menuFor(membership: Membership, wide: boolean): { bar: Section[]; more: Section[] } {
+  const listed = sectionsFor(membership).filter(({ unlisted }) => !unlisted);
+  const room = wide ? listed.length : 4;
+  return { bar: listed.slice(0, room), more: listed.slice(room) };
+}
