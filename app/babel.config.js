@@ -6,4 +6,6 @@ module.exports = {
     // Must stay last.
     'react-native-worklets/plugin',
   ],
+  // jest loads modules with `require`, lazy screens included.
+  env: { test: { plugins: ['@babel/plugin-transform-dynamic-import'] } },
 };
