@@ -27,6 +27,7 @@ export async function adminAdd(typed: string): Promise<void> {
     secret: randomUUID(),
     publicUrl: '',
     mailer: { send: () => Promise.reject(new Error('A command queues its mail for the server')) },
+    push: { transports: {} },
     fileStore: diskStore(filesIn(DATA_DIR)),
     sampleAccounts: [],
   });

@@ -23,6 +23,7 @@ export async function serve(webRoot?: string): Promise<void> {
     secret: settings.SECRET,
     publicUrl: settings.PUBLIC_URL,
     mailer: smtpMailer(settings.SMTP_URL, settings.MAIL_FROM),
+    push: { transports: {} },
     fileStore,
     sampleAccounts: [],
   });

@@ -2,6 +2,7 @@ import type { FastifyInstance } from 'fastify';
 import type { FileOwner } from './files/attachments';
 import type { Handler } from './http/handler';
 import type { Job } from './jobs/job';
+import type { Sweep } from './jobs/sweep';
 import type { PersonalData, Reactions } from './lifecycle';
 import type { RoomGuard } from './live/socket';
 import type { Services } from './services';
@@ -10,6 +11,7 @@ import type { Services } from './services';
 export interface Feature {
   handlers: Handler[];
   jobs?: Job<never>[];
+  sweeps?: Sweep[];
   fileOwners?: FileOwner[];
   on?: Reactions;
   personalData?: PersonalData;

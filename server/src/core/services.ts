@@ -5,6 +5,7 @@ import type { Feature } from './feature';
 import type { FileStore } from './files/store';
 import type { Queue } from './jobs/queue';
 import type { Mailer } from './mail/mailer';
+import type { PushSender } from './push/sender';
 
 /** What a run mode chooses. The demo, `serve` and the tests differ in these alone. */
 export interface Environment {
@@ -16,6 +17,7 @@ export interface Environment {
   /** Where people reach the app, with no slash at the end. */
   publicUrl: string;
   mailer: Mailer;
+  push: PushSender;
   fileStore: FileStore;
   /** Offered on the demo's sign-in screen. */
   sampleAccounts: { email: string; label: string }[];

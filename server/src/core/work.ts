@@ -2,6 +2,7 @@ import type { Topic } from '@resident/domain/core/live';
 import { sql } from 'kysely';
 import type { Db } from './database/database';
 import type { Job } from './jobs/job';
+import type { Sweep } from './jobs/sweep';
 import { type Audience, type LiveEvent, liveChannel, type Revocation, roomsOf } from './live/events';
 import type { Services } from './services';
 
@@ -24,6 +25,8 @@ export interface Work {
   /** Cuts open sockets off from what they may no longer hear. */
   revoke: (revocation: Revocation) => void;
   enqueue: <Data extends object>(job: Job<Data>, data: Data | Data[], startAfter?: Date) => Promise<void>;
+  /** After the commit, spares a sweep the wait for its next poll. */
+  wake: (sweep: Sweep) => void;
   audit: (entry: AuditEntry) => Promise<void>;
 }
 
@@ -47,6 +50,7 @@ export async function inTransaction<Result>(
         await services.queue.insert(db, job, Array.isArray(data) ? data : [data], startAfter);
         queues.add(job.name);
       },
+      wake: ({ name }) => queues.add(name),
       async audit({ by, details = {}, ...entry }) {
         await db
           .insertInto('audit_entries')

@@ -6,7 +6,7 @@ import { pino } from 'pino';
 import type { Db } from '../core/database/database';
 import { diskStore } from '../core/files/store';
 import type { Environment, Services } from '../core/services';
-import { emptyOutbox, type Outbox, outboxMailer } from '../demo/outbox';
+import { emptyOutbox, type Outbox, outboxMailer, outboxPush } from '../demo/outbox';
 import { closeServices, createServer, openServices } from '../server';
 import { Client } from './client';
 import { freshDatabase } from './databases';
@@ -55,6 +55,7 @@ export async function startWorld({ webRoot, workers, ...overrides }: Options = {
     secret: 'a secret that only tests use, long enough',
     publicUrl: url,
     mailer: outboxMailer(outbox, log),
+    push: outboxPush(outbox),
     fileStore: diskStore(folder),
     sampleAccounts: [],
     ...overrides,

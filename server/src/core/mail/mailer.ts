@@ -5,6 +5,8 @@ export interface Mail {
   to: string;
   subject: string;
   text: string;
+  /** Takes the POST of a mail program's own Unsubscribe button. */
+  unsubscribeUrl?: string;
 }
 
 export interface Mailer {

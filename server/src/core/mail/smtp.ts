@@ -21,9 +21,10 @@ export function smtpMailer(url: string, from: string): Mailer {
   });
 
   return {
-    async send({ to, subject, text }) {
+    async send({ to, subject, text, unsubscribeUrl }) {
+      const list = unsubscribeUrl ? { unsubscribe: unsubscribeUrl, unsubscribePost: true } : undefined;
       try {
-        await transport.sendMail({ from, to: { name: '', address: to }, subject, text });
+        await transport.sendMail({ from, to: { name: '', address: to }, subject, text, list });
       } catch (error) {
         // A refused login or STARTTLS is permanent too, but it is the operator's to mend, so the mail waits.
         const { permanent, command, responseCode } = error as NodemailerError;

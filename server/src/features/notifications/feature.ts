@@ -1,3 +1,5 @@
 import type { Feature } from '../../core/feature';
+import { deliverySweeps } from './deliver';
+import { handOut } from './hand-out';
 
-export const notifications: Feature = { handlers: [] };
+export const notifications: Feature = { handlers: [], sweeps: [handOut, ...deliverySweeps] };

@@ -1,0 +1,106 @@
+import { holdersOf, isStaff, type Permission } from '@resident/domain/core/roles';
+import { type Language, languages, type Translate, translator } from '@resident/domain/core/text';
+import type { Category } from '@resident/domain/features/notifications/rules';
+import { type Expression, type RawBuilder, sql } from 'kysely';
+import { anyOf } from '../../core/database/sql';
+import type { Services } from '../../core/services';
+import type { Work } from '../../core/work';
+import type { Wording } from '../../schema/notifications';
+import { handOut } from './hand-out';
+import { announceInboxes } from './inbox';
+import { devicesOf, muted } from './reach';
+
+export type Recipients =
+  /** With `former`, also a household that has moved out. */
+  | { tenancyIds: string[]; former?: true }
+  | { membershipIds: string[] }
+  /** The building's staff who hold it. */
+  | { permission: Permission }
+  | 'residents';
+
+export interface Notification {
+  buildingId: string;
+  to: Recipients;
+  /** The user who caused it. */
+  except?: string;
+  category: Category;
+  /** The kind of item and its id, as the push carries them. */
+  type: string;
+  id: string;
+  /** The item's URL under `/m/{membershipId}/`. */
+  path: string;
+  say: (t: Translate, language: Language) => Wording;
+  /** Goes by push and by email, whatever the recipient's preferences. */
+  urgent?: boolean;
+  /** A second notification with this key is dropped. */
+  once?: string;
+}
+
+function audienceOf({ to, category }: Notification): object {
+  if (to === 'residents') return { allResidents: true };
+  if ('permission' in to) return { staffRoles: holdersOf(to.permission).filter(isStaff) };
+  if ('tenancyIds' in to) return { tenancyIds: to.tenancyIds, reachesFormer: to.former };
+  return { membershipIds: to.membershipIds, reachesFormer: category === 'rent' };
+}
+
+function rowOf(notification: Notification): object {
+  const { buildingId, except, category, type, id, path, say, urgent, once } = notification;
+  const texts = Object.fromEntries(languages.map((each) => [each, say(translator(each), each)]));
+  return { ...audienceOf(notification), buildingId, except, category, type, id, path, texts, urgent, once };
+}
+
+// Text that was cut short may end in half a character, which PostgreSQL's JSON refuses.
+function wellFormed(_key: string, value: unknown): unknown {
+  return typeof value === 'string' ? value.toWellFormed() : value;
+}
+
+/** One statement, however many notifications and recipients. Jobs do the rest once the caller commits. */
+export async function notifyAll(work: Work, notifications: Notification[]): Promise<void> {
+  if (notifications.length === 0) return;
+  await sql`
+    insert into notifications ("buildingId", "tenancyIds", "membershipIds", "staffRoles", "allResidents",
+      "reachesFormer", "exceptUserId", category, type, "subjectId", path, texts, urgent, once, "createdAt")
+    select "buildingId", "tenancyIds", "membershipIds", "staffRoles", "allResidents" is true,
+      "reachesFormer" is true, "except", category, type, id, path, texts, urgent is true, once, ${work.now}
+    from jsonb_to_recordset(${JSON.stringify(notifications.map(rowOf), wellFormed)}::jsonb) as given (
+      "buildingId" uuid, "tenancyIds" uuid[], "membershipIds" uuid[], "staffRoles" text[],
+      "allResidents" boolean, "reachesFormer" boolean, "except" uuid, category text, type text, id text,
+      path text, texts jsonb, urgent boolean, once text)
+    on conflict do nothing`.execute(work.db);
+  work.wake(handOut);
+}
+
+export function notify(work: Work, notification: Notification): Promise<void> {
+  return notifyAll(work, [notification]);
+}
+
+/** Removes an item's inbox entries and unsent deliveries. Its `once` keys stay spent. */
+export async function withdrawNotifications(work: Work, item: { type: string; id: string }): Promise<void> {
+  // This waits for a hand-out that is under way, so the next statement sees its entries.
+  const withdrawn = await work.db
+    .updateTable('notifications')
+    .set({ pending: false, texts: '{}' })
+    .where((eb) => eb.and({ type: item.type, subjectId: item.id }))
+    .returning(['id', 'buildingId', 'allResidents'])
+    .execute();
+  if (withdrawn.length === 0) return;
+  const entries = await work.db
+    .deleteFrom('inbox_entries as e')
+    .using('memberships as m')
+    .whereRef('m.id', '=', 'e.membershipId')
+    .where('e.notificationId', '=', anyOf(withdrawn.map(({ id }) => id)))
+    .returning(['e.notificationId', 'm.userId'])
+    .execute();
+  announceInboxes(work, withdrawn, entries);
+}
+
+/** In a query: whether an ordinary notification of this category would reach the user by push or email. */
+export function isReachable(
+  { push }: Pick<Services, 'push'>,
+  userId: Expression<string | null>,
+  category: Category,
+): RawBuilder<boolean> {
+  const named = sql.lit(category);
+  return sql`(not ${muted(userId, named, 'email')}
+    or (not ${muted(userId, named, 'push')} and exists (${devicesOf(push, userId)})))`;
+}

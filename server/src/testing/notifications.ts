@@ -1,0 +1,25 @@
+import { randomBytes } from 'node:crypto';
+import type { Outbox } from '../demo/outbox';
+import type { Person } from './people';
+import type { World } from './world';
+
+/** Gives a person's sign-in a phone, so that they are told by push and not by email. Returns its token. */
+export async function addDevice(
+  world: World,
+  { sessionId }: Pick<Person, 'sessionId'>,
+  platform: 'ios' | 'android' = 'ios',
+): Promise<string> {
+  const token = randomBytes(32).toString('hex');
+  await world.db
+    .insertInto('devices')
+    .values({ sessionId, platform, token, registeredAt: world.now() })
+    .execute();
+  return token;
+}
+
+/** Runs the jobs, then gives everything that a person has been sent so far. */
+export async function sentTo(world: World, { email }: Pick<Person, 'email'>): Promise<Outbox> {
+  await world.runJobs();
+  const { mail, push } = world.outbox;
+  return { mail: mail.filter(({ to }) => to === email), push: push.filter(({ to }) => to === email) };
+}
