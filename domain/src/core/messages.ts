@@ -59,6 +59,13 @@ export const coreMessages = {
     yesterday: 'Yesterday',
     tomorrow: 'Tomorrow',
   },
+  slots: {
+    open: 'Open',
+    placesLeft_one: '1 place left',
+    placesLeft_other: '{{count}} places left',
+    obstacle: { past: 'Past', full: 'Full' },
+    errors: { slot_filled: 'Slot just filled', slot_past: 'That time has passed. Choose a later one.' },
+  },
   files: {
     addPhoto: 'Add photo',
     source: { camera: 'Take a photo', library: 'Choose from library', file: 'Attach a file' },
