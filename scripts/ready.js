@@ -73,7 +73,11 @@ function buildIfStale({ workspace, title, output, sources }) {
 
 if (!isInstalled()) {
   // `npm ci` would empty node_modules under whatever is running from it.
+  // No package needs its install script, and ours would build what a test run does not use.
   const command = existsSync('node_modules') ? 'install --no-save' : 'ci';
-  npm('Installing packages', `${command} --include=dev --no-audit --no-fund --loglevel=error`);
+  npm(
+    'Installing packages',
+    `${command} --include=dev --ignore-scripts --no-audit --no-fund --loglevel=error`,
+  );
 }
 if (process.argv[2] === 'build') builds.forEach(buildIfStale);

@@ -8,6 +8,7 @@ import { maintenanceMessages } from './features/maintenance/messages';
 import { moveInMessages } from './features/move-in/messages';
 import { notificationsMessages } from './features/notifications/messages';
 import { officeMessages } from './features/office/messages';
+import { operationsMessages } from './features/operations/messages';
 import { packagesMessages } from './features/packages/messages';
 import { portfolioMessages } from './features/portfolio/messages';
 import { rentMessages } from './features/rent/messages';
@@ -29,4 +30,5 @@ export const english = {
   imports: importsMessages,
   community: communityMessages,
   office: officeMessages,
+  operations: operationsMessages,
 };

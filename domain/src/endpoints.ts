@@ -9,6 +9,7 @@ import { maintenanceApi } from './features/maintenance/contract';
 import { moveInApi } from './features/move-in/contract';
 import { notificationsApi } from './features/notifications/contract';
 import { officeApi } from './features/office/contract';
+import { operationsApi } from './features/operations/contract';
 import { packagesApi } from './features/packages/contract';
 import { adminApi } from './features/portfolio/admin-contract';
 import { portfolioApi } from './features/portfolio/contract';
@@ -31,6 +32,7 @@ const groups: Record<string, Record<string, Endpoint>> = {
   imports: importsApi,
   community: communityApi,
   office: officeApi,
+  operations: operationsApi,
 };
 
 /** The whole API by name, such as `maintenance.list`. The server refuses to start with one unhandled. */

@@ -16,6 +16,7 @@ import { maintenance } from './features/maintenance/feature';
 import { moveIn } from './features/move-in/feature';
 import { notifications } from './features/notifications/feature';
 import { office } from './features/office/feature';
+import { operations } from './features/operations/feature';
 import { packages } from './features/packages/feature';
 import { portfolio } from './features/portfolio/feature';
 import { rent } from './features/rent/feature';
@@ -35,6 +36,7 @@ const features: Feature[] = [
   imports,
   community,
   office,
+  operations,
 ];
 
 /** What requests, jobs and commands work with. The database must be migrated. */

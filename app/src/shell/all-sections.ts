@@ -9,12 +9,17 @@ import { maintenanceSections } from '../features/maintenance/sections';
 import { moveInSections } from '../features/move-in/sections';
 import { notificationsSections } from '../features/notifications/sections';
 import { officeSections } from '../features/office/sections';
+import { operationsScreens } from '../features/operations/sections';
 import { packagesSections } from '../features/packages/sections';
 import { portfolioScreens, portfolioSections } from '../features/portfolio/sections';
 import { rentSections } from '../features/rent/sections';
 import { updatesSections } from '../features/updates/sections';
 
-export const screensOutsidePlaces: ScreenEntry[] = [...accountsScreens, ...portfolioScreens];
+export const screensOutsidePlaces: ScreenEntry[] = [
+  ...accountsScreens,
+  ...portfolioScreens,
+  ...operationsScreens,
+];
 
 /** In the order in which residents see them. */
 export const allSections: Section[] = [

@@ -7,6 +7,7 @@ export const livePath = '/api/v1/live';
 export type Topic =
   | 'me'
   | 'buildings'
+  | 'failures'
   | 'units'
   | 'requests'
   | 'notifications'

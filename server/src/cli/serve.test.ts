@@ -1,34 +1,13 @@
-import { randomUUID } from 'node:crypto';
 import { accountsApi } from '@resident/domain/features/accounts/contract';
-import pg from 'pg';
 import { afterEach, describe, expect, onTestFinished, test, vi } from 'vitest';
 import { cleanUpCommands, resident, signInAt } from '../testing/command';
-import { createDatabase } from '../testing/databases';
 import { startMailServer } from '../testing/mail-server';
-import { freePort } from '../testing/ports';
+import { rowsOf, serveSettings } from '../testing/serving';
 
 vi.setConfig({ testTimeout: 180_000 });
 afterEach(cleanUpCommands);
 
 const cluster = process.env.TEST_CLUSTER_URL;
-
-async function serveSettings() {
-  const port = await freePort();
-  return {
-    DATABASE_URL: await createDatabase(cluster, randomUUID()),
-    PORT: String(port),
-    PUBLIC_URL: `http://127.0.0.1:${port}`,
-    SECRET: randomUUID(),
-    SMTP_URL: `smtp://127.0.0.1:${await freePort()}`,
-    MAIL_FROM: 'Resident <office@example.com>',
-  };
-}
-
-async function rowsOf({ DATABASE_URL }, text) {
-  const client = new pg.Client(DATABASE_URL);
-  await client.connect();
-  return (await client.query(text).finally(() => client.end())).rows;
-}
 
 test('serve names every missing or wrong setting at once', async () => {
   const { code, stderr } = await resident(['serve'], { PORT: 'eighty', SECRET: 'hunter2' }).ended;

@@ -12,6 +12,7 @@ import { maintenance } from './scenes/maintenance';
 import { moveIn } from './scenes/move-in';
 import { notifications } from './scenes/notifications';
 import { office } from './scenes/office';
+import { operations } from './scenes/operations';
 import { packages } from './scenes/packages';
 import { portfolio } from './scenes/portfolio';
 import { rent } from './scenes/rent';
@@ -35,6 +36,7 @@ const features = [
   imports,
   community,
   office,
+  operations,
 ];
 
 export function scenesOf(endpoint: Endpoint): Scene[] {

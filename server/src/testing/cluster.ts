@@ -11,7 +11,8 @@ export interface Cluster {
   stop: () => void;
 }
 
-function binFolder(): string {
+/** The folder of the newest PostgreSQL's programs. */
+export function postgresPrograms(): string {
   const debian = '/usr/lib/postgresql';
   const versions = existsSync(debian) ? readdirSync(debian).sort((a, b) => Number(b) - Number(a)) : [];
   const folder = [
@@ -25,7 +26,7 @@ function binFolder(): string {
 
 /** A throwaway PostgreSQL on loopback. `settings` are `name=value` pairs. */
 export async function startCluster(settings: string[] = []): Promise<Cluster> {
-  const bin = binFolder();
+  const bin = postgresPrograms();
   const folder = mkdtempSync(join(tmpdir(), 'resident-postgres-'));
   // PostgreSQL refuses to run as root.
   const nobody = process.getuid?.() === 0 ? { uid: 65534, gid: 65534 } : undefined;

@@ -33,10 +33,13 @@ export function newFolder(): string {
   return folder;
 }
 
-/** Starts the real command, from source, with these settings and none from the test's own environment. */
-export function resident(args: string[], settings: Settings = {}): Running {
+const fromSource = [process.execPath, '--import', 'tsx', main];
+
+/** Starts the real command with these settings and none from the test's own environment. */
+export function resident(args: string[], settings: Settings = {}, launcher = fromSource): Running {
   const env = { PORT: '0', DATA_DIR: newFolder(), ...settings };
-  const child = spawn(process.execPath, ['--import', 'tsx', main, ...args], { env });
+  const [program = '', ...first] = launcher;
+  const child = spawn(program, [...first, ...args], { env });
   const output = { stdout: '', stderr: '' };
   child.stderr.on('data', (chunk: Buffer) => (output.stderr += chunk.toString()));
   const address = new Promise<string>((resolve) => {

@@ -1,4 +1,5 @@
 import { useNavigation, useRoute } from '@react-navigation/native';
+import Activity from 'lucide-react-native/icons/activity';
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import Settings from 'lucide-react-native/icons/settings';
@@ -22,6 +23,9 @@ export function AccountLinks(): ReactNode {
           title={t('portfolio.admin.area')}
           onPress={() => navigation.navigate('Buildings')}
         />
+      )}
+      {isAdmin && (
+        <Row icon={Activity} title={t('operations.title')} onPress={() => navigation.navigate('Failures')} />
       )}
       <Row
         icon={User}

@@ -1,6 +1,7 @@
 import { Kysely, PostgresDialect, type PostgresPool } from 'kysely';
 import pg from 'pg';
 import type { Tables } from '../../schema/tables';
+import { Unavailable } from '../unavailable';
 
 export type Db = Kysely<Tables>;
 
@@ -30,8 +31,7 @@ export interface Database {
   close: () => Promise<void>;
 }
 
-/** The database is down or too slow; asking again later may work. */
-export class DatabaseUnavailable extends Error {
+export class DatabaseUnavailable extends Unavailable {
   constructor(cause: unknown) {
     super('The database is unavailable', { cause });
   }

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { maxHeaderSize } from 'node:http';
 import multipart from '@fastify/multipart';
 import { API } from '@resident/domain/core/endpoint';
@@ -5,14 +6,15 @@ import { limits } from '@resident/domain/core/limits';
 import { Refusal } from '@resident/domain/core/refusal';
 import { endpoints } from '@resident/domain/endpoints';
 import fastify, { type FastifyBaseLogger, type FastifyInstance, LogController } from 'fastify';
-import { queryOnce } from '../database/database';
 import type { Feature } from '../feature';
 import { fileHandlers } from '../files/handlers';
 import { mountLive } from '../live/socket';
 import type { Services } from '../services';
 import { answerError } from './errors';
+import { mountHealth } from './health';
 import { mount } from './mount';
 import { openApiDocument } from './openapi';
+import { logRequests } from './request-log';
 import { mountWeb } from './web';
 
 export interface HttpOptions {
@@ -20,6 +22,8 @@ export interface HttpOptions {
   webRoot?: string;
   /** The addresses of proxies whose forwarding headers are believed. */
   trustProxy?: string;
+  /** Adds hooks that see every route. */
+  observe?: (app: FastifyInstance) => void;
 }
 
 /** Many clients label a POST as JSON even when it has no body. */
@@ -40,6 +44,7 @@ export async function createApp(
   const app = fastify({
     loggerInstance,
     logController: new LogController({ disableRequestLogging: true }),
+    genReqId: () => randomUUID(),
     bodyLimit: limits.jsonBytes,
     trustProxy: options.trustProxy ?? false,
     frameworkErrors: answerError,
@@ -47,6 +52,8 @@ export async function createApp(
     routerOptions: { maxParamLength: maxHeaderSize },
     forceCloseConnections: 'idle',
   });
+  logRequests(app);
+  options.observe?.(app);
   acceptEmptyJson(app);
   app.setErrorHandler(answerError);
   app.setNotFoundHandler(() => {
@@ -64,10 +71,7 @@ export async function createApp(
 
   let document: object | undefined;
   app.get(`${API}/openapi.json`, () => (document ??= openApiDocument()));
-  app.get('/healthz', async () => {
-    await queryOnce(services.database.pool, 'select 1');
-    return { ok: true };
-  });
+  mountHealth(app, services.database);
 
   // Each plugin has a scope of its own, so that its hooks cost the other routes nothing.
   await app.register(async (scope) => {

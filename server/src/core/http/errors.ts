@@ -1,6 +1,6 @@
 import { Refusal } from '@resident/domain/core/refusal';
 import type { FastifyReply, FastifyRequest } from 'fastify';
-import { DatabaseUnavailable } from '../database/database';
+import { Unavailable } from '../unavailable';
 import { translatorFor } from './mount';
 
 interface HttpError {
@@ -11,7 +11,7 @@ interface HttpError {
 
 function asRefusal(error: unknown, request: FastifyRequest): Refusal {
   if (error instanceof Refusal) return error;
-  if (error instanceof DatabaseUnavailable) return new Refusal(503, 'errors.unavailable');
+  if (error instanceof Unavailable) return new Refusal(503, 'errors.unavailable');
   const { statusCode = 500, code, expose } = Object(error) as HttpError;
   // Fastify and its plugins mark what they could not read with a 4xx status. So do the clients of outside
   // services, but their failures are ours and must reach the log.

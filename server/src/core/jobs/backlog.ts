@@ -1,0 +1,41 @@
+import type { TroubledJob } from '@resident/domain/features/operations/contract';
+import { sql } from 'kysely';
+import type { Db } from '../database/database';
+import { iso } from '../database/sql';
+
+// pg-boss can list jobs only one queue at a time, and all of them. These read its table.
+
+export async function countJobs(db: Db): Promise<{ job: string; state: string; count: number }[]> {
+  const { rows } = await sql<{ job: string; state: string; count: number }>`
+    select name as job, case state when 'created' then 'due' when 'retry' then 'retrying' else 'failed' end as state,
+      count(*)
+    from pgboss.job
+    where state in ('retry', 'failed') or (state = 'created' and start_after <= now())
+    group by 1, 2`.execute(db);
+  return rows;
+}
+
+/** Jobs whose last try failed, by kind, with the newest failure of each. What a job carries stays out. */
+export async function troubledJobs(db: Db): Promise<TroubledJob[]> {
+  const { rows } = await sql<TroubledJob>`
+    select name,
+      count(*) filter (where state = 'retry') as retrying,
+      count(*) filter (where state = 'failed') as "givenUp",
+      ${iso(sql<Date>`min(created_on)`)} as since,
+      (array_agg(coalesce(output ->> 'message', output -> 'value' ->> 'message', '') order by started_on desc nulls last))[1] as "lastError"
+    from pgboss.job
+    where state in ('retry', 'failed')
+    group by name
+    order by name`.execute(db);
+  return rows;
+}
+
+/** Gives every troubled job of a kind another try at once, and says how many there were. */
+export async function retryNow(db: Db, name: string): Promise<number> {
+  const { numAffectedRows } = await sql`
+    update pgboss.job
+    set state = 'retry', start_after = now(), completed_on = null,
+      retry_limit = greatest(retry_limit, retry_count + 1), keep_until = greatest(keep_until, now() + interval '1 day')
+    where name = ${name} and state in ('retry', 'failed')`.execute(db);
+  return Number(numAffectedRows);
+}

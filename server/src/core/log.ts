@@ -1,0 +1,29 @@
+import { type Logger, type LoggerOptions, pino } from 'pino';
+
+interface LoggedError {
+  type: string;
+  message: string;
+  code?: unknown;
+  stack?: string;
+  cause?: LoggedError;
+}
+
+/** Libraries hang the rows, recipients and requests that failed on their errors. None of that is logged. */
+function describeError(error: unknown): LoggedError {
+  if (!(error instanceof Error)) return { type: typeof error, message: 'Not an error' };
+  const { message, stack, cause, code } = error as Error & { code?: unknown };
+  return {
+    type: error.constructor.name,
+    message,
+    code,
+    stack,
+    cause: cause === undefined ? undefined : describeError(cause),
+  };
+}
+
+export const logOptions: LoggerOptions = { serializers: { err: describeError } };
+
+/** JSON lines on stdout. */
+export function productionLog(level: string): Logger {
+  return pino({ ...logOptions, level });
+}

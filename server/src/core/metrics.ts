@@ -1,0 +1,63 @@
+import fastify, { type FastifyInstance } from 'fastify';
+import { collectDefaultMetrics, Gauge, Histogram, Registry } from 'prom-client';
+import { answerError } from './http/errors';
+import { mountHealth } from './http/health';
+import { countJobs } from './jobs/backlog';
+import type { Services } from './services';
+
+function watchRequests(registry: Registry, app: FastifyInstance): void {
+  const registers = [registry];
+  const durations = new Histogram({
+    name: 'resident_request_seconds',
+    help: 'Time taken to answer, by route',
+    labelNames: ['method', 'route', 'status'],
+    buckets: [0.005, 0.025, 0.1, 0.5, 2.5],
+    registers,
+  });
+  app.addHook('onResponse', ({ method, routeOptions }, { statusCode: status, elapsedTime }, done) => {
+    durations.observe({ method, route: routeOptions.url ?? 'unknown', status }, elapsedTime / 1000);
+    done();
+  });
+  const connections = new Gauge({
+    name: 'resident_connections',
+    help: 'Open connections, live sockets included',
+    registers,
+  });
+  app.server.on('connection', (socket) => {
+    connections.inc();
+    socket.once('close', () => connections.dec());
+  });
+}
+
+function watchJobs(registry: Registry, { db, log }: Services): void {
+  new Gauge({
+    name: 'resident_jobs',
+    help: 'Jobs that are due, are being retried or have given up, across all processes',
+    labelNames: ['job', 'state'],
+    registers: [registry],
+    async collect() {
+      this.reset();
+      // The process's own figures matter most while the database is down.
+      const counts = await countJobs(db).catch((error: unknown) => {
+        log.warn({ err: error }, 'Jobs could not be counted');
+        return [];
+      });
+      for (const { count, ...labels } of counts) this.set(labels, count);
+    },
+  });
+}
+
+/** Metrics and health checks, for a port of their own that the public cannot reach. A worker has no `app`. */
+export function createMonitor(services: Services, app?: FastifyInstance): FastifyInstance {
+  const registry = new Registry();
+  collectDefaultMetrics({ register: registry });
+  watchJobs(registry, services);
+  if (app) watchRequests(registry, app);
+
+  const monitor = fastify({ forceCloseConnections: true }).setErrorHandler(answerError);
+  mountHealth(monitor, services.database);
+  monitor.get('/metrics', async (_request, reply) =>
+    reply.type(registry.contentType).send(await registry.metrics()),
+  );
+  return monitor;
+}
