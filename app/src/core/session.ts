@@ -1,5 +1,6 @@
 import { accountsApi, type Tokens } from '@resident/domain/features/accounts/contract';
 import { create } from 'zustand';
+import { forgetDocuments } from '../platform/documents';
 import { storage } from '../platform/storage';
 import { exclusively, tokenStore } from '../platform/token-store';
 import { ApiError, asApiError, send } from './http';
@@ -31,7 +32,7 @@ async function exchange(refreshToken: string | undefined): Promise<Tokens> {
 export async function forgetSession({ lapsed = false } = {}): Promise<void> {
   accessToken = undefined;
   useSession.setState({ status: 'signedOut', lapsed });
-  await Promise.all([tokenStore.clear(), storage.clear()]);
+  await Promise.all([tokenStore.clear(), storage.clear(), forgetDocuments()]);
 }
 
 export async function restoreSession(): Promise<void> {

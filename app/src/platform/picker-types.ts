@@ -1,5 +1,8 @@
 export type PhotoSource = 'camera' | 'library' | 'file';
 
+/** `attachments` are photos and PDFs. A `spreadsheet` is CSV or Excel, and is picked from `file`. */
+export type FileKind = 'photos' | 'attachments' | 'spreadsheet';
+
 export interface PickedFile {
   name: string;
   /** For showing it before it is uploaded. */

@@ -1,6 +1,6 @@
 import { errorCodes, isErrorWithCode, pick, types } from '@react-native-documents/picker';
 import ImagePicker, { type Image } from 'react-native-image-crop-picker';
-import type { PhotoSource, Picked, PickedFile } from './picker-types';
+import type { FileKind, PhotoSource, Picked, PickedFile } from './picker-types';
 
 export const photoSources: readonly [PhotoSource, ...PhotoSource[]] = ['camera', 'library', 'file'];
 
@@ -12,6 +12,13 @@ const asJpeg = {
   compressImageMaxWidth: 2560,
   compressImageMaxHeight: 2560,
 } as const;
+
+const documentTypes: Record<FileKind, string[]> = {
+  photos: [types.images],
+  attachments: [types.images, types.pdf],
+  // Android often calls a CSV file plain text, or an old Excel one.
+  spreadsheet: [types.csv, types.plainText, types.xls, types.xlsx].flat(),
+};
 
 const backedOut: string[] = ['E_PICKER_CANCELLED', errorCodes.OPERATION_CANCELED];
 const denied: string[] = ['E_NO_CAMERA_PERMISSION', 'E_NO_LIBRARY_PERMISSION'];
@@ -30,19 +37,21 @@ function fromImage({ path, mime }: Image): PickedFile {
   return pickedFile(uri, path.slice(path.lastIndexOf('/') + 1), mime);
 }
 
-async function open(source: PhotoSource, most: number): Promise<PickedFile[]> {
+async function open(source: PhotoSource, most: number, kind: FileKind): Promise<PickedFile[]> {
   if (source === 'camera') return [fromImage(await ImagePicker.openCamera(asJpeg))];
   if (source === 'library') {
     return (await ImagePicker.openPicker({ ...asJpeg, multiple: true, maxFiles: most })).map(fromImage);
   }
-  const documents = await pick({ type: types.images, allowMultiSelection: most > 1 });
-  return documents.map(({ uri, name, type }) => pickedFile(uri, name ?? 'photo', type ?? 'image/jpeg'));
+  const documents = await pick({ type: documentTypes[kind], allowMultiSelection: most > 1 });
+  return documents.map(({ uri, name, type }) =>
+    pickedFile(uri, name ?? 'file', type ?? 'application/octet-stream'),
+  );
 }
 
 /** Not every picker enforces `most`, so the caller checks too. */
-export async function pickPhotos(source: PhotoSource, most: number): Promise<Picked> {
+export async function pickFiles(source: PhotoSource, most: number, kind: FileKind): Promise<Picked> {
   try {
-    return await open(source, most);
+    return await open(source, most, kind);
   } catch (error) {
     if (isErrorWithCode(error) && backedOut.includes(error.code)) return [];
     if (isErrorWithCode(error) && denied.includes(error.code)) return 'denied';

@@ -1,18 +1,24 @@
-import type { PhotoSource, Picked, PickedFile } from './picker-types';
+import type { FileKind, PhotoSource, Picked, PickedFile } from './picker-types';
 
 /** A phone's browser offers its camera and library from the file input. */
 export const photoSources: readonly [PhotoSource, ...PhotoSource[]] = ['file'];
+
+// Naming the image types makes Safari convert HEIC.
+const accepted: Record<FileKind, string> = {
+  photos: 'image/jpeg,image/png',
+  attachments: 'image/jpeg,image/png,application/pdf',
+  spreadsheet: '.csv,.tsv,.txt,.xlsx',
+};
 
 function pickedFile(file: File): PickedFile {
   const uri = URL.createObjectURL(file);
   return { name: file.name, uri, content: file, release: () => URL.revokeObjectURL(uri) };
 }
 
-export function pickPhotos(_source: PhotoSource, most: number): Promise<Picked> {
+export function pickFiles(_source: PhotoSource, most: number, kind: FileKind): Promise<Picked> {
   const input = document.createElement('input');
   input.type = 'file';
-  // Naming the types makes Safari convert HEIC.
-  input.accept = 'image/jpeg,image/png';
+  input.accept = accepted[kind];
   input.multiple = most > 1;
   input.hidden = true;
   // Safari sends no events to an input outside the page.

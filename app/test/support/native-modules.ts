@@ -45,6 +45,12 @@ jest.mock('react-native-image-crop-picker', () => ({
 }));
 jest.mock('@react-native-documents/picker', () => ({
   ...jest.requireActual<object>('../../../node_modules/@react-native-documents/picker/src/errors'),
-  types: { images: 'public.image' },
+  ...jest.requireActual<object>('../../../node_modules/@react-native-documents/picker/src/fileTypes'),
   pick: jest.fn(),
+  saveDocuments: jest.fn(),
 }));
+jest.mock('@react-native-documents/viewer', () => ({ viewDocument: jest.fn() }));
+jest.mock(
+  '@dr.pogodin/react-native-fs',
+  () => jest.requireActual<{ fileSystem: object }>('./documents').fileSystem,
+);

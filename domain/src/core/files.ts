@@ -5,7 +5,7 @@ import { id } from './fields';
 const fileTypes = ['image/jpeg', 'image/png', 'application/pdf'] as const;
 export type FileType = (typeof fileTypes)[number];
 
-const storedFile = z.object({
+export const storedFile = z.object({
   key: id,
   name: z.string(),
   contentType: z.enum(fileTypes),

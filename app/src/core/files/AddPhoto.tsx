@@ -4,7 +4,7 @@ import Paperclip from 'lucide-react-native/icons/paperclip';
 import { type ReactNode, useState } from 'react';
 import { Linking } from 'react-native';
 import type { PhotoSource } from '../../platform/picker-types';
-import { photoSources, pickPhotos } from '../../platform/pickers';
+import { photoSources, pickFiles } from '../../platform/pickers';
 import { Banner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
@@ -21,7 +21,7 @@ export function AddPhoto({ uploads, iconOnly }: { uploads: Uploads; iconOnly?: b
 
   // The sheet stays until the picker returns: iOS cannot open one while the other is closing.
   function pickFrom(source: PhotoSource): void {
-    pickPhotos(source, uploads.room).then(
+    pickFiles(source, uploads.room, uploads.kind).then(
       (picked) => {
         setStep(picked === 'denied' ? 'denied' : 'closed');
         if (picked !== 'denied') uploads.add(picked);
@@ -31,8 +31,8 @@ export function AddPhoto({ uploads, iconOnly }: { uploads: Uploads; iconOnly?: b
   }
 
   const button = {
-    icon: Camera,
-    label: t('files.addPhoto'),
+    icon: uploads.kind === 'photos' ? Camera : Paperclip,
+    label: t(uploads.kind === 'photos' ? 'files.addPhoto' : 'files.addAttachment'),
     disabled: uploads.room === 0,
     onPress: () => (photoSources.length === 1 ? pickFrom(photoSources[0]) : setStep('choosing')),
   };

@@ -1,18 +1,10 @@
 import { MINUTE } from '@resident/domain/core/calendar';
 import { filesApi } from '@resident/domain/core/files';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { asDataUri } from '../../platform/data-uri';
 import { download } from '../api';
 import { scopeOf } from '../cache';
 import { useMembership } from '../membership';
-
-function asDataUri(blob: Blob): Promise<string> {
-  return new Promise((resolve, reject) => {
-    const reader = new FileReader();
-    reader.onload = () => resolve(reader.result as string);
-    reader.onerror = reject;
-    reader.readAsDataURL(blob);
-  });
-}
 
 /** A private photo as a data URI. It stays in memory: an image given an address would be cached on disk. */
 export function usePhoto(fileKey: string, size: 'full' | 'thumbnail'): UseQueryResult<string> {

@@ -1,9 +1,11 @@
+import type { StoredFile } from '@resident/domain/core/files';
 import { Refusal } from '@resident/domain/core/refusal';
 import { useEffect, useRef, useState } from 'react';
 import type { PickedFile } from '../../platform/picker-types';
 import { t } from '../../ui/translate';
 import { toast } from '../../ui/toast';
 import { upload } from '../api';
+import { queryClient } from '../cache';
 import { asApiError } from '../http';
 import { useMembership } from '../membership';
 
@@ -15,6 +17,7 @@ export interface PendingUpload {
 }
 
 export interface Uploads {
+  kind: 'photos' | 'attachments';
   keys: string[];
   pending: PendingUpload[];
   /** How many more can be added. */
@@ -34,8 +37,13 @@ interface KeysField {
   error: string | undefined;
 }
 
-/** Uploads photos as they are picked, and keeps their keys in a form's field. */
-export function useUploads(field: KeysField, most: number): Uploads {
+/** What the server said of an upload. It is kept as long as the draft that holds its key. */
+export function uploadedFile(key: string): StoredFile | undefined {
+  return queryClient.getQueryData(['upload', key]);
+}
+
+/** Uploads files as they are picked, and keeps their keys in a form's field. */
+export function useUploads(field: KeysField, most: number, kind: Uploads['kind'] = 'photos'): Uploads {
   const membershipId = useMembership().id;
   const [pending, setPending] = useState<PendingUpload[]>([]);
   const held = useRef(new Set<PickedFile>());
@@ -67,14 +75,20 @@ export function useUploads(field: KeysField, most: number): Uploads {
     try {
       const stored = await upload(membershipId, file.content, (progress) => show({ file, progress }));
       if (!held.current.has(file)) return;
-      if (!stored.contentType.startsWith('image/')) throw new Refusal(415, 'errors.file_not_photo');
+      if (kind === 'photos' && !stored.contentType.startsWith('image/'))
+        throw new Refusal(415, 'errors.file_not_photo');
+      queryClient.setQueryData(['upload', stored.key], stored);
       latest.current = { ...latest.current, value: [...latest.current.value, stored.key] };
       latest.current.onChange(latest.current.value);
       discard(file);
     } catch (error) {
       // The server's own wording offers PDFs too.
       const { code, message } = asApiError(error);
-      show({ file, progress: 0, error: code === 'file_type' ? t('errors.file_not_photo') : message });
+      show({
+        file,
+        progress: 0,
+        error: kind === 'photos' && code === 'file_type' ? t('errors.file_not_photo') : message,
+      });
     }
   }
 
@@ -86,6 +100,7 @@ export function useUploads(field: KeysField, most: number): Uploads {
   const room = most - field.value.length - pending.length;
   const failed = pending.find(({ error }) => error !== undefined);
   return {
+    kind,
     keys: field.value,
     pending,
     room,
@@ -94,7 +109,8 @@ export function useUploads(field: KeysField, most: number): Uploads {
     add(files) {
       const fitting = files.slice(0, room);
       for (const extra of files.slice(room)) extra.release();
-      if (files.length > room) toast(t('files.tooMany', { limit: most }));
+      if (files.length > room)
+        toast(t(kind === 'photos' ? 'files.tooMany' : 'files.tooManyFiles', { limit: most }));
       setPending((all) => [...all, ...fitting.map((file) => ({ file, progress: 0 }))]);
       fitting.forEach(enqueue);
     },

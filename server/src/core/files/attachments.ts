@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { FileType, StoredFile } from '@resident/domain/core/files';
 import { Refusal } from '@resident/domain/core/refusal';
-import type { SqlBool } from 'kysely';
+import { type Expression, type RawBuilder, sql, type SqlBool } from 'kysely';
 import type { Actor } from '../access/actor';
 import type { Statement } from '../access/statement';
 import { anyOf } from '../database/sql';
@@ -18,6 +18,14 @@ export interface FileOwner {
 
 export function thumbnailName(key: string): string {
   return `${key}.thumbnail`;
+}
+
+/** In a statement: the files with these keys, in their order. */
+export function filesByKey(keys: Expression<string[]>): RawBuilder<StoredFile[]> {
+  return sql`(
+    select coalesce(json_agg(json_build_object('key', f.key, 'name', f.name, 'contentType', f."contentType", 'size', f.size)
+      order by array_position(${keys}, f.key)), '[]')
+    from files f where f.key = any(${keys}))`;
 }
 
 const extensions: Record<FileType, [string, ...string[]]> = {

@@ -1,0 +1,37 @@
+import { CachesDirectoryPath, exists, mkdir, unlink, writeFile } from '@dr.pogodin/react-native-fs';
+import { errorCodes, isErrorWithCode, saveDocuments } from '@react-native-documents/picker';
+import { viewDocument } from '@react-native-documents/viewer';
+import { asDataUri } from './data-uri';
+
+const folder = `${CachesDirectoryPath}/documents`;
+
+/** Removes the copy that was last handed to the system. */
+export async function forgetDocuments(): Promise<void> {
+  if (await exists(folder)) await unlink(folder);
+}
+
+/** The system reads the copy after we return, so it stays until the next one, or until sign-out. */
+async function copyOf(content: Blob, name: string): Promise<{ uri: string; mimeType: string }> {
+  const safeName = name.replace(/[^\p{L}\p{N}. _-]/gu, '_');
+  const dataUri = await asDataUri(content);
+  await forgetDocuments();
+  await mkdir(folder);
+  await writeFile(`${folder}/${safeName}`, dataUri.slice(dataUri.indexOf(',') + 1), 'base64');
+  return { uri: encodeURI(`file://${folder}/${safeName}`), mimeType: content.type.replace(/;.*/, '') };
+}
+
+/** Shows a file in the system's viewer, which can also share it or add it to a calendar. */
+export async function openFile(content: Blob, name: string): Promise<void> {
+  await viewDocument({ ...(await copyOf(content, name)), headerTitle: name });
+}
+
+/** Asks where to keep a file. Backing out is no failure. */
+export async function saveFile(content: Blob, name: string): Promise<void> {
+  const { uri, mimeType } = await copyOf(content, name);
+  try {
+    const [{ error }] = await saveDocuments({ sourceUris: [uri], mimeType, fileName: name, copy: true });
+    if (error) throw new Error(error);
+  } catch (error) {
+    if (!isErrorWithCode(error) || error.code !== errorCodes.OPERATION_CANCELED) throw error;
+  }
+}
