@@ -61,6 +61,7 @@ create table buildings (
   address text,
   "officeEmail" text,
   "officePhone" text,
+  "officeHours" text,
   "emergencyPhone" text,
   "hasAmenities" boolean not null,
   "isSample" boolean not null default false

@@ -1,23 +1,51 @@
-import { type ClientFrame, closeCodes, livePath, type ServerFrame } from '@resident/domain/core/live';
-import { onlineManager } from '@tanstack/react-query';
+import {
+  type ClientFrame,
+  closeCodes,
+  livePath,
+  type ServerFrame,
+  type Topic,
+} from '@resident/domain/core/live';
+import { onlineManager, type QueryFilters } from '@tanstack/react-query';
 import { useEffect } from 'react';
+import { create } from 'zustand';
 import { serverUrl } from '../platform/server';
 import { queryClient, refetch } from './cache';
+import { follow, isFollowing, joinThrough, tellFollowers } from './rooms';
 import { tokenAfter } from './session';
 
 const pingEveryMs = 25_000;
 const longestWaitMs = 15_000;
 
-let followed: string | undefined;
-let sendWhenReady: ((frame: ClientFrame) => void) | undefined;
+/** Whether the socket has been lost. It is not while it first connects. */
+export const useLive = create(() => ({ reconnecting: false }));
 
-function receive(frame: ServerFrame): void {
-  if (frame.type === 'hint') void refetch([frame.topic]);
-  if (frame.type === 'refused') void refetch(['me']);
-  // Whatever happened before we were listening has to be fetched.
-  if (frame.type === 'joined' || (frame.type === 'ready' && !followed)) {
-    void queryClient.invalidateQueries({ predicate: ({ meta }) => meta?.topics !== undefined });
-  }
+/** A first load cannot be restarted and may predate the change, so such a read is fetched once more. */
+export async function catchUp(filters: QueryFilters): Promise<void> {
+  const loading = queryClient
+    .getQueryCache()
+    .findAll({ ...filters, fetchStatus: 'fetching' })
+    .filter(({ state }) => state.data === undefined);
+  await queryClient.invalidateQueries(filters);
+  if (loading.length > 0)
+    await queryClient.invalidateQueries({ predicate: (query) => loading.includes(query) });
+}
+
+function catchUpOnAll(): void {
+  void catchUp({ predicate: ({ meta }) => meta?.topics !== undefined });
+}
+
+/** The topics being refetched, and whether each was hinted again meanwhile. */
+const refetching = new Map<Topic, boolean>();
+
+/** A burst of hints costs two refetches, not one each. */
+async function takeHint(topic: Topic): Promise<void> {
+  const busy = refetching.has(topic);
+  refetching.set(topic, busy);
+  if (busy) return;
+  await catchUp({ predicate: ({ meta }) => meta?.topics?.includes(topic) ?? false });
+  const again = refetching.get(topic);
+  refetching.delete(topic);
+  if (again) await takeHint(topic);
 }
 
 /** Keeps the socket open, reconnecting as needed, until the returned function is called. */
@@ -43,6 +71,7 @@ export function connectLive(): () => void {
 
   // Spread out, so that a restarted server is not met by every phone at once.
   function backOff(): void {
+    useLive.setState({ reconnecting: true });
     reopen(Math.min(longestWaitMs, 500 * 2 ** failures++) * (0.5 + Math.random() / 2));
   }
 
@@ -64,18 +93,21 @@ export function connectLive(): () => void {
       heard = true;
       if (frame.type === 'ready') {
         failures = 0;
-        sendWhenReady = send;
-        if (followed) send({ type: 'join', membershipId: followed });
+        useLive.setState({ reconnecting: false });
+        joinThrough(send);
+        if (!isFollowing()) catchUpOnAll();
       }
-      receive(frame);
+      if (frame.type === 'hint') void takeHint(frame.topic);
+      else tellFollowers(frame);
     };
     socket.onclose = ({ code }) => {
       if (code === closeCodes.signedOut) refusedToken = token;
+      if (code === closeCodes.accessEnded) void refetch(['me']);
       backOff();
     };
     hangUp = () => {
       clearInterval(heartbeat);
-      sendWhenReady = undefined;
+      joinThrough(undefined);
       socket.onopen = socket.onmessage = socket.onclose = null;
       socket.close();
     };
@@ -83,12 +115,14 @@ export function connectLive(): () => void {
 
   reopen(0);
   const unsubscribe = onlineManager.subscribe((online) => {
+    useLive.setState({ reconnecting: true });
     if (online) reopen(0);
     else hangUp();
   });
   return () => {
     unsubscribe();
     hangUp();
+    useLive.setState({ reconnecting: false });
   };
 }
 
@@ -96,11 +130,6 @@ export function connectLive(): () => void {
 export function useLiveMembership(membershipId: string | undefined): void {
   useEffect(() => {
     if (!membershipId) return;
-    followed = membershipId;
-    sendWhenReady?.({ type: 'join', membershipId });
-    return () => {
-      followed = undefined;
-      sendWhenReady?.({ type: 'leave', membershipId });
-    };
+    return follow({ membershipId, onJoined: catchUpOnAll, onRefused: () => void refetch(['me']) });
   }, [membershipId]);
 }

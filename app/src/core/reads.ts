@@ -21,7 +21,8 @@ interface Options {
 }
 type ItemOf<E extends Endpoint> = OutputOf<E> extends Page<infer Item> ? Item : never;
 
-function useScoped<E extends Endpoint>(
+/** A read's arguments and its place in the cache, as the current membership. */
+export function useScoped<E extends Endpoint>(
   endpoint: E,
   given: Given<E>,
 ): { given: Given<E>; queryKey: unknown[]; meta: QueryMeta } {

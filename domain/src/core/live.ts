@@ -20,6 +20,7 @@ export type Topic =
   | 'imports'
   | 'threads'
   | 'conversations'
+  | 'messages'
   | 'moderation'
   | 'office';
 
@@ -35,6 +36,8 @@ export type ClientFrame = z.infer<typeof clientFrame>;
 export type ServerFrame =
   | { type: 'ready' | 'pong' }
   | { type: 'joined' | 'refused'; membershipId: string; room?: string }
-  | { type: 'hint'; topic: Topic; id?: string };
+  | { type: 'hint'; topic: Topic; id?: string }
+  /** A room's message, new or changed. */
+  | { type: 'message'; room: string; message: object };
 
-export const closeCodes = { badFrame: 4400, signedOut: 4401, resync: 4409 };
+export const closeCodes = { badFrame: 4400, signedOut: 4401, accessEnded: 4403, resync: 4409 };

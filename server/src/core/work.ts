@@ -4,6 +4,7 @@ import type { Db } from './database/database';
 import type { Job } from './jobs/job';
 import type { Sweep } from './jobs/sweep';
 import { type Audience, type LiveEvent, liveChannel, type Revocation, roomsOf } from './live/events';
+import { toPayloads } from './live/payloads';
 import type { Services } from './services';
 
 interface AuditEntry {
@@ -22,6 +23,8 @@ export interface Work {
   services: Services;
   /** Tells the audience's open screens to refetch `topic`. */
   announce: (audience: Audience, topic: Topic, id?: string) => void;
+  /** Sends a message to the sockets that have joined a room. */
+  publish: (room: string, message: object) => void;
   /** Cuts open sockets off from what they may no longer hear. */
   revoke: (revocation: Revocation) => void;
   enqueue: <Data extends object>(job: Job<Data>, data: Data | Data[], startAfter?: Date) => Promise<void>;
@@ -45,6 +48,7 @@ export async function inTransaction<Result>(
       services,
       announce: (audience, topic, id) =>
         events.push({ rooms: roomsOf(audience), frame: { type: 'hint', topic, id } }),
+      publish: (room, message) => events.push({ rooms: [room], frame: { type: 'message', room, message } }),
       revoke: (revoke) => events.push({ revoke }),
       async enqueue(job, data, startAfter) {
         await services.queue.insert(db, job, Array.isArray(data) ? data : [data], startAfter);
@@ -59,7 +63,7 @@ export async function inTransaction<Result>(
       },
     });
     if (events.length > 0) {
-      const payloads = events.map((event) => JSON.stringify(event));
+      const payloads = events.flatMap(toPayloads);
       await sql`select pg_notify(${liveChannel}, payload) from unnest(${payloads}::text[]) payload`.execute(
         db,
       );

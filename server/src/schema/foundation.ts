@@ -45,6 +45,7 @@ export interface FoundationTables {
     address: string | null;
     officeEmail: string | null;
     officePhone: string | null;
+    officeHours: string | null;
     emergencyPhone: string | null;
     hasAmenities: boolean;
     isSample: Generated<boolean>;

@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import { API, endpoint } from '../../core/endpoint';
-import { clearable, done, email, id, line, phone, says } from '../../core/fields';
+import { clearable, done, email, id, line, paragraph, phone, says } from '../../core/fields';
 import { page, pageQuery } from '../../core/page';
 import { staffRoles } from '../../core/roles';
 import { building } from './contract';
@@ -21,6 +21,7 @@ const buildingFields = z.object({
   address: clearable(line(1, 200)),
   officeEmail: clearable(email),
   officePhone: clearable(phone),
+  officeHours: clearable(paragraph(1, 300)),
   emergencyPhone: clearable(phone),
   hasAmenities: z.boolean().optional(),
 });

@@ -14,6 +14,7 @@ export const building = z.object({
   address: z.string().nullable(),
   officeEmail: z.string().nullable(),
   officePhone: z.string().nullable(),
+  officeHours: z.string().nullable(),
   emergencyPhone: z.string().nullable(),
   hasAmenities: z.boolean(),
   isSample: z.boolean(),

@@ -91,6 +91,7 @@ export const portfolioMessages = {
     localeFormat: 'Enter a language and region, like en-US',
     officeEmail: 'Office email',
     officePhone: 'Office phone',
+    officeHours: 'Office hours',
     emergencyPhone: 'Emergency phone',
     emergencyHint: 'Shown to residents who report something urgent.',
     hasAmenities: 'Residents can book amenities',

@@ -10,16 +10,14 @@ export type Audience =
   /** Everyone in the building whose role holds the permission. */
   | { buildingId: string; permission: Permission }
   /** The same, staff only. */
-  | { staffOf: string; permission: Permission }
-  | { room: string };
+  | { staffOf: string; permission: Permission };
 
 export type Revocation = { sessionId: string } | { userId: string } | { membershipId: string };
 
-/** What travels by NOTIFY, in under 8,000 bytes, to every server process. */
+/** What travels by NOTIFY to every server process. */
 export type LiveEvent = { rooms: string[]; frame: ServerFrame } | { revoke: Revocation };
 
 export function roomsOf(audience: Audience): string[] {
-  if ('room' in audience) return [audience.room];
   if ('userId' in audience) return [`user:${audience.userId}`];
   if ('tenancyId' in audience) return [`tenancy:${audience.tenancyId}`];
   const holders = holdersOf(audience.permission);

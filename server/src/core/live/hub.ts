@@ -18,10 +18,16 @@ export interface Client extends Caller {
 
 const mostUnreadBytes = 256 * 1024;
 
-export function send(socket: WebSocket, frame: ServerFrame | string): void {
-  // A client that stops reading must not grow our memory. It will reconnect and refetch.
-  if (socket.bufferedAmount > mostUnreadBytes) socket.terminate();
-  else socket.send(typeof frame === 'string' ? frame : JSON.stringify(frame));
+/** A client that stops reading must not grow our memory. It will reconnect and refetch. */
+export function dropIfStalled(socket: WebSocket): boolean {
+  const stalled = socket.bufferedAmount > mostUnreadBytes;
+  if (stalled) socket.terminate();
+  return stalled;
+}
+
+export function send(socket: WebSocket, frame: ServerFrame | Buffer): void {
+  if (!dropIfStalled(socket))
+    socket.send(Buffer.isBuffer(frame) ? frame : JSON.stringify(frame), { binary: false });
 }
 
 /** The sockets of this process, by room. */
@@ -71,9 +77,9 @@ export class Hub {
       this.#revoke(event.revoke);
       return;
     }
-    const text = JSON.stringify(event.frame);
+    const bytes = Buffer.from(JSON.stringify(event.frame));
     const members = event.rooms.flatMap((room) => [...(this.#rooms.get(room) ?? [])]);
-    for (const socket of new Set(members.map(({ client }) => client.socket))) send(socket, text);
+    for (const socket of new Set(members.map(({ client }) => client.socket))) send(socket, bytes);
   }
 
   /** Revocations may have been missed too, so every client must be admitted afresh. */
@@ -89,12 +95,10 @@ export class Hub {
   #revoke(revocation: Revocation): void {
     for (const client of this.#clients) {
       if ('membershipId' in revocation) {
-        const { membershipId } = revocation;
-        for (const subscription of client.subscriptions) {
-          if (subscription.membershipId !== membershipId) continue;
-          this.leave(subscription);
-          send(client.socket, { type: 'refused', membershipId, room: subscription.room });
-        }
+        const held = [...client.subscriptions].some(
+          ({ membershipId }) => membershipId === revocation.membershipId,
+        );
+        if (held) this.#close(client, closeCodes.accessEnded);
       } else if (
         'userId' in revocation
           ? client.userId === revocation.userId

@@ -9,9 +9,10 @@ import { WebSocket } from 'ws';
 import { Client } from '../../testing/client';
 import { takeFrames } from '../../testing/hints';
 import { addBuilding, type Resident } from '../../testing/people';
-import { listen } from '../../testing/socket';
+import { listen, type Listening } from '../../testing/socket';
 import { startWorld } from '../../testing/world';
 import { openPostgres } from '../database/postgres';
+import { inTransaction } from '../work';
 import { liveChannel } from './events';
 
 const world = await startWorld();
@@ -101,20 +102,54 @@ test.each([
     'joined',
     (who: Resident) => manager.call(portfolioApi.endTenancy, { params: { tenancyId: who.tenancyId } }),
   ],
-])("after %s an open socket hears nothing of the household's requests", async (label, rejoining, end) => {
+])('%s closes the socket, and a new one hears nothing of the household', async (label, rejoining, end) => {
   const leaver = await building.resident(label);
   const { id: requestId } = await reportFor(leaver);
   const { userId, membershipId } = leaver;
-  const live = await listen(leaver);
-  const commentAndHear = async () => {
+  const commentAndHear = async (live: Listening) => {
     await manager.call(maintenanceApi.comment, { params: { requestId }, body: { text: 'On our way.' } });
     return JSON.stringify(await takeFrames(world, [{ userId, live }])).includes(requestId);
   };
-  expect(await commentAndHear()).toBe(true);
+  const first = await listen(leaver);
+  expect(await commentAndHear(first)).toBe(true);
   await end(leaver);
-  expect(await commentAndHear()).toBe(false);
-  expect(await live.ask({ type: 'join', membershipId })).toMatchObject({ type: rejoining });
-  expect(await commentAndHear()).toBe(false);
+  expect(await first.closed).toBe(4403);
+  const second = await listen(leaver);
+  expect(await second.ask({ type: 'join', membershipId })).toMatchObject({ type: rejoining });
+  expect(await commentAndHear(second)).toBe(false);
+});
+
+function publish(messages: object[]) {
+  return inTransaction(world.services, async (work) => {
+    for (const message of messages) work.publish(`user:${maya.userId}`, message);
+  });
+}
+
+const messagesIn = ({ frames }: Listening) =>
+  frames.flatMap((frame) => (frame.type === 'message' ? [frame.message] : []));
+
+test('messages too long for one NOTIFY arrive whole and in order', async () => {
+  const live = await listen(maya);
+  const messages = ['😀'.repeat(2000), 'short', 'a'.repeat(40_000), '\u0001'.repeat(2000)].map((text) => ({
+    text,
+  }));
+  await publish(messages);
+  await expect.poll(() => messagesIn(live)).toEqual(messages);
+});
+
+test('a client that stops reading is cut off instead of being buffered for, and others hear everything', async () => {
+  const [stalled, reading] = [await listen(maya), await listen(maya)];
+  stalled.socket.pause();
+  // Far more than the two ends' kernels will hold.
+  const rounds = 160;
+  for (let round = 0; round < rounds; round++) {
+    await publish([{ round, text: 'a'.repeat(100_000) }]);
+    await reading.ask({ type: 'ping' });
+  }
+  await expect.poll(() => messagesIn(reading).length).toBe(rounds);
+  stalled.socket.resume();
+  expect(await stalled.closed).toBe(1006);
+  expect(messagesIn(stalled).length).toBeLessThan(rounds);
 });
 
 test('an unreadable event makes clients start afresh, and hints go on', async () => {

@@ -11,8 +11,9 @@ import { asking, type Claim, type RunSql } from '../access/statement';
 import { type Db, queryOnce } from '../database/database';
 import { isForeignOrigin } from '../http/origin';
 import type { Services } from '../services';
-import { type LiveEvent, liveChannel, roomsHeardBy, roomsOf } from './events';
-import { type Client, Hub, send } from './hub';
+import { liveChannel, roomsHeardBy, roomsOf } from './events';
+import { type Client, dropIfStalled, Hub, send } from './hub';
+import { payloadReader } from './payloads';
 
 export type RoomGuard = (db: Db, actor: Actor, id: string) => Promise<boolean>;
 
@@ -105,6 +106,8 @@ function serve(socket: WebSocket, hub: Hub, services: Services, guards: Map<stri
     else socket.terminate();
     answered = false;
   }, heartbeatMs);
+  // `ws` answers each ping by itself, and those answers pile up too.
+  socket.on('ping', () => dropIfStalled(socket));
   socket.on('pong', () => (answered = true));
   socket.on('close', () => {
     clearTimeout(authTimer);
@@ -134,10 +137,12 @@ export async function mountLive(
   guards: Map<string, RoomGuard>,
 ): Promise<void> {
   const hub = new Hub();
+  let read = payloadReader();
   await services.database.listen(liveChannel, {
     onMessage: (payload) => {
       try {
-        hub.deliver(JSON.parse(payload) as LiveEvent);
+        const event = read(payload);
+        if (event) hub.deliver(event);
       } catch (error) {
         // Thrown from here it would end the process. It may have been a revocation, so everyone starts afresh.
         services.log.warn({ err: error }, 'A live event could not be delivered');
@@ -145,6 +150,7 @@ export async function mountLive(
       }
     },
     onGap: () => {
+      read = payloadReader();
       hub.resync();
     },
   });

@@ -27,7 +27,7 @@ export const me = statement({}, (eb) =>
                     'hasAmenities',
                     'isSample',
                   ])
-                  .select(['officeEmail', 'officePhone', 'emergencyPhone'])
+                  .select(['officeEmail', 'officePhone', 'officeHours', 'emergencyPhone'])
                   .whereRef('id', '=', 'm.buildingId'),
               )
                 .$notNull()

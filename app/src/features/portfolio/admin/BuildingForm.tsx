@@ -12,7 +12,9 @@ import { othersEmail } from '../keyboards';
 
 const verbatim = { autoCapitalize: 'none', autoCorrect: false } as const;
 
-function optional(name: 'address' | 'officeEmail' | 'officePhone' | 'emergencyPhone'): string {
+function optional(
+  name: 'address' | 'officeEmail' | 'officePhone' | 'officeHours' | 'emergencyPhone',
+): string {
   return t('common.optional', { label: t(`portfolio.admin.${name}`) });
 }
 
@@ -37,6 +39,7 @@ export function BuildingForm({ building, onDone }: Props): ReactNode {
       hasAmenities: schema.shape.hasAmenities.parse(building?.hasAmenities),
       officeEmail: building?.officeEmail ?? '',
       officePhone: building?.officePhone ?? '',
+      officeHours: building?.officeHours ?? '',
       emergencyPhone: building?.emergencyPhone ?? '',
     },
     draft: `building-${building?.id ?? 'new'}`,
@@ -66,6 +69,7 @@ export function BuildingForm({ building, onDone }: Props): ReactNode {
       <Card>
         <TextField label={optional('officeEmail')} {...othersEmail} {...form.field('officeEmail')} />
         <TextField label={optional('officePhone')} inputMode="tel" {...form.field('officePhone')} />
+        <TextField label={optional('officeHours')} multiline {...form.field('officeHours')} />
         <TextField
           label={optional('emergencyPhone')}
           hint={t('portfolio.admin.emergencyHint')}

@@ -16,7 +16,15 @@ import { type BuildingDetail, useBuilding } from '../queries';
 import { StaffSection } from './StaffSection';
 import { UnitsForm } from './UnitsForm';
 
-const facts = ['address', 'timezone', 'currency', 'officeEmail', 'officePhone', 'emergencyPhone'] as const;
+const facts = [
+  'address',
+  'timezone',
+  'currency',
+  'officeEmail',
+  'officePhone',
+  'officeHours',
+  'emergencyPhone',
+] as const;
 
 function Facts({ building }: { building: BuildingDetail }): ReactNode {
   return (
