@@ -12,7 +12,8 @@ const refusals: Record<Mode, string> = {
   serve: 'DATABASE_URL holds the demo and its sample accounts. Use "resident demo", or an empty database.',
 };
 
-async function refuseOtherMode(db: Db, mode: Mode): Promise<void> {
+export async function refuseOtherMode(database: Database, mode: Mode): Promise<void> {
+  const db = kyselyOn(database.patientPool);
   const { rows } = await sql`select from pg_class where oid = to_regclass('installation')`.execute(db);
   if (rows.length === 0) return;
   const other = await db.selectFrom('installation').select('mode').where('mode', '<>', mode).execute();
@@ -22,7 +23,7 @@ async function refuseOtherMode(db: Db, mode: Mode): Promise<void> {
 /** Migrates a database and marks it as this mode's for good. The other mode's is left untouched. */
 async function claim(database: Database, installation: Tables['installation']): Promise<Db> {
   const db = kyselyOn(database.patientPool);
-  await refuseOtherMode(db, installation.mode);
+  await refuseOtherMode(database, installation.mode);
   await migrate(database);
   await db
     .insertInto('installation')
@@ -30,7 +31,7 @@ async function claim(database: Database, installation: Tables['installation']): 
     .onConflict((conflict) => conflict.doNothing())
     .execute();
   // The other mode may have started on the same empty database meanwhile.
-  await refuseOtherMode(db, installation.mode);
+  await refuseOtherMode(database, installation.mode);
   return db;
 }
 

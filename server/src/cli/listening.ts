@@ -5,7 +5,7 @@ import { OperatorError } from '../core/operator-error';
 import type { Services } from '../core/services';
 import { closeServices } from '../server';
 
-interface Address {
+export interface Address {
   host: string;
   port: number;
 }
@@ -13,20 +13,20 @@ interface Address {
 const requestGraceMs = 5000;
 const stopWithinMs = 25_000;
 
-function explain(error: unknown, { host, port }: Address): never {
+function explain(error: unknown, { host, port }: Address, prefix = ''): never {
   const { code = '', syscall } = error as NodeJS.ErrnoException;
   if (syscall !== 'listen' && syscall !== 'getaddrinfo') throw error;
   throw new OperatorError(
     code === 'EADDRINUSE'
-      ? `Port ${port} is in use. Stop what is using it, or set PORT to another.`
-      : `Cannot listen on ${host}:${port} (${code}). Check HOST and PORT.`,
+      ? `Port ${port} is in use. Stop what is using it, or set ${prefix}PORT to another.`
+      : `Cannot listen on ${host}:${port} (${code}). Check ${prefix}HOST and ${prefix}PORT.`,
   );
 }
 
-/** Tries the address before any slow work, and turns port 0 into a free one. */
-export async function checkAddress(wanted: Address): Promise<Address> {
+/** Tries the address before any slow work, and turns port 0 into a free one. `prefix` starts its settings' names. */
+export async function checkAddress(wanted: Address, prefix?: string): Promise<Address> {
   const probe = createServer((socket) => socket.destroy()).listen(wanted);
-  await once(probe, 'listening').catch((error: unknown) => explain(error, wanted));
+  await once(probe, 'listening').catch((error: unknown) => explain(error, wanted, prefix));
   const { port } = probe.address() as AddressInfo;
   await once(probe.close(), 'close');
   return { host: wanted.host, port };
@@ -53,8 +53,7 @@ export function stopSignal(): Promise<void> {
   });
 }
 
-export async function start(app: FastifyInstance, services: Services, address: Address): Promise<void> {
-  await services.queue.work(services);
+export async function start(app: FastifyInstance, address: Address): Promise<void> {
   await app.listen(address).catch((error: unknown) => explain(error, address));
 }
 

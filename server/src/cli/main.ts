@@ -6,14 +6,17 @@ import { version } from '../../../package.json';
 import { OperatorError } from '../core/operator-error';
 import { adminAdd } from './admin';
 import { demo } from './demo';
+import { doctor } from './doctor';
 import { serve } from './serve';
+import { settingsPage } from './settings-page';
+import { worker } from './worker';
 
 // The build puts the web app beside this file. Run from source, the server has the API alone.
 const besideBundle = join(import.meta.dirname, 'web');
 const webRoot = existsSync(besideBundle) ? besideBundle : undefined;
 
 const program = new Command('resident')
-  .description('Runs Resident. Settings are environment variables: see docs/running.md.')
+  .description('Runs Resident. Settings are environment variables: see "resident settings".')
   .version(version);
 
 program
@@ -25,6 +28,15 @@ program
   .command('serve')
   .description('run it for real, on PostgreSQL and your mail server')
   .action(() => serve(webRoot));
+
+program.command('worker').description('run jobs alone, with the settings of "serve"').action(worker);
+
+program.command('doctor').description('try the settings of "serve", and say what is wrong').action(doctor);
+
+program
+  .command('settings')
+  .description('describe every setting')
+  .action(() => console.log(settingsPage()));
 
 program
   .command('admin')

@@ -32,39 +32,90 @@ function isProxy(entry: string): boolean {
 
 const logLevels = ['debug', 'info', 'warn', 'error', 'silent'];
 
-export const serveSettings = z.object({
+const port = setting(
+  'a number from 0 to 65535',
+  (value) => /^\d+$/.test(value) && Number(value) <= 65535,
+).transform(Number);
+
+const settings = z.object({
   DATABASE_URL: setting('like postgres://user:password@host/database', (value) =>
     hasScheme(value.replace('@/', '@socket/'), 'postgres', 'postgresql'),
-  ),
+  ).describe('PostgreSQL. Connect directly: live updates use `LISTEN`, which transaction pooling breaks'),
   DATA_DIR: z
     .string()
     .default('.data')
-    .transform((folder) => resolve(folder)),
-  HOST: z.string().default('127.0.0.1'),
-  PORT: setting('a number from 0 to 65535', (value) => /^\d+$/.test(value) && Number(value) <= 65535)
-    .transform(Number)
-    .default(3000),
-  PUBLIC_URL: setting(
-    'an https address with no path, like https://residents.example.com',
-    isPublicUrl,
-  ).transform((value) => new URL(value).origin),
-  SECRET: setting('at least 32 random characters (openssl rand -hex 32)', (value) => value.length >= 32),
+    .transform((folder) => resolve(folder))
+    .describe("Uploaded files, unless they are in S3, and the demo's embedded database"),
+  HOST: z.string().default('127.0.0.1').describe('The address to listen on. In a container, `0.0.0.0`'),
+  PORT: port.prefault('3000').describe('`0` takes a free port'),
+  PUBLIC_URL: setting('an https address with no path, like https://residents.example.com', isPublicUrl)
+    .transform((value) => new URL(value).origin)
+    .describe('Where people reach the app, with no path. HTTPS, unless it is on loopback'),
+  SECRET: setting(
+    'at least 32 random characters (openssl rand -hex 32)',
+    (value) => value.length >= 32,
+  ).describe('At least 32 random characters. Changing it signs everyone out'),
   SMTP_URL: setting(
     'like smtp://user:password@host:587, or smtps://…',
     (value) => hasScheme(value, 'smtp', 'smtps') && !/%(?![\da-f]{2})/i.test(value),
+  ).describe(
+    '`smtp://` (STARTTLS, required off loopback) or `smtps://`. Percent-encode the user and password',
   ),
-  MAIL_FROM: setting('an address, like "Resident <office@example.com>"', isSender),
+  MAIL_FROM: setting('an address, like "Resident <office@example.com>"', isSender).describe(
+    'The sender, with or without a name',
+  ),
   TRUST_PROXY: setting("your proxies' addresses or ranges, like 127.0.0.1,10.0.0.0/8", (value) =>
     value.split(',').every((entry) => isProxy(entry.trim())),
-  ).optional(),
-  LOG_LEVEL: setting(`one of ${logLevels.join(', ')}`, (value) => logLevels.includes(value)).default('info'),
+  )
+    .optional()
+    .describe(
+      "Your proxies: addresses, ranges, `loopback` or `uniquelocal`, separated by commas. Without it everyone behind the proxy shares one address's sign-in limits",
+    ),
+  LOG_LEVEL: setting(`one of ${logLevels.join(', ')}`, (value) => logLevels.includes(value))
+    .default('info')
+    .describe(`One of ${logLevels.join(', ')}`),
+  RUN_JOBS: z
+    .stringbool('must be yes or no.')
+    .prefault('yes')
+    .describe('`no` leaves deliveries and other jobs to `resident worker`'),
+  METRICS_PORT: port.optional().describe('Serves `/metrics` and the health checks on a port of their own'),
+  METRICS_HOST: z
+    .string()
+    .default('127.0.0.1')
+    .describe('The address for that port. It asks for no password'),
+
+  S3_URL: setting("a bucket's address, like https://bucket.s3.eu-west-1.amazonaws.com", (value) =>
+    hasScheme(value, 'http', 'https'),
+  )
+    .transform((value) => value.replace(/\/$/, ''))
+    .optional()
+    .describe("Keeps files in S3-compatible storage: a private bucket's address, which may end in a folder"),
+  S3_REGION: z.string().default('us-east-1').describe("The bucket's region"),
+  S3_ACCESS_KEY_ID: z.string().optional().describe('A key that may put, get and delete objects'),
+  S3_SECRET_ACCESS_KEY: z.string().optional().describe("That key's secret"),
 });
 
-export const demoSettings = serveSettings
+/** Each of these is set whole or not at all. */
+const groups: (keyof typeof settings.shape)[][] = [['S3_URL', 'S3_ACCESS_KEY_ID', 'S3_SECRET_ACCESS_KEY']];
+
+export const serveSettings = settings.superRefine(
+  (given, context) => {
+    for (const group of groups) {
+      const present = group.find((name) => name in given);
+      for (const name of group)
+        if (present && !(name in given))
+          context.addIssue({ code: 'custom', path: [name], message: `is not set. It goes with ${present}.` });
+    }
+  },
+  { when: () => true },
+);
+export type ServeSettings = z.output<typeof serveSettings>;
+
+export const demoSettings = settings
   .pick({ DATABASE_URL: true, DATA_DIR: true, PORT: true, LOG_LEVEL: true })
   .partial({ DATABASE_URL: true });
 
-export const commandSettings = serveSettings.pick({ DATABASE_URL: true, DATA_DIR: true, LOG_LEVEL: true });
+export const commandSettings = settings.pick({ DATABASE_URL: true, DATA_DIR: true, LOG_LEVEL: true });
 
 /** Reports every problem at once. A blank variable counts as not set. */
 export function readSettings<Settings>(definition: z.ZodType<Settings>, env = process.env): Settings {

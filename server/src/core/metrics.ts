@@ -47,17 +47,21 @@ function watchJobs(registry: Registry, { db, log }: Services): void {
   });
 }
 
-/** Metrics and health checks, for a port of their own that the public cannot reach. A worker has no `app`. */
-export function createMonitor(services: Services, app?: FastifyInstance): FastifyInstance {
+interface Monitor {
+  /** Metrics and health checks, for a port of their own that the public cannot reach. */
+  server: FastifyInstance;
+  observe: (app: FastifyInstance) => void;
+}
+
+export function createMonitor(services: Services): Monitor {
   const registry = new Registry();
   collectDefaultMetrics({ register: registry });
   watchJobs(registry, services);
-  if (app) watchRequests(registry, app);
 
-  const monitor = fastify({ forceCloseConnections: true }).setErrorHandler(answerError);
-  mountHealth(monitor, services.database);
-  monitor.get('/metrics', async (_request, reply) =>
+  const server = fastify({ forceCloseConnections: true }).setErrorHandler(answerError);
+  mountHealth(server, services.database);
+  server.get('/metrics', async (_request, reply) =>
     reply.type(registry.contentType).send(await registry.metrics()),
   );
-  return monitor;
+  return { server, observe: (app) => watchRequests(registry, app) };
 }

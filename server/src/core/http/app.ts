@@ -22,6 +22,7 @@ export interface HttpOptions {
   webRoot?: string;
   /** The addresses of proxies whose forwarding headers are believed. */
   trustProxy?: string;
+  logsRequests?: boolean;
   /** Adds hooks that see every route. */
   observe?: (app: FastifyInstance) => void;
 }
@@ -52,7 +53,11 @@ export async function createApp(
     routerOptions: { maxParamLength: maxHeaderSize },
     forceCloseConnections: 'idle',
   });
-  logRequests(app);
+  app.addHook('onRequest', (request, reply, done) => {
+    reply.raw.setHeader('x-request-id', request.id);
+    done();
+  });
+  if (options.logsRequests) logRequests(app);
   options.observe?.(app);
   acceptEmptyJson(app);
   app.setErrorHandler(answerError);

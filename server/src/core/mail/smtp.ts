@@ -1,14 +1,14 @@
-import { createTransport, type NodemailerError } from 'nodemailer';
+import { createTransport, type NodemailerError, type Transporter } from 'nodemailer';
 import { isLoopback } from '../http/origin';
 import { type Mailer, MailRejected } from './mailer';
 
 const loginRequired = 530;
 
 /** `url` is `smtp://user:password@host:587`, or `smtps://…` for TLS from the first byte. */
-export function smtpMailer(url: string, from: string): Mailer {
+function transportTo(url: string): Transporter {
   const { protocol, hostname, port, username, password } = new URL(url);
   const secure = protocol === 'smtps:' || port === '465';
-  const transport = createTransport({
+  return createTransport({
     host: hostname.replace(/^\[|\]$/g, ''),
     port: Number(port || (secure ? 465 : 587)),
     secure,
@@ -19,7 +19,15 @@ export function smtpMailer(url: string, from: string): Mailer {
     greetingTimeout: 8000,
     socketTimeout: 20_000,
   });
+}
 
+/** Connects and signs in, and sends nothing. */
+export async function verifySmtp(url: string): Promise<void> {
+  await transportTo(url).verify();
+}
+
+export function smtpMailer(url: string, from: string): Mailer {
+  const transport = transportTo(url);
   return {
     async send({ to, subject, text, unsubscribeUrl }) {
       const list = unsubscribeUrl ? { unsubscribe: unsubscribeUrl, unsubscribePost: true } : undefined;

@@ -1,0 +1,73 @@
+import { randomUUID } from 'node:crypto';
+import { pino } from 'pino';
+import { readSettings, type ServeSettings, serveSettings } from '../core/config';
+import { queryOnce } from '../core/database/database';
+import { pendingMigrations } from '../core/database/migrate';
+import { verifySmtp } from '../core/mail/smtp';
+import { connectPostgres } from './databases';
+import { refuseOtherMode } from './installation';
+import { fileStoreOf } from './production';
+
+/** Says what it found, gives null for a service that is not set up, or throws. It changes nothing that lasts. */
+type Check = (settings: ServeSettings) => Promise<string | null>;
+
+const oldestPostgres = 15;
+
+const database: Check = async ({ DATABASE_URL }) => {
+  const opened = await connectPostgres(DATABASE_URL, pino({ level: 'silent' }));
+  try {
+    const { rows } = await queryOnce(
+      opened.patientPool,
+      `select current_setting('server_version_num')::int / 10000 as version,
+        has_database_privilege(current_database(), 'create') and has_schema_privilege('public', 'create') as "mayCreate"`,
+    );
+    const { version, mayCreate } = rows[0] as { version: number; mayCreate: boolean };
+    if (version < oldestPostgres)
+      throw new Error(`This is PostgreSQL ${version}. Resident needs ${oldestPostgres} or later.`);
+    if (!mayCreate)
+      throw new Error('The user in DATABASE_URL may not create tables. Make it the owner of its database.');
+    await refuseOtherMode(opened, 'serve');
+    const { length } = await pendingMigrations(opened);
+    return `PostgreSQL ${version}, ${length === 0 ? 'up to date' : 'which the next start will migrate'}`;
+  } finally {
+    await opened.close();
+  }
+};
+
+const files: Check = async (settings) => {
+  const store = fileStoreOf(settings);
+  const name = randomUUID();
+  await store.put(name, Buffer.from(name));
+  const read = await store.get(name);
+  const isPublic = settings.S3_URL !== undefined && (await fetch(`${settings.S3_URL}/${name}`)).ok;
+  await store.remove(name);
+  if (read.toString() !== name) throw new Error('A file came back changed.');
+  if (isPublic) throw new Error('Anyone can read the bucket in S3_URL. Make it private.');
+  return `Wrote, read and removed a file in ${settings.S3_URL ?? settings.DATA_DIR}`;
+};
+
+const mail: Check = async ({ SMTP_URL }) => {
+  await verifySmtp(SMTP_URL);
+  return 'The server in SMTP_URL accepts the connection';
+};
+
+const checks: Record<string, Check> = { Database: database, Files: files, Mail: mail };
+
+function reasonOf(error: unknown): string {
+  if (!(error instanceof Error)) return String(error);
+  const own = error.message || ((error as NodeJS.ErrnoException).code ?? error.name);
+  return error.cause === undefined ? own : `${own}: ${reasonOf(error.cause)}`;
+}
+
+export async function doctor(): Promise<void> {
+  const settings = readSettings(serveSettings);
+  const examine = async ([name, check]: [string, Check]): Promise<string> => {
+    const [verdict, finding] = await check(settings).then(
+      (found) => (found === null ? ['off', 'Not set up'] : ['ok', found]),
+      (error: unknown) => ['FAILED', reasonOf(error)],
+    );
+    if (verdict === 'FAILED') process.exitCode = 1;
+    return `${verdict?.padEnd(8)}${name.padEnd(10)}${finding}`;
+  };
+  console.log((await Promise.all(Object.entries(checks).map(examine))).join('\n'));
+}

@@ -1,0 +1,76 @@
+import { accountsApi } from '@resident/domain/features/accounts/contract';
+import { adminApi } from '@resident/domain/features/portfolio/admin-contract';
+import { afterEach, describe, expect, onTestFinished, test, vi } from 'vitest';
+import { cleanUpCommands, resident, signInAt } from '../testing/command';
+import { startMailServer } from '../testing/mail-server';
+import { freePort } from '../testing/ports';
+import { rowsOf, serveSettings } from '../testing/serving';
+
+vi.setConfig({ testTimeout: 180_000 });
+afterEach(cleanUpCommands);
+
+describe.runIf(process.env.TEST_CLUSTER_URL)('on PostgreSQL', () => {
+  test('a worker does the jobs of a server that runs none; metrics stay off the public port; logs hold no secret', async () => {
+    const settings = await serveSettings();
+    const mail = await startMailServer(Number(new URL(settings.SMTP_URL).port));
+    onTestFinished(mail.close);
+    const METRICS_PORT = String(await freePort());
+    // They race to migrate the empty database.
+    const server = resident(['serve'], { ...settings, METRICS_PORT, RUN_JOBS: 'no', LOG_LEVEL: 'debug' });
+    expect((await resident(['admin', 'add', 'dana@example.com'], settings).ended).code).toBe(0);
+    const url = await server.ready();
+
+    const dana = await signInAt(url, 'dana@example.com', async () => mail.received[0].mail.text);
+    const [code] = /\d{6}/.exec(mail.received[0].mail.text);
+    const building = await dana.call(adminApi.createBuilding, {
+      body: { name: 'Quince Yard', timezone: 'UTC' },
+    });
+    const body = { email: 'luis@example.com', role: 'desk' };
+    await dana.call(adminApi.addStaff, { params: { buildingId: building.id }, body });
+    const requestId = (await dana.send(accountsApi.me)).headers.get('x-request-id');
+
+    const metrics = await (await fetch(`http://127.0.0.1:${METRICS_PORT}/metrics`)).text();
+    expect(metrics).toContain('resident_jobs{job="send-mail",state="due"} 1');
+    expect(metrics).toContain(
+      'resident_request_seconds_count{method="GET",route="/api/v1/me",status="200"} 2',
+    );
+    expect((await fetch(`${url}/metrics`)).status).toBe(404);
+    expect((await fetch(`${url}/livez`)).status).toBe(200);
+    expect(mail.received).toHaveLength(1);
+
+    const worker = resident(['worker'], settings);
+    await expect.poll(() => mail.received[1]?.recipients, { timeout: 90_000 }).toEqual(['luis@example.com']);
+    expect((await worker.stop()).code).toBe(0);
+
+    const { stdout } = await server.stop();
+    const lines = stdout
+      .trim()
+      .split('\n')
+      .map((line) => JSON.parse(line));
+    expect(lines).toContainEqual(
+      expect.objectContaining({ reqId: requestId, route: '/api/v1/me', status: 200 }),
+    );
+    for (const secret of [dana.accessToken, settings.SECRET, 'example.com', 'Quince'])
+      expect(stdout).not.toContain(secret);
+    expect(stdout).not.toMatch(new RegExp(`\\b${code}\\b(?!,"hostname)`));
+  });
+
+  test('the doctor names what is wrong and changes nothing; a newer database is refused', async () => {
+    const settings = await serveSettings();
+    const ill = await resident(['doctor'], settings).ended;
+    expect(ill.code).toBe(1);
+    expect(ill.stdout).toMatch(/^ok +Database +PostgreSQL \d+, which the next start will migrate\nok +Files/);
+    expect(ill.stdout).toMatch(/^FAILED +Mail +.*ECONNREFUSED/m);
+    expect(await rowsOf(settings, "select from pg_tables where schemaname = 'public'")).toEqual([]);
+
+    const mail = await startMailServer(Number(new URL(settings.SMTP_URL).port));
+    onTestFinished(mail.close);
+    expect((await resident(['doctor'], settings).ended).code).toBe(0);
+    expect(mail.received).toEqual([]);
+
+    await rowsOf(settings, "create table kysely_migration as select '999-tomorrow' as name");
+    const { code, stderr } = await resident(['serve'], settings).ended;
+    expect(code).toBe(1);
+    expect(stderr).toMatch(/^The database was migrated by a newer release of Resident \(999-tomorrow\)/);
+  });
+});

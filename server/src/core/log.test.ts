@@ -1,0 +1,21 @@
+import { pino } from 'pino';
+import { expect, test } from 'vitest';
+import { logOptions } from './log';
+
+test('an error is logged without the row or recipients that a library hung on it', () => {
+  const lines = [];
+  const cause = Object.assign(new Error('violates check constraint'), {
+    code: '23514',
+    detail: 'Failing row contains (my door code is 4471)',
+    rejected: ['maya@example.com'],
+  });
+  pino(logOptions, { write: (line) => lines.push(line) }).error(
+    { err: new Error('Failed', { cause }) },
+    'Oh',
+  );
+  expect(JSON.parse(lines[0]).err.cause).toMatchObject({
+    message: 'violates check constraint',
+    code: '23514',
+  });
+  expect(lines[0]).not.toMatch(/door code|maya/);
+});
