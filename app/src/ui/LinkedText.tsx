@@ -1,0 +1,42 @@
+import { find } from 'linkifyjs';
+import type { ComponentProps, ReactElement, ReactNode } from 'react';
+import { StyleSheet, Text as NativeText } from 'react-native';
+import { linkProps } from '../platform/link';
+import { Text } from './Text';
+import { useColors } from './theme';
+
+// Other schemes could open the device's own files, or another app.
+const harmless = /^(https?|mailto):/i;
+
+/** Someone's words as plain text, with their line breaks. Web and email addresses in it can be followed. */
+export function LinkedText({
+  children: text,
+  ...rest
+}: ComponentProps<typeof Text> & { children: string }): ReactElement {
+  const colors = useColors();
+  const parts: ReactNode[] = [];
+  let position = 0;
+  for (const { href, start, end } of find(text, { defaultProtocol: 'https' })) {
+    if (!harmless.test(href)) continue;
+    parts.push(
+      text.slice(position, start),
+      <NativeText
+        key={start}
+        role="link"
+        {...linkProps(href)}
+        style={[styles.link, { color: colors.accent }]}
+      >
+        {text.slice(start, end)}
+      </NativeText>,
+    );
+    position = end;
+  }
+  return (
+    <Text selectable {...rest}>
+      {parts}
+      {text.slice(position)}
+    </Text>
+  );
+}
+
+const styles = StyleSheet.create({ link: { textDecorationLine: 'underline' } });
