@@ -1,10 +1,11 @@
-import type { ReactElement } from 'react';
-import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
+import type { ComponentProps, ReactElement } from 'react';
+import { StyleSheet, TextInput } from 'react-native';
 import { type FieldProps, useFieldLinks, useInputStyle } from './field';
 import { FieldFrame } from './FieldFrame';
 import { useColors } from './theme';
 
-type Props = FieldProps<string> & Omit<TextInputProps, 'value' | 'onChange' | 'onChangeText'>;
+type Props = FieldProps<string> &
+  Omit<ComponentProps<typeof TextInput>, 'value' | 'onChange' | 'onChangeText'>;
 
 export function TextField({ label, value, onChange, error, hint, style, ...input }: Props): ReactElement {
   const colors = useColors();

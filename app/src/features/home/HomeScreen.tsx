@@ -16,6 +16,7 @@ import { Screen } from '../../ui/Screen';
 import { Section } from '../../ui/Section';
 import { t } from '../../ui/translate';
 import { RequestRow } from '../maintenance/surface';
+import { WaitingPackagesRow } from '../packages/surface';
 
 const dial = (phone: string) => (): void =>
   void Linking.openURL(`tel:${phone.replace(/x|ext/i, ',').replace(/[^\d+,]/g, '')}`);
@@ -34,8 +35,9 @@ export function HomeScreen(): ReactNode {
       onRefresh={home.refetch}
     >
       <QueryView query={home}>
-        {({ requests }) => (
+        {({ packages, requests }) => (
           <Card padded={false}>
+            {packages.length > 0 && <WaitingPackagesRow parcels={packages} />}
             {requests.map((request) => (
               <RequestRow key={request.id} request={request} onPress={() => open(`requests/${request.id}`)} />
             ))}

@@ -1,10 +1,12 @@
 import * as z from 'zod';
 import { endpoint, M } from '../../core/endpoint';
 import { requestSummary } from '../maintenance/contract';
+import { waitingParcel } from '../packages/contract';
 
 const home = z.object({
   /** The first few open requests. */
   requests: z.array(requestSummary),
+  packages: z.array(waitingParcel),
 });
 
 export const homeApi = {
@@ -14,6 +16,6 @@ export const homeApi = {
     path: `${M}/home`,
     access: 'home.read',
     output: home,
-    topics: ['requests'],
+    topics: ['requests', 'packages'],
   }),
 };

@@ -11,6 +11,8 @@ export async function mountWeb(app: FastifyInstance, root: string, publicUrl: st
     contentSecurityPolicy: {
       directives: {
         'img-src': ["'self'", 'data:', 'blob:'],
+        // The barcode reader is WebAssembly.
+        'script-src': ["'self'", "'wasm-unsafe-eval'"],
         'font-src': ["'self'"],
         // react-native-web writes its style sheet at run time.
         'style-src': ["'self'", "'unsafe-inline'"],

@@ -1,3 +1,13 @@
 import type { Feature } from '../../core/feature';
+import { handlers } from './handlers';
+import { remindOfPackages } from './jobs';
+import { personalData, reactions } from './lifecycle';
+import { parcelPhotos } from './queries';
 
-export const packages: Feature = { handlers: [] };
+export const packages: Feature = {
+  handlers,
+  jobs: [remindOfPackages],
+  fileOwners: [parcelPhotos],
+  on: reactions,
+  personalData,
+};

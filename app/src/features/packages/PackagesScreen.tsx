@@ -1,0 +1,65 @@
+import Package from 'lucide-react-native/icons/package';
+import type { ReactNode } from 'react';
+import { useFormats, useNow } from '../../core/membership';
+import type { ScreenProps } from '../../core/navigation';
+import { PagedList } from '../../core/PagedList';
+import { Filters } from '../../ui/Filters';
+import { Row } from '../../ui/Row';
+import { Screen } from '../../ui/Screen';
+import { Text } from '../../ui/Text';
+import { t } from '../../ui/translate';
+import { joined, latestNews, spokenCode } from './describe';
+import { useParcels } from './queries';
+
+export function PackagesScreen({ route, navigation }: ScreenProps<'Packages'>): ReactNode {
+  const tab = route.params?.status === 'closed' ? 'closed' : 'waiting';
+  const parcels = useParcels(tab);
+  const formats = useFormats();
+  const now = useNow();
+
+  return (
+    <Screen
+      title={t('packages.title')}
+      scroll={false}
+      banner={
+        <>
+          <Filters
+            label={t('packages.filter.label')}
+            options={[
+              { value: 'waiting', label: t('packages.status.waiting') },
+              { value: 'closed', label: t('packages.status.collected') },
+            ]}
+            value={tab}
+            onChange={(status) => navigation.setParams({ status })}
+          />
+        </>
+      }
+    >
+      <PagedList
+        query={parcels}
+        empty={{ icon: Package, title: t(`packages.empty.${tab}`), hint: t(`packages.empty.${tab}Hint`) }}
+        renderItem={(parcel) => (
+          <Row
+            icon={Package}
+            tone={parcel.status === 'waiting' ? 'accent' : 'neutral'}
+            title={joined(parcel.carrier, parcel.addressee)}
+            subtitle={`${parcel.location}\n${latestNews(parcel, formats, now)}`}
+            trailing={
+              parcel.pickupCode && (
+                <Text
+                  variant="strong"
+                  tone="accent"
+                  aria-label={spokenCode(parcel.pickupCode)}
+                  style={{ letterSpacing: 1.5 }}
+                >
+                  {parcel.pickupCode}
+                </Text>
+              )
+            }
+            onPress={() => navigation.navigate('Package', { packageId: parcel.id })}
+          />
+        )}
+      />
+    </Screen>
+  );
+}

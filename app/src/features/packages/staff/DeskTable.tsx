@@ -1,0 +1,90 @@
+import type { Parcel } from '@resident/domain/features/packages/contract';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useFormats, useNow } from '../../../core/membership';
+import { markCurrent } from '../../../platform/current';
+import { Pressable } from '../../../ui/Pressable';
+import { Row } from '../../../ui/Row';
+import { Text } from '../../../ui/Text';
+import { space, useColors } from '../../../ui/theme';
+import { t } from '../../../ui/translate';
+import { joined, whoseIs } from '../describe';
+import { ParcelBadge } from '../ParcelBadge';
+
+const columnNames = ['unit', 'for', 'carrier', 'location', 'age'] as const;
+
+interface Props {
+  parcel: Parcel;
+  selected?: boolean;
+  onPress: () => void;
+}
+
+/** Most packages at a desk are simply waiting, which needs no badge. */
+function badgeOf(parcel: Parcel): ReactNode {
+  return (parcel.flag ?? parcel.status !== 'waiting') && <ParcelBadge parcel={parcel} />;
+}
+
+export function DeskHeader(): ReactNode {
+  return (
+    <View aria-hidden style={styles.row}>
+      {columnNames.map((name) => (
+        <Text key={name} variant="muted" style={[columns[name], styles.columnName]}>
+          {t(`packages.column.${name}`)}
+        </Text>
+      ))}
+    </View>
+  );
+}
+
+export function DeskRow({ parcel, selected, onPress }: Props): ReactNode {
+  const colors = useColors();
+  const age = useFormats().age(parcel.arrivedAt, useNow());
+  const chosen = selected ? { backgroundColor: colors.accentSoft } : undefined;
+  return (
+    <Pressable onPress={onPress} {...markCurrent(selected)} style={[styles.row, chosen]} hoverStyle={chosen}>
+      <Text variant="strong" style={columns.unit}>
+        {parcel.unitLabel}
+      </Text>
+      <View style={[columns.for, styles.cell]}>
+        <Text numberOfLines={2}>{whoseIs(parcel)}</Text>
+        {badgeOf(parcel)}
+      </View>
+      <Text style={columns.carrier}>{parcel.carrier}</Text>
+      <Text style={columns.location}>{parcel.location}</Text>
+      <Text style={columns.age}>{age}</Text>
+    </Pressable>
+  );
+}
+
+export function NarrowDeskRow({ parcel, onPress }: Props): ReactNode {
+  const ago = useFormats().ago(parcel.arrivedAt, useNow());
+  return (
+    <Row
+      title={joined(parcel.unitLabel, whoseIs(parcel))}
+      subtitle={joined(parcel.carrier, parcel.location, ago)}
+      trailing={badgeOf(parcel)}
+      onPress={onPress}
+    />
+  );
+}
+
+const columns = StyleSheet.create({
+  unit: { width: 48 },
+  for: { flex: 4 },
+  carrier: { width: 68 },
+  location: { flex: 3 },
+  age: { width: 52, textAlign: 'right', fontVariant: ['tabular-nums'] },
+});
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    paddingHorizontal: space.lg,
+    paddingVertical: 10,
+    outlineOffset: -3,
+  },
+  columnName: { fontWeight: '600' },
+  cell: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.sm },
+});

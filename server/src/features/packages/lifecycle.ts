@@ -1,0 +1,52 @@
+import type { PersonalData, Reactions } from '../../core/lifecycle';
+import { notify } from '../notifications/surface';
+import { freshCode } from './codes';
+import { newCodeNotice, type Waiting, waitingColumns } from './notices';
+
+export const reactions: Reactions = {
+  // The flag is read from the tenancy, so the desk only has to look again.
+  movedOut({ announce }, { buildingId }) {
+    announce({ staffOf: buildingId, permission: 'packages.work' }, 'packages');
+    return Promise.resolve();
+  },
+
+  async memberRemoved(work, { buildingId, tenancyId }) {
+    const { db } = work;
+    // A package being logged at this moment holds the tenancy. Waiting for it means that its code changes too.
+    await db.selectFrom('tenancies').select('id').where('id', '=', tenancyId).forNoKeyUpdate().execute();
+    const parcels = await db
+      .selectFrom('packages')
+      .select('id')
+      .where((eb) => eb.and({ tenancyId, status: 'waiting' }))
+      .orderBy('id')
+      .forNoKeyUpdate()
+      .execute();
+
+    let renewed: Waiting | undefined;
+    for (const { id } of parcels) {
+      renewed = await db
+        .updateTable('packages')
+        .set({ pickupCode: freshCode(buildingId) })
+        .where('id', '=', id)
+        .returning(waitingColumns)
+        .$narrowType<{ pickupCode: string }>()
+        .executeTakeFirstOrThrow();
+    }
+    if (!renewed) return;
+    await notify(work, newCodeNotice(renewed));
+    work.announce({ tenancyId }, 'packages');
+  },
+};
+
+/** The packages of the households that the person belongs to now. */
+export const personalData: PersonalData = async (db, userId) => ({
+  packages: await db
+    .selectFrom('memberships as m')
+    .innerJoin('packages as p', 'p.tenancyId', 'm.tenancyId')
+    .select(['p.carrier', 'p.trackingRef', 'p.addressee', 'p.location', 'p.status', 'p.arrivedAt'])
+    .select(['p.collectedAt', 'p.returnedAt', 'p.releasedTo', 'p.reason'])
+    .where('m.userId', '=', userId)
+    .where('m.status', '=', 'active')
+    .orderBy('p.arrivedAt')
+    .execute(),
+});

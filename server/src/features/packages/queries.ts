@@ -1,0 +1,95 @@
+import { limits } from '@resident/domain/core/limits';
+import { sql, type SqlBool } from 'kysely';
+import { jsonArrayFrom, jsonBuildObject, jsonObjectFrom } from 'kysely/helpers/postgres';
+import { statement } from '../../core/access/statement';
+import type { FileOwner } from '../../core/files/attachments';
+import { filtered } from './lists';
+import { deskParcels, householdParcels, inBuilding, inHousehold, namesIn, waiting } from './rows';
+
+const one = { packageId: 'uuid', staleSince: 'timestamptz' } as const;
+
+export const deskParcel = statement(one, (eb, { packageId, staleSince }) =>
+  jsonObjectFrom(deskParcels(eb, staleSince).where('p.id', '=', packageId)),
+);
+
+export const visibleParcel = statement(one, (eb, { packageId, staleSince }) =>
+  eb.fn.coalesce(
+    jsonObjectFrom(householdParcels(eb).where('p.id', '=', packageId)),
+    jsonObjectFrom(deskParcels(eb, staleSince).where('p.id', '=', packageId)),
+  ),
+);
+
+/** Everything that waits for the household which holds a code. Empty for a wrong code. */
+export const parcelsForCode = statement(
+  { pickupCode: 'text', staleSince: 'timestamptz' },
+  (eb, { pickupCode, staleSince }) =>
+    jsonArrayFrom(
+      deskParcels(eb, staleSince)
+        .where('p.tenancyId', '=', (parcels) =>
+          parcels
+            .selectFrom('packages')
+            .select('tenancyId')
+            .where('pickupCode', '=', pickupCode)
+            .whereRef('buildingId', '=', 'actor.buildingId'),
+        )
+        .where(waiting)
+        .orderBy('p.position')
+        .limit(sql.lit(limits.pageItems)),
+    ),
+);
+
+export const parcelCounts = statement({ staleSince: 'timestamptz' }, (eb, { staleSince }) =>
+  jsonObjectFrom(
+    eb
+      .selectFrom('packages as p')
+      .select([
+        sql<number>`count(*)`.as('waiting'),
+        sql<number>`count(*) filter (where ${filtered('flagged', staleSince)})`.as('flagged'),
+      ])
+      .where(inBuilding)
+      .where(waiting),
+  ).$notNull(),
+);
+
+export const deskDirectory = statement({}, (eb) =>
+  jsonBuildObject({
+    timezone: eb
+      .selectFrom('buildings')
+      .select('timezone')
+      .whereRef('id', '=', 'actor.buildingId')
+      .$asScalar(),
+    lastLocation: sql<string | null>`(
+      select location from packages where "buildingId" = actor."buildingId" order by position desc limit 1)`,
+    stays: jsonArrayFrom(
+      eb
+        .selectFrom('tenancies as t')
+        .innerJoin('units as u', 'u.id', 't.unitId')
+        .select(['t.unitId', 't.id as tenancyId', 'u.label as unitLabel', 't.startsOn', 't.movedOutOn'])
+        .select((stay) => [
+          namesIn(stay.ref('t.id')).as('names'),
+          sql<boolean>`exists (select from memberships where "tenancyId" = t.id and status = 'active')`.as(
+            'reachable',
+          ),
+        ])
+        .whereRef('t.buildingId', '=', 'actor.buildingId')
+        .where('t.movedOutOn', 'is', null)
+        .orderBy('u.floor')
+        .orderBy('u.sortLabel')
+        .orderBy('t.startsOn'),
+    ),
+  }),
+);
+
+export const parcelPhotos: FileOwner = {
+  kind: 'package',
+  photosOnly: true,
+  visible: statement({ id: 'uuid' }, (eb, { id }) =>
+    eb.exists(
+      eb
+        .selectFrom('packages as p')
+        .select('p.id')
+        .where('p.id', '=', id)
+        .where(sql<SqlBool>`(${inHousehold} or ${inBuilding})`),
+    ),
+  ),
+};
