@@ -1,3 +1,13 @@
 import type { Feature } from '../../core/feature';
+import { closureHandlers } from './closure-handlers';
+import { editorHandlers } from './editor-handlers';
+import { handlers } from './handlers';
+import { remindOfBookings } from './jobs';
+import { personalData, reactions } from './lifecycle';
 
-export const amenities: Feature = { handlers: [] };
+export const amenities: Feature = {
+  handlers: [...handlers, ...editorHandlers, ...closureHandlers],
+  jobs: [remindOfBookings],
+  on: reactions,
+  personalData,
+};

@@ -1,0 +1,91 @@
+import type { Booking, BookingPeriod } from '@resident/domain/features/amenities/contract';
+import { type Expression, type RawBuilder, type SelectQueryBuilder, sql, type SqlBool } from 'kysely';
+import { jsonArrayFrom, jsonObjectFrom } from 'kysely/helpers/postgres';
+import { actorCan, type Scope, type Scoped, statement, variants } from '../../core/access/statement';
+import { iso } from '../../core/database/sql';
+import type { Tables } from '../../schema/tables';
+
+type Bookings<Row> = SelectQueryBuilder<Scoped & { b: Tables['bookings'] }, 'actor' | 'b', Row>;
+
+export const confirmed = sql<SqlBool>`b.status = 'confirmed'`;
+export const inHousehold = sql<SqlBool>`b."tenancyId" = actor."tenancyId"`;
+const inBuilding = sql<SqlBool>`${actorCan('bookings.work')} and b."buildingId" = actor."buildingId"`;
+
+/** No booking is longer than four hours, so the indexes on the start serve this too. */
+export function endsAfter(moment: Expression<Date>): RawBuilder<SqlBool> {
+  return sql`(b."startsAt" > ${moment} - interval '4 hours' and b."endsAt" > ${moment})`;
+}
+
+export const amenityName = sql<string>`(select name from amenities where id = b."amenityId")`.as('amenityName');
+const unitLabel = sql<string>`(
+  select u.label from tenancies t join units u on u.id = t."unitId" where t.id = b."tenancyId")`;
+const residentName = sql<string | null>`(
+  select nullif(u.name, '') from memberships m join users u on u.id = m."userId" where m.id = b."residentId")`;
+
+export function bookings(eb: Scope): Bookings<Booking> {
+  return eb
+    .selectFrom('bookings as b')
+    .select(['b.id', 'b.amenityId', 'b.status', 'b.cancelReason'])
+    .select((row) => [
+      amenityName,
+      unitLabel.as('unitLabel'),
+      residentName.as('residentName'),
+      iso(row.ref('b.startsAt')).as('startsAt'),
+      iso(row.ref('b.endsAt')).as('endsAt'),
+    ]);
+}
+
+export const bookingDetail = statement({ bookingId: 'uuid' }, (eb, { bookingId }) =>
+  jsonObjectFrom(
+    bookings(eb)
+      .where('b.id', '=', bookingId)
+      .where(sql<SqlBool>`(${inHousehold} or ${inBuilding})`),
+  ),
+);
+
+/** Upcoming bookings run soonest first, and the others latest first. */
+export const bookingList = variants((period: BookingPeriod) =>
+  statement({ now: 'timestamptz', at: 'text', id: 'uuid', rows: 'int8' }, (eb, { now, at, id, rows }) => {
+    const upcoming = sql<SqlBool>`(${confirmed} and ${endsAfter(now)})`;
+    const [direction, beyond, within] =
+      period === 'upcoming'
+        ? (['asc', sql`>`, upcoming] as const)
+        : (['desc', sql`<`, sql<SqlBool>`not ${upcoming}`] as const);
+    const listOf = (whose: RawBuilder<SqlBool>): RawBuilder<Booking[]> =>
+      jsonArrayFrom(
+        bookings(eb)
+          .where(whose)
+          .where(within)
+          .where(sql<SqlBool>`(b."startsAt", b.id) ${beyond} (${at}::timestamptz, ${id})`)
+          .orderBy('b.startsAt', direction)
+          .orderBy('b.id', direction)
+          .limit(rows),
+      );
+    // Two branches, because each has an index of its own.
+    return eb.case().when(actorCan('bookings.work')).then(listOf(inBuilding)).else(listOf(inHousehold)).end();
+  }),
+);
+
+export const bookingsStarting = statement({ from: 'timestamptz', until: 'timestamptz' }, (eb, { from, until }) =>
+  jsonArrayFrom(
+    bookings(eb)
+      .where(inBuilding)
+      .where(confirmed)
+      .where('b.startsAt', '>=', from)
+      .where('b.startsAt', '<', until)
+      .orderBy('b.startsAt')
+      .orderBy('b.createdAt'),
+  ),
+);
+
+/** An amenity's bookings that have not ended, in the order in which they were made. */
+export const bookingsAhead = statement({ amenityId: 'uuid', now: 'timestamptz' }, (eb, { amenityId, now }) =>
+  jsonArrayFrom(
+    bookings(eb)
+      .where(inBuilding)
+      .where('b.amenityId', '=', amenityId)
+      .where(confirmed)
+      .where(endsAfter(now))
+      .orderBy('b.createdAt'),
+  ),
+);

@@ -1,0 +1,80 @@
+import { HOUR, later } from '@resident/domain/core/calendar';
+import { id, instant } from '@resident/domain/core/fields';
+import { found } from '@resident/domain/core/refusal';
+import { amenitiesApi as api, type Closure, type NewClosure } from '@resident/domain/features/amenities/contract';
+import { openingDateOf, type Schedule, slotsOn, spanOfDays } from '@resident/domain/features/amenities/hours';
+import { judgeSlot } from '@resident/domain/features/amenities/rules';
+import * as z from 'zod';
+import { readCursor, toPage } from '../../core/database/paging';
+import { type Handler, quickRead, write } from '../../core/http/handler';
+import { amenityDetail, amenityList, amenitySchedules, situation } from './amenity-queries';
+import { book } from './book';
+import { bookingDetail, bookingList, bookingsStarting } from './booking-queries';
+import { cancelBooking } from './cancel';
+
+const position = z.tuple([instant.refine((moment) => moment > '1900'), id]);
+const anyId = '00000000-0000-0000-0000-000000000000';
+
+/** Wide enough for an opening date in any time zone, with the night that follows it. */
+function around(date: string): { from: Date; until: Date } {
+  return { from: later(new Date(date), -14 * HOUR), until: later(new Date(date), 60 * HOUR) };
+}
+
+export function closuresAhead(
+  amenity: Schedule & { closures: (NewClosure & { id: string })[] },
+  now: Date,
+): Closure[] {
+  return amenity.closures
+    .map((closure) => ({ ...closure, ...spanOfDays(amenity, closure) }))
+    .filter(({ endsAt }) => new Date(endsAt) > now);
+}
+
+export const handlers: Handler[] = [
+  quickRead(api.list, async ({ ask }) => ({ items: await ask(amenityList, {}), nextCursor: null })),
+
+  quickRead(api.get, async ({ ask, params: { amenityId }, now }) => {
+    const amenity = found(await ask(amenityDetail, { amenityId, now }), 'amenityId');
+    const { timezone, ...shown } = amenity;
+    return { ...shown, today: openingDateOf(amenity, now), closures: closuresAhead(amenity, now) };
+  }),
+
+  quickRead(api.slots, async ({ ask, params: { amenityId }, query: { date }, now }) => {
+    const given = { amenityId, tenancyId: null, residentId: null, ...around(date), now };
+    const amenity = found(await ask(situation, given), 'amenityId');
+    const facts = { ...amenity, closures: amenity.closures.map((closure) => spanOfDays(amenity, closure)) };
+    const items = slotsOn(amenity, date).map((slot) => {
+      const judged = judgeSlot(slot, facts, now);
+      const obstacle = amenity.offered ? judged.obstacle : 'closed';
+      const { startsAt, endsAt } = slot;
+      return { startsAt, endsAt, bookable: obstacle === null, placesLeft: judged.placesLeft, obstacle };
+    });
+    return { items };
+  }),
+
+  quickRead(api.bookings, async ({ ask, query: { period, cursor, limit }, now }) => {
+    const [at, id] = readCursor(cursor, position) ?? [period === 'upcoming' ? '-infinity' : 'infinity', anyId];
+    const rows = await ask(bookingList(period), { now, at, id, rows: limit + 1 });
+    return toPage(
+      rows.map((row) => Object.assign(row, { cursor: [row.startsAt, row.id] })),
+      limit,
+    );
+  }),
+
+  quickRead(api.day, async ({ ask, query: { date } }) => {
+    const wholeDay = { firstDay: date, lastDay: date, fromTime: null, untilTime: null };
+    const days = new Map((await ask(amenitySchedules, {})).map((each) => [each.id, spanOfDays(each, wholeDay)]));
+    const items = (await ask(bookingsStarting, around(date))).filter(({ amenityId, startsAt }) => {
+      const day = days.get(amenityId);
+      return day && day.startsAt <= startsAt && startsAt < day.endsAt;
+    });
+    return { items };
+  }),
+
+  quickRead(api.booking, async ({ ask, params }) => found(await ask(bookingDetail, params), 'bookingId')),
+
+  write(api.book, (work, { body }) => book(work, body)),
+
+  write(api.cancel, async (work, { params, body }) =>
+    cancelBooking(work, found(await work.ask(bookingDetail, params), 'bookingId'), body.reason),
+  ),
+];

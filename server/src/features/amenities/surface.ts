@@ -1,0 +1,22 @@
+import type { Booking } from '@resident/domain/features/amenities/contract';
+import { type Expression, type RawBuilder, sql } from 'kysely';
+import { jsonObjectFrom } from 'kysely/helpers/postgres';
+import type { Scope } from '../../core/access/statement';
+import { bookings, confirmed, endsAfter, inHousehold } from './booking-queries';
+
+export function nextBookingCard(eb: Scope, now: Expression<Date>): RawBuilder<Booking | null> {
+  return jsonObjectFrom(
+    bookings(eb)
+      .where(inHousehold)
+      .where(confirmed)
+      .where(endsAfter(now))
+      .where(sql<boolean>`(select "hasAmenities" from buildings where id = b."buildingId")`)
+      .orderBy('b.startsAt')
+      .limit(sql.lit(1)),
+  );
+}
+
+/** In a query: whether the building has an amenity that is open for booking. */
+export function hasActiveAmenity(buildingId: Expression<string>): RawBuilder<boolean> {
+  return sql`exists (select from amenities where "buildingId" = ${buildingId} and active)`;
+}
