@@ -10,6 +10,7 @@ type Bookings<Row> = SelectQueryBuilder<Scoped & { b: Tables['bookings'] }, 'act
 export const confirmed = sql<SqlBool>`b.status = 'confirmed'`;
 export const inHousehold = sql<SqlBool>`b."tenancyId" = actor."tenancyId"`;
 const inBuilding = sql<SqlBool>`${actorCan('bookings.work')} and b."buildingId" = actor."buildingId"`;
+const visible = sql<SqlBool>`(${inHousehold} or ${inBuilding})`;
 
 /** No booking is longer than four hours, so the indexes on the start serve this too. */
 export function endsAfter(moment: Expression<Date>): RawBuilder<SqlBool> {
@@ -37,9 +38,20 @@ export function bookings(eb: Scope): Bookings<Booking> {
 
 export const bookingDetail = statement({ bookingId: 'uuid' }, (eb, { bookingId }) =>
   jsonObjectFrom(
-    bookings(eb)
+    bookings(eb).where('b.id', '=', bookingId).where(visible),
+  ),
+);
+
+export const bookingEvent = statement({ bookingId: 'uuid' }, (eb, { bookingId }) =>
+  jsonObjectFrom(
+    eb
+      .selectFrom('bookings as b')
+      .innerJoin('amenities as a', 'a.id', 'b.amenityId')
+      .innerJoin('buildings as house', 'house.id', 'b.buildingId')
+      .select(['b.id', 'b.status', 'b.startsAt', 'b.endsAt', 'a.name as title', 'a.rules as description'])
+      .select(sql<string>`concat_ws(', ', house.name, house.address)`.as('location'))
       .where('b.id', '=', bookingId)
-      .where(sql<SqlBool>`(${inHousehold} or ${inBuilding})`),
+      .where(visible),
   ),
 );
 

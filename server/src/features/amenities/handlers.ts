@@ -1,15 +1,16 @@
 import { HOUR, later } from '@resident/domain/core/calendar';
 import { id, instant } from '@resident/domain/core/fields';
-import { found } from '@resident/domain/core/refusal';
+import { found, Refusal } from '@resident/domain/core/refusal';
 import { amenitiesApi as api, type Closure, type NewClosure } from '@resident/domain/features/amenities/contract';
 import { openingDateOf, type Schedule, slotsOn, spanOfDays } from '@resident/domain/features/amenities/hours';
 import { judgeSlot } from '@resident/domain/features/amenities/rules';
 import * as z from 'zod';
+import { calendarFile } from '../../core/calendar-file';
 import { readCursor, toPage } from '../../core/database/paging';
 import { type Handler, quickRead, write } from '../../core/http/handler';
 import { amenityDetail, amenityList, amenitySchedules, situation } from './amenity-queries';
 import { book } from './book';
-import { bookingDetail, bookingList, bookingsStarting } from './booking-queries';
+import { bookingDetail, bookingEvent, bookingList, bookingsStarting } from './booking-queries';
 import { cancelBooking } from './cancel';
 
 const position = z.tuple([instant.refine((moment) => moment > '1900'), id]);
@@ -71,6 +72,12 @@ export const handlers: Handler[] = [
   }),
 
   quickRead(api.booking, async ({ ask, params }) => found(await ask(bookingDetail, params), 'bookingId')),
+
+  quickRead(api.calendar, async ({ ask, params, now }) => {
+    const { status, ...event } = found(await ask(bookingEvent, params), 'bookingId');
+    if (status === 'cancelled') throw new Refusal(409, 'amenities.errors.booking_over');
+    return { ...calendarFile(event, now), name: 'booking.ics' };
+  }),
 
   write(api.book, (work, { body }) => book(work, body)),
 

@@ -99,6 +99,7 @@ export const amenities: FeatureScenes = {
       prepare: (stage) => booked(stage).then(() => ({ query: { date: dayAhead(stage.building, 2) } })),
     }),
     scene(api.booking, { allowed: involved, prepare: onBooking }),
+    scene(api.calendar, { allowed: involved, prepare: onBooking }),
     scene(api.cancel, {
       hints: users,
       allowed: involved,
