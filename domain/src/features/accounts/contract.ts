@@ -18,6 +18,8 @@ const membership = z.object({
   status: z.enum(['active', 'former']),
   building,
   unit: z.object({ id, label: z.string() }).nullable(),
+  /** Whether the building has an amenity that is open for booking. */
+  hasActiveAmenity: z.boolean(),
 });
 export type Membership = z.infer<typeof membership>;
 

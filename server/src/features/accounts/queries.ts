@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 import { jsonArrayFrom, jsonObjectFrom } from 'kysely/helpers/postgres';
 import { statement } from '../../core/access/statement';
+import { hasActiveAmenity } from '../amenities/surface';
 
 export const me = statement({}, (eb) =>
   jsonObjectFrom(
@@ -39,6 +40,7 @@ export const me = statement({}, (eb) =>
                   .select(['u.id', 'u.label'])
                   .whereRef('t.id', '=', 'm.tenancyId'),
               ).as('unit'),
+              hasActiveAmenity(row.ref('m.buildingId')).as('hasActiveAmenity'),
             ])
             .whereRef('m.userId', '=', 'actor.userId')
             .where(sql<boolean>`m.status in ('active', 'former')`)

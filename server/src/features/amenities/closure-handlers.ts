@@ -7,8 +7,7 @@ import {
 } from '@resident/domain/features/amenities/contract';
 import { spanOfDays } from '@resident/domain/features/amenities/hours';
 import { mostClosures } from '@resident/domain/features/amenities/rules';
-import type { Ask } from '../../core/access/statement';
-import { checked, type Handler, write } from '../../core/http/handler';
+import { type ActorWork, type Handler, write } from '../../core/http/handler';
 import { amenityDetail, lockedAmenity } from './amenity-queries';
 import { bookingsAhead } from './booking-queries';
 import { cancelAndTell } from './cancel';
@@ -17,13 +16,14 @@ import { announceAmenities } from './tell';
 
 /** Checks a closure, and gives the bookings in its way. */
 async function plan(
-  { ask, now }: { ask: Ask; now: Date },
+  { ask, now }: ActorWork,
   amenityId: string,
   closure: NewClosure,
 ): Promise<AffectedBooking[]> {
   const amenity = found(await ask(amenityDetail, { amenityId, now }), 'amenityId');
   const span = spanOfDays(amenity, closure);
-  if (new Date(span.endsAt) <= now) throw new Refusal(409, 'amenities.errors.closure_over', { field: 'lastDay' });
+  if (new Date(span.endsAt) <= now)
+    throw new Refusal(409, 'amenities.errors.closure_over', { field: 'lastDay' });
   if (closuresAhead(amenity, now).length >= mostClosures)
     throw new Refusal(409, 'amenities.errors.too_many_closures', { values: { limit: mostClosures } });
   return (await ask(bookingsAhead, { amenityId, now }))
@@ -33,7 +33,9 @@ async function plan(
 }
 
 export const closureHandlers: Handler[] = [
-  checked(api.previewClosure, async (call) => ({ items: await plan(call, call.params.amenityId, call.body) })),
+  write(api.previewClosure, async (work, { params, body }) => ({
+    items: await plan(work, params.amenityId, body),
+  })),
 
   write(api.close, async (work, { params: { amenityId }, body }) => {
     const { db, actor } = work;
@@ -45,7 +47,13 @@ export const closureHandlers: Handler[] = [
       .values({ ...body, amenityId })
       .returning('id')
       .executeTakeFirstOrThrow();
-    await work.audit({ by: actor, buildingId, action: 'amenity.closed', subjectId: amenityId, details: body });
+    await work.audit({
+      by: actor,
+      buildingId,
+      action: 'amenity.closed',
+      subjectId: amenityId,
+      details: body,
+    });
     announceAmenities(work, buildingId);
     return closure;
   }),

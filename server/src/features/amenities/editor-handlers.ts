@@ -6,8 +6,7 @@ import {
 } from '@resident/domain/features/amenities/contract';
 import type { Schedule } from '@resident/domain/features/amenities/hours';
 import { affectedBy, misfits, mostAmenities } from '@resident/domain/features/amenities/rules';
-import type { Ask } from '../../core/access/statement';
-import { type ActorWork, checked, type Handler, write } from '../../core/http/handler';
+import { type ActorWork, type Handler, write } from '../../core/http/handler';
 import { amenityDetail, amenityList, lockedAmenity } from './amenity-queries';
 import { bookingsAhead } from './booking-queries';
 import { cancelAndTell } from './cancel';
@@ -15,7 +14,7 @@ import { announceAmenities, tellHolders } from './tell';
 
 /** A booking that is under way is left to finish. */
 async function affected(
-  { ask, now }: { ask: Ask; now: Date },
+  { ask, now }: ActorWork,
   before: AmenitySettings & Schedule & { id: string },
   settings: AmenitySettings,
 ): Promise<AffectedBooking[]> {
@@ -35,7 +34,8 @@ async function recordChange(
   await work.audit({ by: work.actor, buildingId, action, subjectId: id, details });
   announceAmenities(work, buildingId);
   // Bookings carry the amenity's name, and menus show Amenities only while there is one.
-  for (const topic of ['bookings', 'me'] as const) work.announce({ buildingId, permission: 'amenities.use' }, topic);
+  for (const topic of ['bookings', 'me'] as const)
+    work.announce({ buildingId, permission: 'amenities.use' }, topic);
 }
 
 export const editorHandlers: Handler[] = [
@@ -51,9 +51,9 @@ export const editorHandlers: Handler[] = [
     return { id, ...body };
   }),
 
-  checked(api.previewChange, async ({ ask, now, params: { amenityId }, body }) => {
-    const before = found(await ask(amenityDetail, { amenityId, now }), 'amenityId');
-    return { items: await affected({ ask, now }, before, body) };
+  write(api.previewChange, async (work, { params: { amenityId }, body }) => {
+    const before = found(await work.ask(amenityDetail, { amenityId, now: work.now }), 'amenityId');
+    return { items: await affected(work, before, body) };
   }),
 
   write(api.save, async (work, { params: { amenityId: id }, body: { cancelAffected, ...settings }, t }) => {
