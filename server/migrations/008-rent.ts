@@ -56,6 +56,8 @@ create table charges (
 create index charges_household on charges ("tenancyId", "dueDate", id);
 create index charges_building on charges ("buildingId", "dueDate", id);
 create index charges_open on charges ("buildingId", "dueDate") where "openCents" > 0;
+create index charges_household_open on charges ("tenancyId", "dueDate") where "openCents" > 0;
+create index charges_period on charges ("buildingId", period);
 create index charges_excess on charges ("buildingId") where "excessCents" > 0;
 create index charges_import on charges ("importId") where "importId" is not null;
 create unique index charges_scheduled_once on charges ("scheduleId", period) where "scheduleId" is not null;

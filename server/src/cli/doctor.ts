@@ -6,7 +6,7 @@ import { pendingMigrations } from '../core/database/migrate';
 import { verifySmtp } from '../core/mail/smtp';
 import { connectPostgres } from './databases';
 import { refuseOtherMode } from './installation';
-import { fileStoreOf } from './production';
+import { fileStoreOf, paymentsOf } from './production';
 
 /** Says what it found, gives null for a service that is not set up, or throws. It changes nothing that lasts. */
 type Check = (settings: ServeSettings) => Promise<string | null>;
@@ -51,7 +51,13 @@ const mail: Check = async ({ SMTP_URL }) => {
   return 'The server in SMTP_URL accepts the connection';
 };
 
-const checks: Record<string, Check> = { Database: database, Files: files, Mail: mail };
+const payments: Check = async (settings) => {
+  const provider = await paymentsOf(settings);
+  await provider?.lookUp('cs_doctor');
+  return provider ? 'Stripe accepts the key in STRIPE_SECRET_KEY' : null;
+};
+
+const checks: Record<string, Check> = { Database: database, Files: files, Mail: mail, Payments: payments };
 
 function reasonOf(error: unknown): string {
   if (!(error instanceof Error)) return String(error);

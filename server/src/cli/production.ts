@@ -3,6 +3,7 @@ import { s3Store } from '../core/files/s3-store';
 import type { FileStore } from '../core/files/store';
 import { productionLog } from '../core/log';
 import { smtpMailer } from '../core/mail/smtp';
+import type { PaymentProvider } from '../core/payments';
 import type { Services } from '../core/services';
 import { openServices } from '../server';
 import { openFileStore } from './data-folder';
@@ -15,6 +16,18 @@ export function fileStoreOf(settings: ServeSettings): FileStore {
   return url
     ? s3Store({ url, region, accessKeyId: S3_ACCESS_KEY_ID, secretAccessKey: S3_SECRET_ACCESS_KEY })
     : openFileStore(settings.DATA_DIR);
+}
+
+/** Stripe's SDK is large, and is loaded only where it is used. */
+export async function paymentsOf(settings: ServeSettings): Promise<PaymentProvider | undefined> {
+  const {
+    STRIPE_SECRET_KEY: secretKey,
+    STRIPE_WEBHOOK_SECRET: webhookSecret,
+    STRIPE_API_URL: apiUrl,
+  } = settings;
+  if (!secretKey || !webhookSecret) return undefined;
+  const { stripeProvider } = await import('../features/rent/stripe');
+  return stripeProvider({ secretKey, webhookSecret, apiUrl });
 }
 
 export async function metricsAddress({
@@ -39,6 +52,7 @@ export async function openProduction(settings: ServeSettings): Promise<Services>
     publicUrl: settings.PUBLIC_URL,
     mailer: smtpMailer(settings.SMTP_URL, settings.MAIL_FROM),
     push: { transports: {} },
+    payments: await paymentsOf(settings),
     fileStore,
     sampleAccounts: [],
   });

@@ -93,10 +93,27 @@ const settings = z.object({
   S3_REGION: z.string().default('us-east-1').describe("The bucket's region"),
   S3_ACCESS_KEY_ID: z.string().optional().describe('A key that may put, get and delete objects'),
   S3_SECRET_ACCESS_KEY: z.string().optional().describe("That key's secret"),
+
+  STRIPE_SECRET_KEY: setting('a secret or restricted key, like sk_live_…', (value) =>
+    /^[sr]k_\w+$/.test(value),
+  )
+    .optional()
+    .describe('Turns on paying online. See [Rent](features/rent.md#setting-up-stripe)'),
+  STRIPE_WEBHOOK_SECRET: setting("the endpoint's signing secret, like whsec_…", (value) =>
+    /^whsec_\S+$/.test(value),
+  )
+    .optional()
+    .describe('The signing secret of the endpoint `/api/v1/payments/webhook`'),
+  STRIPE_API_URL: setting('an https address with no path', isPublicUrl)
+    .default('https://api.stripe.com')
+    .describe('Change it only for a proxy or a local stand-in'),
 });
 
 /** Each of these is set whole or not at all. */
-const groups: (keyof typeof settings.shape)[][] = [['S3_URL', 'S3_ACCESS_KEY_ID', 'S3_SECRET_ACCESS_KEY']];
+const groups: (keyof typeof settings.shape)[][] = [
+  ['S3_URL', 'S3_ACCESS_KEY_ID', 'S3_SECRET_ACCESS_KEY'],
+  ['STRIPE_SECRET_KEY', 'STRIPE_WEBHOOK_SECRET'],
+];
 
 export const serveSettings = settings.superRefine(
   (given, context) => {

@@ -5,6 +5,7 @@ import type { Feature } from './feature';
 import type { FileStore } from './files/store';
 import type { Queue } from './jobs/queue';
 import type { Mailer } from './mail/mailer';
+import type { PaymentProvider } from './payments';
 import type { PushSender } from './push/sender';
 
 /** What a run mode chooses. The demo, `serve` and the tests differ in these alone. */
@@ -18,6 +19,8 @@ export interface Environment {
   publicUrl: string;
   mailer: Mailer;
   push: PushSender;
+  /** Without one, nobody is offered Pay. */
+  payments?: PaymentProvider;
   fileStore: FileStore;
   /** Offered on the demo's sign-in screen. */
   sampleAccounts: { email: string; label: string }[];

@@ -7,6 +7,8 @@ import type { Db } from '../core/database/database';
 import { diskStore } from '../core/files/store';
 import type { Environment, Services } from '../core/services';
 import { emptyOutbox, type Outbox, outboxMailer, outboxPush } from '../demo/outbox';
+import { testPage } from '../demo/test-page';
+import { testPayments } from '../demo/test-payments';
 import { closeServices, createServer, openServices } from '../server';
 import { Client } from './client';
 import { freshDatabase } from './databases';
@@ -47,6 +49,7 @@ export async function startWorld({ webRoot, workers, ...overrides }: Options = {
   const outbox = emptyOutbox();
   let offset = 0;
   const now = (): Date => new Date(Date.now() + offset);
+  const payments = testPayments({ publicUrl: url, clock: now });
 
   const services = await openServices({
     database,
@@ -56,11 +59,13 @@ export async function startWorld({ webRoot, workers, ...overrides }: Options = {
     publicUrl: url,
     mailer: outboxMailer(outbox, log),
     push: outboxPush(outbox),
+    payments: payments.provider,
     fileStore: diskStore(folder),
     sampleAccounts: [],
     ...overrides,
   });
   const app = await createServer(services, { webRoot });
+  await app.register(testPage(payments));
   await app.listen({ host: '127.0.0.1', port });
   if (workers) await services.queue.work(services);
 

@@ -73,3 +73,28 @@ export function isDebiting({ pending }: { pending: Pending | null }): boolean {
 export function canVoid(charge: Pick<ChargeState, 'status' | 'pending' | 'paidCents'>): boolean {
   return charge.status !== 'void' && charge.paidCents === 0 && !isDebiting(charge);
 }
+
+/** Why a charge cannot be paid online now, if it cannot. */
+export function payRefusal(charge: {
+  openCents: number;
+  pending: Pending | null;
+  online: 'available' | 'held' | 'off';
+}): 'nothing_open' | 'debit_under_way' | 'payment_held' | 'payment_unavailable' | undefined {
+  if (charge.openCents === 0) return 'nothing_open';
+  if (isDebiting(charge)) return 'debit_under_way';
+  if (charge.online === 'available') return undefined;
+  return charge.online === 'held' ? 'payment_held' : 'payment_unavailable';
+}
+
+/** What the office entered, the office can take back, once. Online money goes back through the provider. */
+export function canReverse(
+  { id, kind, method }: { id: string; kind: EntryKind; method: PaymentMethod | null },
+  charge: { status: ChargeStatus; entries: { adjustsId: string | null }[] },
+): boolean {
+  const entered = kind === 'credit' || (kind === 'payment' && officeMethods.some((each) => each === method));
+  return entered && charge.status !== 'void' && !charge.entries.some(({ adjustsId }) => adjustsId === id);
+}
+
+/** Arrears by how many days late they are. Each age but the last ends at its limit. */
+export const ages = ['upTo30', 'upTo60', 'upTo90', 'over90'] as const;
+export const ageLimits = [30, 60, 90];

@@ -1,5 +1,3 @@
-import { DateTime } from 'luxon';
-
 /** A schedule issues each charge this many days before it is due. */
 export const leadDays = 20;
 
@@ -8,11 +6,20 @@ export function periodOf(date: string): string {
   return date.slice(0, 7);
 }
 
+function dayOfMonth(period: string, monthsLater: number, day: number): string {
+  const [year, month] = [Number(period.slice(0, 4)), Number(period.slice(5, 7))];
+  return new Date(Date.UTC(year, month - 1 + monthsLater, day)).toISOString().slice(0, 10);
+}
+
+export function addMonths(period: string, months: number): string {
+  return periodOf(dayOfMonth(period, months, 1));
+}
+
 /** The due date in the month after `date`. It keeps the first one's day, or a shorter month's last. */
 export function dueDateAfter(date: string, firstDueDate: string): string {
-  const month = DateTime.utc(Number(date.slice(0, 4)), Number(date.slice(5, 7))).plus({ months: 1 });
-  const day = Math.min(Number(firstDueDate.slice(8)), month.daysInMonth ?? 28);
-  return month.set({ day }).toFormat('yyyy-MM-dd');
+  const sameDay = dayOfMonth(date, 1, Number(firstDueDate.slice(8)));
+  const lastDay = dayOfMonth(date, 2, 0);
+  return sameDay < lastDay ? sameDay : lastDay;
 }
 
 export interface DatedAmount {

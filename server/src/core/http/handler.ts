@@ -61,10 +61,19 @@ function askingPool({ database }: Services, claim: Claim): Ask {
 /** A read in one round trip: its only way to the database is `ask`, which carries the access check. */
 export function quickRead<E extends Guarded & { access: Exclude<Claim['access'], 'admin'> }>(
   endpoint: E,
-  run: (context: Pick<Call<E>, 'params' | 'query' | 'now' | 't'> & { ask: Ask }) => Answer<E>,
+  run: (
+    context: Pick<Call<E>, 'params' | 'query' | 'now' | 't'> & { ask: Ask; takesPayments: boolean },
+  ) => Answer<E>,
 ): Handler {
   return guarded(endpoint, ({ params, query, now, t, services }, claim) =>
-    run({ params, query, now, t, ask: askingPool(services, claim) }),
+    run({
+      params,
+      query,
+      now,
+      t,
+      ask: askingPool(services, claim),
+      takesPayments: Boolean(services.payments),
+    }),
   );
 }
 

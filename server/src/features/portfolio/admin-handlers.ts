@@ -14,6 +14,7 @@ import type { Work } from '../../core/work';
 import type { Tables } from '../../schema/tables';
 import { ensureUser } from '../accounts/surface';
 import { freeAssignments } from '../maintenance/surface';
+import { guardCurrency } from '../rent/surface';
 import { announceUnits, withdrawAccess } from './access-changes';
 import { announceBuildings, lockPortfolio, seatAdmins } from './admins';
 
@@ -85,6 +86,7 @@ export const adminHandlers: Handler[] = [
   write(adminApi.saveBuilding, async (work, { params: { buildingId }, body }) => {
     await getBuilding(work.db, buildingId);
     await claimName(work, body.name, buildingId);
+    if (body.currency) await guardCurrency(work.db, buildingId, body.currency);
     const saved = await work.db
       .updateTable('buildings')
       .set(body)

@@ -3,12 +3,18 @@ import { addDays, dateIn } from '@resident/domain/core/calendar';
 import { canVoid, reminderDays, unpaidStatus } from '@resident/domain/features/rent/rules';
 import { sql } from 'kysely';
 import { anyOf } from '../../core/database/sql';
+import type { ActorWork } from '../../core/http/handler';
 import type { Work } from '../../core/work';
+import { closePages } from './settle';
 
 /** Whose books are written, and by whom: null for the system or the command line. */
 export interface Bookkeeper {
   buildingId: string;
   by: { userId: string } | null;
+}
+
+export function keeperOf({ actor }: ActorWork): Bookkeeper {
+  return { buildingId: actor.buildingId, by: actor };
 }
 
 export interface NewCharge {
@@ -93,12 +99,17 @@ export async function voidUnpaid(
     .set({ status: 'void', pending: null, paidAt: null, voidReason: reason })
     .where('id', '=', anyOf(voided))
     .execute();
-  await db
+  const pages = await db
     .updateTable('payment_attempts')
     .set({ status: 'closing', checkAt: now })
     .where('chargeId', '=', anyOf(voided))
     .where('status', '=', 'open')
+    .returning('id')
     .execute();
+  await closePages(
+    work,
+    pages.map(({ id }) => id),
+  );
   await auditAll(work, keeper, 'charge.voided', voided, { reason });
   return { voided, kept: charges.filter((charge) => !canVoid(charge)).map(({ id }) => id) };
 }

@@ -111,15 +111,8 @@ export async function issueCharges(
     where s.id = given.id`.execute(db);
 }
 
-/** Stops schedules, and voids their unpaid charges that are due after `voidAfter`. */
-export async function stopSchedules(
-  work: Work,
-  keeper: Bookkeeper,
-  scheduleIds: string[],
-  { voidAfter, reason }: { voidAfter: string; reason: string },
-): Promise<{ voided: string[]; kept: string[] }> {
-  const { db } = work;
-  const stopped = await db
+export async function stopSchedules(work: Work, keeper: Bookkeeper, scheduleIds: string[]): Promise<void> {
+  const stopped = await work.db
     .updateTable('rent_schedules')
     .set({ nextDueDate: null })
     .where('id', '=', anyOf(scheduleIds))
@@ -127,12 +120,21 @@ export async function stopSchedules(
     .returning('id')
     .execute();
   const stoppedIds = stopped.map(({ id }) => id);
-  await auditAll(work, keeper, 'schedule.stopped', stoppedIds, { reason });
-  const issued = await db
+  await auditAll(work, keeper, 'schedule.stopped', stoppedIds);
+}
+
+/** Voids the unpaid charges that these schedules have issued for after a date. */
+export async function voidIssued(
+  work: Work,
+  keeper: Bookkeeper,
+  scheduleIds: string[],
+  { dueAfter, reason }: { dueAfter: string; reason: string },
+): ReturnType<typeof voidUnpaid> {
+  const issued = await work.db
     .selectFrom('charges')
     .select('id')
     .where('scheduleId', '=', anyOf(scheduleIds))
-    .where('dueDate', '>', voidAfter)
+    .where('dueDate', '>', dueAfter)
     .execute();
   const issuedIds = issued.map(({ id }) => id);
   return voidUnpaid(work, keeper, issuedIds, reason);

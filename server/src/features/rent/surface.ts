@@ -1,11 +1,13 @@
+import { Refusal } from '@resident/domain/core/refusal';
 import { sql } from 'kysely';
 import type { Db } from '../../core/database/database';
 import { anyOf, inBatches } from '../../core/database/sql';
 import type { Work } from '../../core/work';
 import { announceBooks, type Bookkeeper, insertCharges, type NewCharge, voidUnpaid } from './charges';
-import { insertSchedules, type NewSchedule, stopSchedules } from './schedules';
+import { insertSchedules, type NewSchedule, stopSchedules, voidIssued } from './schedules';
 
 export type { NewCharge, NewSchedule };
+export { rentCard } from './queries';
 
 /** Rows to a statement, so that none comes near the database's time limit. */
 const batchSize = 5000;
@@ -50,8 +52,10 @@ export async function voidImported(
     return inBatches(ids, batchSize);
   };
   const outcomes = [];
-  for (const ids of await idsIn('rent_schedules'))
-    outcomes.push(await stopSchedules(work, keeper, ids, { voidAfter: '-infinity', reason }));
+  for (const ids of await idsIn('rent_schedules')) {
+    await stopSchedules(work, keeper, ids);
+    outcomes.push(await voidIssued(work, keeper, ids, { dueAfter: '-infinity', reason }));
+  }
   for (const ids of await idsIn('charges')) outcomes.push(await voidUnpaid(work, keeper, ids, reason));
   announceBooks(work, keeper.buildingId);
   return {
@@ -90,4 +94,20 @@ export async function billedIn(db: Db, buildingId: string, periods: string[]): P
     where s."buildingId" = ${buildingId} and s."nextDueDate" is not null
       and to_char(s."nextDueDate", 'YYYY-MM') <= period`.execute(db);
   return [...charged, ...planned];
+}
+
+/** Amounts are kept in the building's currency, so it is fixed once there are any. */
+export async function guardCurrency(db: Db, buildingId: string, currency: string): Promise<void> {
+  const changing = await db
+    .selectFrom('buildings')
+    .select('id')
+    .where('id', '=', buildingId)
+    .where('currency', '<>', currency)
+    .forUpdate()
+    .executeTakeFirst();
+  for (const table of changing ? (['charges', 'rent_schedules'] as const) : []) {
+    const used = db.selectFrom(table).select('id').where('buildingId', '=', buildingId).limit(1);
+    if (await used.executeTakeFirst())
+      throw new Refusal(409, 'rent.errors.currency_in_use', { field: 'currency' });
+  }
 }

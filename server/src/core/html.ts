@@ -1,0 +1,40 @@
+class Markup {
+  constructor(readonly text: string) {}
+}
+
+type Part = string | Markup | Markup[];
+
+function written(part: Part): string {
+  if (typeof part === 'string') return part.replace(/[&<>"']/g, (mark) => `&#${mark.charCodeAt(0)};`);
+  return Array.isArray(part) ? part.map(written).join('') : part.text;
+}
+
+/** Text put into this template stays text. */
+export function html(fixed: TemplateStringsArray, ...parts: Part[]): Markup {
+  return new Markup(String.raw({ raw: fixed }, ...parts.map(written)));
+}
+
+const style = new Markup(`<style>
+  body { font: 16px/1.5 system-ui, sans-serif; color: #17201d; background: #fff; margin: 0 }
+  main { max-width: 30rem; margin: 2rem auto; padding: 0 1rem; overflow-wrap: anywhere }
+  h1 { margin: 0 } p { color: #5a6560 } a { color: #0f5f4c }
+  table { width: 100%; border-collapse: collapse }
+  th, td { padding: .6rem 0; border-top: 1px solid #e3e2db; vertical-align: top }
+  th { text-align: start; font-weight: 400; color: #5a6560 } td { text-align: end }
+  button { display: block; width: 100%; min-height: 48px; margin: .6rem 0; font: inherit; font-weight: 600;
+    color: inherit; background: none; border: 1px solid #7f8984; border-radius: 12px; cursor: pointer }
+  button:first-child { color: #fff; background: #0f5f4c; border-color: #0f5f4c }
+</style>`);
+
+/** A plain page that stands apart from the app, and runs no script. */
+export function htmlPage(title: string, content: Markup): string {
+  return html`<!doctype html>
+    <html lang="en">
+      <meta charset="utf-8" />
+      <meta name="viewport" content="width=device-width, initial-scale=1" />
+      <meta http-equiv="content-security-policy" content="default-src 'none'; style-src 'unsafe-inline'" />
+      <title>${title}</title>
+      ${style}
+      <main>${content}</main>
+    </html>`.text;
+}

@@ -1,0 +1,162 @@
+import { randomUUID } from 'node:crypto';
+import { later } from '@resident/domain/core/calendar';
+import { API } from '@resident/domain/core/endpoint';
+import { id } from '@resident/domain/core/fields';
+import { found, Refusal } from '@resident/domain/core/refusal';
+import { validate } from '@resident/domain/core/validation';
+import { nextCheck, pageLifetime, timeToPay } from '@resident/domain/features/rent/payment-rules';
+import { payRefusal } from '@resident/domain/features/rent/rules';
+import type { ChargeDetail } from '@resident/domain/features/rent/shapes';
+import type { FastifyInstance } from 'fastify';
+import { sql } from 'kysely';
+import * as z from 'zod';
+import { type Db, DatabaseUnavailable } from '../../core/database/database';
+import type { Acting } from '../../core/http/handler';
+import type { Services } from '../../core/services';
+import { inTransaction, type Work } from '../../core/work';
+import { lockCharge, restate } from './locked-charge';
+import { showCharge } from './queries';
+import { providerOf, settle } from './settle';
+
+type Paying = Acting & { services: Services };
+type Page = { id: string; sessionId: string; url: string; amountCents: number; expiresAt: Date };
+
+const returnPath = `${API}/payments/return`;
+
+async function withProvider<Result>({ log }: Services, call: () => Promise<Result>): Promise<Result> {
+  try {
+    return await call();
+  } catch (error) {
+    if (error instanceof DatabaseUnavailable) throw error;
+    log.error({ err: error }, 'The payment provider failed');
+    throw new Refusal(503, 'rent.errors.payment_unavailable');
+  }
+}
+
+function unclosedPages(db: Db, chargeId: string): Promise<(Page & { status: string })[]> {
+  return db
+    .selectFrom('payment_attempts')
+    .select(['id', 'status', 'sessionId', 'url', 'amountCents', 'expiresAt'])
+    .where('chargeId', '=', chargeId)
+    .where('status', 'in', ['open', 'closing'])
+    .execute();
+}
+
+/** Learns how the charge's pages stand, and closes those that expire by `closeBy`. */
+async function settlePages(services: Services, chargeId: string, closeBy: Date): Promise<void> {
+  for (const page of await unclosedPages(services.db, chargeId))
+    await withProvider(services, () => settle(services, page.id, { close: page.expiresAt <= closeBy }));
+}
+
+async function payable(paying: Paying, chargeId: string): Promise<ChargeDetail> {
+  const charge = await showCharge(paying, chargeId);
+  refuseUnless(charge);
+  return charge;
+}
+
+function refuseUnless(charge: Parameters<typeof payRefusal>[0]): void {
+  const refusal = payRefusal(charge);
+  if (refusal) throw new Refusal(refusal === 'payment_unavailable' ? 503 : 409, `rent.errors.${refusal}`);
+}
+
+/** Under the charge's lock: hands out its open page, or else makes `fresh` that page. */
+async function choosePage(work: Work, { actor }: Paying, chargeId: string, fresh?: Page): Promise<string> {
+  const { db, now } = work;
+  const charge = await lockCharge(work, chargeId);
+  const hold = await db
+    .selectFrom('payment_holds')
+    .select('reason')
+    .where('tenancyId', '=', charge.tenancyId)
+    .executeTakeFirst();
+  refuseUnless({ ...charge, online: hold ? 'held' : 'available' });
+
+  const payer = {
+    payerId: actor.membershipId,
+    payerName: sql<string>`(select coalesce(nullif(name, ''), email) from users where id = ${actor.userId})`,
+  };
+  const pages = await unclosedPages(db, chargeId);
+  const open = pages.find(({ status }) => status === 'open');
+  if (open) {
+    // Roommates share the page. Whoever opened it last is taken to be the one who pays.
+    await db.updateTable('payment_attempts').set(payer).where('id', '=', open.id).execute();
+    return open.url;
+  }
+  if (pages.length > 0 || fresh?.amountCents !== charge.openCents)
+    throw new Refusal(409, 'rent.errors.changed');
+
+  const attempt = { ...fresh, chargeId, status: 'open', createdAt: now } as const;
+  await db
+    .insertInto('payment_attempts')
+    .values({ ...attempt, ...payer, checkAt: nextCheck(attempt, now) })
+    .execute();
+  const details = { sessionId: fresh.sessionId, amountCents: fresh.amountCents };
+  await work.audit({
+    by: actor,
+    buildingId: actor.buildingId,
+    action: 'attempt.open',
+    subjectId: chargeId,
+    details,
+  });
+  await restate(work, charge);
+  return fresh.url;
+}
+
+async function createPage(services: Services, charge: ChargeDetail): Promise<Page> {
+  const [attemptId, expiresAt] = [randomUUID(), later(services.clock(), pageLifetime)];
+  const page = await withProvider(services, () =>
+    providerOf(services).createSession({
+      attemptId,
+      chargeId: charge.id,
+      amountCents: charge.openCents,
+      currency: charge.currency,
+      title: `${charge.description} · ${charge.unitLabel}`,
+      returnUrl: `${services.publicUrl}${returnPath}/${attemptId}`,
+      expiresAt,
+    }),
+  );
+  return { ...page, id: attemptId, amountCents: charge.openCents, expiresAt };
+}
+
+/**
+ * The page is made before anything is written, so a provider that fails leaves the charge as it was. Its address
+ * is given to nobody until it is the charge's one page, so one that loses a race or a crash can never be paid.
+ */
+export async function pay(paying: Paying, chargeId: string): Promise<{ url: string }> {
+  const { services } = paying;
+  await payable(paying, chargeId);
+  await settlePages(services, chargeId, later(services.clock(), timeToPay));
+  const charge = await payable(paying, chargeId);
+  const fresh = charge.pending === 'page' ? undefined : await createPage(services, charge);
+
+  let url: string | undefined;
+  try {
+    url = await inTransaction(services, (work) => choosePage(work, paying, chargeId, fresh));
+    return { url };
+  } finally {
+    // Left alone it would expire within the hour, so a failure here does no harm.
+    if (fresh && fresh.url !== url)
+      await providerOf(services)
+        .close(fresh.sessionId)
+        .catch(() => undefined);
+  }
+}
+
+export async function cancelPayment(paying: Paying, chargeId: string): Promise<ChargeDetail> {
+  await showCharge(paying, chargeId);
+  await settlePages(paying.services, chargeId, later(paying.services.clock(), 2 * pageLifetime));
+  return showCharge(paying, chargeId);
+}
+
+/** Where the provider sends the payer afterwards. It proves nothing, and only leads on to the charge. */
+export function mountReturn(app: FastifyInstance, { db, publicUrl }: Services): void {
+  const params = z.object({ attemptId: id });
+  app.get(`${returnPath}/:attemptId`, async (request, reply) => {
+    const attempt = await db
+      .selectFrom('payment_attempts')
+      .select(['payerId', 'chargeId'])
+      .where('id', '=', validate(params, request.params).attemptId)
+      .executeTakeFirst();
+    const { payerId, chargeId } = found(attempt, 'attemptId');
+    return reply.redirect(`${publicUrl}/m/${payerId}/rent/charges/${chargeId}`, 303);
+  });
+}
