@@ -15,6 +15,7 @@ import { Row } from '../../ui/Row';
 import { Screen } from '../../ui/Screen';
 import { Section } from '../../ui/Section';
 import { t } from '../../ui/translate';
+import { BookingRow } from '../amenities/surface';
 import { RequestRow } from '../maintenance/surface';
 import { WaitingPackagesRow } from '../packages/surface';
 
@@ -35,12 +36,13 @@ export function HomeScreen(): ReactNode {
       onRefresh={home.refetch}
     >
       <QueryView query={home}>
-        {({ packages, requests }) => (
+        {({ packages, requests, nextBooking }) => (
           <Card padded={false}>
             {packages.length > 0 && <WaitingPackagesRow parcels={packages} />}
             {requests.map((request) => (
               <RequestRow key={request.id} request={request} onPress={() => open(`requests/${request.id}`)} />
             ))}
+            {nextBooking && membership.building.hasAmenities && <BookingRow booking={nextBooking} />}
             <Row
               icon={Plus}
               title={t('home.reportRepair')}

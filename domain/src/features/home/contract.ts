@@ -1,5 +1,6 @@
 import * as z from 'zod';
 import { endpoint, M } from '../../core/endpoint';
+import { booking } from '../amenities/contract';
 import { requestSummary } from '../maintenance/contract';
 import { waitingParcel } from '../packages/contract';
 
@@ -7,6 +8,7 @@ const home = z.object({
   /** The first few open requests. */
   requests: z.array(requestSummary),
   packages: z.array(waitingParcel),
+  nextBooking: booking.nullable(),
 });
 
 export const homeApi = {
@@ -16,6 +18,6 @@ export const homeApi = {
     path: `${M}/home`,
     access: 'home.read',
     output: home,
-    topics: ['requests', 'packages'],
+    topics: ['requests', 'packages', 'bookings'],
   }),
 };

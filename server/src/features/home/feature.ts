@@ -3,15 +3,17 @@ import { jsonBuildObject } from 'kysely/helpers/postgres';
 import { statement } from '../../core/access/statement';
 import type { Feature } from '../../core/feature';
 import { quickRead } from '../../core/http/handler';
+import { nextBookingCard } from '../amenities/surface';
 import { openRequestsCard } from '../maintenance/surface';
 import { waitingPackagesCard } from '../packages/surface';
 
 /** Every feature's card rides in this one statement. */
-const cards = statement({}, (eb) =>
+const cards = statement({ now: 'timestamptz' }, (eb, { now }) =>
   jsonBuildObject({
     requests: openRequestsCard(eb),
     packages: waitingPackagesCard(eb),
+    nextBooking: nextBookingCard(eb, now),
   }),
 );
 
-export const home: Feature = { handlers: [quickRead(homeApi.get, ({ ask }) => ask(cards, {}))] };
+export const home: Feature = { handlers: [quickRead(homeApi.get, ({ ask, now }) => ask(cards, { now }))] };
