@@ -48,6 +48,11 @@ async function takeHint(topic: Topic): Promise<void> {
   if (again) await takeHint(topic);
 }
 
+function takeHintWithin(topic: Topic, withinMs: number | undefined): void {
+  if (withinMs === undefined) void takeHint(topic);
+  else setTimeout(() => void takeHint(topic), Math.random() * withinMs);
+}
+
 /** Keeps the socket open, reconnecting as needed, until the returned function is called. */
 export function connectLive(): () => void {
   let failures = 0;
@@ -97,7 +102,7 @@ export function connectLive(): () => void {
         joinThrough(send);
         if (!isFollowing()) catchUpOnAll();
       }
-      if (frame.type === 'hint') void takeHint(frame.topic);
+      if (frame.type === 'hint') takeHintWithin(frame.topic, frame.withinMs);
       else tellFollowers(frame);
     };
     socket.onclose = ({ code }) => {

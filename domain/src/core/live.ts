@@ -12,6 +12,7 @@ export type Topic =
   | 'requests'
   | 'notifications'
   | 'posts'
+  | 'postReads'
   | 'moveIn'
   | 'packages'
   | 'amenities'
@@ -36,7 +37,8 @@ export type ClientFrame = z.infer<typeof clientFrame>;
 export type ServerFrame =
   | { type: 'ready' | 'pong' }
   | { type: 'joined' | 'refused'; membershipId: string; room?: string }
-  | { type: 'hint'; topic: Topic; id?: string }
+  /** With `withinMs`, many got this hint: refetch at a random moment in that time. */
+  | { type: 'hint'; topic: Topic; id?: string; withinMs?: number }
   /** A room's message, new or changed. */
   | { type: 'message'; room: string; message: object };
 

@@ -23,6 +23,7 @@ const permissions = {
   'requests.work': ['manager', 'maintenance'],
 
   'posts.read': roles,
+  'posts.receive': ['resident'],
   'posts.write': ['manager'],
 
   'moveIn.own': ['resident'],

@@ -18,6 +18,7 @@ import { t } from '../../ui/translate';
 import { BookingRow } from '../amenities/surface';
 import { RequestRow } from '../maintenance/surface';
 import { WaitingPackagesRow } from '../packages/surface';
+import { LatestUpdates } from '../updates/surface';
 
 const dial = (phone: string) => (): void =>
   void Linking.openURL(`tel:${phone.replace(/x|ext/i, ',').replace(/[^\d+,]/g, '')}`);
@@ -52,6 +53,7 @@ export function HomeScreen(): ReactNode {
           </Card>
         )}
       </QueryView>
+      <LatestUpdates posts={home.data?.posts ?? []} />
       {(officePhone ?? emergencyPhone) !== null && (
         <Section title={t('home.building')}>
           <Card padded={false}>

@@ -3,12 +3,15 @@ import { endpoint, M } from '../../core/endpoint';
 import { booking } from '../amenities/contract';
 import { requestSummary } from '../maintenance/contract';
 import { waitingParcel } from '../packages/contract';
+import { postSummary } from '../updates/contract';
 
 const home = z.object({
   /** The first few open requests. */
   requests: z.array(requestSummary),
   packages: z.array(waitingParcel),
   nextBooking: booking.nullable(),
+  /** The latest three. */
+  posts: z.array(postSummary),
 });
 
 export const homeApi = {
@@ -18,6 +21,6 @@ export const homeApi = {
     path: `${M}/home`,
     access: 'home.read',
     output: home,
-    topics: ['requests', 'packages', 'bookings'],
+    topics: ['requests', 'packages', 'bookings', 'posts'],
   }),
 };

@@ -30,6 +30,14 @@ export function send(socket: WebSocket, frame: ServerFrame | Buffer): void {
     socket.send(Buffer.isBuffer(frame) ? frame : JSON.stringify(frame), { binary: false });
 }
 
+const crowd = { above: 20, msEach: 10, longestMs: 30_000 };
+
+/** A hint to a crowd is spread over time, or every phone in the building would refetch at once. */
+function paced(frame: ServerFrame, listeners: number): ServerFrame {
+  if (frame.type !== 'hint' || listeners <= crowd.above) return frame;
+  return { ...frame, withinMs: Math.min(crowd.longestMs, listeners * crowd.msEach) };
+}
+
 /** The sockets of this process, by room. */
 export class Hub {
   readonly #clients = new Set<Client>();
@@ -77,9 +85,10 @@ export class Hub {
       this.#revoke(event.revoke);
       return;
     }
-    const bytes = Buffer.from(JSON.stringify(event.frame));
     const members = event.rooms.flatMap((room) => [...(this.#rooms.get(room) ?? [])]);
-    for (const socket of new Set(members.map(({ client }) => client.socket))) send(socket, bytes);
+    const sockets = new Set(members.map(({ client }) => client.socket));
+    const bytes = Buffer.from(JSON.stringify(paced(event.frame, sockets.size)));
+    for (const socket of sockets) send(socket, bytes);
   }
 
   /** Revocations may have been missed too, so every client must be admitted afresh. */

@@ -6,6 +6,7 @@ import { quickRead } from '../../core/http/handler';
 import { nextBookingCard } from '../amenities/surface';
 import { openRequestsCard } from '../maintenance/surface';
 import { waitingPackagesCard } from '../packages/surface';
+import { latestPostsCard } from '../updates/surface';
 
 /** Every feature's card rides in this one statement. */
 const cards = statement({ now: 'timestamptz' }, (eb, { now }) =>
@@ -13,6 +14,7 @@ const cards = statement({ now: 'timestamptz' }, (eb, { now }) =>
     requests: openRequestsCard(eb),
     packages: waitingPackagesCard(eb),
     nextBooking: nextBookingCard(eb, now),
+    posts: latestPostsCard(eb),
   }),
 );
 

@@ -1,0 +1,83 @@
+import { line } from '@resident/domain/core/fields';
+import { found } from '@resident/domain/core/refusal';
+import { type AddressedHome, type HomeFilter, updatesApi } from '@resident/domain/features/updates/contract';
+import { type RawBuilder, sql, type SqlBool } from 'kysely';
+import * as z from 'zod';
+import type { Actor } from '../../core/access/actor';
+import { readCursor, toPage } from '../../core/database/paging';
+import { checked, type Handler } from '../../core/http/handler';
+import type { Services } from '../../core/services';
+import { isReachable } from '../notifications/surface';
+import { livesThere } from './households';
+
+interface Asking {
+  actor: Actor;
+  services: Services;
+  now: Date;
+  params: { postId: string };
+}
+
+const filters: Record<HomeFilter, RawBuilder<SqlBool>> = {
+  done: sql`done`,
+  waiting: sql`not done`,
+  unreachable: sql`not done and not reachable`,
+};
+
+const unitOrder = z.tuple([z.int32(), line(1, 80)]);
+
+/** The homes that a post is for and that are still lived in, each with what its people have done. */
+async function homesOf({ actor, services, now, params }: Asking): Promise<RawBuilder<unknown>> {
+  const post = found(
+    await services.db
+      .selectFrom('posts')
+      .select(['id', 'audience', 'urgent'])
+      .where((eb) => eb.and({ id: params.postId, buildingId: actor.buildingId }))
+      .executeTakeFirst(),
+    'postId',
+  );
+  const addressed =
+    post.audience === 'building'
+      ? sql`t."buildingId" = ${actor.buildingId} and ${livesThere(now)}`
+      : sql`t."movedOutOn" is null and t.id in (select "tenancyId" from post_homes where "postId" = ${post.id})`;
+  // An urgent post is emailed whatever the person has turned off.
+  const reachable = post.urgent ? sql`true` : isReachable(services, sql.ref('m.userId'), 'updates');
+  return sql`(
+    select t.id, t."unitId", count(r."readAt") > 0 as read, count(r."acknowledgedAt") > 0 as acknowledged,
+      count(${sql.ref(post.urgent ? 'r.acknowledgedAt' : 'r.readAt')}) > 0 as done,
+      bool_or(m.id is not null and ${reachable}) as reachable
+    from tenancies t
+    left join memberships m on m."tenancyId" = t.id and m.status = 'active'
+    left join post_reads r on r."membershipId" = m.id and r."postId" = ${post.id}
+    where ${addressed}
+    group by t.id) homes`;
+}
+
+export const readershipHandlers: Handler[] = [
+  checked(updatesApi.readership, async (call) => {
+    const count = (filter: HomeFilter): RawBuilder<number> =>
+      sql`(count(*) filter (where ${filters[filter]}))::int as ${sql.id(filter)}`;
+    const { rows } = await sql<Record<HomeFilter, number>>`
+      select ${count('done')}, ${count('waiting')}, ${count('unreachable')} from ${await homesOf(call)}`.execute(
+      call.db,
+    );
+    return found(rows[0], 'postId');
+  }),
+
+  checked(updatesApi.homes, async (call) => {
+    const { filter, cursor, limit } = call.query;
+    const after = readCursor(cursor, unitOrder);
+    const isLater = after
+      ? sql`(u.floor, u."sortLabel") > (${after[0]}, lpad(upper(${after[1]}), 24))`
+      : sql`true`;
+    const { rows } = await sql<AddressedHome & { cursor: unknown }>`
+      select homes.id, u.label as "unitLabel", read, acknowledged, reachable,
+        json_build_array(u.floor, u.label) as cursor,
+        (select coalesce(json_agg(json_build_object('name', person.name, 'phone', person.phone) order by person.name), '[]')
+          from memberships m join users person on person.id = m."userId"
+          where m."tenancyId" = homes.id and m.status = 'active') as people
+      from ${await homesOf(call)} join units u on u.id = homes."unitId"
+      where ${filters[filter]} and ${isLater}
+      order by u.floor, u."sortLabel" limit ${limit + 1}`.execute(call.db);
+    return toPage(rows, limit);
+  }),
+];
