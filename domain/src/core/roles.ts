@@ -42,8 +42,10 @@ const permissions = {
   'rent.manage': ['manager'],
 
   'community.use': ['resident', 'manager'],
+  'community.dm': ['resident'],
   'community.moderate': ['manager'],
   'office.write': ['resident', 'manager'],
+  'office.answer': ['manager'],
 } satisfies Record<string, readonly Standing[]>;
 
 export type Permission = keyof typeof permissions;

@@ -1,1 +1,24 @@
-export const officeMessages = {};
+export const officeMessages = {
+  title: 'Office and contacts',
+  write: 'Message the office',
+  writeHint: 'Only you and the managers see these messages.',
+  contacts: 'Contacts',
+  phone: 'Office phone',
+  email: 'Office email',
+  hours: 'Office hours',
+  address: 'Address',
+  emergency: 'Emergency line',
+  emergencyHint:
+    'For a flood, a gas smell or no heat. If a life is at risk, call the emergency services first.',
+  noContacts: 'The office has not added its contact details yet.',
+  inbox: 'Inbox',
+  newMessage: 'New message',
+  filter: { label: 'Show', all: 'All', waiting: 'Needs a reply' },
+  empty: { all: 'No messages yet', waiting: 'Everyone has had an answer' },
+  emptyHint: 'What residents write to the office arrives here, for every manager.',
+  select: 'Choose a conversation',
+  findResident: 'Search by name or unit',
+  noResident: 'No resident matches',
+  markAnswered: 'No reply needed',
+  answered: 'Taken off the waiting list',
+};

@@ -6,16 +6,17 @@ import { clientFrame, type ClientFrame, closeCodes, livePath } from '@resident/d
 import { Refusal } from '@resident/domain/core/refusal';
 import type { FastifyInstance } from 'fastify';
 import type { WebSocket } from 'ws';
-import { type Actor, resolveActor, resolveMember } from '../access/actor';
-import { asking, type Claim, type RunSql } from '../access/statement';
-import { type Db, queryOnce } from '../database/database';
+import { resolveActor, resolveMember } from '../access/actor';
+import { type Ask, asking, type Claim, type RunSql } from '../access/statement';
+import { queryOnce } from '../database/database';
 import { isForeignOrigin } from '../http/origin';
 import type { Services } from '../services';
 import { liveChannel, roomsHeardBy, roomsOf } from './events';
 import { type Client, dropIfStalled, Hub, send } from './hub';
 import { payloadReader } from './payloads';
 
-export type RoomGuard = (db: Db, actor: Actor, id: string) => Promise<boolean>;
+/** Asked only for a membership that may use the community. */
+export type RoomGuard = (ask: Ask, id: string) => Promise<boolean>;
 
 const authWithinMs = 10_000;
 const heartbeatMs = 30_000;
@@ -48,12 +49,16 @@ function serve(socket: WebSocket, hub: Hub, services: Services, guards: Map<stri
 
   async function admit(caller: Client, membershipId: string, room: string | undefined): Promise<string[]> {
     try {
-      const ask = asking(run, { caller, membershipId, access: 'live.listen' });
-      const actor = await resolveMember(ask, { userId: caller.userId, sessionId: caller.sessionId });
-      if (room === undefined) return roomsHeardBy(actor);
+      const ask = asking(run, {
+        caller,
+        membershipId,
+        access: room === undefined ? 'live.listen' : 'community.use',
+      });
+      if (room === undefined)
+        return roomsHeardBy(await resolveMember(ask, { userId: caller.userId, sessionId: caller.sessionId }));
       const [kind = '', ...rest] = room.split('.');
       const roomId = id.safeParse(rest.join('.')).data;
-      return roomId && (await guards.get(kind)?.(services.db, actor, roomId)) ? [`${kind}.${roomId}`] : [];
+      return roomId && (await guards.get(kind)?.(ask, roomId)) ? [`${kind}.${roomId}`] : [];
     } catch (error) {
       if (error instanceof Refusal && error.status !== 401) return [];
       throw error;

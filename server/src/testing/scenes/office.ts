@@ -1,3 +1,25 @@
-import type { FeatureScenes } from '../scene';
+import { officeApi as api } from '@resident/domain/features/office/contract';
+import { inside } from '../neighbours';
+import { type FeatureScenes, scene } from '../scene';
+import { managers, residents } from '../stage';
+import { officeChat } from './community';
 
-export const office: FeatureScenes = { scenes: [] };
+const anyManager = [...managers, 'otherManager'] as const;
+
+export const office: FeatureScenes = {
+  furnish: async (stage) => void (await officeChat(stage)),
+  scenes: [
+    scene(api.list, { allowed: [...residents, ...anyManager] }),
+    scene(api.count, { allowed: anyManager }),
+    scene(api.residents, { allowed: anyManager }),
+    scene(api.open, {
+      allowed: [...managers, 'resident'],
+      prepare: ({ cast }) => ({ body: { residentId: cast.resident.membershipId } }),
+    }),
+    scene(api.markAnswered, {
+      allowed: managers,
+      hints: ['resident', ...managers],
+      prepare: async (stage) => inside(await officeChat(stage)),
+    }),
+  ],
+};

@@ -1,0 +1,30 @@
+import { communityApi } from '@resident/domain/features/community/contract';
+import type { ReactNode } from 'react';
+import { QueryView } from '../../../core/QueryView';
+import { useRead } from '../../../core/reads';
+import { Divider } from '../../../ui/Divider';
+import { Stack } from '../../../ui/Stack';
+import { Text } from '../../../ui/Text';
+import { space } from '../../../ui/theme';
+import { nameOf } from '../describe';
+import { Chat } from './Chat';
+import { ConversationActions } from './ConversationActions';
+
+/** A private conversation beside its list. */
+export function ConversationPane({ conversationId }: { conversationId: string }): ReactNode {
+  const query = useRead(communityApi.conversation, { params: { conversationId } });
+  const shown = query.error?.refused ? undefined : query.data;
+  if (!shown) return <QueryView query={query}>{() => null}</QueryView>;
+  return (
+    <Stack grow gap={space.xs}>
+      <Stack row gap={space.xs}>
+        <Stack grow>
+          <Text variant="heading">{nameOf(shown.person)}</Text>
+        </Stack>
+        <ConversationActions conversation={shown} />
+      </Stack>
+      <Divider />
+      <Chat key={shown.id} conversation={shown} />
+    </Stack>
+  );
+}

@@ -1,0 +1,12 @@
+import type { Conversation } from '@resident/domain/features/community/shapes';
+import { t } from '../../../ui/translate';
+import { nameOf, placeOf } from '../describe';
+
+export function headingOf(
+  { kind, title, topic, person }: Conversation,
+  membershipId: string,
+): { title: string; eyebrow?: string } {
+  if (title !== null && topic !== null) return { title, eyebrow: t(`community.topic.${topic}`) };
+  if (kind === 'office' && person.id === membershipId) return { title: t('community.chat.office') };
+  return { title: nameOf(person), eyebrow: placeOf(person) };
+}

@@ -1,0 +1,6 @@
+// The messaging code, as far as the office builds on it.
+export { announceLists, lockedConversation, openPrivate, roomGuard, showConversation } from './conversations';
+export { windowOf } from './handlers';
+export { eraseMessages, messagesBy } from './own-data';
+export { personDetail, privateSummaries } from './queries';
+export { sampleAuthor, sampleMessages } from './sample';
