@@ -2,6 +2,7 @@ import type { FastifyInstance } from 'fastify';
 import { accessTokens } from './core/access/tokens';
 import { kyselyOn } from './core/database/database';
 import type { Feature } from './core/feature';
+import { eraseFile } from './core/files/discard';
 import { dropUnusedUploads } from './core/files/jobs';
 import { createApp, type HttpOptions } from './core/http/app';
 import { openQueue } from './core/jobs/queue';
@@ -42,7 +43,7 @@ const features: Feature[] = [
 /** What requests, jobs and commands work with. The database must be migrated. */
 export async function openServices(environment: Environment): Promise<Services> {
   const { database, secret, log } = environment;
-  const jobs = [sendMail, dropUnusedUploads, ...features.flatMap((feature) => feature.jobs ?? [])];
+  const jobs = [sendMail, dropUnusedUploads, eraseFile, ...features.flatMap((feature) => feature.jobs ?? [])];
   return {
     ...environment,
     db: kyselyOn(database.pool),

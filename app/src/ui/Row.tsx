@@ -16,16 +16,29 @@ interface Props {
   /** Takes the place of the chevron. It holds a button only in a row that cannot itself be pressed. */
   trailing?: ReactNode;
   selected?: boolean;
+  /** For something that is over and done with. */
+  muted?: boolean;
   onPress?: () => void;
 }
 
-export function Row({ title, subtitle, icon, tone, trailing, selected, onPress }: Props): ReactElement {
+export function Row({
+  title,
+  subtitle,
+  icon,
+  tone,
+  trailing,
+  selected,
+  muted,
+  onPress,
+}: Props): ReactElement {
   const colors = useColors();
   const content = (
     <>
       {icon && <IconTile icon={icon} tone={tone} />}
       <View style={styles.words}>
-        <Text variant="strong">{title}</Text>
+        <Text variant="strong" style={muted && { color: colors.muted }}>
+          {title}
+        </Text>
         {subtitle ? <Text variant="muted">{subtitle}</Text> : null}
       </View>
       {trailing ? (

@@ -26,6 +26,7 @@ const permissions = {
   'posts.receive': ['resident'],
   'posts.write': ['manager'],
 
+  'moveIn.read': ['resident', 'manager'],
   'moveIn.own': ['resident'],
   'moveIn.manage': ['manager'],
 

@@ -17,6 +17,7 @@ import { Section } from '../../ui/Section';
 import { t } from '../../ui/translate';
 import { BookingRow } from '../amenities/surface';
 import { RequestRow } from '../maintenance/surface';
+import { MoveInCard } from '../move-in/surface';
 import { WaitingPackagesRow } from '../packages/surface';
 import { LatestUpdates } from '../updates/surface';
 
@@ -37,20 +38,27 @@ export function HomeScreen(): ReactNode {
       onRefresh={home.refetch}
     >
       <QueryView query={home}>
-        {({ packages, requests, nextBooking }) => (
-          <Card padded={false}>
-            {packages.length > 0 && <WaitingPackagesRow parcels={packages} />}
-            {requests.map((request) => (
-              <RequestRow key={request.id} request={request} onPress={() => open(`requests/${request.id}`)} />
-            ))}
-            {nextBooking && membership.building.hasAmenities && <BookingRow booking={nextBooking} />}
-            <Row
-              icon={Plus}
-              title={t('home.reportRepair')}
-              subtitle={t('home.reportRepairHint')}
-              onPress={() => open('requests/new')}
-            />
-          </Card>
+        {({ moveIn, packages, requests, nextBooking }) => (
+          <>
+            <MoveInCard steps={moveIn} />
+            <Card padded={false}>
+              {packages.length > 0 && <WaitingPackagesRow parcels={packages} />}
+              {requests.map((request) => (
+                <RequestRow
+                  key={request.id}
+                  request={request}
+                  onPress={() => open(`requests/${request.id}`)}
+                />
+              ))}
+              {nextBooking && membership.building.hasAmenities && <BookingRow booking={nextBooking} />}
+              <Row
+                icon={Plus}
+                title={t('home.reportRepair')}
+                subtitle={t('home.reportRepairHint')}
+                onPress={() => open('requests/new')}
+              />
+            </Card>
+          </>
         )}
       </QueryView>
       <LatestUpdates posts={home.data?.posts ?? []} />

@@ -2,10 +2,12 @@ import * as z from 'zod';
 import { endpoint, M } from '../../core/endpoint';
 import { booking } from '../amenities/contract';
 import { requestSummary } from '../maintenance/contract';
+import { moveInCard } from '../move-in/contract';
 import { waitingParcel } from '../packages/contract';
 import { postSummary } from '../updates/contract';
 
 const home = z.object({
+  moveIn: moveInCard,
   /** The first few open requests. */
   requests: z.array(requestSummary),
   packages: z.array(waitingParcel),
@@ -21,6 +23,6 @@ export const homeApi = {
     path: `${M}/home`,
     access: 'home.read',
     output: home,
-    topics: ['requests', 'packages', 'bookings', 'posts'],
+    topics: ['moveIn', 'requests', 'packages', 'bookings', 'posts'],
   }),
 };

@@ -5,12 +5,14 @@ import type { Feature } from '../../core/feature';
 import { quickRead } from '../../core/http/handler';
 import { nextBookingCard } from '../amenities/surface';
 import { openRequestsCard } from '../maintenance/surface';
+import { moveInCard } from '../move-in/surface';
 import { waitingPackagesCard } from '../packages/surface';
 import { latestPostsCard } from '../updates/surface';
 
 /** Every feature's card rides in this one statement. */
 const cards = statement({ now: 'timestamptz' }, (eb, { now }) =>
   jsonBuildObject({
+    moveIn: moveInCard(),
     requests: openRequestsCard(eb),
     packages: waitingPackagesCard(eb),
     nextBooking: nextBookingCard(eb, now),
