@@ -4,7 +4,13 @@ import { defineConfig, globalIgnores } from 'eslint/config';
 import globals from 'globals';
 import tseslint from 'typescript-eslint';
 
-const untyped = ['**/*.test.{ts,tsx}', '**/*.{js,cjs,mjs}', '**/vitest*.config.ts', 'e2e/**', 'app/test/**'];
+const untyped = [
+  '**/*.test.{ts,tsx}',
+  '**/*.{js,cjs,mjs}',
+  '**/vitest*.config.ts',
+  'e2e/**',
+  'app/{test,native-checks}/**',
+];
 
 export default defineConfig(
   globalIgnores(['dist', '.data', '**/test-results', 'app/android', 'app/ios', 'app/vendor']),

@@ -19,7 +19,7 @@ const builds = [
     workspace: 'app',
     title: 'the web app',
     output: 'dist/web/index.html',
-    sources: [...sharedSources, 'app/package.json', 'app/app.json', 'app/web', 'app/src'],
+    sources: [...sharedSources, 'app/package.json', 'app/app.json', 'app/brand', 'app/web', 'app/src'],
   },
 ];
 

@@ -8,8 +8,8 @@
     />
     <meta name="theme-color" media="(prefers-color-scheme: light)" content="#F6F5F1" />
     <meta name="theme-color" media="(prefers-color-scheme: dark)" content="#101513" />
-    <title>Resident</title>
-    <link rel="icon" type="image/svg+xml" href="/icon.svg" />
+    <title>{{name}}</title>
+    <link rel="icon" type="image/png" href="/favicon.png" />
     <link rel="apple-touch-icon" href="/icon-180.png" />
     <style>
       html {

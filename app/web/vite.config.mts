@@ -29,6 +29,14 @@ export default defineConfig(({ mode }) => ({
     },
   },
   plugins: [
+    {
+      name: 'title',
+      transformIndexHtml: (html) =>
+        html.replace(
+          '{{name}}',
+          settings.displayName.replace(/[&<]/g, (sign) => `&#${sign.charCodeAt(0)};`),
+        ),
+    },
     icons(),
     precompress(),
     VitePWA({

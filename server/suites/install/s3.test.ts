@@ -30,7 +30,7 @@ test('bytes come back as they went in, stay private, and can be removed twice', 
 test('an upload is served from the bucket; while the bucket refuses, nothing is recorded', async () => {
   const world = await startWorld({ fileStore: s3Store(s3.bucket) });
   onTestFinished(world.close);
-  const maya = await (await addBuilding(world)).resident();
+  const maya = await (await addBuilding(world)).resident('4B');
   const { key, size } = await maya.upload(await jpeg());
   const download = await maya.send(filesApi.download, { params: { fileKey: key } });
   expect((await download.arrayBuffer()).byteLength).toBe(size);
