@@ -88,6 +88,8 @@ test('the desk takes a delivery and hands it over with the keyboard alone @desk'
   const page = await openAs(desk);
   const entry = field(page, 'Unit, name or barcode');
 
+  await tabTo(page, page.getByRole('navigation').getByRole('link', { name: /Packages/ }));
+  await page.keyboard.press('Enter');
   await tabTo(page, button(page, 'Log packages'));
   await page.keyboard.press('Enter');
   await expect(entry).toBeFocused();
@@ -138,6 +140,7 @@ test('a lost reply logs nothing twice; the desk corrects the unit and releases w
   const desk = await building.staff('desk');
   await deliver(desk, omar);
   const page = await openAs(desk);
+  await goTo(page, 'Packages');
   await button(page, 'Log packages').click();
   await page.getByRole('radio', { name: 'DHL' }).click();
   await page

@@ -31,6 +31,7 @@ test('a resident sees a package arrive on Home, shows its code, and finds it und
 test('the desk is offered typing when the camera is denied, and scans a label once it is allowed', async () => {
   const { desk, asManager } = await addBuilding();
   await signIn(desk.email);
+  await fireEvent.press(await screen.findByText('Packages'));
   await press('Log packages');
   await type('Location', 'Shelf A');
 

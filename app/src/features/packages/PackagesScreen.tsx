@@ -8,7 +8,7 @@ import { Row } from '../../ui/Row';
 import { Screen } from '../../ui/Screen';
 import { Text } from '../../ui/Text';
 import { t } from '../../ui/translate';
-import { joined, latestNews, spokenCode } from './describe';
+import { arrival, departure, joined, spokenCode } from './describe';
 import { useParcels } from './queries';
 
 export function PackagesScreen({ route, navigation }: ScreenProps<'Packages'>): ReactNode {
@@ -43,7 +43,9 @@ export function PackagesScreen({ route, navigation }: ScreenProps<'Packages'>): 
             icon={Package}
             tone={parcel.status === 'waiting' ? 'accent' : 'neutral'}
             title={joined(parcel.carrier, parcel.addressee)}
-            subtitle={`${parcel.location}\n${latestNews(parcel, formats, now)}`}
+            subtitle={[parcel.location, arrival(parcel, formats, now), departure(parcel, formats, now)]
+              .filter(Boolean)
+              .join('\n')}
             trailing={
               parcel.pickupCode && (
                 <Text

@@ -11,27 +11,27 @@ import { useFormats, useNow } from '../../core/membership';
 import { Card } from '../../ui/Card';
 import { Row } from '../../ui/Row';
 import { t } from '../../ui/translate';
-import { joined, latestNews } from './describe';
+import { arrival, departure, joined } from './describe';
 
 export function ParcelFacts({ parcel }: { parcel: Parcel }): ReactNode {
   const formats = useFormats();
   const now = useNow();
   const { status, releasedTo, addressee, trackingRef, photoKey } = parcel;
-  const arrived = t('packages.detail.arrived', { when: formats.dayAndTime(parcel.arrivedAt, now) });
+  const left = departure(parcel, formats, now);
   return (
     <>
       <Card padded={false}>
-        {status !== 'waiting' && (
+        {left !== undefined && (
           <Row
             icon={status === 'collected' ? Check : Undo}
-            title={latestNews(parcel, formats, now)}
+            title={left}
             subtitle={joined(
               releasedTo && t('packages.detail.releasedTo', { name: releasedTo }),
               parcel.reason,
             )}
           />
         )}
-        <Row icon={Truck} title={parcel.carrier} subtitle={arrived} />
+        <Row icon={Truck} title={parcel.carrier} subtitle={arrival(parcel, formats, now)} />
         {status === 'waiting' && (
           <Row icon={MapPin} title={parcel.location} subtitle={t('packages.detail.location')} />
         )}

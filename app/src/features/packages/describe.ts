@@ -2,10 +2,15 @@ import type { Formats } from '@resident/domain/core/format';
 import type { Parcel } from '@resident/domain/features/packages/contract';
 import { t } from '../../ui/translate';
 
-/** The last thing that happened to it, and when. */
-export function latestNews(parcel: Parcel, formats: Formats, now: Date): string {
-  const when = formats.dayAndTime(parcel.collectedAt ?? parcel.returnedAt ?? parcel.arrivedAt, now);
-  return t(`packages.detail.${parcel.status === 'waiting' ? 'arrived' : parcel.status}`, { when });
+export function arrival({ arrivedAt }: Parcel, formats: Formats, now: Date): string {
+  return t('packages.detail.arrived', { when: formats.dayAndTime(arrivedAt, now) });
+}
+
+/** How and when it left the desk, once it has. */
+export function departure(parcel: Parcel, formats: Formats, now: Date): string | undefined {
+  const leftAt = parcel.collectedAt ?? parcel.returnedAt;
+  if (parcel.status === 'waiting' || leftAt === null) return undefined;
+  return t(`packages.detail.${parcel.status}`, { when: formats.dayAndTime(leftAt, now) });
 }
 
 export function whoseIs({ addressee, names = [] }: Parcel): string {

@@ -33,7 +33,7 @@ export const packagesMessages = {
     releasedTo: 'Released to {{name}} without a code',
   },
   desk: {
-    search: 'Search by unit, name or tracking number',
+    search: 'Unit, name or tracking number',
     select: 'Select a package to work on it',
     noMatch: 'No household matches that.',
     choose: 'Choose the household: tap it, or use the arrow keys and Enter.',
@@ -47,7 +47,8 @@ export const packagesMessages = {
     location: 'Location',
     locationExample: 'Mailroom, shelf C',
     entry: 'Unit, name or barcode',
-    entryHint: 'Scan the label if you like, then type the unit or name. Enter logs the package.',
+    entryHint:
+      'Scan the label if you like, then type the unit or name. Press Enter or tap the home to log it.',
     useAsTracking: 'Use as tracking number',
     removeTracking: 'Remove the tracking number',
     twice: 'Scanned twice: this number is already logged for {{unit}}.',

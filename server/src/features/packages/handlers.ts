@@ -50,11 +50,13 @@ export const handlers: Handler[] = [
   write(packagesApi.log, async (work, { body }) => show(work, await logParcel(work, body))),
 
   checked(packagesApi.lookUp, (call) =>
-    limitingGuesses(call, async () => {
-      const items = await call.ask(parcelsForCode, { ...call.body, staleSince: staleSince(call.now) });
-      if (items.length === 0) throw wrongCode();
-      return { items };
-    }),
+    limitingGuesses(call, () =>
+      call.write(async ({ ask, now }) => {
+        const items = await ask(parcelsForCode, { ...call.body, staleSince: staleSince(now) });
+        if (items.length === 0) throw wrongCode();
+        return { items };
+      }),
+    ),
   ),
 
   checked(packagesApi.collect, (call) =>

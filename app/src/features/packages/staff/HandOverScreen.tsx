@@ -10,7 +10,7 @@ import { Section } from '../../../ui/Section';
 import { Stack } from '../../../ui/Stack';
 import { Toggle } from '../../../ui/Toggle';
 import { t } from '../../../ui/translate';
-import { joined, latestNews } from '../describe';
+import { arrival, joined } from '../describe';
 import { DeskInput } from './DeskInput';
 import { ScanButton } from './ScanButton';
 import { useHandOver } from './useHandOver';
@@ -53,7 +53,7 @@ export function HandOverScreen({ navigation }: ScreenProps<'HandOver'>): ReactNo
               <Toggle
                 key={parcel.id}
                 label={joined(parcel.location, parcel.carrier)}
-                hint={joined(parcel.addressee, latestNews(parcel, formats, now), parcel.trackingRef)}
+                hint={joined(parcel.addressee, arrival(parcel, formats, now), parcel.trackingRef)}
                 value={chosen.includes(parcel)}
                 onChange={() => toggle(parcel.id)}
               />
