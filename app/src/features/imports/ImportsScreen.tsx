@@ -1,0 +1,44 @@
+import { importKinds } from '@resident/domain/features/imports/columns';
+import FileUp from 'lucide-react-native/icons/file-up';
+import type { ReactNode } from 'react';
+import type { ScreenProps } from '../../core/navigation';
+import { useOnline } from '../../core/online';
+import { Banner } from '../../ui/Banner';
+import { Button } from '../../ui/Button';
+import { Card } from '../../ui/Card';
+import { Choice } from '../../ui/Choice';
+import { Screen } from '../../ui/Screen';
+import { Stack } from '../../ui/Stack';
+import { Text } from '../../ui/Text';
+import { t } from '../../ui/translate';
+import { History } from './History';
+import { useSpreadsheet } from './useSpreadsheet';
+
+export function ImportsScreen({ route, navigation }: ScreenProps<'Imports'>): ReactNode {
+  const kind = route.params?.kind === 'roster' ? 'roster' : 'charges';
+  const { choose, busy, error } = useSpreadsheet((draftId) => navigation.navigate('ImportPreview', { kind, draftId }));
+  const online = useOnline();
+
+  return (
+    <Screen title={t('imports.title')}>
+      <Card>
+        <Stack>
+          <Choice
+            label={t('imports.kindLabel')}
+            options={importKinds.map((value) => ({
+              value,
+              label: t(`imports.kind.${value}`),
+              hint: t(`imports.intro.${value}`),
+            }))}
+            value={kind}
+            onChange={(chosen) => navigation.setParams({ kind: chosen })}
+          />
+          {error !== undefined && <Banner tone="danger" message={error} />}
+          <Button icon={FileUp} label={t('imports.choose')} onPress={choose} busy={busy} disabled={!online} />
+          <Text variant="muted">{t(online ? 'imports.formats' : 'connection.offlineAction')}</Text>
+        </Stack>
+      </Card>
+      <History />
+    </Screen>
+  );
+}

@@ -1,0 +1,79 @@
+import { looksLikeAmount } from './amounts';
+import { Unreadable } from './findings';
+import { fold, quoted, type SheetRow } from './sheet';
+import type { Reading, Table } from './table';
+import type { FindUnit, KnownUnit } from './units';
+
+/** What the database knows that bears on a file. */
+export interface Portfolio {
+  units: KnownUnit[];
+  otherBuildings: string[];
+}
+
+export interface DataRow extends SheetRow {
+  unit: ReturnType<FindUnit>;
+  vacant: boolean;
+}
+
+const total = /^((grand|sub) ?)?(totals?|totaux|totales|sum|summe|gesamt)\b|\btotals?$|^\d+ (units|residents|rows)$/;
+const vacant = /^(vacant|vacancy|empty|unoccupied)\b/;
+
+/** A title or note has text in one place alone, and no more like a label than "Floor 2" is. */
+function isHeading(table: Table, row: SheetRow): boolean {
+  const [only = '', ...others] = row.cells.filter((cell) => cell !== '');
+  if (others.length > 0) return row.cells.every((cell) => fold(cell) === '');
+  if (only === table.cell(row, 'unit')) return !/^((apt|unit) )?\S*\d\S*( \S)?$|^\S{1,3}$/.test(fold(only));
+  return !looksLikeAmount(only) && only !== table.cell(row, 'name') && only !== table.cell(row, 'email');
+}
+
+/** The rows that are about this building's units. Each of the others is listed as skipped, with its reason. */
+export function dataRows(table: Table, findUnit: FindUnit, portfolio: Portfolio, reading: Reading): DataRow[] {
+  const { findings, building } = reading;
+  const buildings = [building.name, ...portfolio.otherBuildings]
+    .map((name) => ({ name, words: ` ${fold(name)} ` }))
+    .sort((a, b) => b.words.length - a.words.length);
+  const buildingIn = (text: string): string | undefined => {
+    const words = ` ${fold(text)} `;
+    return buildings.find((each) => words.includes(each.words))?.name;
+  };
+
+  const written = new Set(table.body.map((row) => table.text(row, 'building')).filter(Boolean));
+  const named = new Map([...written].map((text) => [text, buildingIn(text)]));
+  const namesOurs = [...named.values()].includes(building.name);
+  if (written.size > 1 && !namesOurs) {
+    const values = { column: table.heading('building'), building: building.name };
+    findings.report(table.header.line, new Unreadable('manyBuildings', values));
+  }
+
+  // A report on several buildings names each in a title above its units.
+  let under = table.titles.map(({ cells }) => buildingIn(cells.join(' '))).findLast(Boolean) ?? building.name;
+  let inSummary = false;
+  const unitHeading = fold(table.cell(table.header, 'unit'));
+
+  return table.body.flatMap((row) => {
+    const { line, cells } = row;
+    const label = table.cell(row, 'unit');
+    const unit = findUnit(label);
+    const skip: (...reason: Parameters<typeof findings.skip>) => [] = (...reason) => {
+      findings.skip(...reason);
+      return [];
+    };
+
+    if (unit) inSummary = false;
+    else {
+      const first = fold(cells.find((cell) => cell !== '') ?? '');
+      inSummary ||= /^summary\b/.test(first);
+      if (label !== '' && fold(label) === unitHeading) return skip(line, 'title');
+      if (inSummary || total.test(first) || total.test(fold(label))) return skip(line, 'total');
+      if (isHeading(table, row)) {
+        under = buildingIn(cells.join(' ')) ?? under;
+        return skip(line, 'title');
+      }
+    }
+    const own = table.text(row, 'building');
+    const place = named.get(own) ?? (own && namesOurs ? own : under);
+    if (place !== building.name) return skip(line, 'elsewhere', { building: quoted(place) });
+    const isVacant = (['name', 'status'] as const).some((field) => vacant.test(fold(table.cell(row, field))));
+    return [{ line, cells, unit, vacant: isVacant }];
+  });
+}
