@@ -2,6 +2,7 @@ import { type Endpoint, type OutputOf, urlOf } from '@resident/domain/core/endpo
 import { filesApi, type StoredFile } from '@resident/domain/core/files';
 import { randomId } from '../platform/ids';
 import { deviceLocale } from '../platform/locale';
+import type { PickedFile } from '../platform/picker-types';
 import { serverUrl } from '../platform/server';
 import { failure, type Given, send, unreachable } from './http';
 import { withToken } from './session';
@@ -19,29 +20,38 @@ export async function download<E extends Endpoint>(endpoint: E, given: Given<E>)
 }
 
 /** `onProgress` gets a fraction from 0 to 1, which `fetch` cannot report. */
-export function upload(
+export function uploadTo<E extends Endpoint & { upload: true }>(
+  endpoint: E,
   membershipId: string,
-  file: Blob | { uri: string; name: string; type: string },
-  onProgress: (fraction: number) => void,
-): Promise<StoredFile> {
+  file: PickedFile['content'],
+  onProgress?: (fraction: number) => void,
+): Promise<OutputOf<E>> {
   return withToken(
     (token) =>
       new Promise((resolve, reject) => {
         const form = new FormData();
         form.append('file', file as Blob);
         const request = new XMLHttpRequest();
-        request.open('POST', serverUrl + urlOf(filesApi.upload, { params: { membershipId } }));
+        request.open('POST', serverUrl + urlOf(endpoint, { params: { membershipId } }));
         request.setRequestHeader('authorization', `Bearer ${token}`);
         request.setRequestHeader('accept-language', deviceLocale);
         request.setRequestHeader('idempotency-key', randomId());
         request.responseType = 'json';
-        request.upload.onprogress = ({ loaded, total }) => onProgress(total > 0 ? loaded / total : 0);
+        request.upload.onprogress = ({ loaded, total }) => onProgress?.(total > 0 ? loaded / total : 0);
         request.onerror = () => reject(unreachable());
         request.onload = () => {
-          if (request.status === 200) resolve(request.response as StoredFile);
+          if (request.status === 200) resolve(request.response as OutputOf<E>);
           else reject(failure(request.status, request.response));
         };
         request.send(form);
       }),
   );
+}
+
+export function upload(
+  membershipId: string,
+  file: PickedFile['content'],
+  onProgress: (fraction: number) => void,
+): Promise<StoredFile> {
+  return uploadTo(filesApi.upload, membershipId, file, onProgress);
 }

@@ -12,10 +12,22 @@ const refusals: Record<Mode, string> = {
   serve: 'DATABASE_URL holds the demo and its sample accounts. Use "resident demo", or an empty database.',
 };
 
+async function isInstalled(db: Db): Promise<boolean> {
+  const { rows } = await sql`select from pg_class where oid = to_regclass('installation')`.execute(db);
+  return rows.length > 0;
+}
+
+/** For a command that works on either mode's data, and so must not decide an empty database's. */
+export async function migrateInstalled(database: Database): Promise<void> {
+  if (!(await isInstalled(kyselyOn(database.patientPool)))) {
+    throw new OperatorError('DATABASE_URL holds no portfolio yet. Run "resident serve" and add a building.');
+  }
+  await migrate(database);
+}
+
 export async function refuseOtherMode(database: Database, mode: Mode): Promise<void> {
   const db = kyselyOn(database.patientPool);
-  const { rows } = await sql`select from pg_class where oid = to_regclass('installation')`.execute(db);
-  if (rows.length === 0) return;
+  if (!(await isInstalled(db))) return;
   const other = await db.selectFrom('installation').select('mode').where('mode', '<>', mode).execute();
   if (other.length > 0) throw new OperatorError(refusals[mode]);
 }

@@ -7,6 +7,8 @@ import { OperatorError } from '../core/operator-error';
 import { adminAdd } from './admin';
 import { demo } from './demo';
 import { doctor } from './doctor';
+import { importFile } from './import';
+import { importCommand } from './import-flags';
 import { serve } from './serve';
 import { settingsPage } from './settings-page';
 import { worker } from './worker';
@@ -45,6 +47,8 @@ program
   .description('make someone an admin of the portfolio in DATABASE_URL')
   .argument('<email>', 'the address with which they will sign in')
   .action(adminAdd);
+
+program.addCommand(importCommand().action(importFile));
 
 try {
   await program.parseAsync();

@@ -1,3 +1,4 @@
+import { longestDescription } from '../rent/rules';
 import { periodOf } from '../rent/schedule-rules';
 import { amountReader } from './amounts';
 import { chargeColumns } from './charge-columns';
@@ -9,8 +10,6 @@ import { type DataRow, dataRows, type Portfolio } from './records';
 import { quoted } from './sheet';
 import { hasColumns, type Reading, type Table } from './table';
 import { type KnownUnit, unitFinder } from './units';
-
-const longestDescription = 120;
 
 export interface PlannedCharge extends ChargeRow {
   tenancyId: string;
@@ -101,7 +100,12 @@ export function readCharges(table: Table, portfolio: Portfolio, reading: Reading
   return rows.flatMap((row, index) => {
     lead = lead && continues(row, rows[index - 1]) ? lead : row;
     const label = table.cell(lead, 'unit');
-    const unit = lead.unit ?? new Unreadable(label === '' ? 'noUnit' : 'unknownUnit', { cell: quoted(label || row.cells.filter(Boolean).join(', ')), building: building.name });
+    const unit =
+      lead.unit ??
+      new Unreadable(label === '' ? 'noUnit' : 'unknownUnit', {
+        cell: quoted(label || row.cells.filter(Boolean).join(', ')),
+        building: building.name,
+      });
     const next = rows[index + 1];
     const onlyNamesUnit = next && continues(next, row) && row.cells[columns[0]?.index ?? 0] === '';
     if (lead.vacant) findings.skip(row.line, 'vacant', { unit: quoted(label) });

@@ -3,7 +3,7 @@ import type { Feature } from '../../core/feature';
 import type { Job } from '../../core/jobs/job';
 import { handlers } from './handlers';
 
-export const dropOldDrafts: Job<object> = {
+const dropOldDrafts: Job<object> = {
   name: 'drop-import-drafts',
   cron: '17 * * * *',
   concurrency: 1,

@@ -4,6 +4,8 @@ import type { Db } from '../../core/database/database';
 import type { Work } from '../../core/work';
 import { announceUnits } from './access-changes';
 
+export { addHomes } from './add-homes';
+
 export interface Place {
   unitId: string;
   /** Null while the unit is vacant. */
