@@ -34,7 +34,6 @@ export const handlers: Handler[] = [
 
   quickRead(rentApi.receipt, ({ ask, t, params }) => receipt(ask, t, params.entryId)),
 
-  // These need no Idempotency-Key: a repeat finds the page that the first call opened or closed.
   checked(rentApi.pay, (call) => pay(call, call.params.chargeId)),
   checked(rentApi.cancelPayment, (call) => cancelPayment(call, call.params.chargeId)),
 ];

@@ -11,14 +11,16 @@ import type { FastifyInstance } from 'fastify';
 import { sql } from 'kysely';
 import * as z from 'zod';
 import { type Db, DatabaseUnavailable } from '../../core/database/database';
-import type { Acting } from '../../core/http/handler';
+import type { Acting, ActorWork } from '../../core/http/handler';
 import type { Services } from '../../core/services';
-import { inTransaction, type Work } from '../../core/work';
 import { lockCharge, restate } from './locked-charge';
 import { showCharge } from './queries';
-import { providerOf, settle } from './settle';
+import { closePages, providerOf, settle } from './settle';
 
-type Paying = Acting & { services: Services };
+type Paying<Answer> = Acting & {
+  services: Services;
+  write: (run: (work: ActorWork) => Promise<Answer>) => Promise<Answer>;
+};
 type Page = { id: string; sessionId: string; url: string; amountCents: number; expiresAt: Date };
 
 const returnPath = `${API}/payments/return`;
@@ -42,13 +44,14 @@ function unclosedPages(db: Db, chargeId: string): Promise<(Page & { status: stri
     .execute();
 }
 
-/** Learns how the charge's pages stand, and closes those that expire by `closeBy`. */
-async function settlePages(services: Services, chargeId: string, closeBy: Date): Promise<void> {
+/** Learns how the charge's pages stand, and closes one that was withdrawn or is about to expire. */
+async function settlePages(services: Services, chargeId: string): Promise<void> {
+  const closeBy = later(services.clock(), timeToPay);
   for (const page of await unclosedPages(services.db, chargeId))
     await withProvider(services, () => settle(services, page.id, { close: page.expiresAt <= closeBy }));
 }
 
-async function payable(paying: Paying, chargeId: string): Promise<ChargeDetail> {
+async function payable(paying: Acting & { services: Services }, chargeId: string): Promise<ChargeDetail> {
   const charge = await showCharge(paying, chargeId);
   refuseUnless(charge);
   return charge;
@@ -60,8 +63,8 @@ function refuseUnless(charge: Parameters<typeof payRefusal>[0]): void {
 }
 
 /** Under the charge's lock: hands out its open page, or else makes `fresh` that page. */
-async function choosePage(work: Work, { actor }: Paying, chargeId: string, fresh?: Page): Promise<string> {
-  const { db, now } = work;
+async function choosePage(work: ActorWork, chargeId: string, fresh?: Page): Promise<string> {
+  const { db, now, actor } = work;
   const charge = await lockCharge(work, chargeId);
   const hold = await db
     .selectFrom('payment_holds')
@@ -121,16 +124,16 @@ async function createPage(services: Services, charge: ChargeDetail): Promise<Pag
  * The page is made before anything is written, so a provider that fails leaves the charge as it was. Its address
  * is given to nobody until it is the charge's one page, so one that loses a race or a crash can never be paid.
  */
-export async function pay(paying: Paying, chargeId: string): Promise<{ url: string }> {
+export async function pay(paying: Paying<{ url: string }>, chargeId: string): Promise<{ url: string }> {
   const { services } = paying;
   await payable(paying, chargeId);
-  await settlePages(services, chargeId, later(services.clock(), timeToPay));
+  await settlePages(services, chargeId);
   const charge = await payable(paying, chargeId);
   const fresh = charge.pending === 'page' ? undefined : await createPage(services, charge);
 
   let url: string | undefined;
   try {
-    url = await inTransaction(services, (work) => choosePage(work, paying, chargeId, fresh));
+    ({ url } = await paying.write(async (work) => ({ url: await choosePage(work, chargeId, fresh) })));
     return { url };
   } finally {
     // Left alone it would expire within the hour, so a failure here does no harm.
@@ -141,9 +144,15 @@ export async function pay(paying: Paying, chargeId: string): Promise<{ url: stri
   }
 }
 
-export async function cancelPayment(paying: Paying, chargeId: string): Promise<ChargeDetail> {
-  await showCharge(paying, chargeId);
-  await settlePages(paying.services, chargeId, later(paying.services.clock(), 2 * pageLifetime));
+export async function cancelPayment(paying: Paying<ChargeDetail>, chargeId: string): Promise<ChargeDetail> {
+  await paying.write(async (work) => {
+    const shown = await showCharge(work, chargeId);
+    const { withdrawn } = await restate(work, await lockCharge(work, chargeId), { withdrawPage: true });
+    await closePages(work, withdrawn);
+    return shown;
+  });
+  // The answer should say so if the page had just been paid. If the provider is down, the job goes on trying.
+  await settlePages(paying.services, chargeId).catch(() => undefined);
   return showCharge(paying, chargeId);
 }
 

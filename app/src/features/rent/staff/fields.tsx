@@ -1,0 +1,81 @@
+import { dateIn } from '@resident/domain/core/calendar';
+import { parseMoney, plainMoney } from '@resident/domain/core/money';
+import { rentApi } from '@resident/domain/features/rent/contract';
+import { type ReactNode, useState } from 'react';
+import { useMembership, useNow } from '../../../core/membership';
+import { useOnline } from '../../../core/online';
+import { Submit } from '../../../core/Submit';
+import { useForm } from '../../../core/useForm';
+import { Button, type ButtonProps } from '../../../ui/Button';
+import type { FieldProps } from '../../../ui/field';
+import { Sheet } from '../../../ui/Sheet';
+import { Text } from '../../../ui/Text';
+import { TextField } from '../../../ui/TextField';
+import { t } from '../../../ui/translate';
+import { useMoney } from '../Money';
+
+export function useToday(): string {
+  return dateIn(useMembership().building.timezone, useNow());
+}
+
+/** Gives cents, or NaN for what is no amount. Beneath it stands the amount as it was understood. */
+export function MoneyField({ value, onChange, error }: Omit<FieldProps<number>, 'label'>): ReactNode {
+  const { building } = useMembership();
+  const money = useMoney();
+  const cents = value ?? NaN;
+  const [typed, setTyped] = useState(Number.isNaN(cents) ? '' : plainMoney(cents, building.currency));
+  const example = plainMoney(150_000, building.currency);
+  return (
+    <TextField
+      label={t('rent.fields.amount', { currency: building.currency })}
+      inputMode="decimal"
+      value={typed}
+      hint={Number.isNaN(cents) ? undefined : money(cents)}
+      error={error && Number.isNaN(cents) ? t('rent.fields.money', { example }) : error}
+      onChange={(text) => {
+        setTyped(text);
+        onChange(parseMoney(text, building) ?? NaN);
+      }}
+    />
+  );
+}
+
+/** A button that opens a form, in a sheet of the same name. */
+export function FormButton({
+  children,
+  ...button
+}: Omit<ButtonProps, 'onPress'> & { children: (close: () => void) => ReactNode }): ReactNode {
+  const [open, setOpen] = useState(false);
+  const close = (): void => setOpen(false);
+  return (
+    <>
+      <Button kind="secondary" {...button} disabled={!useOnline()} onPress={() => setOpen(true)} />
+      <Sheet open={open} title={button.label} onClose={close}>
+        {children(close)}
+      </Sheet>
+    </>
+  );
+}
+
+interface ReasonProps {
+  action: 'void' | 'reverse' | 'hold';
+  /** The id of what it is about, under which the draft is kept. */
+  about: string;
+  submit: (body: { reason: string }) => Promise<unknown>;
+}
+
+export function ReasonForm({ action, about, submit }: ReasonProps): ReactNode {
+  const form = useForm({
+    schema: rentApi[action].body,
+    initial: { reason: '' },
+    draft: `${action}:${about}`,
+    submit,
+  });
+  return (
+    <>
+      <Text>{t(`rent.hints.${action}`)}</Text>
+      <TextField label={t('rent.fields.reason')} {...form.field('reason')} />
+      <Submit form={form} label={t(`rent.actions.${action}`)} />
+    </>
+  );
+}

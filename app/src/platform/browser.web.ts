@@ -1,0 +1,4 @@
+/** In the same tab, because browsers block a new one that opens after a wait. */
+export async function leaveFor(url: string): Promise<void> {
+  location.assign(url);
+}
