@@ -3,6 +3,7 @@ import { VitePWA } from 'vite-plugin-pwa';
 import settings from '../app.json' with { type: 'json' };
 import { icons } from './icon.mjs';
 import { precompress } from './precompress.mjs';
+import { pushWorker, pushWorkerFile } from './push-worker.mjs';
 
 // A web twin wins over the phone's file.
 const extensions = ['.web.tsx', '.web.ts', '.web.js', '.tsx', '.ts', '.mjs', '.js', '.json'];
@@ -38,6 +39,7 @@ export default defineConfig(({ mode }) => ({
         ),
     },
     icons(),
+    pushWorker(),
     precompress(),
     VitePWA({
       injectRegister: 'script-defer',
@@ -57,7 +59,8 @@ export default defineConfig(({ mode }) => ({
       workbox: {
         globPatterns: ['**/*.{js,css,html,svg,png}'],
         navigateFallback: '/index.html',
-        navigateFallbackDenylist: [/^\/(api|local|healthz|\.well-known)([/?]|$)/],
+        navigateFallbackDenylist: [/^\/(api|local|unsubscribe|healthz|\.well-known)([/?]|$)/],
+        importScripts: [pushWorkerFile],
         clientsClaim: true,
         inlineWorkboxRuntime: true,
       },

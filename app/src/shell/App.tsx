@@ -6,6 +6,7 @@ import { useMe } from '../core/reads';
 import { useSession } from '../core/session';
 import { NameScreen } from '../features/accounts/NameScreen';
 import { SignInScreen } from '../features/accounts/SignInScreen';
+import { usePushDevice } from '../features/notifications/device';
 import { PlatformProviders } from '../platform/Providers';
 import { Notice } from '../ui/Notice';
 import { Screen } from '../ui/Screen';
@@ -44,6 +45,7 @@ function SignedIn(): ReactNode {
 /** The navigator mounts only after sign-in, so a link that was opened before it still leads to its screen. */
 export function App(): ReactNode {
   const { status } = useSession();
+  usePushDevice();
   return (
     <SafeAreaProvider>
       <DataProvider>

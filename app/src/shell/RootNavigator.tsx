@@ -1,7 +1,8 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import type { ScreenProps } from '../core/navigation';
 import { useMe } from '../core/reads';
+import { TapOpener } from '../features/notifications/TapOpener';
 import { Notice } from '../ui/Notice';
 import { Screen } from '../ui/Screen';
 import { t } from '../ui/translate';
@@ -32,9 +33,11 @@ function NotFoundScreen({ navigation }: ScreenProps<'NotFound'>): ReactNode {
 
 export function RootNavigator(): ReactNode {
   const { background } = useColors();
+  const [ready, setReady] = useState(false);
   return (
     <NavigationContainer
       linking={linking}
+      onReady={() => setReady(true)}
       theme={{ ...DefaultTheme, colors: { ...DefaultTheme.colors, background } }}
       documentTitle={{ enabled: false }}
     >
@@ -44,6 +47,7 @@ export function RootNavigator(): ReactNode {
         {stackScreens(screensOutsidePlaces)}
         <Stack.Screen name="NotFound" component={NotFoundScreen} />
       </Stack.Navigator>
+      {ready && <TapOpener />}
     </NavigationContainer>
   );
 }

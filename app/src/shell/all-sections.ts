@@ -7,7 +7,7 @@ import { homeSections } from '../features/home/sections';
 import { importsSections } from '../features/imports/sections';
 import { maintenanceSections } from '../features/maintenance/sections';
 import { moveInSections } from '../features/move-in/sections';
-import { notificationsSections } from '../features/notifications/sections';
+import { notificationsScreens, notificationsSections } from '../features/notifications/sections';
 import { officeSections } from '../features/office/sections';
 import { operationsScreens } from '../features/operations/sections';
 import { packagesSections } from '../features/packages/sections';
@@ -17,6 +17,7 @@ import { updatesSections } from '../features/updates/sections';
 
 export const screensOutsidePlaces: ScreenEntry[] = [
   ...accountsScreens,
+  ...notificationsScreens,
   ...portfolioScreens,
   ...operationsScreens,
 ];

@@ -54,3 +54,8 @@ jest.mock(
   '@dr.pogodin/react-native-fs',
   () => jest.requireActual<{ fileSystem: object }>('./documents').fileSystem,
 );
+
+const mockPush = () => jest.requireActual<Record<string, object>>('./push');
+jest.mock('@react-native-firebase/app', () => mockPush().firebaseApp);
+jest.mock('@react-native-firebase/messaging', () => mockPush().firebaseMessaging);
+jest.mock('react-native-notify-kit', () => mockPush().notifyKit);

@@ -10,3 +10,14 @@ export interface PushPayload {
   /** Where a tap leads, such as `/m/{membershipId}/requests/{id}`. */
   path: string;
 }
+
+/** The Android channels that the app creates and the server names. */
+export const androidChannels = { ordinary: 'general', urgent: 'urgent' };
+
+const webPushAddress =
+  /^https:\/\/((fcm|android)\.googleapis\.com|jmt17\.google\.com|updates\.push\.services\.mozilla\.com|([a-z\d-]+\.)+(notify\.windows|push\.apple)\.com)\//;
+
+/** The server posts to whatever address a browser registers, so only the browser makers' own are taken. */
+export function isWebPushAddress(address: string): boolean {
+  return webPushAddress.test(address);
+}

@@ -4,6 +4,7 @@ import type { FileStore } from '../core/files/store';
 import { productionLog } from '../core/log';
 import { smtpMailer } from '../core/mail/smtp';
 import type { PaymentProvider } from '../core/payments';
+import { pushSenderFor } from '../core/push/settings';
 import type { Services } from '../core/services';
 import { openServices } from '../server';
 import { openFileStore } from './data-folder';
@@ -44,14 +45,15 @@ export async function openProduction(settings: ServeSettings): Promise<Services>
   const database = await connectPostgres(settings.DATABASE_URL, log);
   await claimForServe(database);
 
+  const clock = (): Date => new Date();
   return openServices({
     database,
-    clock: () => new Date(),
+    clock,
     log,
     secret: settings.SECRET,
     publicUrl: settings.PUBLIC_URL,
     mailer: smtpMailer(settings.SMTP_URL, settings.MAIL_FROM),
-    push: { transports: {} },
+    push: pushSenderFor(settings, clock),
     payments: await paymentsOf(settings),
     fileStore,
     sampleAccounts: [],

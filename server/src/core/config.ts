@@ -4,11 +4,8 @@ import { email } from '@resident/domain/core/fields';
 import * as z from 'zod';
 import { isLoopback } from './http/origin';
 import { OperatorError } from './operator-error';
-
-/** A setting with one message for every way in which it can be wrong. The value is never repeated. */
-function setting(expected: string, isValid: (value: string) => boolean): z.ZodString {
-  return z.string(`is not set. It must be ${expected}.`).refine(isValid, `must be ${expected}.`);
-}
+import { pushSettings } from './push/settings';
+import { setting } from './setting';
 
 function hasScheme(value: string, ...schemes: string[]): boolean {
   return URL.canParse(value) && schemes.some((scheme) => value.startsWith(`${scheme}://`));
@@ -84,6 +81,8 @@ const settings = z.object({
     .default('127.0.0.1')
     .describe('The address for that port. It asks for no password'),
 
+  ...pushSettings.shape,
+
   S3_URL: setting("a bucket's address, like https://bucket.s3.eu-west-1.amazonaws.com", (value) =>
     hasScheme(value, 'http', 'https'),
   )
@@ -111,6 +110,8 @@ const settings = z.object({
 
 /** Each of these is set whole or not at all. */
 const groups: (keyof typeof settings.shape)[][] = [
+  ['APNS_KEY', 'APNS_KEY_ID', 'APNS_TEAM_ID', 'APNS_TOPIC'],
+  ['WEB_PUSH_PRIVATE_KEY', 'WEB_PUSH_CONTACT'],
   ['S3_URL', 'S3_ACCESS_KEY_ID', 'S3_SECRET_ACCESS_KEY'],
   ['STRIPE_SECRET_KEY', 'STRIPE_WEBHOOK_SECRET'],
 ];

@@ -1,6 +1,8 @@
-import { randomBytes } from 'node:crypto';
+import { randomBytes, randomUUID } from 'node:crypto';
+import { inTransaction } from '../core/work';
 import type { Outbox } from '../demo/outbox';
-import type { Person } from './people';
+import { type Notification, notify } from '../features/notifications/surface';
+import type { Person, TestBuilding } from './people';
 import type { World } from './world';
 
 /** Gives a person's sign-in a phone, so that they are told by push and not by email. Returns its token. */
@@ -22,4 +24,23 @@ export async function sentTo(world: World, { email }: Pick<Person, 'email'>): Pr
   await world.runJobs();
   const { mail, push } = world.outbox;
   return { mail: mail.filter(({ to }) => to === email), push: push.filter(({ to }) => to === email) };
+}
+
+/** Notifies the building's residents of a made-up item, unless `given` says otherwise. */
+export function tell(
+  { world, id: buildingId }: TestBuilding,
+  given: Partial<Notification> = {},
+): Promise<void> {
+  return inTransaction(world.services, (work) =>
+    notify(work, {
+      buildingId,
+      to: 'residents',
+      category: 'updates',
+      type: 'post',
+      id: randomUUID(),
+      path: 'home',
+      say: () => ({ title: 'Water off', body: 'On Tuesday morning.' }),
+      ...given,
+    }),
+  );
 }

@@ -16,6 +16,7 @@ import { t } from '../../ui/translate';
 import { TextField } from '../../ui/TextField';
 import { toast } from '../../ui/toast';
 import { Toggle } from '../../ui/Toggle';
+import { NotificationSettingsLink } from '../notifications/surface';
 
 export function ProfileScreen({ navigation }: ScreenProps<'Profile'>): ReactNode {
   const { name = '', email = '', phone, phoneVisible = false } = useMe().data ?? {};
@@ -45,6 +46,7 @@ export function ProfileScreen({ navigation }: ScreenProps<'Profile'>): ReactNode
           <Submit form={form} label={t('common.save')} />
         </Stack>
       </Card>
+      <NotificationSettingsLink />
       <Text variant="muted">{t('accounts.signedInAs', { email })}</Text>
       <Button kind="secondary" label={t('accounts.signOut')} onPress={() => void signOut()} />
       <ActionButton

@@ -113,6 +113,12 @@ export const maintenanceMessages = {
     visitTime: 'Time',
     cancelVisit: 'Call off the visit',
   },
+  notice: {
+    title: 'Request {{number}}: {{what}}',
+    urgentTitle: 'Urgent request {{number}}: {{what}}',
+    comment: 'New comment',
+    note: 'New staff note',
+  },
   errors: {
     status_not_allowed: "This request's status has changed, so that step is no longer possible.",
     too_late_to_cancel: 'Only a request that is still submitted can be cancelled. Add a comment instead.',

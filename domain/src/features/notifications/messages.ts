@@ -1,4 +1,12 @@
 export const notificationsMessages = {
+  title: 'Notifications',
+  bellUnread_one: 'Notifications, {{count}} unread',
+  bellUnread_other: 'Notifications, {{count}} unread',
+  empty: 'Nothing here yet',
+  emptyHint: 'When something needs your attention, it will be here.',
+  new: 'New',
+  urgent: 'Urgent',
+  markAllRead: 'Mark all as read',
   categories: {
     updates: 'Building updates',
     requests: 'Repair requests',
@@ -9,10 +17,34 @@ export const notificationsMessages = {
     community: 'Community',
     office: 'Messages with the office',
   },
+  channels: { push: 'Push', email: 'Email' },
+  settings: {
+    title: 'Notification settings',
+    summary: 'Choose what reaches you by push and by email',
+    hint: 'Email is sent only when a push is off or cannot reach you. Urgent notices always come by both, and everything appears in the app.',
+    offline: 'You can change these once you reconnect.',
+    nothing: 'Join a residence to choose what you hear about.',
+  },
+  device: {
+    invitation: 'Hear about packages, repairs and notices as they happen.',
+    off: 'Notifications are off on this device.',
+    turnOn: 'Turn on',
+    openSettings: 'Open settings',
+    failed: 'Notifications could not be turned on. Try again later.',
+  },
+  androidChannels: { ordinary: 'General', urgent: 'Urgent notices' },
   mail: {
     subject: '{{building}}: {{title}}',
     open: 'Open it in Resident: {{url}}',
     unsubscribe: 'To stop emails in the category “{{category}}”: {{url}}',
     urgent: 'This is urgent, so it was sent whatever your notification settings.',
   },
+  unsubscribe: {
+    question: 'Stop emails in the category “{{category}}”?',
+    button: 'Unsubscribe',
+    done: 'You will get no more emails in the category “{{category}}”.',
+    hint: 'Urgent notices are still sent. You can change this at any time in your profile.',
+    broken: 'This link is not complete.',
+  },
+  errors: { device: 'This device cannot be registered for notifications.' },
 };

@@ -1,4 +1,5 @@
 import { DAY, HOUR, MINUTE } from '../../core/calendar';
+import { can, type Permission, type Standing } from '../../core/roles';
 
 export const categories = [
   'updates',
@@ -12,14 +13,38 @@ export const categories = [
 ] as const;
 export type Category = (typeof categories)[number];
 
+export const channels = ['push', 'email'] as const;
+
+const concerns: Record<Category, Permission[]> = {
+  updates: ['posts.read'],
+  requests: ['requests.read'],
+  moveIn: ['moveIn.own', 'moveIn.manage'],
+  packages: ['packages.read'],
+  bookings: ['amenities.use'],
+  rent: ['rent.read'],
+  community: ['community.use'],
+  office: ['office.write'],
+};
+
+/** The categories worth offering to someone whose memberships have these standings. */
+export function categoriesFor(standings: Standing[]): Category[] {
+  return categories.filter((category) =>
+    concerns[category].some((permission) => standings.some((standing) => can(standing, permission))),
+  );
+}
+
+/** Counting stops here, so that it costs the same however much was left unread. */
+export const mostUnread = 99;
+
 export const deliveryTimes = {
   /** How long email waits for a push to get through. It outlasts one of Apple's 15-minute pauses. */
   mailStandby: 30 * MINUTE,
   /** After this a delivery is given up, and the inbox alone has the notification. */
   giveUp: 3 * DAY,
+  keptInInbox: 180 * DAY,
 };
 
 /** The wait after a failure: from seconds up to an hour, and never less than the service asked for. */
 export function retryWait(attempts: number, askedMs = 0): number {
-  return Math.max(askedMs, Math.min(HOUR, 5000 * 2 ** (attempts - 1)));
+  return Math.max(Math.min(askedMs, DAY), Math.min(HOUR, 5000 * 2 ** (attempts - 1)));
 }

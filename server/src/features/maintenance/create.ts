@@ -59,6 +59,5 @@ export async function createRequest(work: ActorWork, body: NewRequest): Promise<
     .returning(['id', 'number', 'buildingId', 'tenancyId', 'urgent', 'assigneeId'])
     .executeTakeFirstOrThrow();
   await attachFiles(work, requestPhotos, request.id, { keys: body.photoKeys, field: 'photoKeys' });
-  await addEvent(work, request, { type: 'status', toStatus: 'submitted' });
-  return showRequest(work, request.id, true);
+  return addEvent(work, request, { type: 'status', toStatus: 'submitted' }, true);
 }

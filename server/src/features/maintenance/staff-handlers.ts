@@ -44,8 +44,7 @@ export const staffHandlers: Handler[] = [
 
   write(maintenanceApi.note, async (work, { params, body }) => {
     // The request itself stays untouched: its `updatedAt` would give the note away.
-    await addEvent(work, await lockRequest(work, params.requestId), { type: 'note', ...body });
-    return showRequest(work, params.requestId);
+    return addEvent(work, await lockRequest(work, params.requestId), { type: 'note', ...body });
   }),
 
   write(maintenanceApi.setStatus, async (work, { params, body: { status, text } }) => {

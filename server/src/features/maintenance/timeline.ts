@@ -6,6 +6,7 @@ import { attachFiles } from '../../core/files/attachments';
 import type { ActorWork } from '../../core/http/handler';
 import type { Work } from '../../core/work';
 import type { Tables } from '../../schema/tables';
+import { notifyOfEvent } from './notices';
 import { eventPhotos } from './photos';
 import { lockedRequest, requestDetail } from './queries';
 
@@ -38,7 +39,13 @@ export function announceRequest(
   if (tenancyId !== null) announce({ tenancyId }, 'requests', id);
 }
 
-export async function addEvent(work: ActorWork, request: Subject, event: NewEvent): Promise<void> {
+/** Adds a timeline entry, tells those who should know, and gives the request as it now stands. */
+export async function addEvent(
+  work: ActorWork,
+  request: Subject,
+  event: NewEvent,
+  ownNew = false,
+): Promise<RequestDetail> {
   const { id } = await work.db
     .insertInto('request_events')
     .values({ ...event, requestId: request.id, authorId: work.actor.membershipId, at: work.now })
@@ -47,6 +54,9 @@ export async function addEvent(work: ActorWork, request: Subject, event: NewEven
   await attachFiles(work, eventPhotos, id, { keys: event.photoKeys ?? [], field: 'photoKeys' });
   // For a note, the household must not learn even that something happened.
   announceRequest(work, event.type === 'note' ? { ...request, tenancyId: null } : request);
+  const shown = await showRequest(work, request.id, ownNew);
+  await notifyOfEvent(work, shown, request.tenancyId, event);
+  return shown;
 }
 
 /** The one way a request changes: with a timeline entry, and word to those who can see it. */
@@ -61,8 +71,7 @@ export async function changeRequest(
     .set({ ...change, updatedAt: work.now })
     .where('id', '=', request.id)
     .execute();
-  await addEvent(work, { ...request, ...change }, event);
-  return showRequest(work, request.id);
+  return addEvent(work, { ...request, ...change }, event);
 }
 
 export async function changeStatus(

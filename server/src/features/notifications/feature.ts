@@ -1,5 +1,15 @@
 import type { Feature } from '../../core/feature';
 import { deliverySweeps } from './deliver';
+import { forgetOldNotifications, personalData, reactions } from './forget';
 import { handOut } from './hand-out';
+import { handlers } from './handlers';
+import { mountUnsubscribe } from './unsubscribe';
 
-export const notifications: Feature = { handlers: [], sweeps: [handOut, ...deliverySweeps] };
+export const notifications: Feature = {
+  handlers,
+  jobs: [forgetOldNotifications],
+  sweeps: [handOut, ...deliverySweeps],
+  routes: mountUnsubscribe,
+  on: reactions,
+  personalData,
+};
