@@ -39,10 +39,10 @@ test('4. Unit targeting: 4B sees its notice and gets a push, and 5A does not', a
   await office.getByRole('switch', { name: 'Urgent' }).click();
   await office.getByRole('switch', { name: 'Has a date and time' }).click();
   const window = {
-    'Starts: date': '2190-01-12',
-    'Starts: time': '09:00',
-    'Ends: date': '2190-01-12',
-    'Ends: time': '12:00',
+    'Start date': '2190-01-12',
+    'Start time': '09:00',
+    'End date': '2190-01-12',
+    'End time': '12:00',
   };
   for (const [label, value] of Object.entries(window)) await office.getByLabel(label).fill(value);
   await button(office, 'Publish').click();

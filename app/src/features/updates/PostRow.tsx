@@ -25,8 +25,11 @@ export function PostRow({ post, preview, selected, onPress }: Props): ReactNode 
   const formats = useFormats();
   const now = useNow();
   const receives = useCan('posts.receive');
-  const awaited = receives && awaitsAcknowledgement(post);
-  const flag = awaited ? t('updates.pleaseConfirm') : receives && !post.read && t('updates.unread');
+  const flags = [
+    post.urgent && t('updates.urgent'),
+    receives &&
+      (awaitsAcknowledgement(post) ? t('updates.pleaseConfirm') : !post.read && t('updates.unread')),
+  ].filter(Boolean);
   const facts = [
     post.pinned && t('updates.pinned'),
     windowOf(post, formats, now) ?? formats.day(post.publishAt, now),
@@ -37,17 +40,13 @@ export function PostRow({ post, preview, selected, onPress }: Props): ReactNode 
     <Pressable onPress={onPress} {...markCurrent(selected)} style={[styles.row, chosen]} hoverStyle={chosen}>
       <Stack row align="flex-start" justify="space-between">
         <Text variant="strong">{post.title}</Text>
-        {post.urgent ? (
-          <Badge tone="danger" label={t('updates.urgent')} />
-        ) : (
-          <Badge tone={categoryTones[post.category]} label={t(`updates.category.${post.category}`)} />
-        )}
+        <Badge tone={categoryTones[post.category]} label={t(`updates.category.${post.category}`)} />
       </Stack>
       {preview && <Text numberOfLines={2}>{post.body.slice(0, 300).replace(/\s+/g, ' ')}</Text>}
       <Text variant="muted">
-        {flag && (
-          <Text variant="muted" tone={awaited ? 'danger' : 'accent'} style={styles.flag}>
-            {`${flag} · `}
+        {flags.length > 0 && (
+          <Text variant="muted" tone={post.urgent ? 'danger' : 'accent'} style={styles.flag}>
+            {`${flags.join(' · ')} · `}
           </Text>
         )}
         {facts.filter(Boolean).join(' · ')}

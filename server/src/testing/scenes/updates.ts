@@ -1,12 +1,14 @@
 import { filesApi } from '@resident/domain/core/files';
 import { updatesApi as api } from '@resident/domain/features/updates/contract';
 import { jpeg } from '../images';
+import { addBuilding } from '../people';
 import { type FeatureScenes, scene } from '../scene';
 import { managers, residents, staff, type Stage } from '../stage';
 
 type Target = { params: { postId: string } };
 
 const readers = [...residents, ...staff] as const;
+const listers = [...readers, 'otherManager'] as const;
 const involved = ['resident', ...managers] as const;
 const content = {
   category: 'maintenance',
@@ -47,10 +49,10 @@ export const updates: FeatureScenes = {
     await scheduled(stage);
   },
   scenes: [
-    scene(api.list, { allowed: readers }),
+    scene(api.list, { allowed: listers }),
     scene(api.list, {
       about: 'scheduled',
-      allowed: readers,
+      allowed: listers,
       prepare: () => ({ query: { status: 'scheduled' as const } }),
     }),
     scene(api.get, { allowed: involved, prepare: aPost }),
@@ -77,8 +79,36 @@ export const updates: FeatureScenes = {
         body: { ...content, title: stage.marker('notice to one home', involved) },
       }),
     }),
+    scene(api.create, {
+      about: 'in several buildings',
+      allowed: ['manager'],
+      hints: readers,
+      async prepare({ cast, world }) {
+        const { id: buildingId } = await addBuilding(world);
+        const seat = { buildingId, userId: cast.manager.userId, role: 'manager', status: 'active' } as const;
+        await world.db
+          .insertInto('memberships')
+          .values({ ...seat, createdAt: world.now() })
+          .execute();
+        const otherBuildingIds = [buildingId];
+        const attachmentKeys = [(await cast.manager.upload(await jpeg())).key];
+        return { body: { ...content, audience: 'building' as const, otherBuildingIds, attachmentKeys } };
+      },
+    }),
+    scene(api.edit, {
+      about: 'of a scheduled post',
+      allowed: ['manager'],
+      hints: managers,
+      async prepare(stage) {
+        const attachmentKeys = [(await stage.cast.manager.upload(await jpeg())).key];
+        return {
+          ...(await scheduled(stage)),
+          body: { ...content, ...to4B(stage), ...tomorrow, attachmentKeys },
+        };
+      },
+    }),
     scene(api.withdraw, { allowed: managers, hints: involved, prepare: aPost }),
-    scene(api.reach, { allowed: managers }),
+    scene(api.reach, { allowed: [...managers, 'otherManager'] }),
     scene(api.readership, { allowed: managers, prepare: aPost }),
     scene(api.homes, { allowed: managers, prepare: aPost }),
     scene(filesApi.download, {

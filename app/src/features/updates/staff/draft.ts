@@ -57,7 +57,8 @@ export function draftOf(post: PostDetail, timezone: string): Draft {
     hasWindow: post.startsAt !== null,
     startsAt: onClock(post.startsAt),
     endsAt: onClock(post.endsAt),
-    pinnedUntil: onClock(post.pinnedUntil),
+    // A pin that ends with the window moves with it.
+    pinnedUntil: post.pinnedUntil === post.endsAt ? '' : onClock(post.pinnedUntil),
     sendLater: post.status === 'scheduled',
     publishAt: onClock(post.publishAt),
   };
