@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { communityApi } from '@resident/domain/features/community/contract';
 import { threadTopics } from '@resident/domain/features/community/rules';
 import Mail from 'lucide-react-native/icons/mail';
@@ -25,7 +26,8 @@ export function BoardScreen({ route, navigation }: ScreenProps<'Board'>): ReactN
   const online = useOnline();
   const topic = threadTopics.find((each) => each === route.params?.topic);
   const [search, setSearch] = useState(route.params?.search ?? '');
-  const threads = useList(communityApi.threads, { query: { topic, search } });
+  // Under an open thread it would refetch for every reply in the building.
+  const threads = useList(communityApi.threads, { query: { topic, search } }, { enabled: useIsFocused() });
   const unread = useRead(communityApi.standing).data?.unreadDms ?? 0;
   const filtered = topic !== undefined || search !== '';
 

@@ -72,6 +72,8 @@ export const conversation = z.object({
   person,
   /** Whether it takes new messages. */
   open: z.boolean(),
+  /** Whether one has written in it. */
+  joined: z.boolean(),
   muted: z.boolean(),
   /** Set when one has blocked the other neighbour. */
   blockId: id.nullable(),

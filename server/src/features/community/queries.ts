@@ -105,6 +105,7 @@ export const conversationDetail = statement({ conversationId: 'uuid' }, (eb, { c
         personOf(counterpartId).as('person'),
         isOpen.as('open'),
         blockId.as('blockId'),
+        sql<boolean>`coalesce(${participation(sql`p.joined`)}, false)`.as('joined'),
         sql<boolean>`coalesce(${participation(sql`p.muted`)}, false)`.as('muted'),
       ])
       .where('c.id', '=', conversationId)

@@ -1,11 +1,13 @@
 import type { Message } from '@resident/domain/features/community/shapes';
-import { sql } from 'kysely';
+import { type Expression, type RawBuilder, sql } from 'kysely';
 import type { Db } from '../../core/database/database';
 import { anyOf } from '../../core/database/sql';
 import type { Work } from '../../core/work';
 import type { Author } from '../../schema/community';
 
-const previewLength = sql.lit(140);
+function previewOf(body: Expression<string>): RawBuilder<string> {
+  return sql`case when length(${body}) > 140 then rtrim(left(${body}, 139)) || '…' else ${body} end`;
+}
 
 export interface Draft {
   body: string;
@@ -24,7 +26,7 @@ export async function appendMessage(
   const shown = sql`,
     "visibleCount" = "visibleCount" + 1, activity = nextval('conversation_activity'), "activeAt" = ${now},
     waiting = kind = 'office' and "authorId" = ${authorId},
-    preview = case when kind = 'thread' and "lastPosition" > 0 then preview else left(${body}, ${previewLength}) end`;
+    preview = case when kind = 'thread' and "lastPosition" > 0 then preview else ${previewOf(sql`${body}::text`)} end`;
   const { rows } = await sql<{ id: string; position: number }>`
     with placed as (
       update conversations set "lastPosition" = "lastPosition" + 1 ${held ? sql`` : shown}
@@ -64,7 +66,7 @@ export async function summarise(db: Db, conversationIds: string[]): Promise<void
       "visibleCount" = (select count(*) ${visible}),
       waiting = waiting and coalesce((select m."authorId" = c."authorId" ${visible} order by position desc limit 1), false),
       preview = coalesce((
-        select left(body, ${previewLength}) ${visible} and (c.kind <> 'thread' or position = 1)
+        select ${previewOf(sql`body`)} ${visible} and (c.kind <> 'thread' or position = 1)
         order by position desc limit 1), '')
     where id = ${anyOf(conversationIds)}`.execute(db);
 }

@@ -2,13 +2,14 @@ import { accountsApi as api } from '@resident/domain/features/accounts/contract'
 import { issueCode } from '../../features/accounts/codes';
 import { addPerson } from '../people';
 import { type FeatureScenes, scene } from '../scene';
-import { everyone, managers, signedIn, staff, type Stage, unique } from '../stage';
+import { everyone, managers, residents, signedIn, staff, type Stage, unique } from '../stage';
 
 const directoryReaders = ['resident', ...managers, 'desk'] as const;
 
 function residentProfile(stage: Stage): { name: string; phone: string } {
   return {
-    name: stage.marker('Resident name', ['resident', ...staff]),
+    // Neighbours see it on the board.
+    name: stage.marker('Resident name', [...residents, ...staff]),
     phone: stage.marker('phone', directoryReaders, '(212) 555 0142'),
   };
 }

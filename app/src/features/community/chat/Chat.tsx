@@ -45,9 +45,12 @@ export function Chat({
   const blocks = useRead(communityApi.blocks, {}, { enabled: kind === 'thread' }).data?.items ?? [];
   const { query, hear } = useMessages(conversation, focused);
   const outbox = useOutbox(id, query.data ?? [], hear);
+  const own = ({ authorId }: Message): boolean => authorId === membership.id;
+  // Nothing is counted as unread for a thread's onlookers, so they need not report back.
+  const counted = kind !== 'thread' || conversation.joined || query.data?.some(own);
   useReadMarker(
     id,
-    focused && atEnd ? query.data?.find(({ authorId }) => authorId !== membership.id)?.position : undefined,
+    counted && focused && atEnd ? query.data?.find((each) => !own(each))?.position : undefined,
   );
 
   const close = (): void => setChosen(undefined);
@@ -65,9 +68,7 @@ export function Chat({
         named={kind !== 'dm'}
         fromBlocked={kind === 'thread' && blocks.some(({ personId }) => personId === authorId)}
         onPerson={kind === 'thread' ? (person) => setChosen({ person }) : undefined}
-        onOptions={
-          kind !== 'office' || authorId === membership.id ? (message) => setChosen({ message }) : undefined
-        }
+        onOptions={kind !== 'office' || own(entry.message) ? (message) => setChosen({ message }) : undefined}
       />
     );
   }

@@ -17,6 +17,7 @@ import { Sheet } from '../../../ui/Sheet';
 import { toast } from '../../../ui/toast';
 import { Toggle } from '../../../ui/Toggle';
 import { t } from '../../../ui/translate';
+import { useLayout } from '../../../ui/useLayout';
 import { PersonActions } from '../PersonActions';
 import { HouseRules } from '../PostingGate';
 import { ReportForm } from '../ReportForm';
@@ -32,6 +33,7 @@ export function ConversationActions({ conversation }: { conversation: Conversati
   const { id, kind, muted, waiting, person } = conversation;
   const [shown, setShown] = useState<keyof typeof titles>();
   const mute = useAction(communityApi.mute);
+  const { wide } = useLayout();
   const params = { conversationId: id };
   const close = (): void => setShown(undefined);
 
@@ -39,7 +41,8 @@ export function ConversationActions({ conversation }: { conversation: Conversati
     <>
       {useCan('office.answer') && waiting && (
         <ActionButton
-          iconOnly
+          kind="secondary"
+          iconOnly={!wide}
           icon={Check}
           label={t('office.markAnswered')}
           endpoint={officeApi.markAnswered}
