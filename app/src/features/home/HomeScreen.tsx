@@ -19,6 +19,7 @@ import { BookingRow } from '../amenities/surface';
 import { RequestRow } from '../maintenance/surface';
 import { MoveInCard } from '../move-in/surface';
 import { WaitingPackagesRow } from '../packages/surface';
+import { NextRentCard } from '../rent/surface';
 import { LatestUpdates } from '../updates/surface';
 
 const dial = (phone: string) => (): void =>
@@ -38,9 +39,10 @@ export function HomeScreen(): ReactNode {
       onRefresh={home.refetch}
     >
       <QueryView query={home}>
-        {({ moveIn, packages, requests, nextBooking }) => (
+        {({ rent, moveIn, packages, requests, nextBooking }) => (
           <>
             <MoveInCard steps={moveIn} />
+            <NextRentCard rent={rent} />
             <Card padded={false}>
               {packages.length > 0 && <WaitingPackagesRow parcels={packages} />}
               {requests.map((request) => (

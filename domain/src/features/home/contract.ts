@@ -4,10 +4,12 @@ import { booking } from '../amenities/contract';
 import { requestSummary } from '../maintenance/contract';
 import { moveInCard } from '../move-in/contract';
 import { waitingParcel } from '../packages/contract';
+import { rentCard } from '../rent/contract';
 import { postSummary } from '../updates/contract';
 
 const home = z.object({
   moveIn: moveInCard,
+  rent: rentCard,
   /** The first few open requests. */
   requests: z.array(requestSummary),
   packages: z.array(waitingParcel),
@@ -23,6 +25,6 @@ export const homeApi = {
     path: `${M}/home`,
     access: 'home.read',
     output: home,
-    topics: ['moveIn', 'requests', 'packages', 'bookings', 'posts'],
+    topics: ['moveIn', 'requests', 'packages', 'bookings', 'posts', 'charges'],
   }),
 };

@@ -7,12 +7,14 @@ import { nextBookingCard } from '../amenities/surface';
 import { openRequestsCard } from '../maintenance/surface';
 import { moveInCard } from '../move-in/surface';
 import { waitingPackagesCard } from '../packages/surface';
+import { rentCard } from '../rent/surface';
 import { latestPostsCard } from '../updates/surface';
 
 /** Every feature's card rides in this one statement. */
-const cards = statement({ now: 'timestamptz' }, (eb, { now }) =>
+const cards = statement({ now: 'timestamptz', takesPayments: 'boolean' }, (eb, { now, takesPayments }) =>
   jsonBuildObject({
     moveIn: moveInCard(),
+    rent: rentCard(eb, takesPayments),
     requests: openRequestsCard(eb),
     packages: waitingPackagesCard(eb),
     nextBooking: nextBookingCard(eb, now),
@@ -20,4 +22,6 @@ const cards = statement({ now: 'timestamptz' }, (eb, { now }) =>
   }),
 );
 
-export const home: Feature = { handlers: [quickRead(homeApi.get, ({ ask, now }) => ask(cards, { now }))] };
+export const home: Feature = {
+  handlers: [quickRead(homeApi.get, ({ ask, now, takesPayments }) => ask(cards, { now, takesPayments }))],
+};
