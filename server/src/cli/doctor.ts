@@ -4,6 +4,7 @@ import { readSettings, type ServeSettings, serveSettings } from '../core/config'
 import { queryOnce } from '../core/database/database';
 import { pendingMigrations } from '../core/database/migrate';
 import { verifySmtp } from '../core/mail/smtp';
+import { pushSenderFor } from '../core/push/settings';
 import { connectPostgres } from './databases';
 import { refuseOtherMode } from './installation';
 import { fileStoreOf, paymentsOf } from './production';
@@ -57,7 +58,39 @@ const payments: Check = async (settings) => {
   return provider ? 'Stripe accepts the key in STRIPE_SECRET_KEY' : null;
 };
 
-const checks: Record<string, Check> = { Database: database, Files: files, Mail: mail, Payments: payments };
+/** Sends to a token that no device has. A service complains of the token only once it accepts the sender. */
+function push(platform: 'ios' | 'android', aboutToken: RegExp): Check {
+  return async (settings) => {
+    const transport = pushSenderFor(settings, () => new Date()).transports[platform];
+    if (!transport) return null;
+    const payload = { type: 'doctor', id: '', title: '', body: '', path: '' };
+    const outcome = await transport({
+      to: '',
+      token: '0'.repeat(64),
+      keys: null,
+      payload,
+      urgent: false,
+      collapseId: 'doctor',
+    });
+    if ('reason' in outcome && !aboutToken.test(outcome.reason)) throw new Error(outcome.reason);
+    return 'The service accepts the key';
+  };
+}
+
+const webPush: Check = ({ WEB_PUSH_PRIVATE_KEY }) =>
+  Promise.resolve(
+    WEB_PUSH_PRIVATE_KEY ? 'The key is well formed. Only a subscribed browser can try it' : null,
+  );
+
+const checks: Record<string, Check> = {
+  Database: database,
+  Files: files,
+  Mail: mail,
+  APNs: push('ios', /BadDeviceToken/),
+  FCM: push('android', /registration token/i),
+  'Web Push': webPush,
+  Payments: payments,
+};
 
 function reasonOf(error: unknown): string {
   if (!(error instanceof Error)) return String(error);

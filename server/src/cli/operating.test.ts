@@ -4,7 +4,10 @@ import { afterEach, describe, expect, onTestFinished, test, vi } from 'vitest';
 import { cleanUpCommands, resident, signInAt } from '../testing/command';
 import { startMailServer } from '../testing/mail-server';
 import { freePort } from '../testing/ports';
+import { startApnsServer } from '../testing/push/apns-server';
+import { startFcmServer } from '../testing/push/fcm-server';
 import { rowsOf, serveSettings } from '../testing/serving';
+import { startStripe } from '../testing/stripe-server';
 
 vi.setConfig({ testTimeout: 180_000 });
 afterEach(cleanUpCommands);
@@ -67,6 +70,27 @@ describe.runIf(process.env.TEST_CLUSTER_URL)('on PostgreSQL', () => {
     onTestFinished(mail.close);
     expect((await resident(['doctor'], settings).ended).code).toBe(0);
     expect(mail.received).toEqual([]);
+
+    const [apns, fcm, stripe] = await Promise.all([startApnsServer(), startFcmServer(), startStripe()]);
+    onTestFinished(() => Promise.all([apns.close(), fcm.close(), stripe.close()]));
+    const { secretKey, webhookSecret, apiUrl } = stripe.settings;
+    const paying = {
+      STRIPE_SECRET_KEY: secretKey,
+      STRIPE_WEBHOOK_SECRET: webhookSecret,
+      STRIPE_API_URL: apiUrl,
+    };
+    const full = { ...settings, ...apns.settings, ...fcm.settings, ...paying };
+    const verdicts = async (given) =>
+      (await resident(['doctor'], given).ended).stdout.match(/^(ok|off|FAILED)/gm).slice(3);
+    expect(await verdicts(full)).toEqual(['ok', 'ok', 'off', 'ok']);
+    const FCM_SERVICE_ACCOUNT = full.FCM_SERVICE_ACCOUNT.replace('push@', 'other@');
+    const wrong = {
+      ...full,
+      APNS_TEAM_ID: 'WRONG12345',
+      FCM_SERVICE_ACCOUNT,
+      STRIPE_SECRET_KEY: 'sk_test_old',
+    };
+    expect(await verdicts(wrong)).toEqual(['FAILED', 'FAILED', 'off', 'FAILED']);
 
     await rowsOf(settings, "create table kysely_migration as select '999-tomorrow' as name");
     const { code, stderr } = await resident(['serve'], settings).ended;

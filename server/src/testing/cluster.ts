@@ -1,13 +1,16 @@
-import { execFileSync } from 'node:child_process';
+import { execFile, execFileSync } from 'node:child_process';
 import { chownSync, existsSync, mkdtempSync, readdirSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { delimiter, join } from 'node:path';
+import { promisify } from 'node:util';
 import { OperatorError } from '../core/operator-error';
 import { freePort } from './ports';
 
 export interface Cluster {
   url: string;
   folder: string;
+  /** Ends it with no checkpoint, and starts it again. */
+  crash: () => Promise<void>;
   stop: () => void;
 }
 
@@ -50,6 +53,18 @@ export async function startCluster(settings: string[] = []): Promise<Cluster> {
   return {
     url: `postgres://resident@127.0.0.1:${port}/postgres`,
     folder,
+    async crash() {
+      const restart = [
+        'restart',
+        '-D',
+        folder,
+        '--wait',
+        '--mode=immediate',
+        '-l',
+        join(folder, 'server.log'),
+      ];
+      await promisify(execFile)(join(bin, 'pg_ctl'), restart, { ...nobody, cwd: folder });
+    },
     stop() {
       run('pg_ctl', 'stop', '--wait', '--mode=immediate');
       rmSync(folder, { recursive: true });

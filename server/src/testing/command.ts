@@ -19,6 +19,7 @@ interface Outcome {
 interface Running {
   /** The address that it printed. Rejects if it ends first. */
   ready: () => Promise<string>;
+  pid: number | undefined;
   ended: Promise<Outcome>;
   stop: (signal?: NodeJS.Signals) => Promise<Outcome>;
 }
@@ -34,6 +35,7 @@ export function newFolder(): string {
 }
 
 const fromSource = [process.execPath, '--import', 'tsx', main];
+export const built = [process.execPath, join(import.meta.dirname, '../../../dist/resident.js')];
 
 /** Starts the real command with these settings and none from the test's own environment. */
 export function resident(args: string[], settings: Settings = {}, launcher = fromSource): Running {
@@ -52,6 +54,7 @@ export function resident(args: string[], settings: Settings = {}, launcher = fro
   const ended = once(child, 'close').then(() => ({ code: child.exitCode, ...output }));
   const running: Running = {
     ready: () => Promise.race([address, ended.then(({ stderr }) => assert.fail(`It ended: ${stderr}`))]),
+    pid: child.pid,
     ended,
     stop(signal = 'SIGTERM') {
       child.kill(signal);

@@ -115,6 +115,8 @@ export function openPostgres(connectionString: string, log: Logger): Database {
     ...shared,
     statement_timeout: limits.databaseMs,
     query_timeout: limits.databaseMs + 250,
+    // A process that is cut off in a transaction must not keep its locks.
+    idle_in_transaction_session_timeout: 60_000,
   };
   // Planning a read costs more than running it, and JIT more than both. The default page cost is that of
   // a spinning disk, for which the planner would rather scan every building than look up one's rows.
@@ -128,7 +130,10 @@ export function openPostgres(connectionString: string, log: Logger): Database {
     pool,
     patientPool,
     listen: (channel, listener) =>
-      keepListening(impatient, channel, listener, { signal: closing.signal, log }),
+      keepListening({ ...impatient, application_name: 'resident-listener' }, channel, listener, {
+        signal: closing.signal,
+        log,
+      }),
     async close() {
       closing.abort();
       await Promise.all([pool.end(), patientPool.end()]);

@@ -1,7 +1,7 @@
 import { createECDH } from 'node:crypto';
 import { HOUR } from '@resident/domain/core/calendar';
 import { isWebPushAddress } from '@resident/domain/core/push';
-import webPush from 'web-push';
+import { encrypt, getVapidHeaders } from 'web-push';
 import type { Push, PushTransport } from './sender';
 import { answerWithinMs, fitted, heldForSeconds, retryAfterMs } from './wire';
 
@@ -22,9 +22,7 @@ export function publicKeyOf(privateKey: string): string {
 function encrypted({ keys, payload, collapseId }: Push): Uint8Array<ArrayBuffer> | undefined {
   const plain = fitted(payload, 3993, (fits) => ({ ...fits, tag: collapseId }));
   try {
-    return new Uint8Array(
-      webPush.encrypt(keys?.p256dh ?? '', keys?.auth ?? '', plain, 'aes128gcm').cipherText,
-    );
+    return new Uint8Array(encrypt(keys?.p256dh ?? '', keys?.auth ?? '', plain, 'aes128gcm').cipherText);
   } catch {
     return undefined;
   }
@@ -47,7 +45,7 @@ export function webPushTransport(
     }
     const header =
       signed.get(origin) ??
-      webPush.getVapidHeaders(origin, contact, publicKey, privateKey, 'aes128gcm').Authorization;
+      getVapidHeaders(origin, contact, publicKey, privateKey, 'aes128gcm').Authorization;
     signed.set(origin, header);
     return header;
   }

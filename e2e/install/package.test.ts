@@ -6,13 +6,13 @@ import { promisify } from 'node:util';
 import { accountsApi } from '@resident/domain/features/accounts/contract';
 import { filesApi } from '@resident/domain/core/files';
 import { afterAll, afterEach, beforeAll, describe, expect, onTestFinished, test } from 'vitest';
-import { cleanUpCommands, resident, signInAt } from '../../src/testing/command';
-import { jpeg } from '../../src/testing/images';
-import { startMailServer } from '../../src/testing/mail-server';
-import { condaProgram } from '../../src/testing/programs';
-import { serveSettings } from '../../src/testing/serving';
+import { cleanUpCommands, resident, signInAt } from '@resident/server/testing/command';
+import { jpeg } from '@resident/server/testing/images';
+import { startMailServer } from '@resident/server/testing/mail-server';
+import { condaProgram } from '@resident/server/testing/programs';
+import { serveSettings } from '@resident/server/testing/serving';
 
-const checkout = join(import.meta.dirname, '../../..');
+const checkout = join(import.meta.dirname, '../..');
 const outside = mkdtempSync(join(tmpdir(), 'resident-install-'));
 // As in an operator's shell: nothing of the npm script that runs this suite, but its registry.
 const env = Object.fromEntries(

@@ -4,13 +4,13 @@ import { join } from 'node:path';
 import { livePath } from '@resident/domain/core/live';
 import { afterEach, expect, onTestFinished, test } from 'vitest';
 import { WebSocket } from 'ws';
-import { readSettings, serveSettings as definition } from '../../src/core/config';
-import { cleanUpCommands, newFolder, resident } from '../../src/testing/command';
-import { freePort } from '../../src/testing/ports';
-import { condaProgram, debianProgram } from '../../src/testing/programs';
-import { serveSettings } from '../../src/testing/serving';
+import { readSettings, serveSettings as definition } from '@resident/server/core/config';
+import { cleanUpCommands, newFolder, resident } from '@resident/server/testing/command';
+import { freePort } from '@resident/server/testing/ports';
+import { condaProgram, debianProgram } from '@resident/server/testing/programs';
+import { serveSettings } from '@resident/server/testing/serving';
 
-const deploy = join(import.meta.dirname, '../../../deploy');
+const deploy = join(import.meta.dirname, '../../deploy');
 afterEach(cleanUpCommands);
 
 function compose(fill) {

@@ -1,13 +1,13 @@
 import { filesApi } from '@resident/domain/core/files';
 import { afterEach, beforeAll, expect, onTestFinished, test } from 'vitest';
-import { s3Store } from '../../src/core/files/s3-store';
-import { formWith } from '../../src/testing/client';
-import { cleanUpCommands, resident } from '../../src/testing/command';
-import { jpeg } from '../../src/testing/images';
-import { addBuilding } from '../../src/testing/people';
-import { startS3 } from '../../src/testing/s3-server';
-import { serveSettings } from '../../src/testing/serving';
-import { startWorld } from '../../src/testing/world';
+import { s3Store } from '@resident/server/core/files/s3-store';
+import { formWith } from '@resident/server/testing/client';
+import { cleanUpCommands, resident } from '@resident/server/testing/command';
+import { jpeg } from '@resident/server/testing/images';
+import { addBuilding } from '@resident/server/testing/people';
+import { startS3 } from '@resident/server/testing/s3-server';
+import { serveSettings } from '@resident/server/testing/serving';
+import { startWorld } from '@resident/server/testing/world';
 
 let s3;
 beforeAll(async () => {

@@ -4,16 +4,16 @@ import { delimiter, join } from 'node:path';
 import { filesApi } from '@resident/domain/core/files';
 import { maintenanceApi } from '@resident/domain/features/maintenance/contract';
 import { afterEach, expect, test } from 'vitest';
-import { Client } from '../../src/testing/client';
-import { postgresPrograms } from '../../src/testing/cluster';
-import { cleanUpCommands, newFolder, resident, signInAt } from '../../src/testing/command';
-import { rowsOf, serveSettings } from '../../src/testing/serving';
+import { Client } from '@resident/server/testing/client';
+import { postgresPrograms } from '@resident/server/testing/cluster';
+import { cleanUpCommands, newFolder, resident, signInAt } from '@resident/server/testing/command';
+import { rowsOf, serveSettings } from '@resident/server/testing/serving';
 
 afterEach(cleanUpCommands);
 
 /** Runs the commands that the guide gives under a heading. */
 function followGuide(heading, cwd, settings) {
-  const guide = readFileSync(join(import.meta.dirname, '../../../docs/deploying.md'), 'utf8');
+  const guide = readFileSync(join(import.meta.dirname, '../../docs/deploying.md'), 'utf8');
   const [, commands] = /```sh\n(.+?)```/s.exec(guide.slice(guide.indexOf(`\n${heading}\n`)));
   const PATH = postgresPrograms() + delimiter + process.env.PATH;
   execFileSync('sh', ['-ec', commands], { cwd, env: { PATH, ...settings } });

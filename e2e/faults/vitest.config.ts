@@ -2,10 +2,10 @@ import { defineConfig } from 'vitest/config';
 
 export default defineConfig({
   test: {
-    include: ['server/suites/install/*.test.ts'],
+    include: ['e2e/faults/*.test.ts'],
     globalSetup: 'server/src/testing/setup-postgres.ts',
-    testTimeout: 600_000,
+    testTimeout: 900_000,
     hookTimeout: 900_000,
-    expect: { poll: { timeout: 30_000 } },
+    expect: { poll: { timeout: 60_000, interval: 250 } },
   },
 });
