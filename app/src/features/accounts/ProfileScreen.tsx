@@ -16,6 +16,7 @@ import { t } from '../../ui/translate';
 import { TextField } from '../../ui/TextField';
 import { toast } from '../../ui/toast';
 import { Toggle } from '../../ui/Toggle';
+import { BlockedPeople } from '../community/surface';
 import { NotificationSettingsLink } from '../notifications/surface';
 
 export function ProfileScreen({ navigation }: ScreenProps<'Profile'>): ReactNode {
@@ -47,6 +48,7 @@ export function ProfileScreen({ navigation }: ScreenProps<'Profile'>): ReactNode
         </Stack>
       </Card>
       <NotificationSettingsLink />
+      <BlockedPeople />
       <Text variant="muted">{t('accounts.signedInAs', { email })}</Text>
       <Button kind="secondary" label={t('accounts.signOut')} onPress={() => void signOut()} />
       <ActionButton
