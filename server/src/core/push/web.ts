@@ -1,8 +1,8 @@
-import { createECDH } from 'node:crypto';
+import { createECDH, ECDH } from 'node:crypto';
 import { HOUR } from '@resident/domain/core/calendar';
 import { isWebPushAddress } from '@resident/domain/core/push';
 import { encrypt, getVapidHeaders } from 'web-push';
-import type { Push, PushTransport } from './sender';
+import type { PushTransport } from './sender';
 import { answerWithinMs, fitted, heldForSeconds, retryAfterMs } from './wire';
 
 export interface WebPushAccount {
@@ -18,13 +18,12 @@ export function publicKeyOf(privateKey: string): string {
   return pair.getPublicKey('base64url');
 }
 
-/** Undefined if the browser's keys cannot be used. */
-function encrypted({ keys, payload, collapseId }: Push): Uint8Array<ArrayBuffer> | undefined {
-  const plain = fitted(payload, 3993, (fits) => ({ ...fits, tag: collapseId }));
+function isPublicKey(key: string): boolean {
   try {
-    return new Uint8Array(encrypt(keys?.p256dh ?? '', keys?.auth ?? '', plain, 'aes128gcm').cipherText);
+    ECDH.convertKey(key, 'prime256v1', 'base64url');
+    return true;
   } catch {
-    return undefined;
+    return false;
   }
 }
 
@@ -51,8 +50,10 @@ export function webPushTransport(
   }
 
   return async (push) => {
-    const body = isAllowed(push.token) && encrypted(push);
-    if (!body) return { result: 'gone' };
+    const { keys } = push;
+    if (!isAllowed(push.token) || !keys || !isPublicKey(keys.p256dh)) return { result: 'gone' };
+    const plain = fitted(push.payload, 3993, (fits) => ({ ...fits, tag: push.collapseId }));
+    const body = new Uint8Array(encrypt(keys.p256dh, keys.auth, plain, 'aes128gcm').cipherText);
     const now = clock();
     const response = await fetch(push.token, {
       method: 'POST',
