@@ -17,6 +17,7 @@ import { Section } from '../../ui/Section';
 import { t } from '../../ui/translate';
 import { BookingRow } from '../amenities/surface';
 import { RequestRow } from '../maintenance/surface';
+import { InboxBell, PushInvitation } from '../notifications/surface';
 import { MoveInCard } from '../move-in/surface';
 import { WaitingPackagesRow } from '../packages/surface';
 import { NextRentCard } from '../rent/surface';
@@ -36,8 +37,10 @@ export function HomeScreen(): ReactNode {
     <Screen
       title={t(`home.greeting.${partOfDay(timezone, useNow())}`, { name })}
       eyebrow={placeName(membership) + (isSample ? ` · ${t('portfolio.sample')}` : '')}
+      actions={<InboxBell />}
       onRefresh={home.refetch}
     >
+      <PushInvitation />
       <QueryView query={home}>
         {({ rent, moveIn, packages, requests, nextBooking }) => (
           <>
