@@ -18,6 +18,7 @@ import { toast } from '../../ui/toast';
 import { Toggle } from '../../ui/Toggle';
 import { BlockedPeople } from '../community/surface';
 import { NotificationSettingsLink } from '../notifications/surface';
+import { OwnData } from './OwnData';
 
 export function ProfileScreen({ navigation }: ScreenProps<'Profile'>): ReactNode {
   const { name = '', email = '', phone, phoneVisible = false } = useMe().data ?? {};
@@ -49,6 +50,7 @@ export function ProfileScreen({ navigation }: ScreenProps<'Profile'>): ReactNode
       </Card>
       <NotificationSettingsLink />
       <BlockedPeople />
+      <OwnData />
       <Text variant="muted">{t('accounts.signedInAs', { email })}</Text>
       <Button kind="secondary" label={t('accounts.signOut')} onPress={() => void signOut()} />
       <ActionButton

@@ -4,6 +4,12 @@ import { API, endpoint } from '../../core/endpoint';
 import { clearable, done, email, id, line, phone, says } from '../../core/fields';
 import { roles } from '../../core/roles';
 import { building } from '../portfolio/contract';
+import { codeDigits } from './rules';
+
+const code = z
+  .string()
+  .overwrite(normaliseCode)
+  .regex(new RegExp(`^(\\d{${codeDigits.usual}}|\\d{${codeDigits.long}})$`), says('accounts.codeFormat'));
 
 const tokens = z.object({
   accessToken: z.string(),
@@ -56,13 +62,7 @@ export const accountsApi = {
     method: 'POST',
     path: `${API}/auth/session`,
     access: 'public',
-    body: z.object({
-      email,
-      code: z
-        .string()
-        .overwrite(normaliseCode)
-        .regex(/^\d{6}$/, says('accounts.codeFormat')),
-    }),
+    body: z.object({ email, code }),
     output: tokens,
   }),
   refresh: endpoint({
@@ -97,5 +97,46 @@ export const accountsApi = {
     body: z.object({ name: line(1, 80), phone: clearable(phone), phoneVisible: z.boolean().optional() }),
     output: done,
     topics: ['me'],
+  }),
+  requestEmailChange: endpoint({
+    summary: 'Email a code to the address that one wants to change to',
+    method: 'POST',
+    path: `${API}/me/email/code`,
+    access: 'user',
+    body: z.object({ email }),
+    output: done,
+  }),
+  changeEmail: endpoint({
+    summary: 'Change to the address that got this code. The old address is told.',
+    method: 'POST',
+    path: `${API}/me/email`,
+    access: 'user',
+    body: z.object({ email, code }),
+    output: done,
+    topics: ['me'],
+  }),
+  downloadData: endpoint({
+    summary: "One's own data from every feature, as a JSON file",
+    method: 'GET',
+    path: `${API}/me/data`,
+    access: 'user',
+    output: 'file',
+  }),
+  requestDeletion: endpoint({
+    summary:
+      'Email a code that deletes an account. The answer is the same whether or not the address has one.',
+    method: 'POST',
+    path: `${API}/auth/deletion/code`,
+    access: 'public',
+    body: z.object({ email }),
+    output: done,
+  }),
+  deleteAccount: endpoint({
+    summary: "Delete the account whose address got this code. The operator's records stay.",
+    method: 'POST',
+    path: `${API}/auth/deletion`,
+    access: 'public',
+    body: z.object({ email, code }),
+    output: done,
   }),
 };

@@ -1,4 +1,4 @@
-import { DAY, MINUTE } from '../../core/calendar';
+import { DAY, HOUR, MINUTE } from '../../core/calendar';
 import type { AttemptLimit } from '../../core/codes';
 
 export const lifetimes = {
@@ -7,12 +7,19 @@ export const lifetimes = {
   session: 180 * DAY,
 };
 
+export const codeDigits = { usual: 6, long: 16 };
+
 export const signInLimits = {
   codesPerEmail: { name: 'sign-in-codes', most: 5, windowMs: 15 * MINUTE },
   guessesPerEmail: { name: 'sign-in-guesses', most: 5, windowMs: 15 * MINUTE },
   dailyGuessesPerEmail: { name: 'sign-in-guesses-daily', most: 20, windowMs: DAY },
   // A whole building may share one address: 300 people, with room for typing mistakes.
   callsPerAddress: { name: 'sign-in-calls', most: 2000, windowMs: 10 * MINUTE },
+} satisfies Record<string, AttemptLimit>;
+
+export const ownDataLimits = {
+  emailChanges: { name: 'email-changes', most: 10, windowMs: HOUR },
+  downloads: { name: 'data-downloads', most: 10, windowMs: HOUR },
 } satisfies Record<string, AttemptLimit>;
 
 /** A session's refresh tokens are numbered. `parent` is the one that was exchanged for the current one. */

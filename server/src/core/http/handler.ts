@@ -8,7 +8,7 @@ import type { Caller } from '../access/tokens';
 import { type Db, queryOnce } from '../database/database';
 import type { Services } from '../services';
 import { inTransaction, type Work } from '../work';
-import { once } from './idempotency';
+import { idempotencyKeyOf, once } from './idempotency';
 
 /** A request whose token and input have been checked, but not yet its access. */
 export interface Call<E extends Endpoint = Endpoint> {
@@ -109,6 +109,8 @@ interface Checked<E extends Endpoint> extends Call<E>, Acting<ActorOf<E>> {
  */
 export function checked<E extends Guarded>(endpoint: E, run: (context: Checked<E>) => Answer<E>): Handler {
   return guarded(endpoint, (call, claim) => {
+    // A bad key is refused before anything is counted or sent.
+    idempotencyKeyOf(call.request);
     const ask = askingPool(call.services, claim);
     return resolveActor(ask, claim).then((actor) =>
       run({

@@ -10,6 +10,11 @@ import { uploadDigest } from './upload';
 
 const header = z.object({ 'Idempotency-Key': line(1, 200) });
 
+export function idempotencyKeyOf(request: FastifyRequest): string | undefined {
+  const given = request.headers['idempotency-key'];
+  return given === undefined ? undefined : validate(header, { 'Idempotency-Key': given })['Idempotency-Key'];
+}
+
 /** Runs a write once for each `Idempotency-Key`; a repeat gets the first answer. */
 export async function once<Answer>(
   { db, now }: Work,
@@ -17,9 +22,8 @@ export async function once<Answer>(
   { request, body }: { request: FastifyRequest; body: unknown },
   run: () => Promise<Answer>,
 ): Promise<Answer> {
-  const given = request.headers['idempotency-key'];
-  if (given === undefined) return run();
-  const key = validate(header, { 'Idempotency-Key': given })['Idempotency-Key'];
+  const key = idempotencyKeyOf(request);
+  if (key === undefined) return run();
   const content = [request.method, request.url, body ?? uploadDigest(request)];
   const fingerprint = hash('sha256', JSON.stringify(content), 'base64url');
 

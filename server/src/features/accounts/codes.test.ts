@@ -99,13 +99,28 @@ test('patient guessing stops at twenty tries a day', async () => {
   const email = newEmail();
   const answers = [];
   for (let round = 0; round < 6; round++) {
-    const code = await mailedCode(world, email);
-    answers.push(...(await atOnce(5, (index) => tryCode(email, wrong(code, index)))));
+    answers.push(...(await atOnce(5, () => tryCode(email, '000000'))));
     world.travel(16 * MINUTE);
   }
   expect(tally(answers)).toEqual({ 401: 20, 429: 10 });
   world.travel(DAY);
   await signIn(world, email);
+});
+
+test("a stranger's guesses do not keep the owner out, who gets a code too long to guess", async () => {
+  const email = newEmail();
+  for (let round = 0; round < 4; round++) {
+    await atOnce(5, () => tryCode(email, '000000'));
+    world.travel(16 * MINUTE);
+  }
+  expect((await anonymous.refused(api.signIn, { body: { email, code: '000000' } })).code).toBe(
+    'needs_long_code',
+  );
+  await anonymous.call(api.requestCode, { body: { email } });
+  const code = world.outbox.mail.at(-1)!.text.match(/\d{4}( \d{4}){3}/)![0];
+  await atOnce(10, () => tryCode(email, '000000'));
+  expect(tally(await atOnce(10, () => tryCode(email, '0'.repeat(16))))).toEqual({ 401: 10 });
+  expect((await tryCode(email, code)).status).toBe(200);
 });
 
 test('forty guesses at once get five verdicts', async () => {

@@ -1,4 +1,3 @@
-import { Refusal } from '@resident/domain/core/refusal';
 import { accountsApi } from '@resident/domain/features/accounts/contract';
 import { signInLimits } from '@resident/domain/features/accounts/rules';
 import { spendAttempt } from '../../core/access/attempts';
@@ -6,7 +5,7 @@ import { signedOut } from '../../core/access/tokens';
 import { type Handler, open, quickRead, write } from '../../core/http/handler';
 import { inTransaction } from '../../core/work';
 import { announcePerson } from '../portfolio/surface';
-import { consumeCode, mailCode, spendGuess } from './codes';
+import { consumeCode, type Errand, mailCode, spendGuess } from './codes';
 import { clearCookie, deliverTokens, isBrowser, readCookie } from './cookie';
 import { me } from './queries';
 import { endSessions, refreshSession, startSession } from './sessions';
@@ -19,7 +18,7 @@ export const handlers: Handler[] = [
 
   open(accountsApi.requestCode, async ({ body: { email }, services, request, now, t }) => {
     await spendAttempt(services.db, signInLimits.callsPerAddress, request.ip, now);
-    await mailCode(services, t, email, now);
+    await mailCode(services, t, { to: 'signIn', email }, now);
     return { ok: true };
   }),
 
@@ -28,11 +27,10 @@ export const handlers: Handler[] = [
     // Refuses another site before the code is used up.
     isBrowser(call);
     await spendAttempt(services.db, signInLimits.callsPerAddress, request.ip, now);
-    await spendGuess(services, body.email, now);
+    const errand: Errand = { to: 'signIn', email: body.email };
+    await spendGuess(services, errand, body.code, now);
     const tokens = await inTransaction(services, async (work) => {
-      if (!(await consumeCode(work, body.email, body.code))) {
-        throw new Refusal(401, 'accounts.errors.wrong_code', { field: 'code' });
-      }
+      await consumeCode(work, errand, body.code);
       return startSession(work, await ensureUser(work, body.email));
     });
     return deliverTokens(call, tokens);

@@ -13,10 +13,14 @@ export function openRequestsCard(eb: Scope): RawBuilder<RequestSummary[]> {
   );
 }
 
-/** `by` is an admin, who appears on each timeline as the building's manager. */
+/** `by` is the assignee, or an admin, who appears on each timeline as the building's manager. */
 export async function freeAssignments(
   work: Work,
-  { buildingId, assigneeId, by }: { buildingId: string; assigneeId: string; by: { userId: string } },
+  {
+    buildingId,
+    assigneeId,
+    by,
+  }: { buildingId: string; assigneeId: string; by: 'assignee' | { userId: string } },
 ): Promise<void> {
   const { db, now } = work;
   const freed = await db
@@ -26,10 +30,13 @@ export async function freeAssignments(
     .where(filters.open)
     .returning(['id', 'buildingId', 'tenancyId'])
     .execute();
-  const authorId = db
-    .selectFrom('memberships')
-    .select('id')
-    .where((eb) => eb.and({ buildingId, userId: by.userId, role: 'manager', status: 'active' }));
+  const authorId =
+    by === 'assignee'
+      ? assigneeId
+      : db
+          .selectFrom('memberships')
+          .select('id')
+          .where((eb) => eb.and({ buildingId, userId: by.userId, role: 'manager', status: 'active' }));
   for (const batch of inBatches(freed)) {
     await db
       .insertInto('request_events')

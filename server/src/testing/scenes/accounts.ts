@@ -1,5 +1,5 @@
 import { accountsApi as api } from '@resident/domain/features/accounts/contract';
-import { issueCode } from '../../features/accounts/codes';
+import { type Errand, issueCode } from '../../features/accounts/codes';
 import { addPerson } from '../people';
 import { type FeatureScenes, scene } from '../scene';
 import { everyone, managers, residents, signedIn, staff, type Stage, unique } from '../stage';
@@ -14,6 +14,17 @@ function residentProfile(stage: Stage): { name: string; phone: string } {
   };
 }
 
+async function withCode(
+  { world }: Stage,
+  errand: Errand,
+): Promise<{ body: { email: string; code: string } }> {
+  const code = '271828';
+  await issueCode(world.services, errand, world.now(), code);
+  return { body: { email: errand.email, code } };
+}
+
+const someAddress = (): { body: { email: string } } => ({ body: { email: `${unique()}@example.com` } });
+
 export const accounts: FeatureScenes = {
   async furnish(stage) {
     const { resident, manager } = stage.cast;
@@ -25,20 +36,34 @@ export const accounts: FeatureScenes = {
     scene(api.signInOptions, { allowed: everyone }),
     scene(api.requestCode, {
       allowed: everyone,
-      prepare: () => ({ body: { email: `${unique()}@example.com` } }),
+      prepare: someAddress,
     }),
     scene(api.signIn, {
       allowed: everyone,
-      async prepare({ world }) {
-        const email = `${unique()}@example.com`;
-        return { body: { email, code: await issueCode(world.services, email, world.now()) } };
-      },
+      prepare: (stage) => withCode(stage, { to: 'signIn', ...someAddress().body }),
     }),
     scene(api.refresh, {
       allowed: everyone,
       prepare: async ({ world }) => ({ body: { refreshToken: (await addPerson(world)).refreshToken } }),
     }),
     scene(api.signOut, { allowed: signedIn, prepare: () => ({ body: { everywhere: false } }) }),
+    scene(api.requestEmailChange, { allowed: signedIn, prepare: someAddress }),
+    scene(api.changeEmail, {
+      allowed: signedIn,
+      hints: ['resident', ...staff],
+      // To the address that they have, since other scenes know the cast by it.
+      prepare(stage, caller) {
+        const { userId, email } = stage.cast[caller as (typeof signedIn)[number]];
+        return withCode(stage, { to: 'changeEmail', userId, email });
+      },
+    }),
+    scene(api.downloadData, { allowed: signedIn }),
+    scene(api.requestDeletion, { allowed: everyone, prepare: someAddress }),
+    scene(api.deleteAccount, {
+      allowed: everyone,
+      prepare: async (stage) =>
+        withCode(stage, { to: 'deleteAccount', email: (await addPerson(stage.world)).email }),
+    }),
     scene(api.me, { allowed: signedIn }),
     scene(api.saveProfile, {
       allowed: signedIn,

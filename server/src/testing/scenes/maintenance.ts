@@ -22,7 +22,9 @@ async function photo(stage: Stage, by: Part, knownTo: readonly Part[]): Promise<
 
 /** A request of the household in 4B, with a note that the household must never see. */
 async function reported(stage: Stage, by: Part = 'resident', photoKeys: string[] = []): Promise<Target> {
-  const body = { ...repair, description: stage.marker('repair', involved), photoKeys };
+  // Someone who has left still gets their own words in the download of their data.
+  const description = stage.marker(`repair by ${by}`, [...involved, by]);
+  const body = { ...repair, description, photoKeys };
   const params = { requestId: stage.hide((await stage.cast[by].call(api.create, { body })).id, involved) };
   await stage.cast.manager.call(api.note, { params, body: { text: stage.marker('staff note', repairers) } });
   return { params };
@@ -65,7 +67,10 @@ export const maintenance: FeatureScenes = {
     const { previousTenant, manager } = stage.cast;
     await reported(stage, 'removedMember');
     await resolved(stage);
-    const before = { ...repair, description: stage.marker('repair of the previous tenant', repairers) };
+    const before = {
+      ...repair,
+      description: stage.marker('repair of the previous tenant', [...repairers, 'previousTenant']),
+    };
     stage.hide((await previousTenant.call(api.create, { body: before })).id, repairers);
     const common = { ...repair, description: stage.marker('repair in a common area', repairers) };
     stage.hide((await manager.call(api.create, { body: common })).id, repairers);

@@ -1,0 +1,59 @@
+import { Refusal } from '@resident/domain/core/refusal';
+import { translator } from '@resident/domain/core/text';
+import { discardFiles } from '../../core/files/discard';
+import { tellFeatures } from '../../core/lifecycle';
+import { sendMail } from '../../core/mail/mailer';
+import type { Work } from '../../core/work';
+import { endSessions } from './sessions';
+
+async function discardUnusedUploads(work: Work, userId: string): Promise<void> {
+  const unused = await work.db
+    .selectFrom('files as f')
+    .innerJoin('memberships as m', 'm.id', 'f.uploaderId')
+    .select('f.key')
+    .where('m.userId', '=', userId)
+    .where('f.ownerId', 'is', null)
+    .execute();
+  await discardFiles(
+    work,
+    unused.map(({ key }) => key),
+  );
+}
+
+/** The features go first, while the name is still there for the records that keep it. */
+export async function deleteAccount(work: Work, email: string): Promise<void> {
+  const { db } = work;
+  const user = await db
+    .selectFrom('users')
+    .select(['id', 'language'])
+    .where('email', '=', email)
+    .forNoKeyUpdate()
+    .executeTakeFirst();
+  if (!user) throw new Refusal(404, 'accounts.errors.no_account');
+  const userId = user.id;
+  const t = translator(user.language);
+
+  await tellFeatures(work, 'accountDeleted', { userId });
+  await discardUnusedUploads(work, userId);
+  await endSessions(work, { userId });
+  // They hold copies of answers.
+  await db.deleteFrom('idempotency_keys').where('userId', '=', userId).execute();
+  await db
+    .updateTable('users')
+    .set({
+      // Without an @, nobody can ever sign in as it.
+      email: `deleted-${userId}`,
+      name: t('accounts.deletedName'),
+      phone: null,
+      phoneVisible: false,
+      isAdmin: false,
+    })
+    .where('id', '=', userId)
+    .execute();
+  await work.audit({ by: { userId }, buildingId: null, action: 'account.deleted', subjectId: userId });
+  await work.enqueue(sendMail, {
+    to: email,
+    subject: t('accounts.mail.deleted.subject'),
+    text: t('accounts.mail.deleted.text'),
+  });
+}
