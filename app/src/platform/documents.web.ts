@@ -1,9 +1,10 @@
 let lent: string | undefined;
 
 /** Lets go of the file that was last handed to the browser. */
-export async function forgetDocuments(): Promise<void> {
+export function forgetDocuments(): Promise<void> {
   if (lent !== undefined) URL.revokeObjectURL(lent);
   lent = undefined;
+  return Promise.resolve();
 }
 
 export async function saveFile(content: Blob, name: string): Promise<void> {

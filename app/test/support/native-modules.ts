@@ -5,7 +5,10 @@ import 'react-native-gesture-handler/jestSetup';
 
 configure({ asyncUtilTimeout: 30_000 });
 
-jest.mock('../../app.json', () => ({ serverUrl: process.env.TEST_SERVER_URL }));
+jest.mock('../../app.json', () => ({
+  ...jest.requireActual<object>('../../app.json'),
+  serverUrl: process.env.TEST_SERVER_URL,
+}));
 
 jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
 jest.mock('react-native-reanimated', () => jest.requireActual('react-native-reanimated/mock'));
