@@ -106,7 +106,13 @@ export async function startLoad(site, { building, manager, residents, amenity, t
         const body = { tenancyId, description: mark, amountCents: 150_000, dueDate: dayAhead(building, 10) };
         const params = { chargeId: (await call(manager, rentApi.create, { body })).id };
         acknowledged.charges.push(mark);
-        const cheque = { method: 'cheque', amountCents: 50_000, paidOn: dayAhead(building, 0), note: mark };
+        const cheque = {
+          method: 'cheque',
+          payerName: resident.name,
+          amountCents: 50_000,
+          paidOn: dayAhead(building, 0),
+          note: mark,
+        };
         await call(manager, rentApi.record, { params, body: cheque });
         acknowledged.cheques.push(mark);
         const { url } = await call(resident, rentApi.pay, { params });

@@ -135,6 +135,10 @@ export async function pay(paying: Paying<{ url: string }>, chargeId: string): Pr
   try {
     ({ url } = await paying.write(async (work) => ({ url: await choosePage(work, chargeId, fresh) })));
     return { url };
+  } catch (error) {
+    // The commit may have gone through, and a repeat of this call is then given this page.
+    if (error instanceof DatabaseUnavailable) url = fresh?.url;
+    throw error;
   } finally {
     // Left alone it would expire within the hour, so a failure here does no harm.
     if (fresh && fresh.url !== url)
