@@ -73,8 +73,10 @@ export function parseMoney(typed: string, { currency, locale }: Coinage): number
       : centsOf(digits, rest, currency);
   }
   const [before = '', after = '', ...more] = units.split(mark);
-  const couldBeDecimal =
-    fraction === undefined && more.length === 0 && (1.5).toLocaleString(locale).includes(mark);
-  if (couldBeDecimal) return decimalsOf(currency) === 3 ? centsOf(before, after, currency) : null;
+  if (fraction === undefined && more.length === 0) {
+    const localDecimal = (1.5).toLocaleString(locale).includes(mark);
+    if (decimalsOf(currency) === 3 && (localDecimal || mark === '.')) return centsOf(before, after, currency);
+    if (localDecimal) return null;
+  }
   return centsOf(units.replace(/\D/g, ''), fraction ?? '', currency);
 }

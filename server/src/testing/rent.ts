@@ -41,6 +41,7 @@ export interface Bill {
   manager: Member;
   resident: Resident;
   params: { chargeId: string };
+  household: { tenancyId: string };
   today: string;
   show: () => Promise<ChargeDetail>;
   /** Taps Pay, and gives the page's address. */
@@ -78,6 +79,7 @@ export async function addBill(
     manager,
     resident,
     params,
+    household: { tenancyId: resident.tenancyId },
     today,
     show: () => manager.call(rentApi.get, { params }),
     pay: async (as = resident) => (await as.call(rentApi.pay, { params })).url,

@@ -63,7 +63,7 @@ describe('The ledger', () => {
   });
 
   test('a reversal, a credit and a void are added, audited, and can never be rewritten', async () => {
-    const { manager, resident, params } = await addBill(world, { dueDate: '2027-01-10' });
+    const { manager, household, params } = await addBill(world, { dueDate: '2027-01-10' });
     const { entries } = await manager.call(api.record, { params, body: cheque });
     expect(await manager.refused(api.void, { params, body: { reason } })).toMatchObject({
       code: 'cannot_void',
@@ -74,7 +74,7 @@ describe('The ledger', () => {
     await manager.call(api.void, { params, body: { reason } });
 
     const lines = await allPages((cursor) =>
-      manager.call(api.lines, { params: resident, query: { cursor, limit: 2 } }),
+      manager.call(api.lines, { params: household, query: { cursor, limit: 2 } }),
     );
     expect(
       lines
@@ -99,7 +99,7 @@ describe('The ledger', () => {
   });
 
   test("a receipt keeps text as text, the payer's name after their account is emptied, and shows a reversal", async () => {
-    const { manager, resident, params } = await addBill(world);
+    const { manager, resident, household, params } = await addBill(world);
     const { entries } = await manager.call(api.record, { params, body: { ...cheque, note: '<b>204</b>' } });
     const target = { params: { entryId: entries[0]?.id } };
     await manager.call(api.reverse, { ...target, body: { reason } });
@@ -108,7 +108,7 @@ describe('The ledger', () => {
     expect(page).toMatch(
       /4B.*Maya Chen.*&#60;b&#62;204.*Paid by cheque, Jan 15, 2027.*\$500\.00.*Payment reversed.*-\$500\.00/s,
     );
-    expect((await manager.call(api.ledger, { params: resident })).names).toEqual(['Maya Chen']);
+    expect((await manager.call(api.ledger, { params: household })).names).toEqual(['Maya Chen']);
   });
 
   test('with no provider Pay is off, and the currency is fixed once there are charges', async () => {
@@ -142,7 +142,7 @@ describe('The nightly job', () => {
   async function monthly(firstDueDate: string) {
     const bill = await addBill(world);
     const start = {
-      params: bill.resident,
+      params: bill.household,
       body: { description: 'Parking', amountCents: 7500, firstDueDate },
     };
     const { id: scheduleId } = await bill.manager.call(api.startSchedule, start);
@@ -184,9 +184,9 @@ describe('The nightly job', () => {
 
   test('a move-out stops the schedule, charges what was due and voids what was issued ahead', async () => {
     const [early, late] = [await monthly('2027-01-01'), await monthly('2027-01-01')];
-    await early.manager.call(portfolioApi.endTenancy, { params: early.resident });
+    await early.manager.call(portfolioApi.endTenancy, { params: early.household });
     world.travel(45 * DAY);
-    await late.manager.call(portfolioApi.endTenancy, { params: late.resident });
+    await late.manager.call(portfolioApi.endTenancy, { params: late.household });
     await sweepAt('2027-06-15T17:00Z');
     expect(await early.issued()).toEqual(['2027-01-01 7500 overdue', '2027-02-01 7500 void']);
     expect((await late.issued()).slice(1)).toEqual(['2027-02-01 7500 overdue', '2027-03-01 7500 overdue']);
@@ -201,7 +201,7 @@ test("arrears by age, the month's collection and the exports agree", async () =>
   await charge(bill, '2026-12-21', 30);
   await charge(bill, '2026-12-20', 31);
   await charge(bill, '2027-01-20', 7);
-  await manager.call(portfolioApi.endTenancy, { params: leaver });
+  await manager.call(portfolioApi.endTenancy, { params: { tenancyId: leaver.tenancyId } });
   await charge(bill, '2026-10-01', 900, { tenancyId: leaver.tenancyId });
 
   const debtors = await allPages((cursor) => manager.call(api.arrears, { query: { cursor, limit: 1 } }));
@@ -239,7 +239,7 @@ test("arrears by age, the month's collection and the exports agree", async () =>
     { Household: "'=Lee", 'Over 90 days': '9.00' },
     { 'Total late': '1000.61' },
   ]);
-  expect(await rows(manager.send(api.exportLedger, { params: bill.resident }))).toContainEqual(
+  expect(await rows(manager.send(api.exportLedger, { params: bill.household }))).toContainEqual(
     expect.objectContaining({ Amount: '-500.00', Balance: '1000.61' }),
   );
 });

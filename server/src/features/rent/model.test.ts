@@ -134,9 +134,9 @@ const moves = {
 } satisfies Record<string, (run: Run, pick: number) => unknown>;
 
 async function expectSound(run: Run) {
-  const { manager, resident, show } = run.bill;
+  const { manager, household, show } = run.bill;
   const charge = await show();
-  const [newest] = (await manager.call(api.lines, { params: resident })).items;
+  const [newest] = (await manager.call(api.lines, { params: household })).items;
   expect(newest?.balanceCents).toBe(charge.openCents - charge.excessCents);
   expect(totalOf(charge.entries)).toBe(charge.paidCents + run.credits);
   expect([...run.pages].filter(is('open')).length).toBeLessThanOrEqual(1);

@@ -119,7 +119,7 @@ describe('Pay', () => {
 
   test('a household that moved out pays its final bill, and sees it confirmed', async () => {
     const bill = await addBill(world, { currency: 'JPY' });
-    await bill.manager.call(portfolioApi.endTenancy, { params: bill.resident });
+    await bill.manager.call(portfolioApi.endTenancy, { params: bill.household });
     const page = await bill.pay();
     const hints = await watchHints(world, bill.resident);
     await deliver(account.pay(page));
@@ -136,7 +136,7 @@ describe('Pay', () => {
       ({ manager, params }) => manager.call(api.credit, { params, body: { ...reason, amountCents: 100 } }),
     ],
     ['a void', ({ manager, params }) => manager.call(api.void, { params, body: reason })],
-    ['a hold', ({ manager, resident }) => manager.call(api.hold, { params: resident, body: reason })],
+    ['a hold', ({ manager, household }) => manager.call(api.hold, { params: household, body: reason })],
   ])('%s closes the open page, even if Stripe is down at first', async (_, change) => {
     const bill = await addBill(world);
     const page = await bill.pay();

@@ -7,8 +7,9 @@ import type { ReactNode } from 'react';
 import { ScrollView } from 'react-native';
 import { DownloadButton } from '../../../core/files/DownloadButton';
 import { useMembership } from '../../../core/membership';
-import type { ScreenProps } from '../../../core/navigation';
+import { type ScreenProps, useOpenPath } from '../../../core/navigation';
 import { useRead } from '../../../core/reads';
+import { Button } from '../../../ui/Button';
 import { Card } from '../../../ui/Card';
 import { Filters } from '../../../ui/Filters';
 import { Notice } from '../../../ui/Notice';
@@ -49,6 +50,7 @@ function ExportButton({ period }: { period: string }): ReactNode {
 /** The list, the month and the chosen household are in the address, so a reload or a shared link keeps them. */
 export function BooksScreen({ route: { params = {} }, navigation }: ScreenProps<'Books'>): ReactNode {
   const { split } = useLayout();
+  const openPath = useOpenPath();
   const { search = '', tenancyId: chosenId } = params;
   const view = views.find((each) => each === params.view) ?? 'ledgers';
   const thisMonth = periodOf(useToday());
@@ -94,7 +96,16 @@ export function BooksScreen({ route: { params = {} }, navigation }: ScreenProps<
       title={t('rent.title')}
       width={split ? 'full' : 'reading'}
       scroll={false}
-      actions={<ExportButton period={period} />}
+      actions={
+        <>
+          <Button
+            kind="secondary"
+            label={t('rent.books.import')}
+            onPress={() => openPath('import?kind=charges')}
+          />
+          <ExportButton period={period} />
+        </>
+      }
       banner={
         <>
           <Figures
