@@ -88,7 +88,7 @@ test('the desk takes a delivery and hands it over with the keyboard alone @desk'
   const page = await openAs(desk);
   const entry = field(page, 'Unit, name or barcode');
 
-  await tabTo(page, page.getByRole('navigation').getByRole('link', { name: /Packages/ }));
+  await tabTo(page, page.getByRole('navigation').getByRole('button', { name: /Packages/ }));
   await page.keyboard.press('Enter');
   await tabTo(page, button(page, 'Log packages'));
   await page.keyboard.press('Enter');

@@ -45,7 +45,7 @@ export function useParcelDraft(start: Pick<Values, 'carrier' | 'location'>): Par
         setValues({ ...values, ...blank });
         return body;
       } catch (error) {
-        setFaults(asApiError(error).fields ?? {});
+        setFaults(asApiError(error).fields);
         return undefined;
       }
     },
