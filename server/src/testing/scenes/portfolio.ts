@@ -23,7 +23,8 @@ async function openInvite(stage: Stage): Promise<{ params: { inviteId: string } 
 export const portfolio: FeatureScenes = {
   async furnish(stage) {
     const { resident, previousTenant } = stage.cast;
-    stage.marker('building', inBuilding, stage.building.name);
+    // Those who were removed find it in the download of their data.
+    stage.marker('building', [...inBuilding, 'removedMember', 'removedManager'], stage.building.name);
     stage.marker('previous tenant', ['previousTenant', ...managers], previousTenant.email);
     stage.hide(resident.tenancyId, ['resident', ...staff]);
     await openInvite(stage);
