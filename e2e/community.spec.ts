@@ -159,6 +159,14 @@ test('a cut socket polls and recovers with nothing missing, and a retried messag
   await expect(log(page).getByText('Only once')).toHaveCount(1);
   expect((await messagesOf(omar, thread)).filter(({ body }) => body === 'Only once')).toHaveLength(1);
 
+  await button(page, /^Options for the message/)
+    .last()
+    .click();
+  await button(page, 'Delete message').click();
+  await inSheet(page, 'Delete message').click();
+  await expect(log(page)).toContainText('Message deleted');
+  await expect(log(page)).not.toContainText('Only once');
+
   await world.db
     .updateTable('buildings')
     .set({ officeHours: 'Weekdays, 9 to 5' })

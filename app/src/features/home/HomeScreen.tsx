@@ -5,12 +5,12 @@ import Phone from 'lucide-react-native/icons/phone';
 import Plus from 'lucide-react-native/icons/plus';
 import Siren from 'lucide-react-native/icons/siren';
 import type { ReactNode } from 'react';
-import { Linking } from 'react-native';
 import { placeName, useMembership, useNow } from '../../core/membership';
 import { useOpenPath } from '../../core/navigation';
 import { QueryView } from '../../core/QueryView';
 import { useMe, useRead } from '../../core/reads';
 import { Card } from '../../ui/Card';
+import { dial } from '../../ui/dial';
 import { Row } from '../../ui/Row';
 import { Screen } from '../../ui/Screen';
 import { Section } from '../../ui/Section';
@@ -22,9 +22,6 @@ import { MoveInCard } from '../move-in/surface';
 import { WaitingPackagesRow } from '../packages/surface';
 import { NextRentCard } from '../rent/surface';
 import { LatestUpdates } from '../updates/surface';
-
-const dial = (phone: string) => (): void =>
-  void Linking.openURL(`tel:${phone.replace(/x|ext/i, ',').replace(/[^\d+,]/g, '')}`);
 
 export function HomeScreen(): ReactNode {
   const open = useOpenPath();
@@ -68,10 +65,18 @@ export function HomeScreen(): ReactNode {
       </QueryView>
       <LatestUpdates posts={home.data?.posts ?? []} />
       {(officePhone ?? emergencyPhone) !== null && (
-        <Section title={t('home.building')}>
+        <Section
+          title={t('home.building')}
+          action={{ label: t('office.title'), onPress: () => open('office') }}
+        >
           <Card padded={false}>
             {officePhone !== null && (
-              <Row icon={Phone} title={t('home.office')} subtitle={officePhone} onPress={dial(officePhone)} />
+              <Row
+                icon={Phone}
+                title={t('home.office')}
+                subtitle={officePhone}
+                onPress={() => dial(officePhone)}
+              />
             )}
             {emergencyPhone !== null && (
               <Row
@@ -79,7 +84,7 @@ export function HomeScreen(): ReactNode {
                 tone="danger"
                 title={t('home.emergency')}
                 subtitle={emergencyPhone}
-                onPress={dial(emergencyPhone)}
+                onPress={() => dial(emergencyPhone)}
               />
             )}
           </Card>

@@ -99,7 +99,11 @@ export function Chat({
             <Transcript
               ref={transcript}
               label={t('community.chat.messages')}
-              items={entriesOf(messages, outbox.unsent, membership.building.timezone)}
+              items={entriesOf(
+                conversation.blockId === null ? messages : messages.filter(own),
+                outbox.unsent,
+                membership.building.timezone,
+              )}
               renderItem={renderEntry}
               top={query.hasNextPage ? earlier : start}
               onNearTop={() => query.hasNextPage && !query.isError && loadEarlier()}
