@@ -16,12 +16,15 @@ import { Row } from '../../ui/Row';
 import { Section } from '../../ui/Section';
 import { toast } from '../../ui/toast';
 import { t } from '../../ui/translate';
+import { useLayout } from '../../ui/useLayout';
 
 function Undo({ past }: { past: PastImport }): ReactNode {
+  const { wide } = useLayout();
   if (past.undoneAt !== null) return <Badge label={t('imports.undone')} tone="neutral" />;
   return (
     <ActionButton
-      iconOnly
+      iconOnly={!wide}
+      kind="secondary"
       icon={Undo2}
       label={t('imports.undo')}
       endpoint={importsApi.undo}

@@ -72,20 +72,20 @@ export function ImportPreviewScreen({ route, navigation }: ScreenProps<'ImportPr
       <QueryView query={query}>
         {(preview) => (
           <>
-            <Card>
+            {(addsAnything(preview.adds) || preview.counts.problems + preview.counts.unanswered === 0) && (<Card>
               <Stack gap={space.xs}>
                 <Text variant="muted">{t('imports.wouldAdd')}</Text>
                 <Text variant="heading">{describeTally(preview.adds, building, t)}</Text>
                 {preview.adds.invites > 0 && <Text variant="muted">{t('imports.noEmailSent')}</Text>}
               </Stack>
-            </Card>
+            </Card>)}
             <Questions preview={preview} options={options} onChange={change} />
-            <Lines key={Math.sign(preview.counts.problems)} preview={preview} />
             <Stack row wrap>
               <ColumnChooser preview={preview} options={options} onChange={change} />
               <Button kind="secondary" icon={FileUp} label={t('imports.chooseAgain')} onPress={another.choose} busy={another.busy} />
             </Stack>
             {another.error !== undefined && <Banner tone="danger" message={another.error} />}
+            <Lines key={Math.sign(preview.counts.problems)} preview={preview} />
           </>
         )}
       </QueryView>

@@ -6,7 +6,7 @@ import { useOnline } from '../../core/online';
 import { Banner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
-import { Choice } from '../../ui/Choice';
+import { Filters } from '../../ui/Filters';
 import { Screen } from '../../ui/Screen';
 import { Stack } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
@@ -21,18 +21,15 @@ export function ImportsScreen({ route, navigation }: ScreenProps<'Imports'>): Re
 
   return (
     <Screen title={t('imports.title')}>
+      <Filters
+        label={t('imports.kindLabel')}
+        options={importKinds.map((value) => ({ value, label: t(`imports.kind.${value}`) }))}
+        value={kind}
+        onChange={(chosen) => navigation.setParams({ kind: chosen })}
+      />
       <Card>
         <Stack>
-          <Choice
-            label={t('imports.kindLabel')}
-            options={importKinds.map((value) => ({
-              value,
-              label: t(`imports.kind.${value}`),
-              hint: t(`imports.intro.${value}`),
-            }))}
-            value={kind}
-            onChange={(chosen) => navigation.setParams({ kind: chosen })}
-          />
+          <Text>{t(`imports.intro.${kind}`)}</Text>
           {error !== undefined && <Banner tone="danger" message={error} />}
           <Button icon={FileUp} label={t('imports.choose')} onPress={choose} busy={busy} disabled={!online} />
           <Text variant="muted">{t(online ? 'imports.formats' : 'connection.offlineAction')}</Text>

@@ -72,7 +72,7 @@ export function amountReader(
       negative && typeof cents === 'number' ? -cents : cents;
     const notAnAmount = new Unreadable('amount', { cell: quoted(cell) });
     if (cell instanceof Date || cell.toString().length > 40) return notAnAmount;
-    if (typeof cell === 'number' || /^\d(\.\d+)?e\+?\d$/i.test(cell)) {
+    if (typeof cell === 'number' || /^\d(\.\d+)?e\+?\d\d?$/i.test(cell)) {
       // Six places keep a real fraction of a cent, and drop the dust that a formula leaves.
       const size = Math.min(Math.abs(Number(cell)), largestAmount + 1);
       return signed(centsIn(size.toFixed(6), 'point', cell), Number(cell) < 0);

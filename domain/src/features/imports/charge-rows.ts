@@ -107,7 +107,7 @@ export function readCharges(table: Table, portfolio: Portfolio, reading: Reading
         building: building.name,
       });
     const next = rows[index + 1];
-    const onlyNamesUnit = next && continues(next, row) && row.cells[columns[0]?.index ?? 0] === '';
+    const onlyNamesUnit = next && continues(next, row) && table.cell(row, 'amount') === '';
     if (lead.vacant) findings.skip(row.line, 'vacant', { unit: quoted(label) });
     if (lead.vacant || (onlyNamesUnit && row === lead && columns.length === 1)) return [];
 

@@ -73,7 +73,12 @@ export function dataRows(table: Table, findUnit: FindUnit, portfolio: Portfolio,
     const own = table.text(row, 'building');
     const place = named.get(own) ?? (own && namesOurs ? own : under);
     if (place !== building.name) return skip(line, 'elsewhere', { building: quoted(place) });
+    // An unquoted 1,500.00 is two cells, and would be charged as 1.00.
+    if (cells.findLastIndex((cell) => cell !== '') >= table.header.written) {
+      findings.report(line, new Unreadable('spilled', { cell: quoted(cells.at(-1) ?? '') }));
+      return [];
+    }
     const isVacant = (['name', 'status'] as const).some((field) => vacant.test(fold(table.cell(row, field))));
-    return [{ line, cells, unit, vacant: isVacant }];
+    return [{ ...row, unit, vacant: isVacant }];
   });
 }

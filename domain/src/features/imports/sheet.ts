@@ -10,6 +10,8 @@ export interface SheetRow {
   /** As a spreadsheet numbers it. */
   line: number;
   cells: Cell[];
+  /** How many cells it has in the file, the empty ones at its end too. */
+  written: number;
 }
 
 export interface Sheet {

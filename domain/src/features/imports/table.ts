@@ -1,5 +1,5 @@
 import type { Translate } from '../../core/text';
-import { columnsNamed, type Field, fieldsOf, isUsualHeading } from './columns';
+import { columnsNamed, type Field, fieldsOf, isRentHeading, isUsualHeading } from './columns';
 import type { ImportOptions } from './contract';
 import { type Findings, Unreadable } from './findings';
 import { type Cell, fold, mostRows, quoted, type Sheet, type SheetRow, textOf, tooManyRows } from './sheet';
@@ -48,7 +48,7 @@ export class Table {
 export function findHeader(rows: SheetRow[]): { index: number; known: number; score: number } {
   const candidates = rows.slice(0, mostTitleRows).map(({ cells }, index) => {
     const known = new Set(cells.filter(isUsualHeading)).size;
-    const width = cells.filter((cell) => cell !== '').length;
+    const width = cells.filter((cell) => fold(cell) !== '').length;
     return { index, known, score: (known > 1 ? known * 1000 : 0) + width };
   });
   const none = { index: 0, known: 0, score: 0 };
@@ -95,6 +95,9 @@ function mapColumns(table: Table, remembered: ImportOptions['columns'], reading:
       findings.report(header.line, new Unreadable('twoColumns', values));
     }
   }
+  // Beside a rent column, "Type" is the unit's and not the charge's.
+  const isUnitType = isRentHeading(table.heading('amount')) && /^(type|category)$/i.test(table.heading('description'));
+  if (isUnitType && !chosen.has('description')) columns.delete('description');
 }
 
 /** Undefined while it is unclear which sheet is meant. */

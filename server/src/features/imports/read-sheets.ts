@@ -30,19 +30,23 @@ function tidy(value: unknown): Cell {
     .replace(/[\u200b\u200e\u200f\u202a-\u202e\ufeff]/g, '')
     .replace(/[\s\p{Cc}]+/gu, ' ')
     .trim();
-  // How exports keep Excel from dropping the zeros of 007.
-  return /^="(.*)"$/.exec(text)?.[1] ?? text;
+  // Exports write ="007" to keep Excel from dropping the zeros, and a space after a closing quote leaves both on.
+  return /^=?"([^"]*)"$/.exec(text)?.[1] ?? text;
 }
 
 function tooWide(line: number): Refusal {
   return new Refusal(413, 'imports.errors.too_many_columns', { field, values: { line, limit: mostColumns } });
 }
 
+function quoteOpen(line: number): Refusal {
+  return new Refusal(400, 'imports.errors.quote_open', { field, values: { line } });
+}
+
 function addRow(rows: SheetRow[], line: number, values: unknown[]): void {
   const width = values.findLastIndex((value) => value !== null && value !== '') + 1;
   if (width > mostColumns) throw tooWide(line);
   const cells = values.slice(0, width).map(tidy);
-  if (cells.some((cell) => cell !== '')) rows.push({ line, cells });
+  if (cells.some((cell) => cell !== '')) rows.push({ line, cells, written: values.length });
   if (rows.length > mostRows + mostTitleRows) throw tooManyRows();
 }
 
@@ -60,14 +64,14 @@ function parseRows(text: string, delimiter: string, { sample }: { sample: boolea
       max_record_size: longestRow,
       on_record(values: string[], { records, empty_lines }) {
         if (records > mostRows + mostBlankRows) throw tooManyRows();
+        // A stray quote swallows the rows up to the next one, and the parser then leaves it in place.
+        if (!sample && values.some((value) => /^"[^"\r\n]*[\r\n]/.test(value))) throw quoteOpen(records + empty_lines);
         addRow(rows, records + empty_lines, values);
         return null;
       },
     });
   } catch (error) {
-    if (!(error instanceof CsvError)) throw error;
-    const line = (rows.at(-1)?.line ?? 0) + 1;
-    throw new Refusal(400, 'imports.errors.quote_open', { field, values: { line } });
+    throw error instanceof CsvError ? quoteOpen((rows.at(-1)?.line ?? 0) + 1) : error;
   }
   return rows;
 }

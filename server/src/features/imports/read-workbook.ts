@@ -22,6 +22,11 @@ function gridSize(xml: Buffer): number {
   return rows * columns;
 }
 
+/** The reader takes #REF! for an empty cell, which would drop a charge in silence. */
+function withErrorsAsText(xml: Buffer): Buffer {
+  return xml.includes(' t="e"') ? Buffer.from(xml.toString().replaceAll(' t="e"', ' t="str"')) : xml;
+}
+
 /** The reader unpacks without limit, so it gets only what was unpacked here, where a false size is an error. */
 async function unpack(bytes: Buffer): Promise<Record<string, Buffer>> {
   const zip = await fromBufferPromise(bytes);
@@ -35,7 +40,7 @@ async function unpack(bytes: Buffer): Promise<Record<string, Buffer>> {
     const xml = await buffer(await zip.openReadStreamPromise(entry));
     cells += gridSize(xml);
     if (Number.isNaN(cells) || cells > most.gridCells) throw tooLarge();
-    parts[entry.fileName] = xml;
+    parts[entry.fileName] = withErrorsAsText(xml);
   }
   return parts;
 }
