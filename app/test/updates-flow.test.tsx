@@ -28,6 +28,7 @@ test('a resident opens an urgent notice from Home, follows its link, adds it to 
   const homes = async (filter: 'done' | 'waiting') =>
     (await asManager(updatesApi.readership, { params: { postId } }))[filter];
 
+  jest.mocked(Linking.openURL).mockResolvedValueOnce(undefined);
   await press(/Gas off/);
   await press('www.example.com/gas', 'link');
   expect(Linking.openURL).toHaveBeenCalledWith('https://www.example.com/gas');
