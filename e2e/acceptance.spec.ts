@@ -3,6 +3,7 @@ import { dateIn } from '@resident/domain/core/calendar';
 import { maintenanceApi } from '@resident/domain/features/maintenance/contract';
 import { portfolioApi } from '@resident/domain/features/portfolio/contract';
 import { jpeg } from '@resident/server/testing/images';
+import { addDevice } from '@resident/server/testing/notifications';
 import { addPerson } from '@resident/server/testing/people';
 import { test } from './support/fixtures';
 import { reportRepair } from './support/requests';
@@ -33,8 +34,9 @@ test('1. Invite code: it opens Home for that unit, and only once', async ({ worl
   await expect(text(latecomer, 'Code not valid')).toBeVisible();
 });
 
-test('5. Request validation and tracking: both sides follow it live', async ({ building, openAs }) => {
+test('5. Request validation and tracking: both sides follow it live', async ({ building, world, openAs }) => {
   const resident = await building.resident('4B');
+  await addDevice(world, resident);
   const office = await openAs(await building.staff('manager'));
   await goTo(office, 'Maintenance');
   await expect(text(office, 'No requests here')).toBeVisible();
@@ -63,6 +65,9 @@ test('5. Request validation and tracking: both sides follow it live', async ({ b
     await expect(button(side, 'Photo 1').locator('img')).toHaveJSProperty('naturalWidth', 64);
   await button(office, 'Start work').click();
   await expect(timeline.getByRole('listitem')).toHaveText([/^Submitted/, /^In progress/]);
+  await expect
+    .poll(() => world.outbox.push.filter(({ to }) => to === resident.email))
+    .toMatchObject([{ type: 'request', title: 'Request 1001: In progress' }]);
 
   await field(page, 'Add a comment').fill('It is getting worse');
   await button(page, 'Send').click();

@@ -60,6 +60,7 @@ create table deliveries (
   -- An email that goes only if no push gets through.
   standby boolean not null default false,
   attempts int not null default 0,
+  "lastError" text,
   "dueAt" timestamptz not null,
   foreign key ("membershipId", "notificationId") references inbox_entries on delete cascade,
   check ((channel = 'email') = ("deviceId" is null))

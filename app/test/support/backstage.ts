@@ -4,7 +4,7 @@ import type { Given } from '../../src/core/http';
 interface Building {
   manager: { accessToken: string; membershipId: string; email: string };
   /** Lives in 4B. */
-  resident: { email: string; tenancyId: string };
+  resident: { email: string; tenancyId: string; membershipId: string };
   desk: { email: string };
 }
 
@@ -35,8 +35,16 @@ export async function addBuilding() {
 }
 
 export async function signInCode(email: string) {
-  const mail = await ask<{ to: string; text: string }[]>('/mail');
-  const code = mail.findLast(({ to }) => to === email)?.text.match(/\b\d{6}\b/)?.[0];
+  const { mail } = await ask<{ mail: { to: string; text: string }[] }>('/outbox');
+  const code = mail
+    .flatMap(({ to, text }) => (to === email && /code is (\d{6})/.exec(text)?.[1]) || [])
+    .at(-1);
   if (!code) throw new Error(`No sign-in code was mailed to ${email}`);
   return code;
+}
+
+/** Runs the server's jobs, then gives the pushes that this person has been sent. */
+export async function sentPushes(email: string) {
+  const { push } = await ask<{ push: { to: string; type: string; id: string }[] }>('/outbox');
+  return push.filter(({ to }) => to === email);
 }

@@ -15,18 +15,20 @@ async function building() {
   const resident = await added.resident('4B', { name: 'Sam Okafor' });
   return {
     manager: { accessToken, membershipId, email },
-    resident: { email: resident.email, tenancyId: resident.tenancyId },
+    resident: { email: resident.email, tenancyId: resident.tenancyId, membershipId: resident.membershipId },
     desk: { email: (await added.staff('desk')).email },
   };
 }
 
-async function mail() {
+async function outbox() {
   await world.runJobs();
-  return world.outbox.mail;
+  return world.outbox;
 }
 
 const backstage = createServer((request, response) => {
-  void (request.url === '/mail' ? mail() : building()).then((answer) => response.end(JSON.stringify(answer)));
+  void (request.url === '/outbox' ? outbox() : building()).then((answer) =>
+    response.end(JSON.stringify(answer)),
+  );
 }).listen(0, '127.0.0.1');
 await once(backstage, 'listening');
 

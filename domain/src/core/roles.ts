@@ -10,6 +10,7 @@ export type Standing = Role | 'former';
 /** Who may do what. Endpoints, live hints and the app's menus all read this table. */
 const permissions = {
   'live.listen': [...roles, 'former'],
+  'notifications.read': [...roles, 'former'],
   'files.use': roles,
   'home.read': ['resident'],
 

@@ -29,7 +29,7 @@ function watchRequests(registry: Registry, app: FastifyInstance): void {
   });
 }
 
-function watchJobs(registry: Registry, { db, log }: Services): void {
+function watchJobs(registry: Registry, services: Services): void {
   new Gauge({
     name: 'resident_jobs',
     help: 'Jobs that are due, are being retried or have given up, across all processes',
@@ -38,8 +38,8 @@ function watchJobs(registry: Registry, { db, log }: Services): void {
     async collect() {
       this.reset();
       // The process's own figures matter most while the database is down.
-      const counts = await countJobs(db).catch((error: unknown) => {
-        log.warn({ err: error }, 'Jobs could not be counted');
+      const counts = await countJobs(services).catch((error: unknown) => {
+        services.log.warn({ err: error }, 'Jobs could not be counted');
         return [];
       });
       for (const { count, ...labels } of counts) this.set(labels, count);

@@ -49,6 +49,7 @@ export interface NotificationsTables {
     deviceId: string | null;
     standby: Generated<boolean>;
     attempts: Generated<number>;
+    lastError: string | null;
     dueAt: Date;
   };
 }

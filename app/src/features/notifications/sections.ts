@@ -14,7 +14,7 @@ export const notificationsSections: Section[] = [
     path: 'notifications',
     label: 'notifications.title',
     icon: Bell,
-    isFor: holding('live.listen'),
+    isFor: holding('notifications.read'),
     screens: [screen('Inbox', '', () => import('./InboxScreen'))],
     useCount: useUnreadCount,
   },

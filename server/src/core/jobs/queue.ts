@@ -3,7 +3,7 @@ import type { Logger } from 'pino';
 import { type Database, type Db, queryOnce } from '../database/database';
 import type { Services } from '../services';
 import type { Job } from './job';
-import { startSweeper, type Sweep, type Sweeper } from './sweep';
+import { startSweeper, type Sweeper, sweepsOf } from './sweep';
 
 export interface Queue {
   insert: <Data extends object>(db: Db, job: Job<Data>, items: Data[], startAfter?: Date) => Promise<void>;
@@ -39,10 +39,6 @@ function runAll(services: Services, job: Job<never>, batch: Queued<unknown>[]): 
       }
     }),
   );
-}
-
-function sweepsOf({ features }: Services): Sweep[] {
-  return features.flatMap(({ sweeps = [] }) => sweeps);
 }
 
 export async function openQueue(database: Database, jobs: Job<never>[], log: Logger): Promise<Queue> {

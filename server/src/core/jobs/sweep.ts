@@ -1,5 +1,20 @@
 import { setTimeout as sleep } from 'node:timers/promises';
+import type { Db } from '../database/database';
 import type { Services } from '../services';
+
+export interface Backlog {
+  due: number;
+  retrying: number;
+  /** Of those being retried: when the oldest began, and why the newest failed. */
+  since: string | null;
+  lastError: string | null;
+}
+
+/** How a sweep's waiting work shows among failed jobs and in the metrics. */
+export interface SweepBacklog {
+  read: (db: Db, now: Date) => Promise<Backlog>;
+  retryNow: (db: Db, now: Date) => Promise<number>;
+}
 
 /**
  * A job whose queue is a table of its own, for work that is too plentiful for a queued job apiece.
@@ -9,6 +24,11 @@ export interface Sweep {
   name: string;
   /** Does one batch and says whether there was any. `early` also takes rows that are waiting for a retry. */
   run: (services: Services, early: boolean) => Promise<boolean>;
+  backlog?: SweepBacklog;
+}
+
+export function sweepsOf({ features }: Services): Sweep[] {
+  return features.flatMap(({ sweeps = [] }) => sweeps);
 }
 
 export interface Sweeper {

@@ -1,4 +1,3 @@
-import { once } from 'node:events';
 import { type ClientHttp2Session, connect, type OutgoingHttpHeaders } from 'node:http2';
 import { text } from 'node:stream/consumers';
 import { MINUTE } from '@resident/domain/core/calendar';
@@ -61,11 +60,10 @@ export function apnsTransport(
     const signal = AbortSignal.timeout(answerWithinMs);
     try {
       const stream = used.request({ ':method': 'POST', ...headers }, { signal }).end(body);
-      const [[response], answer] = await Promise.all([
-        once(stream, 'response', { signal }) as Promise<[{ ':status': number }]>,
-        text(stream),
-      ]);
-      return { status: response[':status'], answer };
+      let status = 0;
+      const answer = await text(stream.once('response', (response) => (status = response[':status'] ?? 0)));
+      if (status === 0) throw new Error('APNs hung up without an answer');
+      return { status, answer };
     } catch (error) {
       // It may have died silently, so the next push opens another.
       used.close();

@@ -2,6 +2,7 @@ import { randomBytes } from 'node:crypto';
 import { DAY, MINUTE } from '@resident/domain/core/calendar';
 import { accountsApi } from '@resident/domain/features/accounts/contract';
 import { notificationsApi as api } from '@resident/domain/features/notifications/contract';
+import { operationsApi } from '@resident/domain/features/operations/contract';
 import { portfolioApi } from '@resident/domain/features/portfolio/contract';
 import { afterAll, expect, test } from 'vitest';
 import { smtpMailer } from '../../core/mail/smtp';
@@ -10,7 +11,7 @@ import { inTransaction } from '../../core/work';
 import { Client } from '../../testing/client';
 import { startMailServer } from '../../testing/mail-server';
 import { tell } from '../../testing/notifications';
-import { addBuilding, type Person } from '../../testing/people';
+import { addAdminPerson, addBuilding, type Person } from '../../testing/people';
 import { freePort } from '../../testing/ports';
 import { apnsRefusal, startApnsServer } from '../../testing/push/apns-server';
 import { fcmRefusal, startFcmServer } from '../../testing/push/fcm-server';
@@ -145,8 +146,17 @@ test('with the mail server and the push service down, the action succeeds and de
   for (const wait of [0, MINUTE, MINUTE]) await after(wait);
   expect(await maya.call(api.unread)).toEqual({ count: 1 });
 
+  const admin = await addAdminPerson(world);
+  expect((await admin.call(operationsApi.listFailures)).items).toMatchObject([
+    { name: 'deliver-ios', retrying: 1 },
+    { name: 'deliver-email', retrying: 1, lastError: expect.stringContaining('ECONNREFUSED') as string },
+  ]);
+
   await apns.resume();
   smtp = await startMailServer(smtpPort);
+  expect(await admin.call(operationsApi.retry, { body: { name: 'deliver-email' } })).toEqual({ retried: 1 });
+  await after();
+  expect([pushes(phone).length, mails(roommate).length]).toEqual([0, 1]);
   await after(MINUTE);
   await after(DAY);
   expect([pushes(phone).length, mails(maya).length, mails(roommate).length]).toEqual([1, 0, 1]);

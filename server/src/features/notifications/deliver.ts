@@ -4,6 +4,7 @@ import { MailRejected } from '../../core/mail/mailer';
 import type { PushOutcome } from '../../core/push/sender';
 import type { Services } from '../../core/services';
 import { inTransaction } from '../../core/work';
+import { backlogOf } from './backlog';
 import { type Attempt, type Channel, claimDeliveries, type Delivery, settleDeliveries } from './deliveries';
 import { mailOf } from './mail';
 
@@ -53,6 +54,7 @@ function logFailures({ log }: Services, channel: Channel, attempts: Attempt[]): 
 function sweepOf(channel: Channel, send: Send, limit: number): Sweep {
   return {
     name: `deliver-${channel}`,
+    backlog: backlogOf(channel),
     async run(services, early) {
       const batch = await claimDeliveries(services, { channel, limit, early });
       if (batch.length === 0) return false;

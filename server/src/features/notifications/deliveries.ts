@@ -75,9 +75,10 @@ async function postpone({ db, now }: Work, attempts: Attempt[]): Promise<void> {
   const dueAts = attempts.map(({ delivery, outcome }) =>
     later(now, retryWait(delivery.attempts, 'afterMs' in outcome ? outcome.afterMs : 0)),
   );
+  const reasons = attempts.map(({ outcome }) => ('reason' in outcome ? outcome.reason : null));
   await sql`
-    update deliveries set "dueAt" = given."dueAt"
-    from unnest(${idsOf(attempts)}::int8[], ${dueAts}::timestamptz[]) given (id, "dueAt")
+    update deliveries set "dueAt" = given."dueAt", "lastError" = given.reason
+    from unnest(${idsOf(attempts)}::int8[], ${dueAts}::timestamptz[], ${reasons}::text[]) given (id, "dueAt", reason)
     where deliveries.id = given.id`.execute(db);
 }
 

@@ -5,7 +5,7 @@ import { retryNow, troubledJobs } from '../../core/jobs/backlog';
 
 export const operations: Feature = {
   handlers: [
-    checked(operationsApi.listFailures, async ({ db }) => ({ items: await troubledJobs(db) })),
-    write(operationsApi.retry, async ({ db }, { body }) => ({ retried: await retryNow(db, body.name) })),
+    checked(operationsApi.listFailures, async ({ services }) => ({ items: await troubledJobs(services) })),
+    write(operationsApi.retry, async (work, { body }) => ({ retried: await retryNow(work, body.name) })),
   ],
 };

@@ -1,0 +1,68 @@
+import { afterEach, expect, test } from '@jest/globals';
+import { maintenanceApi } from '@resident/domain/features/maintenance/contract';
+import { screen, waitFor } from '@testing-library/react-native';
+import { addBuilding, sentPushes } from './support/backstage';
+import { press, signIn } from './support/phone';
+import { phonePush } from './support/push';
+
+afterEach(
+  () => void Object.assign(phonePush, { hasCredentials: false, permission: -1, answer: 1, startedBy: null }),
+);
+
+async function homeWithRepair() {
+  const { asManager, resident } = await addBuilding();
+  const { id: requestId } = await asManager(maintenanceApi.create, {
+    body: {
+      category: 'hvac',
+      location: 'Bedroom',
+      description: 'The radiator knocks at night',
+      entryPermitted: true,
+      tenancyId: resident.tenancyId,
+    },
+  });
+  await sentPushes(resident.email);
+  phonePush.hasCredentials = true;
+  return { asManager, resident, requestId };
+}
+
+test('a resident turns on push, gets one, reads it in the inbox, and signs out', async () => {
+  const { asManager, resident, requestId } = await homeWithRepair();
+  await signIn(resident.email);
+  await press('Turn on');
+  await waitFor(async () => {
+    await asManager(maintenanceApi.comment, {
+      params: { requestId },
+      body: { text: 'We will bleed it today' },
+    });
+    expect(await sentPushes(resident.email)).toMatchObject([{ type: 'request', id: requestId }]);
+  });
+  expect(screen.queryByText('Turn on')).toBeNull();
+
+  await press(/^Notifications, \d+ unread/);
+  await press(/Request 1001: Submitted/);
+  await screen.findByText('Timeline');
+  await press('Home');
+  await screen.findByRole('button', { name: 'Notifications' });
+
+  await press('More');
+  await press(/Profile/);
+  await press('Sign out');
+  await waitFor(() => expect(phonePush.registered).toBe(false));
+});
+
+test('a tap that starts the app opens its item after sign-in, and a refusal is explained', async () => {
+  const { resident, requestId } = await homeWithRepair();
+  phonePush.startedBy = {
+    data: { id: requestId, path: `/m/${resident.membershipId}/requests/${requestId}` },
+  };
+  phonePush.answer = 0;
+  await signIn(resident.email);
+  await screen.findByText('Timeline');
+
+  await press('Home');
+  await press('Turn on');
+  await press('Notifications');
+  await press('Notification settings');
+  await screen.findByText('Notifications are off on this device.');
+  await screen.findByRole('button', { name: 'Open settings' });
+});
