@@ -8,7 +8,7 @@ export type StepType = (typeof stepTypes)[number];
 export type StepStatus = (typeof stepStatuses)[number];
 
 export const mostSteps = 30;
-export const mostComingSlots = 200;
+const mostComingSlots = 200;
 export const daysKeptAfterMoveOut = 90;
 
 /** The list that a building can start from. Its words are under `moveIn.starter`. */
