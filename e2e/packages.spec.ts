@@ -2,6 +2,7 @@ import { expect, type Locator, type Page } from '@playwright/test';
 import { packagesApi } from '@resident/domain/features/packages/contract';
 import { addDevice } from '@resident/server/testing/notifications';
 import { codeOf, deliver } from '@resident/server/testing/parcels';
+import { audit } from './support/accessibility';
 import { codesIn, denyCamera, holdUpToCamera } from './support/camera';
 import { goOffline } from './support/device';
 import { test } from './support/fixtures';
@@ -55,6 +56,7 @@ test('9. a package is logged, the resident is told, and only the code on their s
   const screenshot = await resident.screenshot();
   const [parcel] = (await maya.call(packagesApi.list)).items;
   expect(await codesIn(screenshot)).toEqual([parcel?.pickupCode]);
+  await audit(resident, 'a package');
   await resident.context().setOffline(false);
 
   await button(manager, 'Back').click();
@@ -74,6 +76,10 @@ test('9. a package is logged, the resident is told, and only the code on their s
   await expect(text(manager, '1 package handed over to 4B')).toBeVisible();
   expect(new Set(wasmLoads.map((url) => new URL(url).origin))).toEqual(new Set([world.url]));
   await expect(text(resident, /^Collected: Today/)).toBeVisible();
+
+  await resident.addInitScript(() => Object.defineProperty(Notification, 'permission', { value: 'denied' }));
+  await resident.goto(`/m/${maya.membershipId}/packages`);
+  await expect(text(resident, 'arrivals will appear only in the app')).toBeVisible();
 });
 
 test('the desk takes a delivery and hands it over with the keyboard alone @desk', async ({
@@ -103,6 +109,7 @@ test('the desk takes a delivery and hands it over with the keyboard alone @desk'
   await expect(text(page, 'Scanned twice: this number is already logged for 4B.')).toBeVisible();
   await enter(page, '7d');
   await expect(text(page, 'Choose the household')).toBeVisible();
+  await audit(page, 'logging packages');
   for (const key of ['ArrowDown', 'ArrowDown', 'Enter']) await page.keyboard.press(key);
   await expect(text(page, 'Logged just now (4)')).toBeVisible();
 
@@ -126,6 +133,7 @@ test('the desk takes a delivery and hands it over with the keyboard alone @desk'
   await expect(field(page, 'Pickup code')).toBeFocused();
   await enter(page, await codeOf(maya, items.find(({ unitLabel }) => unitLabel === '4B')?.id ?? ''));
   await expect(button(page, 'Hand over 2 packages')).toBeVisible();
+  await audit(page, 'handing over');
   await page.keyboard.press('Enter');
   await expect(text(page, '2 packages handed over to 4B')).toBeVisible();
   expect(await desk.call(packagesApi.counts)).toMatchObject({ waiting: 2 });

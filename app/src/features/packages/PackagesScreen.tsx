@@ -8,6 +8,7 @@ import { Row } from '../../ui/Row';
 import { Screen } from '../../ui/Screen';
 import { Text } from '../../ui/Text';
 import { t } from '../../ui/translate';
+import { NotificationsOffBanner } from '../notifications/surface';
 import { arrival, departure, joined, spokenCode } from './describe';
 import { useParcels } from './queries';
 
@@ -23,6 +24,7 @@ export function PackagesScreen({ route, navigation }: ScreenProps<'Packages'>): 
       scroll={false}
       banner={
         <>
+          <NotificationsOffBanner message={t('packages.notificationsOff')} />
           <Filters
             label={t('packages.filter.label')}
             options={[

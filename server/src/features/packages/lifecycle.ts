@@ -36,6 +36,16 @@ export const reactions: Reactions = {
     await notify(work, newCodeNotice(renewed));
     work.announce({ tenancyId }, 'packages');
   },
+
+  // The packages stay the household's, without this person's name.
+  async accountDeleted({ db }, { userId }) {
+    await db
+      .updateTable('packages')
+      .set({ addressee: null })
+      .where('tenancyId', 'in', db.selectFrom('memberships').select('tenancyId').where('userId', '=', userId))
+      .where('addressee', '=', db.selectFrom('users').select('name').where('id', '=', userId))
+      .execute();
+  },
 };
 
 /** The packages of the households that the person belongs to now. */

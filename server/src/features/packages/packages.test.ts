@@ -5,6 +5,8 @@ import { type PackageFilter, packagesApi as api } from '@resident/domain/feature
 import { portfolioApi } from '@resident/domain/features/portfolio/contract';
 import { pino } from 'pino';
 import { afterAll, describe, expect, test } from 'vitest';
+import { tellFeatures } from '../../core/lifecycle';
+import { inTransaction } from '../../core/work';
 import { emptyOutbox, outboxMailer } from '../../demo/outbox';
 import type { Client } from '../../testing/client';
 import { jpeg } from '../../testing/images';
@@ -237,6 +239,13 @@ test('removing a member changes every code, and only those who stay learn a new 
   const pickupCode =
     /code is (\w{6})/.exec((await sentTo(world, roommate)).mail.at(-1)?.text ?? '')?.[1] ?? '';
   expect((await desk.call(api.lookUp, { body: { pickupCode } })).items).toHaveLength(2);
+});
+
+test("a deleted account's name leaves the household's packages", async () => {
+  const { desk, maya, roommate } = await house();
+  for (const { name } of [maya, roommate]) await deliver(desk, maya, { addressee: name });
+  await inTransaction(world.services, (work) => tellFeatures(work, 'accountDeleted', roommate));
+  expect((await maya.call(api.list)).items.map(({ addressee }) => addressee)).toEqual([null, 'Maya Chen']);
 });
 
 test('a household is reminded once after three days, and the desk gets flags after 14 or a move-out', async () => {
