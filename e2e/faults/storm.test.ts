@@ -3,7 +3,7 @@ import { chromium } from '@playwright/test';
 import { filesApi } from '@resident/domain/core/files';
 import { Client } from '@resident/server/testing/client';
 import { report } from '@resident/server/testing/repairs';
-import { afterAll, beforeAll, expect, test } from 'vitest';
+import { afterAll, beforeAll, expect, test, vi } from 'vitest';
 import { findChromium } from '../support/chromium';
 import { signIn, text } from '../support/steps';
 import { picker, seed, short } from './chance';
@@ -29,12 +29,12 @@ async function weatherStorm() {
   }
   ({ acknowledged, trouble } = await stop());
 
-  const stillUnfinished = async () => {
+  const caughtUp = async () => {
     // A delivery that a killed process had claimed waits two minutes.
     if (short) await site.rows('update deliveries set "dueAt" = now() where attempts > 0');
-    return column(unfinished);
+    expect(await column(unfinished)).toEqual(['0']);
   };
-  await expect.poll(stillUnfinished, { timeout: 420_000, interval: 2000 }).toEqual(['0']);
+  await vi.waitFor(caughtUp, { timeout: 420_000, interval: 2000 });
   const counts = Object.entries(acknowledged).map(([kind, each]) => `${each.length} ${kind}`);
   console.log(
     `Seed ${seed}: ${counts.join(', ')}; retried ${trouble.unreachable} unanswered and ${trouble.busy} busy`,
