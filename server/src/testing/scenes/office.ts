@@ -7,7 +7,9 @@ import { officeChat } from './community';
 const anyManager = [...managers, 'otherManager'] as const;
 
 export const office: FeatureScenes = {
-  furnish: async (stage) => void (await officeChat(stage)),
+  async furnish(stage) {
+    await officeChat(stage);
+  },
   scenes: [
     scene(api.list, { allowed: [...residents, ...anyManager] }),
     scene(api.count, { allowed: anyManager }),
