@@ -63,7 +63,11 @@ export function AmenitiesScreen({ route, navigation }: ScreenProps<'Amenities'>)
       onRefresh={() => refetch(['amenities', 'bookings'])}
       actions={
         manages && (
-          <Button icon={Plus} label={t('amenities.staff.add')} onPress={() => navigation.navigate('AmenityEditor')} />
+          <Button
+            icon={Plus}
+            label={t('amenities.staff.add')}
+            onPress={() => navigation.navigate('AmenityEditor')}
+          />
         )
       }
     >
@@ -83,7 +87,11 @@ export function AmenitiesScreen({ route, navigation }: ScreenProps<'Amenities'>)
                 ))}
               </Card>
               {works ? (
-                <DayView amenities={items} date={date} onDate={(next) => navigation.setParams({ date: next })} />
+                <DayView
+                  amenities={items}
+                  date={date}
+                  onDate={(next) => navigation.setParams({ date: next })}
+                />
               ) : (
                 <NextBookings onSeeAll={() => navigation.navigate('Bookings')} />
               )}

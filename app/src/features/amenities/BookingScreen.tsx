@@ -25,7 +25,8 @@ import { When } from './When';
 function Cancelling({ booking }: { booking: Booking }): ReactNode {
   const standing = useStanding();
   const formats = useFormats();
-  if (!canCancel(booking, standing, useNow())) return <Text variant="muted">{t('amenities.bookings.tooLate')}</Text>;
+  if (!canCancel(booking, standing, useNow()))
+    return <Text variant="muted">{t('amenities.bookings.tooLate')}</Text>;
   if (isStaff(standing)) return <StaffCancel bookingId={booking.id} />;
   return (
     <>
@@ -64,11 +65,16 @@ export function BookingScreen({ route, navigation }: ScreenProps<'Booking'>): Re
               <Card>
                 <Stack row justify="space-between">
                   <Text variant="heading">{booking.amenityName}</Text>
-                  <Badge label={t(`amenities.bookings.${state}`)} tone={state === 'confirmed' ? 'accent' : 'neutral'} />
+                  <Badge
+                    label={t(`amenities.bookings.${state}`)}
+                    tone={state === 'confirmed' ? 'accent' : 'neutral'}
+                  />
                 </Stack>
                 <When span={booking} />
                 <Detail icon={User}>{holderOf(booking)}</Detail>
-                {cancelReason !== null && <Text>{t('amenities.bookings.reason', { reason: cancelReason })}</Text>}
+                {cancelReason !== null && (
+                  <Text>{t('amenities.bookings.reason', { reason: cancelReason })}</Text>
+                )}
               </Card>
               {state === 'confirmed' && (
                 <>

@@ -24,7 +24,11 @@ export function BookingsScreen({ route, navigation }: ScreenProps<'Bookings'>): 
       />
       <PagedList
         query={bookings}
-        empty={{ icon: CalendarDays, title: t('amenities.bookings.empty'), hint: t('amenities.bookings.emptyHint') }}
+        empty={{
+          icon: CalendarDays,
+          title: t('amenities.bookings.empty'),
+          hint: t('amenities.bookings.emptyHint'),
+        }}
         renderItem={(booking) => <BookingRow booking={booking} />}
       />
     </Screen>

@@ -30,7 +30,9 @@ export function ConfirmBooking({ amenityId, slot, onBooked, onGiveUp }: Props): 
     schema: amenitiesApi.book.body.pick({}),
     initial: {},
     submit: () =>
-      book.run({ body: { amenityId, startsAt: slot.startsAt, tenancyId, residentId: holder.residentId } }).then(onBooked),
+      book
+        .run({ body: { amenityId, startsAt: slot.startsAt, tenancyId, residentId: holder.residentId } })
+        .then(onBooked),
   });
   const deadline = cancelDeadline(slot);
 

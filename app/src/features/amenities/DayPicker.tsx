@@ -33,7 +33,11 @@ export function DayPicker({ first, last, value, onChange }: Props): ReactNode {
           <Text variant="heading">{longDate(locale, value)}</Text>
         </Stack>
         {before >= first && (
-          <IconButton icon={ChevronLeft} label={t('amenities.earlierDays')} onPress={() => onChange(before)} />
+          <IconButton
+            icon={ChevronLeft}
+            label={t('amenities.earlierDays')}
+            onPress={() => onChange(before)}
+          />
         )}
         <IconButton
           icon={ChevronRight}

@@ -1,11 +1,14 @@
 import { overlaps, slotObstacle } from '@resident/domain/core/slots';
-import { amenitiesApi, type AmenityDetail, type Booking, type Slot } from '@resident/domain/features/amenities/contract';
+import {
+  amenitiesApi,
+  type AmenityDetail,
+  type Booking,
+  type Slot,
+} from '@resident/domain/features/amenities/contract';
 import CalendarOff from 'lucide-react-native/icons/calendar-off';
 import { type ReactNode, useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useFormats, useNow } from '../../core/membership';
-import { useOnline } from '../../core/online';
-import { QueryView } from '../../core/QueryView';
 import { useRead } from '../../core/reads';
 import { Banner } from '../../ui/Banner';
 import { Notice } from '../../ui/Notice';
@@ -19,6 +22,7 @@ import { t } from '../../ui/translate';
 import { useLayout } from '../../ui/useLayout';
 import { ConfirmBooking } from './ConfirmBooking';
 import { closedWhen, timesOf } from './describe';
+import { InnerQueryView } from './InnerQueryView';
 
 function stateOf({ obstacle, placesLeft }: Slot, capacity: number): string {
   if (obstacle === 'past' || obstacle === 'full') return t(`slots.obstacle.${obstacle}`);
@@ -26,30 +30,40 @@ function stateOf({ obstacle, placesLeft }: Slot, capacity: number): string {
   return capacity === 1 ? t('slots.open') : t('slots.placesLeft', { count: placesLeft });
 }
 
-function SlotTile({ slot, capacity, onPress }: { slot: Slot; capacity: number; onPress: () => void }): ReactNode {
+function SlotTile({
+  slot,
+  capacity,
+  onPress,
+}: {
+  slot: Slot;
+  capacity: number;
+  onPress: () => void;
+}): ReactNode {
   const colors = useColors();
   const [times, state] = [timesOf(slot, useFormats()), stateOf(slot, capacity)];
-  const width = useLayout().wide ? '32%' : '48.5%';
+  const width = useLayout().wide ? '33.33%' : '50%';
   const yours = slot.obstacle === 'yours';
   const ground = {
     backgroundColor: yours ? colors.accentSoft : slot.bookable ? colors.surface : colors.background,
     borderColor: slot.bookable ? colors.strongLine : colors.line,
   };
   return (
-    <Pressable
-      aria-label={`${times}, ${state}`}
-      disabled={!slot.bookable}
-      onPress={onPress}
-      style={[styles.tile, ground, { width }]}
-      hoverStyle={{ borderColor: colors.accent }}
-    >
-      <Text variant="strong" tone={slot.bookable ? undefined : 'neutral'} style={styles.centred}>
-        {times}
-      </Text>
-      <Text variant="muted" tone={slot.bookable || yours ? 'accent' : undefined} style={styles.centred}>
-        {state}
-      </Text>
-    </Pressable>
+    <View style={[styles.cell, { width }]}>
+      <Pressable
+        aria-label={`${times}, ${state}`}
+        disabled={!slot.bookable}
+        onPress={onPress}
+        style={[styles.tile, ground]}
+        hoverStyle={{ borderColor: colors.accent }}
+      >
+        <Text variant="strong" tone={slot.bookable ? undefined : 'neutral'} style={styles.centred}>
+          {times}
+        </Text>
+        <Text variant="muted" tone={slot.bookable || yours ? 'accent' : undefined} style={styles.centred}>
+          {state}
+        </Text>
+      </Pressable>
+    </View>
   );
 }
 
@@ -63,7 +77,6 @@ export function DaySlots({ amenity, date, onBooked }: Props): ReactNode {
   const query = useRead(amenitiesApi.slots, { params: { amenityId: amenity.id }, query: { date } });
   const [chosen, setChosen] = useState<Slot>();
   const formats = useFormats();
-  const online = useOnline();
   const now = useNow();
   const close = (): void => setChosen(undefined);
 
@@ -83,9 +96,14 @@ export function DaySlots({ amenity, date, onBooked }: Props): ReactNode {
             message={t('amenities.closedFor', { when: closedWhen(closure, formats), reason: closure.reason })}
           />
         ))}
-        <Stack row wrap gap={space.sm} align="stretch">
+        <Stack row wrap gap={0} align="stretch" style={styles.grid}>
           {slots.map((slot) => (
-            <SlotTile key={slot.startsAt} slot={slot} capacity={amenity.capacity} onPress={() => setChosen(slot)} />
+            <SlotTile
+              key={slot.startsAt}
+              slot={slot}
+              capacity={amenity.capacity}
+              onPress={() => setChosen(slot)}
+            />
           ))}
         </Stack>
       </>
@@ -94,13 +112,12 @@ export function DaySlots({ amenity, date, onBooked }: Props): ReactNode {
 
   return (
     <>
-      {/* The screen already says that it shows saved data. */}
-      {query.data && !online ? (
-        slotsOf(query.data.items)
-      ) : (
-        <QueryView query={query}>{({ items }) => slotsOf(items)}</QueryView>
-      )}
-      <Sheet open={chosen !== undefined} title={t('amenities.confirm.title', { name: amenity.name })} onClose={close}>
+      <InnerQueryView query={query}>{({ items }) => slotsOf(items)}</InnerQueryView>
+      <Sheet
+        open={chosen !== undefined}
+        title={t('amenities.confirm.title', { name: amenity.name })}
+        onClose={close}
+      >
         {chosen && (
           <ConfirmBooking
             amenityId={amenity.id}
@@ -119,6 +136,14 @@ export function DaySlots({ amenity, date, onBooked }: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  tile: { justifyContent: 'center', padding: space.sm, borderWidth: 1, borderRadius: radius.control },
+  grid: { margin: -space.xs },
+  cell: { padding: space.xs },
+  tile: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    padding: space.sm,
+    borderWidth: 1,
+    borderRadius: radius.control,
+  },
   centred: { textAlign: 'center' },
 });

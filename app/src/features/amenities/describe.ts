@@ -22,7 +22,12 @@ export function holderOf({ unitLabel, residentName }: Booking): string {
 }
 
 /** Words for a calendar date or a clock time, which belong to no time zone. */
-export function plainly(locale: string, options: Intl.DateTimeFormatOptions, date: string, time = '00:00'): string {
+export function plainly(
+  locale: string,
+  options: Intl.DateTimeFormatOptions,
+  date: string,
+  time = '00:00',
+): string {
   return new Date(`${date}T${time}Z`).toLocaleString(locale, { ...options, timeZone: 'UTC' });
 }
 
@@ -54,5 +59,7 @@ export function closedWhen(closure: Closure, formats: Formats): string {
   const { firstDay, lastDay, fromTime, untilTime } = closure;
   if (fromTime !== null || untilTime !== null)
     return `${formats.moment(closure.startsAt)} – ${(firstDay === lastDay ? formats.time : formats.moment)(closure.endsAt)}`;
-  return firstDay === lastDay ? formats.date(firstDay) : `${formats.date(firstDay)} – ${formats.date(lastDay)}`;
+  return firstDay === lastDay
+    ? formats.date(firstDay)
+    : `${formats.date(firstDay)} – ${formats.date(lastDay)}`;
 }

@@ -16,11 +16,14 @@ export function AmenityEditorScreen({ route, navigation }: ScreenProps<'AmenityE
   const manages = useCan('amenities.manage');
   const show = ({ id }: { id: string }): void => {
     toast(t('common.saved'));
-    navigation.popTo('Amenity', { amenityId: id });
+    navigation.popTo('Amenity', { amenityId: id }, { merge: true });
   };
 
   return (
-    <Screen title={t(amenityId ? 'amenities.editor.edit' : 'amenities.staff.add')} onBack={() => navigation.goBack()}>
+    <Screen
+      title={t(amenityId ? 'amenities.editor.edit' : 'amenities.staff.add')}
+      onBack={() => navigation.goBack()}
+    >
       {!manages && <Notice title={t('errors.forbidden')} />}
       {manages &&
         (amenityId ? (

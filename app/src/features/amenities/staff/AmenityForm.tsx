@@ -83,7 +83,11 @@ export function AmenityForm({ amenity, onDone }: Props): ReactNode {
           {...form.field('capacity')}
         />
         <NumberField label={t('amenities.editor.maxActivePerUnit')} {...form.field('maxActivePerUnit')} />
-        <Toggle label={t('amenities.editor.active')} hint={t('amenities.editor.activeHint')} {...form.field('active')} />
+        <Toggle
+          label={t('amenities.editor.active')}
+          hint={t('amenities.editor.activeHint')}
+          {...form.field('active')}
+        />
       </Card>
       <Submit form={form} label={t(amenity ? 'common.save' : 'amenities.staff.add')} />
       <Sheet

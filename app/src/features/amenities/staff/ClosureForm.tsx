@@ -85,7 +85,11 @@ export function ClosureForm({ amenity, onDone }: { amenity: AmenityDetail; onDon
           <TimeField label={t('amenities.closures.untilTime')} {...untilTime} />
         </>
       )}
-      <TextField label={t('amenities.bookings.why')} hint={t('amenities.closures.reasonHint')} {...form.field('reason')} />
+      <TextField
+        label={t('amenities.bookings.why')}
+        hint={t('amenities.closures.reasonHint')}
+        {...form.field('reason')}
+      />
       <Submit form={form} label={t('amenities.closures.save')} />
     </>
   );

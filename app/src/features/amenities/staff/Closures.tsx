@@ -34,7 +34,10 @@ export function Closures({ amenity }: { amenity: AmenityDetail }): ReactNode {
                 label={t('amenities.closures.remove')}
                 endpoint={amenitiesApi.reopen}
                 params={{ closureId: closure.id }}
-                confirm={{ title: t('amenities.closures.removeTitle'), hint: t('amenities.closures.removeHint') }}
+                confirm={{
+                  title: t('amenities.closures.removeTitle'),
+                  hint: t('amenities.closures.removeHint'),
+                }}
               />
             }
           />

@@ -6,7 +6,6 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { useFormats, useMembership, useNow } from '../../../core/membership';
-import { QueryView } from '../../../core/QueryView';
 import { useRead } from '../../../core/reads';
 import { Button } from '../../../ui/Button';
 import { Card } from '../../../ui/Card';
@@ -17,6 +16,7 @@ import { Text } from '../../../ui/Text';
 import { space } from '../../../ui/theme';
 import { t } from '../../../ui/translate';
 import { holderOf, longDate, timesOf } from '../describe';
+import { InnerQueryView } from '../InnerQueryView';
 
 interface Props {
   amenities: Amenity[];
@@ -44,7 +44,7 @@ export function DayView({ amenities, date: asked, onDate }: Props): ReactNode {
         <IconButton icon={ChevronLeft} label={t('amenities.staff.previousDay')} onPress={step(-1)} />
         <IconButton icon={ChevronRight} label={t('amenities.staff.nextDay')} onPress={step(1)} />
       </Stack>
-      <QueryView query={day}>
+      <InnerQueryView query={day}>
         {({ items }) =>
           items.length === 0 ? (
             <Card padded={false}>
@@ -72,8 +72,12 @@ export function DayView({ amenities, date: asked, onDate }: Props): ReactNode {
               ))
           )
         }
-      </QueryView>
-      <Button kind="quiet" label={t('amenities.bookings.all')} onPress={() => navigation.navigate('Bookings')} />
+      </InnerQueryView>
+      <Button
+        kind="quiet"
+        label={t('amenities.bookings.all')}
+        onPress={() => navigation.navigate('Bookings')}
+      />
     </>
   );
 }

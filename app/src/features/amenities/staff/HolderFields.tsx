@@ -11,9 +11,19 @@ export interface Holder {
   residentId: string | null;
 }
 
-export function HolderFields({ value, onChange }: { value: Holder; onChange: (value: Holder) => void }): ReactNode {
+export function HolderFields({
+  value,
+  onChange,
+}: {
+  value: Holder;
+  onChange: (value: Holder) => void;
+}): ReactNode {
   const { place, residentId } = value;
-  const unit = useRead(portfolioApi.getUnit, { params: { unitId: place?.unitId } }, { enabled: place !== null });
+  const unit = useRead(
+    portfolioApi.getUnit,
+    { params: { unitId: place?.unitId } },
+    { enabled: place !== null },
+  );
   const members = unit.data?.tenancies.find(({ id }) => id === place?.tenancyId)?.members ?? [];
   return (
     <>

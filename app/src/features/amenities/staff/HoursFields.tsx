@@ -19,7 +19,11 @@ function DayFields({ hours, onChange }: { hours: Day; onChange: (hours: Day) => 
   const day = weekdayName(useMembership().building.locale, hours.weekday);
   const time = (name: keyof Hours, label: string): ReactNode => (
     <Stack grow>
-      <TimeField label={label} value={hours[name]} onChange={(value) => onChange({ ...hours, [name]: value })} />
+      <TimeField
+        label={label}
+        value={hours[name]}
+        onChange={(value) => onChange({ ...hours, [name]: value })}
+      />
     </Stack>
   );
   return (
@@ -44,7 +48,8 @@ export function HoursFields({ form }: { form: Form<AmenitySettings> }): ReactNod
   const { openTime, closeTime } = form.values;
   const { value: given, onChange, error } = form.field('weekdayHours');
   const week = weekdays.map(
-    (weekday) => given.find((day) => day.weekday === weekday) ?? { weekday, closed: false, openTime, closeTime },
+    (weekday) =>
+      given.find((day) => day.weekday === weekday) ?? { weekday, closed: false, openTime, closeTime },
   );
   const byWeekday = given.length > 0;
 

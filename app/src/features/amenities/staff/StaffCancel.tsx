@@ -21,7 +21,11 @@ export function StaffCancel({ bookingId }: { bookingId: string }): ReactNode {
     <>
       <Button kind="secondary" label={t('amenities.bookings.cancel')} onPress={() => setAsking(true)} />
       <Sheet open={asking} title={t('amenities.bookings.cancelTitle')} onClose={close}>
-        <TextField label={t('amenities.bookings.why')} hint={t('amenities.bookings.whyHint')} {...form.field('reason')} />
+        <TextField
+          label={t('amenities.bookings.why')}
+          hint={t('amenities.bookings.whyHint')}
+          {...form.field('reason')}
+        />
         <Submit form={form} label={t('amenities.bookings.cancel')} />
         <Button kind="secondary" label={t('amenities.bookings.keep')} onPress={close} />
       </Sheet>
