@@ -44,7 +44,9 @@ function closuresSince(
   );
 }
 
-export const amenityList = statement({}, (eb) => jsonArrayFrom(amenities(eb).where(visible).orderBy('a.name')));
+export const amenityList = statement({}, (eb) =>
+  jsonArrayFrom(amenities(eb).where(visible).orderBy('a.name')),
+);
 
 export const amenitySchedules = statement({}, (eb) =>
   jsonArrayFrom(schedules(eb).select(['a.id', 'house.timezone'])),
@@ -68,7 +70,7 @@ export const lockedAmenity = statement({ amenityId: 'uuid' }, (eb, { amenityId }
   jsonObjectFrom(locked(eb, amenityId)),
 );
 
-/** The resident is held too, so that being removed meanwhile cannot leave them a booking. */
+/** The resident is held too, so that a removal or a move-out meanwhile cannot leave them a booking. */
 export const lockedForBooking = statement(
   { amenityId: 'uuid', tenancyId: 'uuid', residentId: 'uuid' },
   (eb, { amenityId, tenancyId, residentId }) =>
@@ -76,12 +78,14 @@ export const lockedForBooking = statement(
       resident: jsonObjectFrom(
         eb
           .selectFrom('memberships')
-          .select('id')
+          .select(sql<string | null>`(select nullif(name, '') from users where id = "userId")`.as('name'))
           .where('id', '=', residentId)
           .where('tenancyId', '=', tenancyId)
           .where('status', '=', sql.lit('active'))
           .forShare(),
       ),
+      unitLabel: sql<string>`(
+        select u.label from tenancies t join units u on u.id = t."unitId" where t.id = ${tenancyId})`,
       amenity: jsonObjectFrom(locked(eb, amenityId).select('house.hasAmenities')),
     }),
 );
@@ -106,7 +110,9 @@ export const situation = statement(
       .where(endsAfter(from))
       .where('b.startsAt', '<', until);
     const household = held
-      .select(sql<boolean>`(b."residentId" = coalesce(${residentId}, actor."membershipId")) is true`.as('own'))
+      .select(
+        sql<boolean>`(b."residentId" = coalesce(${residentId}, actor."membershipId")) is true`.as('own'),
+      )
       .where('b.tenancyId', '=', sql<string>`coalesce(actor."tenancyId", ${tenancyId})`)
       .where('b.amenityId', '=', amenityId)
       .where(endsAfter(now));

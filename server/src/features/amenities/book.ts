@@ -6,7 +6,6 @@ import type { Actor } from '../../core/access/actor';
 import type { ActorWork } from '../../core/http/handler';
 import { holdTenancy } from '../portfolio/surface';
 import { lockedForBooking, situation } from './amenity-queries';
-import { bookingDetail } from './booking-queries';
 import { announceBookings, tellHolders } from './tell';
 
 /** Residents book for themselves, and staff say for whom. */
@@ -26,7 +25,7 @@ export async function book(work: ActorWork, body: NewBooking): Promise<Booking> 
   const { buildingId } = actor;
   const { amenityId } = body;
   const holder = holderOf(actor, body);
-  await holdTenancy(db, actor, holder.tenancyId);
+  if (actor.tenancyId === null) await holdTenancy(db, actor, holder.tenancyId);
 
   const locks = await ask(lockedForBooking, { amenityId, ...holder });
   if (holder.residentId !== null) found(locks.resident, 'residentId');
@@ -62,5 +61,14 @@ export async function book(work: ActorWork, body: NewBooking): Promise<Booking> 
     await work.audit({ by: actor, buildingId, action: 'booking.made', subjectId: id });
     await tellHolders(work, 'booked', [{ id }]);
   }
-  return found(await ask(bookingDetail, { bookingId: id }), 'bookingId');
+  return {
+    id,
+    amenityId,
+    amenityName: amenity.name,
+    unitLabel: locks.unitLabel,
+    residentName: locks.resident?.name ?? null,
+    ...slot,
+    status: 'confirmed',
+    cancelReason: null,
+  };
 }

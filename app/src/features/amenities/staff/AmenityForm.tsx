@@ -49,7 +49,7 @@ export function AmenityForm({ amenity, onDone }: Props): ReactNode {
     initial,
     draft: `amenity-${amenity?.id ?? 'new'}`,
     async submit(body) {
-      if (!amenity) return onDone(await create.run({ body }));
+      if (!amenity) return create.run({ body }).then(onDone);
       const { items: affected } = await preview.run({ params, body });
       if (affected.length > 0) setPending({ body, affected });
       else onDone(await save.run({ params, body }));
