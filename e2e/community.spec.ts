@@ -94,7 +94,7 @@ test('two residents talk live, one blocks the other, three reports hide a reply 
   await expect(text(hers, 'Blocked people')).toBeHidden();
 });
 
-test('a cut socket polls and recovers with nothing missing, and a retried message is sent once @phone', async ({
+test('a cut socket polls and recovers with nothing missing, and a retried message is sent once @phone @installed', async ({
   building,
   openAs,
   world,

@@ -24,7 +24,7 @@ async function deliverPush(page: Page, payload: object): Promise<void> {
   });
 }
 
-test('the bell, the inbox, the link in an email and the settings @phone', async ({
+test('the bell, the inbox, the link in an email and the settings @phone @installed', async ({
   building,
   world,
   page,
@@ -68,7 +68,7 @@ test('the bell, the inbox, the link in an email and the settings @phone', async 
   await expect.poll(async () => (await resident.call(notificationsApi.preferences)).off).toHaveLength(2);
 });
 
-test('a push is shown, and a tap on it opens its item in the other residence @desk', async ({
+test('a push is shown, and a tap on it opens its item in the other residence @desk @installed', async ({
   building,
   world,
   openAs,

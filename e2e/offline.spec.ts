@@ -4,7 +4,7 @@ import { test } from './support/fixtures';
 import { reportRepair } from './support/requests';
 import { button, goTo, text } from './support/steps';
 
-test('the app starts offline, twice, with saved data', async ({ building, openAs }) => {
+test('the app starts offline, twice, with saved data @installed', async ({ building, openAs }) => {
   const resident = await building.resident('4B');
   await reportRepair(resident, 'The tap drips all night');
   const page = await openAs(resident);
@@ -27,7 +27,10 @@ test('the app starts offline, twice, with saved data', async ({ building, openAs
   await expect(button(page, 'New request')).toBeEnabled();
 });
 
-test("the cached app never answers for the server's own addresses", async ({ building, openAs }) => {
+test("the cached app never answers for the server's own addresses @installed", async ({
+  building,
+  openAs,
+}) => {
   const page = await openAs(await building.resident('4B'));
   await savedOnDevice(page, building.name);
   expect((await page.goto('/any/screen'))?.fromServiceWorker()).toBe(true);
@@ -36,7 +39,7 @@ test("the cached app never answers for the server's own addresses", async ({ bui
   expect(await keptOnDevice(page)).not.toMatch(/"http[^"]*\/(api\/|local\/|healthz)/);
 });
 
-test('a stalled database shows saved data with a retry', async ({ world, building, openAs }) => {
+test('a stalled database shows saved data with a retry @installed', async ({ world, building, openAs }) => {
   const resident = await building.resident('4B');
   await reportRepair(resident, 'The tap drips all night');
   const page = await openAs(resident);

@@ -23,7 +23,7 @@ async function tabTo(page: Page, target: Locator, key = 'Tab') {
   await expect(target).toBeFocused();
 }
 
-test('9. a package is logged, the resident is told, and only the code on their screen collects it @phone', async ({
+test('9. a package is logged, the resident is told, and only the code on their screen collects it @phone @installed', async ({
   building,
   openAs,
   world,

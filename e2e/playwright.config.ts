@@ -19,7 +19,7 @@ export default defineConfig({
     actionTimeout: 20_000,
     screenshot: 'only-on-failure',
   },
-  // A test runs at both widths unless its title ends in @phone or @desk.
+  // A test runs at both widths unless its title holds @phone or @desk.
   projects: [
     {
       name: 'phone',

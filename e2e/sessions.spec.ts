@@ -33,7 +33,11 @@ test('two tabs whose token has expired both stay signed in', async ({ world, bui
   }
 });
 
-test('a refresh that cannot reach the server signs nobody out', async ({ world, building, openAs }) => {
+test('a refresh that cannot reach the server signs nobody out @installed', async ({
+  world,
+  building,
+  openAs,
+}) => {
   const resident = await building.resident('4B');
   await reportRepair(resident, 'The tap drips all night');
   const page = await openAs(resident);
@@ -56,7 +60,7 @@ test('a refresh that cannot reach the server signs nobody out', async ({ world, 
   await expect(text(page, 'The sink drains slowly')).toBeVisible();
 });
 
-test('signing out leaves nothing for the next person', async ({ world, building, openAs }) => {
+test('signing out leaves nothing for the next person @installed', async ({ world, building, openAs }) => {
   const first = await building.resident('4B', { name: 'Ada Quill' });
   const next = await building.resident('5A');
   await reportRepair(first, 'The tap drips all night');
@@ -83,7 +87,11 @@ test('signing out leaves nothing for the next person', async ({ world, building,
   expect(await keptOnDevice(page)).not.toMatch(traces);
 });
 
-test("a browser saves a manager's own home, but no staff data", async ({ world, building, openAs }) => {
+test("a browser saves a manager's own home, but no staff data @installed", async ({
+  world,
+  building,
+  openAs,
+}) => {
   await reportRepair(await building.resident('4B', { name: 'Ada Quill' }), 'The tap drips all night');
   const manager = await building.resident('9A');
   await world.db

@@ -86,7 +86,7 @@ test('4. Unit targeting: 4B sees its notice and gets a push, and 5A does not', a
   await expect(text(page, "We couldn't find that")).toBeVisible();
 });
 
-test('12. Offline: saved posts show, also after two restarts, and New request is disabled @phone', async ({
+test('12. Offline: saved posts show, also after two restarts, and New request is disabled @phone @installed', async ({
   building,
   openAs,
 }) => {

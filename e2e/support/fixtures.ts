@@ -29,6 +29,9 @@ export const test = base.extend<Fixtures, { world: World }>({
     },
     { scope: 'worker', timeout: 60_000 },
   ],
+  // Installing the app fetches every screen, so only the tests that are about it do.
+  serviceWorkers: ({ browserName: _ }, provide, { tags }) =>
+    provide(tags.includes('@installed') ? 'allow' : 'block'),
   baseURL: ({ world }, provide) => provide(world.url),
   async context({ context }, provide) {
     const faults: string[] = [];

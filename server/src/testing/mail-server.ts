@@ -32,10 +32,10 @@ export async function startMailServer(port: number, options: SMTPServerOptions =
       done(null, { user: username });
     },
     onData(stream, { envelope }, done) {
-      void simpleParser(stream).then((mail) => {
+      simpleParser(stream).then((mail) => {
         state.received.push({ recipients: envelope.rcptTo.map(({ address }) => address), mail });
         done();
-      });
+      }, done);
     },
     ...options,
   });
