@@ -16,7 +16,10 @@ function chargeDraft({ cast, world, building }: Stage): ReturnType<typeof draft>
 export const imports: FeatureScenes = {
   async furnish(stage) {
     const { manager } = stage.cast;
-    const body = formWith(Buffer.from(`unit\n8-${unique()}1`), stage.marker('imported file', managers));
+    const body = formWith(
+      Buffer.from(`unit,floor\n8-${unique()},8`),
+      stage.marker('imported file', managers),
+    );
     const { id: draftId } = await manager.call(api.upload, { body });
     await manager.call(api.run, { params: { draftId }, body: { kind: 'roster' } });
   },
