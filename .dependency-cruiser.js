@@ -22,8 +22,8 @@ export default {
     forbid('server-not-app', 'They share the domain alone.', { path: '^server/' }, { path: '^app/' }),
     forbid(
       'features-meet-at-surfaces',
-      "A feature uses another only through that one's surface file.",
-      { path: '^(server|app)/src/features/([^/]+)/' },
+      "A feature uses another only through that one's surface file. Sample data may build on another's.",
+      { path: '^(server|app)/src/features/([^/]+)/', pathNot: [...tests, '/sample\\.ts$'] },
       { path: '^$1/src/features/', pathNot: ['^$1/src/features/$2/', '/features/[^/]+/surface\\.tsx?$'] },
     ),
     forbid(
@@ -67,7 +67,8 @@ export default {
       'resolvable',
       'An import that cannot be followed escapes these rules.',
       {},
-      { couldNotResolve: true },
+      // The bundler turns a `?url` import into a file's address.
+      { couldNotResolve: true, pathNot: '\\?url$' },
     ),
   ],
   options: {

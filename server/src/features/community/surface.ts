@@ -3,4 +3,3 @@ export { announceLists, lockedConversation, openPrivate, roomGuard, showConversa
 export { windowOf } from './handlers';
 export { eraseMessages, messagesBy } from './own-data';
 export { personDetail, privateSummaries } from './queries';
-export { sampleAuthor, sampleMessages } from './sample';

@@ -1,7 +1,8 @@
 import type { Work } from '../../core/work';
 import type { Cast } from '../../demo/cast';
 import { officeChats } from '../../demo/conversations';
-import { openPrivate, sampleAuthor, sampleMessages } from '../community/surface';
+import { sampleAuthor, sampleMessages } from '../community/sample';
+import { openPrivate } from '../community/surface';
 
 export async function sampleOffice(work: Work, cast: Cast): Promise<void> {
   for (const { resident, lines } of officeChats) {

@@ -31,7 +31,7 @@ export const visibleCharge = sql<SqlBool>`(${inHousehold} or ${inBuilding})`;
 export const unitOfCharge = sql<string>`(
   select u.label from tenancies t join units u on u.id = t."unitId" where t.id = c."tenancyId")`;
 
-export const chargeFilters: Record<ChargeFilter, RawBuilder<SqlBool>> = {
+const chargeFilters: Record<ChargeFilter, RawBuilder<SqlBool>> = {
   all: sql`true`,
   open: sql`c."openCents" > 0`,
   overpaid: sql`c."excessCents" > 0`,
