@@ -19,8 +19,8 @@ export function useSpreadsheet(onUploaded: (draftId: string) => void): Spreadshe
 
   async function choose(): Promise<void> {
     const picked = await pickFiles('file', 1, 'spreadsheet').catch(() => 'denied' as const);
-    if (picked === 'denied') return setState({ busy: false, error: t('files.pickerFailed') });
-    const [file] = picked;
+    if (picked === 'denied') setState({ busy: false, error: t('files.pickerFailed') });
+    const [file] = picked === 'denied' ? [] : picked;
     if (!file) return;
     setState({ busy: true });
     try {

@@ -16,7 +16,10 @@ export const importsPage = statement({ before: 'int8', limit: 'int8' }, (eb, { b
       .selectFrom('imports as i')
       .leftJoin('users as u', 'u.id', 'i.userId')
       .select(['i.id', 'i.kind', 'i.fileName', 'i.added', 'i.number as cursor', 'u.name as byName'])
-      .select(({ ref }) => [iso(ref('i.createdAt')).as('createdAt'), iso(ref('i.undoneAt')).as('undoneAt')])
+      .select((row) => [
+        iso(row.ref('i.createdAt')).as('createdAt'),
+        iso(row.ref('i.undoneAt')).as('undoneAt'),
+      ])
       .whereRef('i.buildingId', '=', 'actor.buildingId')
       .where('i.number', '<', before)
       .orderBy('i.number', 'desc')
@@ -24,8 +27,15 @@ export const importsPage = statement({ before: 'int8', limit: 'int8' }, (eb, { b
   ),
 );
 
-export async function getDraft(db: Db, { membershipId }: Actor, id: string): Promise<{ fileName: string; bytes: Buffer }> {
-  const draft = db.selectFrom('import_drafts').select(['fileName', 'bytes']).where((eb) => eb.and({ id, membershipId }));
+export async function getDraft(
+  db: Db,
+  { membershipId }: Actor,
+  id: string,
+): Promise<{ fileName: string; bytes: Buffer }> {
+  const draft = db
+    .selectFrom('import_drafts')
+    .select(['fileName', 'bytes'])
+    .where((eb) => eb.and({ id, membershipId }));
   return found(await draft.executeTakeFirst(), 'draftId');
 }
 
