@@ -8,7 +8,7 @@ export interface PushAddress {
   keys?: { p256dh: string; auth: string };
 }
 
-export interface PushSetup {
+interface PushSetup {
   webPushKey: string | null;
   /** What Android's settings call each channel. */
   channelNames: { ordinary: string; urgent: string };

@@ -12,7 +12,6 @@ import { useAction } from '../../core/useAction';
 import { Card } from '../../ui/Card';
 import { Notice } from '../../ui/Notice';
 import { Screen } from '../../ui/Screen';
-import { Stack } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
 import { space } from '../../ui/theme';
 import { toast } from '../../ui/toast';
@@ -33,8 +32,8 @@ function ChannelSwitch({ category, channel, saved }: SwitchProps): ReactNode {
   const [chosen, setChosen] = useState<boolean>();
 
   function change(on: boolean): void {
-    if (!online) return toast(t('notifications.settings.offline'));
-    if (chosen !== undefined) return;
+    if (!online) toast(t('notifications.settings.offline'));
+    if (!online || chosen !== undefined) return;
     setChosen(on);
     run({ body: { category, channel, on } })
       .catch((error: unknown) => toast(asApiError(error).message))
@@ -70,7 +69,7 @@ export function NotificationSettingsScreen({ navigation }: ScreenProps<'Notifica
                   style={styles.category}
                 >
                   <Text variant="heading">{t(`notifications.categories.${category}`)}</Text>
-                  <Stack row wrap gap={0} style={styles.channels}>
+                  <View style={styles.channels}>
                     {channels.map((channel) => (
                       <ChannelSwitch
                         key={channel}
@@ -79,7 +78,7 @@ export function NotificationSettingsScreen({ navigation }: ScreenProps<'Notifica
                         saved={!off.some((each) => each.category === category && each.channel === channel)}
                       />
                     ))}
-                  </Stack>
+                  </View>
                 </View>
               ))}
             </Card>
@@ -92,6 +91,6 @@ export function NotificationSettingsScreen({ navigation }: ScreenProps<'Notifica
 
 const styles = StyleSheet.create({
   category: { paddingHorizontal: space.lg, paddingTop: space.md, paddingBottom: space.xs },
-  channels: { columnGap: space.xxl },
-  channel: { flexGrow: 1, flexBasis: 120 },
+  channels: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.xxl },
+  channel: { minWidth: 104 },
 });

@@ -1,6 +1,11 @@
-import { useLinkTo } from '@react-navigation/native';
+import {
+  getStateFromPath,
+  LinkingContext,
+  NavigationContainerRefContext,
+  useLinkTo,
+} from '@react-navigation/native';
 import { notificationsApi } from '@resident/domain/features/notifications/contract';
-import { useEffect } from 'react';
+import { use, useEffect } from 'react';
 import { call } from '../../core/api';
 import { useDevice } from './device';
 
@@ -8,16 +13,21 @@ import { useDevice } from './device';
 export function TapOpener(): null {
   const tap = useDevice((device) => device.tap);
   const linkTo = useLinkTo();
+  const root = use(NavigationContainerRefContext);
+  const config = use(LinkingContext).options?.config;
   useEffect(() => {
     if (!tap) return;
     useDevice.setState({ tap: undefined });
     const membershipId = /^\/m\/([^/]+)/.exec(tap.path)?.[1];
     if (membershipId === undefined) return;
-    linkTo(tap.path);
+    const shown: { membershipId?: string } | undefined = root?.getRootState()?.routes.at(-1)?.params;
+    // Within a residence, open screens and their drafts stay. Another residence starts afresh.
+    if (shown?.membershipId === membershipId) linkTo(tap.path);
+    else root?.resetRoot(getStateFromPath(tap.path, config));
     // If this fails, the notification merely stays unread.
     call(notificationsApi.markRead, { params: { membershipId }, body: { subjectId: tap.id } }).catch(
       () => undefined,
     );
-  }, [tap, linkTo]);
+  }, [tap, linkTo, root, config]);
   return null;
 }

@@ -14,11 +14,11 @@ export const inboxPage = statement({ before: 'int8', rows: 'int8' }, (eb, { befo
       .selectFrom('inbox_entries as e')
       .innerJoin('notifications as n', 'n.id', 'e.notificationId')
       .select(['n.id as cursor', 'n.category', 'n.type', 'n.subjectId', 'n.path', 'n.urgent', 'e.read'])
-      .select(({ ref }) => [
+      .select((entry) => [
         sql<string>`n.id::text`.as('id'),
         sql<string>`${wording} ->> 'title'`.as('title'),
         sql<string>`${wording} ->> 'body'`.as('body'),
-        iso(ref('n.createdAt')).as('createdAt'),
+        iso(entry.ref('n.createdAt')).as('createdAt'),
       ])
       .whereRef('e.membershipId', '=', 'actor.membershipId')
       .where('e.notificationId', '<', before)

@@ -5,6 +5,8 @@ import { type FeatureScenes, scene } from '../scene';
 import { inBuilding, signedIn } from '../stage';
 import { browserSubscription } from '../push/web-push-server';
 
+const members = [...inBuilding, 'otherManager'] as const;
+
 export const notifications: FeatureScenes = {
   async furnish(stage) {
     const { resident, previousTenant } = stage.cast;
@@ -20,10 +22,10 @@ export const notifications: FeatureScenes = {
     await stage.world.runJobs();
   },
   scenes: [
-    scene(api.list, { allowed: inBuilding }),
-    scene(api.unread, { allowed: inBuilding }),
+    scene(api.list, { allowed: members }),
+    scene(api.unread, { allowed: members }),
     scene(api.markRead, {
-      allowed: inBuilding,
+      allowed: members,
       hints: ['resident'],
       prepare: () => ({ body: { subjectId: 'item' } }),
     }),
