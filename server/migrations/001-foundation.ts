@@ -64,7 +64,9 @@ create table buildings (
   "officeHours" text,
   "emergencyPhone" text,
   "hasAmenities" boolean not null,
-  "isSample" boolean not null default false
+  "isSample" boolean not null default false,
+  "isArchived" boolean not null default false,
+  "setupHidden" boolean not null default false
 );
 create unique index buildings_name on buildings (lower(name));
 
@@ -73,6 +75,7 @@ create table units (
   "buildingId" uuid not null references buildings,
   label text not null,
   floor int not null,
+  "isRetired" boolean not null default false,
   -- Padding puts 4B before 4AA and 99 before 100.
   "sortLabel" text collate "C" not null generated always as (lpad(upper(label), 24)) stored,
   unique (id, "buildingId")
@@ -86,6 +89,7 @@ create table tenancies (
   "unitId" uuid not null,
   "startsOn" date not null,
   "leaseEndsOn" date check ("leaseEndsOn" >= "startsOn"),
+  "lastDay" date,
   "movedOutOn" date,
   foreign key ("unitId", "buildingId") references units (id, "buildingId"),
   unique (id, "buildingId"),
@@ -93,6 +97,7 @@ create table tenancies (
 );
 create index tenancies_unit on tenancies ("unitId");
 create index tenancies_building on tenancies ("buildingId") where "movedOutOn" is null;
+create index tenancies_leaving on tenancies ("buildingId", "lastDay") where "lastDay" is not null;
 create unique index tenancies_start on tenancies ("unitId", "startsOn") where "movedOutOn" is null;
 
 create table memberships (
@@ -106,6 +111,7 @@ create table memberships (
   "inviteName" text,
   "inviteEmail" text,
   "inviteExpiresAt" timestamptz,
+  "inviteSentAt" timestamptz,
   "createdAt" timestamptz not null,
   foreign key ("tenancyId", "buildingId") references tenancies (id, "buildingId"),
   check ((role = 'resident') = ("tenancyId" is not null)),
@@ -116,6 +122,7 @@ create table memberships (
 );
 create index memberships_user on memberships ("userId");
 create index memberships_tenancy on memberships ("tenancyId");
+create index memberships_invited on memberships ("buildingId") where status = 'invited';
 create unique index memberships_resident on memberships ("tenancyId", "userId") where status = 'active';
 create unique index memberships_staff on memberships ("buildingId", role, "userId")
   where status = 'active' and "tenancyId" is null;

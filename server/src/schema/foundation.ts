@@ -49,12 +49,15 @@ export interface FoundationTables {
     emergencyPhone: string | null;
     hasAmenities: boolean;
     isSample: Generated<boolean>;
+    isArchived: Generated<boolean>;
+    setupHidden: Generated<boolean>;
   };
   units: {
     id: Generated<string>;
     buildingId: string;
     label: string;
     floor: number;
+    isRetired: Generated<boolean>;
     sortLabel: GeneratedAlways<string>;
   };
   tenancies: {
@@ -63,6 +66,8 @@ export interface FoundationTables {
     unitId: string;
     startsOn: string;
     leaseEndsOn: string | null;
+    /** The move-out's date, from when it is scheduled. `movedOutOn` is set once it has happened. */
+    lastDay: string | null;
     movedOutOn: string | null;
   };
   memberships: {
@@ -77,6 +82,8 @@ export interface FoundationTables {
     inviteName: string | null;
     inviteEmail: string | null;
     inviteExpiresAt: Date | null;
+    /** When the invite was last emailed. */
+    inviteSentAt: Date | null;
     createdAt: Date;
   };
   files: {

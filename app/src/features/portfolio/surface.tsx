@@ -9,6 +9,8 @@ import { Stack } from '../../ui/Stack';
 import { t } from '../../ui/translate';
 import { TextField } from '../../ui/TextField';
 
+export { SetupCard } from './staff/SetupCard';
+
 export interface Place {
   unitId: string;
   tenancyId: string | null;

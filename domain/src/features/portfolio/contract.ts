@@ -4,6 +4,7 @@ import { API, endpoint, M } from '../../core/endpoint';
 import { calendarDate, done, email, id, instant, line, optional } from '../../core/fields';
 import { page, pageQuery } from '../../core/page';
 import { tenancyPhases } from './rules';
+import { setupApi } from './setup-contract';
 
 export const building = z.object({
   id,
@@ -63,9 +64,19 @@ export type Tenancy = z.infer<typeof tenancy>;
 const unitDetail = unit.extend({ tenancies: z.array(tenancy) });
 export type UnitDetail = z.infer<typeof unitDetail>;
 
+export const move = z.object({
+  tenancyId: id,
+  unitId: id,
+  unitLabel: z.string(),
+  direction: z.enum(['in', 'out']),
+  names: z.array(z.string()),
+});
+export type Move = z.infer<typeof move>;
+
 const manage = { method: 'POST', access: 'tenancies.manage', topics: ['units'] } as const;
 
 export const portfolioApi = {
+  ...setupApi,
   redeemInvite: endpoint({
     summary: 'Join a household with an invite code',
     method: 'POST',

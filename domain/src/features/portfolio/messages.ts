@@ -70,6 +70,27 @@ export const portfolioMessages = {
     revokeTitle: 'Revoke this invite?',
     revokeHint: 'Its code stops working at once.',
   },
+  setup: {
+    title: 'Set up this building',
+    progress: '{{done}} of {{total}} steps done',
+    hide: 'Hide',
+    steps: {
+      building: 'Add the building',
+      units: 'Add its units',
+      residents: 'Import the residents',
+      moveInSteps: 'Write the move-in steps',
+      staff: 'Add the staff',
+      invitations: 'Send the invitations',
+    },
+    hints: {
+      building: 'Its name, time zone and contacts.',
+      units: 'By floors and doors. Importing the residents adds their units too.',
+      residents: 'From a spreadsheet. Nobody is emailed yet.',
+      moveInSteps: 'What a new resident reads, uploads and books.',
+      staff: 'An admin adds managers, the front desk and maintenance.',
+      invitations: 'By email, or as printed letters with a QR code.',
+    },
+  },
   admin: {
     buildings: 'Buildings',
     area: 'Buildings and staff',

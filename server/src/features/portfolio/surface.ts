@@ -1,4 +1,6 @@
 import { found, Refusal } from '@resident/domain/core/refusal';
+import type { Move } from '@resident/domain/features/portfolio/contract';
+import { type Expression, type RawBuilder, sql } from 'kysely';
 import type { Actor } from '../../core/access/actor';
 import type { Db } from '../../core/database/database';
 import type { Work } from '../../core/work';
@@ -74,4 +76,21 @@ export async function announcePerson(work: Work, userId: string): Promise<void> 
     .where((eb) => eb.and({ userId, role: 'resident', status: 'active' }))
     .execute();
   for (const { buildingId } of homes) announceUnits(work, buildingId);
+}
+
+/** In a statement: who moves in or out of the actor's building on a date, by unit. Only for `directory.read`. */
+export function movesOn(date: Expression<string>): RawBuilder<Move[]> {
+  return sql`(select coalesce(json_agg(move), '[]') from (
+    select t.id as "tenancyId", t."unitId", u.label as "unitLabel", t.direction, array(
+      select name from memberships m,
+        coalesce((select nullif(name, '') from users where id = m."userId"), m."inviteName") name
+      where m."tenancyId" = t.id and m.status <> 'ended' and name <> '' order by m."createdAt") as names
+    from (
+      select id, "unitId", 'in' as direction from tenancies
+      where "buildingId" = actor."buildingId" and "movedOutOn" is null and "startsOn" = ${date}
+      union all
+      select id, "unitId", 'out' from tenancies
+      where "buildingId" = actor."buildingId" and "lastDay" = ${date} and "startsOn" <= "lastDay"
+    ) t join units u on u.id = t."unitId"
+    order by u.floor, u."sortLabel", t.direction desc) move)`;
 }

@@ -43,6 +43,8 @@ export const portfolio: FeatureScenes = {
         return { body: { inviteCode } };
       },
     }),
+    scene(api.getSetup, { allowed: [...managers, 'otherManager'] }),
+    scene(api.hideSetup, { allowed: [...managers, 'otherManager'], hints: staff }),
     scene(api.listUnits, { allowed: [...staff, 'otherManager'] }),
     scene(api.listUnits, {
       about: 'searched',
