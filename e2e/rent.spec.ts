@@ -1,8 +1,11 @@
+import { EventEmitter, once } from 'node:events';
 import { readFile } from 'node:fs/promises';
 import { expect, type Page } from '@playwright/test';
 import { HOUR } from '@resident/domain/core/calendar';
+import { providerOf } from '@resident/server/features/rent/settle';
 import { reconcile } from '@resident/server/features/rent/webhooks';
 import { addBill } from '@resident/server/testing/rent';
+import type { World } from '@resident/server/testing/world';
 import { test } from './support/fixtures';
 import { button, field, goTo, text } from './support/steps';
 
@@ -12,15 +15,27 @@ async function downloaded(page: Page, name: string | RegExp): Promise<string> {
   return readFile(await (await download).path(), 'utf8');
 }
 
+/** Keeps the provider's answers back until the result is called, however slowly the page loads. */
+function holdConfirmations({ services }: World): () => void {
+  const provider = providerOf(services);
+  const { lookUp } = provider;
+  const gate = new EventEmitter();
+  const opened = once(gate, 'open');
+  provider.lookUp = (sessionId) => opened.then(() => lookUp(sessionId));
+  return () => gate.emit('open');
+}
+
 test('7. Payment return: processing, then paid, and in the history @phone', async ({ world, openAs }) => {
   const { resident } = await addBill(world);
   const page = await openAs(resident);
   await expect(text(page, '$1,500.00')).toBeVisible();
   await button(page, 'Pay').click();
   await expect(page.getByRole('heading', { name: '$1,500.00' })).toBeVisible();
+  const confirm = holdConfirmations(world);
   await button(page, 'Complete payment').click();
 
   await expect(text(page, /^Processing$/)).toBeVisible();
+  confirm();
   await expect(text(page, /^Paid$/)).toBeVisible();
   expect(await downloaded(page, 'Receipt')).toMatch(/Maya Chen.*Paid by card.*\$1,500\.00/s);
   await button(page, 'Back').click();

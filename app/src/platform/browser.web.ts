@@ -1,4 +1,5 @@
 /** In the same tab, because browsers block a new one that opens after a wait. */
-export async function leaveFor(url: string): Promise<void> {
+export function leaveFor(url: string): Promise<void> {
   location.assign(url);
+  return Promise.resolve();
 }
