@@ -5,7 +5,6 @@ import { page, pageQuery } from '../../core/page';
 import { conversation, privateSummary } from '../community/shapes';
 
 const officeSummary = privateSummary.extend({ unitLabel: z.string(), waiting: z.boolean() });
-export type OfficeSummary = z.infer<typeof officeSummary>;
 
 export const inboxFilters = ['all', 'waiting'] as const;
 export type InboxFilter = (typeof inboxFilters)[number];

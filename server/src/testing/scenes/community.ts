@@ -46,7 +46,7 @@ export async function officeChat(stage: Stage): Promise<{ id: string }> {
 }
 
 /** A neighbour outside the cast, whom anyone in it may report, block or suspend. */
-const stranger = ({ building }: Stage): Promise<Member> => addNeighbour(building, unique());
+const stranger = ({ building }: Stage): Promise<Member> => addNeighbour(building, `9-${unique()}`);
 
 async function aboutStranger(stage: Stage): Promise<{ params: { personId: string } }> {
   return { params: { personId: (await stranger(stage)).membershipId } };
