@@ -43,10 +43,7 @@ async function weatherStorm() {
 
 beforeAll(async () => {
   site = await startSite();
-  return site.close;
-});
-
-beforeAll(async () => {
+  afterwards.push(site.close);
   people = await gatherPeople(site);
   const browser = await chromium.launch({ executablePath: findChromium() });
   afterwards.push(() => browser.close());
