@@ -17,6 +17,12 @@ MARKETING_VERSION = ${settings.version}
 CURRENT_PROJECT_VERSION = ${settings.build}
 `;
 
+// The server's mail and pages take the name from the text catalogues too.
+const quote = settings.displayName.includes("'") ? '"' : "'";
+const appName = `// ${notice}
+export const appName = ${quote}${settings.displayName}${quote};
+`;
+
 function colourSet(light: string, dark: string): string {
   const colour = (hex: string): object => {
     const [red, green, blue] = [1, 3, 5].map((at) => `0x${hex.slice(at, at + 2)}`);
@@ -48,11 +54,12 @@ async function statusIcon(size: number): Promise<Buffer> {
   return trimmed.resize(size, size, { fit: 'contain', background: '#0000' }).png().toBuffer();
 }
 
-/** What the native projects cannot read from app.json themselves, by path. */
+/** What the native projects and the catalogues cannot read from app.json themselves, by path. */
 export async function nativeFiles(): Promise<Map<string, string | Buffer>> {
   const { light, dark } = palettes;
   const files = new Map<string, string | Buffer>([
     ['ios/Resident/Brand.xcconfig', xcconfig],
+    ['../domain/src/core/app-name.ts', appName],
     [`${assets}/AppIcon.appiconset/icon.png`, await iconPng(1024)],
     [`${assets}/LaunchIcon.imageset/icon.png`, await iconPng(360, 0.22)],
     [`${assets}/AccentColor.colorset/Contents.json`, colourSet(light.accent, dark.accent)],

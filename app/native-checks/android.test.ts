@@ -1,5 +1,6 @@
 import { existsSync, readFileSync } from 'node:fs';
 import { dirname, join, resolve } from 'node:path';
+import { appLinkPrefixes } from '@resident/domain/features/stores/rules';
 import { XMLParser, XMLValidator } from 'fast-xml-parser';
 import { expect, test } from 'vitest';
 import { app, filesIn, linkedLibraries, packages, phoneCode, read } from './project';
@@ -83,4 +84,5 @@ test('nothing is backed up, and links open the app only once the server has vouc
   const links = activity['intent-filter'].filter(({ data }) => data);
   expect(links.map(({ autoVerify }) => autoVerify)).toEqual(['true']);
   expect(links[0].data.flatMap(({ scheme }) => scheme ?? [])).toEqual(['https']);
+  expect(links[0].data.flatMap(({ pathPrefix }) => pathPrefix ?? [])).toEqual(appLinkPrefixes);
 });

@@ -1,5 +1,6 @@
 import { defineConfig } from 'vite';
 import { VitePWA } from 'vite-plugin-pwa';
+import { pageNames } from '../../domain/src/features/stores/rules';
 import settings from '../app.json' with { type: 'json' };
 import { icons } from './icon.mjs';
 import { precompress } from './precompress.mjs';
@@ -9,6 +10,8 @@ import { pushWorker, pushWorkerFile } from './push-worker.mjs';
 const extensions = ['.web.tsx', '.web.ts', '.web.js', '.tsx', '.ts', '.mjs', '.js', '.json'];
 // React Native libraries publish JSX in .js files.
 const moduleTypes = { '.js': 'jsx' } as const;
+
+const servedByServer = ['api', 'local', 'unsubscribe', 'healthz', '\\.well-known', ...pageNames];
 
 export default defineConfig(({ mode }) => ({
   root: import.meta.dirname,
@@ -54,12 +57,12 @@ export default defineConfig(({ mode }) => ({
           { src: '/icon-512.png', sizes: '512x512', type: 'image/png', purpose: 'maskable' },
         ],
       },
-      // Only the app's own files are cached here. A new version takes over once the old one's tabs
-      // are closed, so an open tab never loses the chunks that it may still load.
+      // Only the app's own files are cached here. A new version waits until a page
+      // asks for it: see platform/version.web.ts.
       workbox: {
         globPatterns: ['**/*.{js,css,html,svg,png}'],
         navigateFallback: '/index.html',
-        navigateFallbackDenylist: [/^\/(api|local|unsubscribe|healthz|\.well-known)([/?]|$)/],
+        navigateFallbackDenylist: [new RegExp(`^/(${servedByServer.join('|')})([/?]|$)`)],
         importScripts: [pushWorkerFile],
         clientsClaim: true,
         inlineWorkboxRuntime: true,

@@ -12,6 +12,7 @@ import { operationsMessages } from './features/operations/messages';
 import { packagesMessages } from './features/packages/messages';
 import { portfolioMessages } from './features/portfolio/messages';
 import { rentMessages } from './features/rent/messages';
+import { storesMessages } from './features/stores/messages';
 import { updatesMessages } from './features/updates/messages';
 
 /** Everything a person reads: screens, errors, mail and pushes. */
@@ -31,4 +32,5 @@ export const english = {
   community: communityMessages,
   office: officeMessages,
   operations: operationsMessages,
+  stores: storesMessages,
 };

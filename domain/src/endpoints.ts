@@ -14,6 +14,7 @@ import { packagesApi } from './features/packages/contract';
 import { adminApi } from './features/portfolio/admin-contract';
 import { portfolioApi } from './features/portfolio/contract';
 import { rentApi } from './features/rent/contract';
+import { storesApi } from './features/stores/contract';
 import { updatesApi } from './features/updates/contract';
 
 const groups: Record<string, Record<string, Endpoint>> = {
@@ -33,6 +34,7 @@ const groups: Record<string, Record<string, Endpoint>> = {
   community: communityApi,
   office: officeApi,
   operations: operationsApi,
+  stores: storesApi,
 };
 
 /** The whole API by name, such as `maintenance.list`. The server refuses to start with one unhandled. */

@@ -8,6 +8,7 @@ import { amenities } from './007-amenities';
 import { rent } from './008-rent';
 import { imports } from './009-imports';
 import { community } from './010-community';
+import { stores } from './011-stores';
 
 /** Applied in the order of their names. A released migration never changes. */
 export const migrations: Record<string, string> = {
@@ -21,4 +22,5 @@ export const migrations: Record<string, string> = {
   '008-rent': rent,
   '009-imports': imports,
   '010-community': community,
+  '011-stores': stores,
 };

@@ -21,6 +21,7 @@ import { operations } from './features/operations/feature';
 import { packages } from './features/packages/feature';
 import { portfolio } from './features/portfolio/feature';
 import { rent } from './features/rent/feature';
+import { stores } from './features/stores/feature';
 import { updates } from './features/updates/feature';
 
 const features: Feature[] = [
@@ -38,6 +39,7 @@ const features: Feature[] = [
   community,
   office,
   operations,
+  stores,
 ];
 
 /** What requests, jobs and commands work with. The database must be migrated. */

@@ -5,7 +5,7 @@ import {
   type ServerFrame,
   type Topic,
 } from '@resident/domain/core/live';
-import { onlineManager, type QueryFilters } from '@tanstack/react-query';
+import { focusManager, onlineManager, type QueryFilters } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { create } from 'zustand';
 import { serverUrl } from '../platform/server';
@@ -14,6 +14,7 @@ import { follow, isFollowing, joinThrough, tellFollowers } from './rooms';
 import { tokenAfter } from './session';
 
 const pingEveryMs = 25_000;
+const answerWithinMs = 2000;
 const longestWaitMs = 15_000;
 
 /** Whether the socket has been lost. It is not while it first connects. */
@@ -58,9 +59,12 @@ export function connectLive(): () => void {
   let failures = 0;
   let refusedToken: string | undefined;
   let hangUp = (): void => undefined;
+  /** A phone that was put away may have lost the socket without being told. */
+  let checkOnReturn = (): void => undefined;
 
   function reopen(afterMs: number): void {
     hangUp();
+    checkOnReturn = () => reopen(0);
     let current = true;
     const timer = setTimeout(() => {
       tokenAfter(refusedToken).then(
@@ -92,10 +96,18 @@ export function connectLive(): () => void {
       heard = false;
     }, pingEveryMs);
 
+    let deadline: ReturnType<typeof setTimeout> | undefined;
+    checkOnReturn = () => {
+      send({ type: 'ping' });
+      clearTimeout(deadline);
+      deadline = setTimeout(() => reopen(0), answerWithinMs);
+    };
+
     socket.onopen = () => send({ type: 'auth', token });
     socket.onmessage = ({ data }) => {
       const frame = JSON.parse(String(data)) as ServerFrame;
       heard = true;
+      clearTimeout(deadline);
       if (frame.type === 'ready') {
         failures = 0;
         useLive.setState({ reconnecting: false });
@@ -112,6 +124,7 @@ export function connectLive(): () => void {
     };
     hangUp = () => {
       clearInterval(heartbeat);
+      clearTimeout(deadline);
       joinThrough(undefined);
       socket.onopen = socket.onmessage = socket.onclose = null;
       socket.close();
@@ -124,7 +137,11 @@ export function connectLive(): () => void {
     if (online) reopen(0);
     else hangUp();
   });
+  const unwatchFocus = focusManager.subscribe((focused) => {
+    if (focused && onlineManager.isOnline()) checkOnReturn();
+  });
   return () => {
+    unwatchFocus();
     unsubscribe();
     hangUp();
     useLive.setState({ reconnecting: false });

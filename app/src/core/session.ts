@@ -36,7 +36,9 @@ export async function forgetSession({ lapsed = false } = {}): Promise<void> {
 }
 
 export async function restoreSession(): Promise<void> {
-  useSession.setState({ status: (await tokenStore.load()) ? 'signedIn' : 'signedOut' });
+  // Android can lose the key to a saved token. Signing in again replaces both.
+  const saved = await tokenStore.load().catch(() => null);
+  useSession.setState({ status: saved ? 'signedIn' : 'signedOut' });
 }
 
 export async function startSession(tokens: Tokens): Promise<void> {

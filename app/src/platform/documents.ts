@@ -1,6 +1,6 @@
 import { CachesDirectoryPath, exists, mkdir, unlink, writeFile } from '@dr.pogodin/react-native-fs';
 import { errorCodes, isErrorWithCode, saveDocuments } from '@react-native-documents/picker';
-import { viewDocument } from '@react-native-documents/viewer';
+import { viewDocument, errorCodes as viewerCodes } from '@react-native-documents/viewer';
 import { asDataUri } from './data-uri';
 
 const folder = `${CachesDirectoryPath}/documents`;
@@ -22,7 +22,13 @@ async function copyOf(content: Blob, name: string): Promise<{ uri: string; mimeT
 
 /** Shows a file in the system's viewer, which can also share it or add it to a calendar. */
 export async function openFile(content: Blob, name: string): Promise<void> {
-  await viewDocument({ ...(await copyOf(content, name)), headerTitle: name });
+  try {
+    await viewDocument({ ...(await copyOf(content, name)), headerTitle: name });
+  } catch (error) {
+    // An Android phone may have no app for this kind of file.
+    if (!isErrorWithCode(error) || error.code !== viewerCodes.UNABLE_TO_OPEN_FILE_TYPE) throw error;
+    await saveFile(content, name);
+  }
 }
 
 /** Asks where to keep a file. Backing out is no failure. */

@@ -1,4 +1,5 @@
 import { errorCodes, isErrorWithCode, pick, types } from '@react-native-documents/picker';
+import { Platform } from 'react-native';
 import ImagePicker, { type Image } from 'react-native-image-crop-picker';
 import type { FileKind, PhotoSource, Picked, PickedFile } from './picker-types';
 
@@ -13,9 +14,12 @@ const asJpeg = {
   compressImageMaxHeight: 2560,
 } as const;
 
+// A file is sent as it is, so the picker offers only the kinds of picture that the server reads.
+const pictures = Platform.OS === 'ios' ? ['public.jpeg', 'public.png'] : ['image/jpeg', 'image/png'];
+
 const documentTypes: Record<FileKind, string[]> = {
-  photos: [types.images],
-  attachments: [types.images, types.pdf],
+  photos: pictures,
+  attachments: [...pictures, types.pdf],
   // Android often calls a CSV file plain text, or an old Excel one.
   spreadsheet: [types.csv, types.plainText, types.xls, types.xlsx].flat(),
 };

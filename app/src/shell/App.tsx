@@ -7,11 +7,13 @@ import { useSession } from '../core/session';
 import { NameScreen } from '../features/accounts/NameScreen';
 import { SignInScreen } from '../features/accounts/SignInScreen';
 import { usePushDevice } from '../features/notifications/device';
+import { UpToDate } from '../features/stores/UpToDate';
 import { PlatformProviders } from '../platform/Providers';
 import { Notice } from '../ui/Notice';
 import { Screen } from '../ui/Screen';
 import { t } from '../ui/translate';
 import { ToastHost } from '../ui/ToastHost';
+import { useOpenedLinks } from './opened-links';
 import { RootNavigator } from './RootNavigator';
 
 class ErrorBoundary extends Component<{ children: ReactNode }, { failed: boolean }> {
@@ -46,11 +48,14 @@ function SignedIn(): ReactNode {
 export function App(): ReactNode {
   const { status } = useSession();
   usePushDevice();
+  useOpenedLinks();
   return (
     <SafeAreaProvider>
       <DataProvider>
         <PlatformProviders>
-          <ErrorBoundary>{status === 'signedIn' ? <SignedIn /> : <SignInScreen />}</ErrorBoundary>
+          <UpToDate>
+            <ErrorBoundary>{status === 'signedIn' ? <SignedIn /> : <SignInScreen />}</ErrorBoundary>
+          </UpToDate>
           <ToastHost />
         </PlatformProviders>
       </DataProvider>

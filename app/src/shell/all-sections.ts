@@ -13,6 +13,7 @@ import { operationsScreens } from '../features/operations/sections';
 import { packagesSections } from '../features/packages/sections';
 import { portfolioScreens, portfolioSections } from '../features/portfolio/sections';
 import { rentSections } from '../features/rent/sections';
+import { storesScreens } from '../features/stores/sections';
 import { updatesSections } from '../features/updates/sections';
 
 export const screensOutsidePlaces: ScreenEntry[] = [
@@ -20,6 +21,7 @@ export const screensOutsidePlaces: ScreenEntry[] = [
   ...notificationsScreens,
   ...portfolioScreens,
   ...operationsScreens,
+  ...storesScreens,
 ];
 
 /** In the order in which residents see them. */

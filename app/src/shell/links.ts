@@ -4,6 +4,7 @@ import type { ScreenEntry } from '../core/sections';
 import { serverUrl } from '../platform/server';
 import { allSections, screensOutsidePlaces } from './all-sections';
 import { moreSection } from './MoreScreen';
+import { openedLinks } from './opened-links';
 
 function pathsOf(entries: ScreenEntry[]): Record<string, string> {
   return Object.fromEntries(entries.map(({ name, path }) => [name, path]));
@@ -28,4 +29,4 @@ const config = {
   },
 };
 
-export const linking = { prefixes: [serverUrl], config } as LinkingOptions<Routes>;
+export const linking = { prefixes: [serverUrl], config, ...openedLinks } as LinkingOptions<Routes>;

@@ -8,6 +8,7 @@ export type Topic =
   | 'me'
   | 'buildings'
   | 'failures'
+  | 'pages'
   | 'units'
   | 'requests'
   | 'notifications'

@@ -1,5 +1,5 @@
 export const coreMessages = {
-  appName: 'Resident',
+  appName: '{{app}}',
   common: {
     back: 'Back',
     cancel: 'Cancel',
@@ -82,7 +82,7 @@ export const coreMessages = {
     photoOf: 'Photo {{position}} of {{total}}',
     previous: 'Previous photo',
     next: 'Next photo',
-    denied: 'Resident may not use the camera or your photos. Attach a file instead, or allow it in settings.',
+    denied: '{{app}} may not use the camera or your photos. Attach a file instead, or allow it in settings.',
     photo: 'Photo {{position}}',
     removeFile: 'Remove {{name}}',
     retryFile: 'Upload {{name}} again',

@@ -1,5 +1,6 @@
 import { createInstance } from 'i18next';
 import { english } from '../catalogue';
+import { appName } from './app-name';
 
 type Keys<Node> = {
   [Name in keyof Node & string]: Node[Name] extends string
@@ -22,7 +23,7 @@ void i18n.init({
   fallbackLng: 'en',
   initAsync: false,
   // The result is always shown as plain text, never as HTML.
-  interpolation: { escapeValue: false },
+  interpolation: { escapeValue: false, defaultVariables: { app: appName } },
 });
 
 /** Text in the language closest to `locale`. */

@@ -56,6 +56,7 @@ export async function openProduction(settings: ServeSettings): Promise<Services>
     push: pushSenderFor(settings, clock),
     payments: await paymentsOf(settings),
     fileStore,
+    phones: settings,
     sampleAccounts: [],
   });
 }

@@ -1,5 +1,6 @@
 import { readSettings, serveSettings } from '../core/config';
 import { createMonitor } from '../core/metrics';
+import { closeReview } from '../features/stores/reviewer';
 import { createServer } from '../server';
 import { checkAddress, start, stop, stopSignal } from './listening';
 import { metricsAddress, openProduction } from './production';
@@ -10,6 +11,7 @@ export async function serve(webRoot?: string): Promise<void> {
   const address = await checkAddress({ host: settings.HOST, port: settings.PORT });
   const metrics = await metricsAddress(settings);
   const services = await openProduction(settings);
+  await closeReview(services);
 
   const monitor = metrics && createMonitor(services);
   const app = await createServer(services, {

@@ -4,6 +4,7 @@ import { email } from '@resident/domain/core/fields';
 import * as z from 'zod';
 import { isLoopback } from './http/origin';
 import { OperatorError } from './operator-error';
+import { phoneSettings } from './phone-settings';
 import { pushSettings } from './push/settings';
 import { setting } from './setting';
 
@@ -82,6 +83,7 @@ const settings = z.object({
     .describe('The address for that port. It asks for no password'),
 
   ...pushSettings.shape,
+  ...phoneSettings.shape,
 
   S3_URL: setting("a bucket's address, like https://bucket.s3.eu-west-1.amazonaws.com", (value) =>
     hasScheme(value, 'http', 'https'),
@@ -111,6 +113,7 @@ const settings = z.object({
 /** Each of these is set whole or not at all. */
 const groups: (keyof typeof settings.shape)[][] = [
   ['APNS_KEY', 'APNS_KEY_ID', 'APNS_TEAM_ID', 'APNS_TOPIC'],
+  ['ANDROID_APP_ID', 'ANDROID_CERT_SHA256'],
   ['WEB_PUSH_PRIVATE_KEY', 'WEB_PUSH_CONTACT'],
   ['S3_URL', 'S3_ACCESS_KEY_ID', 'S3_SECRET_ACCESS_KEY'],
   ['STRIPE_SECRET_KEY', 'STRIPE_WEBHOOK_SECRET'],

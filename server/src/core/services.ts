@@ -6,6 +6,7 @@ import type { FileStore } from './files/store';
 import type { Queue } from './jobs/queue';
 import type { Mailer } from './mail/mailer';
 import type { PaymentProvider } from './payments';
+import type { PhoneSettings } from './phone-settings';
 import type { PushSender } from './push/sender';
 
 /** What a run mode chooses. The demo, `serve` and the tests differ in these alone. */
@@ -22,6 +23,8 @@ export interface Environment {
   /** Without one, nobody is offered Pay. */
   payments?: PaymentProvider;
   fileStore: FileStore;
+  /** Absent where there are no phone apps to speak of, as in the demo. */
+  phones?: PhoneSettings;
   /** Offered on the demo's sign-in screen. */
   sampleAccounts: { email: string; label: string }[];
 }

@@ -7,6 +7,7 @@ import type { MoveInTables } from './move-in';
 import type { NotificationsTables } from './notifications';
 import type { PackagesTables } from './packages';
 import type { RentTables } from './rent';
+import type { StoresTables } from './stores';
 import type { UpdatesTables } from './updates';
 
 export interface Tables
@@ -20,4 +21,5 @@ export interface Tables
     AmenitiesTables,
     RentTables,
     ImportsTables,
+    StoresTables,
     CommunityTables {}

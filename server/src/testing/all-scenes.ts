@@ -16,6 +16,7 @@ import { operations } from './scenes/operations';
 import { packages } from './scenes/packages';
 import { portfolio } from './scenes/portfolio';
 import { rent } from './scenes/rent';
+import { stores } from './scenes/stores';
 import { updates } from './scenes/updates';
 import { gatherCast, seeOffLeavers, type Stage } from './stage';
 import type { World } from './world';
@@ -37,6 +38,7 @@ const features = [
   community,
   office,
   operations,
+  stores,
 ];
 
 export function scenesOf(endpoint: Endpoint): Scene[] {

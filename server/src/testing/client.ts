@@ -51,7 +51,7 @@ export class Client {
   /** Expects success, and an answer that matches the contract with no field to spare. */
   async call<E extends Endpoint>(endpoint: E, given?: Given<E>): Promise<OutputOf<E>> {
     const response = await this.send(endpoint, given);
-    const answer: unknown = await response.json();
+    const answer: unknown = JSON.parse(await response.text());
     assert.equal(response.status, 200, `${endpoint.method} ${endpoint.path}: ${JSON.stringify(answer)}`);
     assert(endpoint.output !== 'file');
     assert.deepEqual(answer, JSON.parse(JSON.stringify(endpoint.output.parse(answer))));

@@ -4,7 +4,7 @@ import type Stripe from 'stripe';
 
 type Session = Pick<
   Stripe.Checkout.Session,
-  'id' | 'object' | 'status' | 'payment_status' | 'url' | 'expires_at' | 'client_reference_id'
+  'id' | 'object' | 'status' | 'payment_status' | 'url' | 'expires_at' | 'client_reference_id' | 'success_url'
 > & {
   amount_total: number;
   currency: string;

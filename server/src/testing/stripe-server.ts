@@ -61,6 +61,7 @@ function create(account: StripeAccount, form: URLSearchParams): Answer {
     currency: form.get(`${price}[currency]`) ?? '',
     expires_at: expiresAt,
     client_reference_id: form.get('client_reference_id'),
+    success_url: form.get('success_url'),
     payment_intent: null,
     customer_details: null,
   });

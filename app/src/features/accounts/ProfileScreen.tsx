@@ -18,6 +18,7 @@ import { toast } from '../../ui/toast';
 import { Toggle } from '../../ui/Toggle';
 import { BlockedPeople } from '../community/surface';
 import { NotificationSettingsLink } from '../notifications/surface';
+import { PublicLinks } from '../stores/surface';
 import { OwnData } from './OwnData';
 
 export function ProfileScreen({ navigation }: ScreenProps<'Profile'>): ReactNode {
@@ -61,6 +62,7 @@ export function ProfileScreen({ navigation }: ScreenProps<'Profile'>): ReactNode
         confirm={{ title: t('accounts.signOutEverywhereTitle'), hint: t('accounts.signOutEverywhereHint') }}
         onDone={() => void forgetSession()}
       />
+      <PublicLinks />
     </Screen>
   );
 }

@@ -1,6 +1,7 @@
 import { useNavigation, useRoute } from '@react-navigation/native';
 import Activity from 'lucide-react-native/icons/activity';
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
+import FileText from 'lucide-react-native/icons/file-text';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import Settings from 'lucide-react-native/icons/settings';
 import User from 'lucide-react-native/icons/user';
@@ -22,6 +23,13 @@ export function AccountLinks(): ReactNode {
           icon={Settings}
           title={t('portfolio.admin.area')}
           onPress={() => navigation.navigate('Buildings')}
+        />
+      )}
+      {isAdmin && (
+        <Row
+          icon={FileText}
+          title={t('stores.editor.title')}
+          onPress={() => navigation.navigate('PublicPages')}
         />
       )}
       {isAdmin && (

@@ -56,24 +56,24 @@ export const accountsMessages = {
   },
   mail: {
     signIn: {
-      subject: 'Your Resident sign-in code',
+      subject: 'Your {{app}} sign-in code',
       text: "Your sign-in code is {{code}}\n\nIt works once, for 10 minutes. If you didn't ask for it, you can ignore this email.",
     },
     changeEmail: {
-      subject: 'Confirm your new email for Resident',
-      text: "To use this address in Resident, your code is {{code}}\n\nIt works once, for 10 minutes. If you didn't ask for it, you can ignore this email.",
+      subject: 'Confirm your new email for {{app}}',
+      text: "To use this address in {{app}}, your code is {{code}}\n\nIt works once, for 10 minutes. If you didn't ask for it, you can ignore this email.",
     },
     deleteAccount: {
-      subject: 'Confirm deleting your Resident account',
+      subject: 'Confirm deleting your {{app}} account',
       text: "To delete your account for good, your code is {{code}}\n\nIt works once, for 10 minutes. Never share it. If you didn't ask for it, ignore this email and nothing is deleted.",
     },
     emailChanged: {
-      subject: 'Your Resident email was changed',
+      subject: 'Your {{app}} email was changed',
       text: "Your account now signs in as {{email}}.\n\nIf you didn't do this, contact your building office at once.",
     },
     deleted: {
-      subject: 'Your Resident account was deleted',
-      text: 'Your account has been deleted, as you asked. To use Resident again, ask your building office for a new invite.',
+      subject: 'Your {{app}} account was deleted',
+      text: 'Your account has been deleted, as you asked. To use {{app}} again, ask your building office for a new invite.',
     },
   },
   errors: {

@@ -35,7 +35,7 @@ export const notificationsMessages = {
   androidChannels: { ordinary: 'General', urgent: 'Urgent notices' },
   mail: {
     subject: '{{building}}: {{title}}',
-    open: 'Open it in Resident: {{url}}',
+    open: 'Open it in {{app}}: {{url}}',
     unsubscribe: 'To stop emails in the category “{{category}}”: {{url}}',
     urgent: 'This is urgent, so it was sent whatever your notification settings.',
   },

@@ -89,7 +89,7 @@ export const packagesMessages = {
   return: { title: 'Mark as returned', hint: 'The household is told. This cannot be undone.' },
   scanner: {
     open: 'Scan with the camera',
-    denied: 'Resident may not use the camera. Type the code instead, or allow the camera in settings.',
+    denied: '{{app}} may not use the camera. Type the code instead, or allow the camera in settings.',
     unavailable: 'The camera could not be started. Type the code instead.',
     type: 'Type it instead',
   },

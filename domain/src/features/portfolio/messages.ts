@@ -62,7 +62,7 @@ export const portfolioMessages = {
     share: 'Share',
     copied: 'Invite copied. Paste it into a message.',
     shareFailed: 'The invite could not be shared. Pass on its code instead.',
-    shareText: 'Join {{place}} on Resident: {{link}}\nYour invite code is {{code}}.',
+    shareText: 'Join {{place}} on {{app}}: {{link}}\nYour invite code is {{code}}.',
     resend: 'Resend',
     renew: 'Renew',
     renewed: 'The invite works for 14 more days',
@@ -145,7 +145,7 @@ export const portfolioMessages = {
   mail: {
     inviteSubject: 'Your invite to {{building}}',
     inviteText:
-      "You're invited to join {{building}}, unit {{unit}}, on Resident.\n\nOpen this link and sign in with this email address:\n{{link}}\n\nYour invite code is {{code}}. It works once, until {{date}}.",
+      "You're invited to join {{building}}, unit {{unit}}, on {{app}}.\n\nOpen this link and sign in with this email address:\n{{link}}\n\nYour invite code is {{code}}. It works once, until {{date}}.",
     staffSubject: 'You now have access to {{building}}',
     staffText:
       'You were added to the staff of {{building}} ({{role}}).\n\nSign in with this email address:\n{{link}}',

@@ -200,7 +200,7 @@ export const rentMessages = {
     fail: 'Fail the payment',
     expire: 'Expire this page',
     closed: 'This payment page is closed.',
-    back: 'Back to Resident',
+    back: 'Back to {{app}}',
   },
   errors: {
     payment_unavailable: 'Payment unavailable, try later',

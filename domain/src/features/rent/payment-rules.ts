@@ -75,3 +75,6 @@ export function nextCheck(
   // A bank debit can be disputed for 60 days.
   return status === 'paid' && age < 90 * DAY ? later(now, Math.max(age, DAY)) : null;
 }
+
+/** Ends the address to which the provider sends the payer back. It proves nothing. */
+export const paymentReturnQuery = '?from=payment';

@@ -20,7 +20,7 @@ export const updatesMessages = {
   notification: {
     urgent: 'Urgent: {{title}}',
     changed: 'Updated: {{title}}',
-    confirm: 'Please open this in Resident and confirm that you have seen it.',
+    confirm: 'Please open this in {{app}} and confirm that you have seen it.',
   },
   staff: {
     new: 'Post an update',

@@ -30,6 +30,8 @@ export function smtpMailer(url: string, from: string): Mailer {
   const transport = transportTo(url);
   return {
     async send({ to, subject, text, unsubscribeUrl }) {
+      // Reserved for addresses that exist nowhere, so it could only bounce.
+      if (to.endsWith('.invalid')) return;
       const list = unsubscribeUrl ? { unsubscribe: unsubscribeUrl, unsubscribePost: true } : undefined;
       try {
         await transport.sendMail({ from, to: { name: '', address: to }, subject, text, list });

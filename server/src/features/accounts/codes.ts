@@ -2,6 +2,7 @@ import { later } from '@resident/domain/core/calendar';
 import { Refusal } from '@resident/domain/core/refusal';
 import type { Translate } from '@resident/domain/core/text';
 import { codeDigits, lifetimes, signInLimits } from '@resident/domain/features/accounts/rules';
+import { reviewerEmail } from '@resident/domain/features/stores/rules';
 import { clearAttempts, randomCode, refundAttempt, spendAttempt } from '../../core/access/attempts';
 import { keyedHash } from '../../core/access/keys';
 import { MailRejected } from '../../core/mail/mailer';
@@ -54,6 +55,12 @@ export async function issueCode(services: Services, errand: Errand, now: Date, c
 /** The earlier code stays valid until the new one has gone out, so a failed resend costs nothing. */
 export async function mailCode(services: Services, t: Translate, errand: Errand, now: Date): Promise<void> {
   const { db, mailer, log } = services;
+  if (errand.email === reviewerEmail) {
+    // Nothing is mailed, and nothing counted: a stranger must not be able to keep the reviewer out.
+    const fixed = services.phones?.REVIEWER_CODE;
+    if (fixed) await issueCode(services, errand, now, fixed);
+    return;
+  }
   await spendAttempt(db, codesPerEmail, subjectOf(errand), now);
   const code = await newCode(services, errand, now);
   // Sent directly, because a queued job would store the code.

@@ -1,10 +1,12 @@
 import { accountsApi } from '@resident/domain/features/accounts/contract';
 import { signInLimits } from '@resident/domain/features/accounts/rules';
+import { reviewerEmail } from '@resident/domain/features/stores/rules';
 import { spendAttempt } from '../../core/access/attempts';
 import { signedOut } from '../../core/access/tokens';
 import { type Handler, open, quickRead, write } from '../../core/http/handler';
 import { inTransaction } from '../../core/work';
 import { announcePerson } from '../portfolio/surface';
+import { seatReviewer } from '../stores/surface';
 import { consumeCode, type Errand, mailCode, spendGuess } from './codes';
 import { clearCookie, deliverTokens, isBrowser, readCookie } from './cookie';
 import { me } from './queries';
@@ -31,6 +33,8 @@ export const handlers: Handler[] = [
     await spendGuess(services, errand, body.code, now);
     const tokens = await inTransaction(services, async (work) => {
       await consumeCode(work, errand, body.code);
+      if (body.email === reviewerEmail && services.phones?.REVIEWER_CODE)
+        return startSession(work, await seatReviewer(work));
       return startSession(work, await ensureUser(work, body.email));
     });
     return deliverTokens(call, tokens);

@@ -2,6 +2,7 @@ import { Refusal } from '@resident/domain/core/refusal';
 import { translator } from '@resident/domain/core/text';
 import { accountsApi } from '@resident/domain/features/accounts/contract';
 import { ownDataLimits, signInLimits } from '@resident/domain/features/accounts/rules';
+import { refuseReviewer } from '@resident/domain/features/stores/rules';
 import { spendAttempt } from '../../core/access/attempts';
 import { checked, type Handler, open } from '../../core/http/handler';
 import { sendMail } from '../../core/mail/mailer';
@@ -37,6 +38,12 @@ export const ownDataHandlers: Handler[] = [
   checked(
     accountsApi.requestEmailChange,
     async ({ db, actor: { userId }, body: { email }, services, now, t }) => {
+      const user = await db
+        .selectFrom('users')
+        .select('email')
+        .where('id', '=', userId)
+        .executeTakeFirstOrThrow();
+      for (const address of [user.email, email]) refuseReviewer(address, 'email');
       await spendAttempt(db, ownDataLimits.emailChanges, userId, now);
       await mailCode(services, t, { to: 'changeEmail', userId, email }, now);
       return { ok: true };

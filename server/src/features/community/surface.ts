@@ -3,3 +3,4 @@ export { announceLists, lockedConversation, openPrivate, roomGuard, showConversa
 export { windowOf } from './handlers';
 export { eraseMessages, messagesBy } from './own-data';
 export { personDetail, privateSummaries } from './queries';
+export { appendMessage } from './store';

@@ -10,6 +10,7 @@ import {
   inviteLimits,
   inviteLink,
 } from '@resident/domain/features/portfolio/rules';
+import { refuseReviewer } from '@resident/domain/features/stores/rules';
 import { randomCode, refundAttempt, spendAttempt } from '../../core/access/attempts';
 import { type ActorWork, checked, type Handler, write } from '../../core/http/handler';
 import { sendMail } from '../../core/mail/mailer';
@@ -78,6 +79,7 @@ async function redeem(work: Work, userId: string, inviteCode: string): Promise<s
     .where('id', '=', userId)
     .forNoKeyUpdate()
     .executeTakeFirstOrThrow();
+  refuseReviewer(user.email, 'inviteCode');
   const row = await db
     .selectFrom('memberships')
     .selectAll()

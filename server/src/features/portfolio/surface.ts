@@ -7,6 +7,7 @@ import type { Work } from '../../core/work';
 import { announceUnits } from './access-changes';
 
 export { addHomes } from './add-homes';
+export { lockPortfolio, seatAdmins } from './admins';
 
 export interface Place {
   unitId: string;

@@ -5,7 +5,6 @@ import type { PersonalData, Reactions } from '../../core/lifecycle';
 import { chargeHandlers } from './charge-handlers';
 import { handlers } from './handlers';
 import { announceLedger } from './locked-charge';
-import { mountReturn } from './pay';
 import { reportHandlers } from './report-handlers';
 import { issueCharges, stopSchedules, voidIssued } from './schedules';
 import { settleAttempt } from './settle';
@@ -61,8 +60,5 @@ export const rent: Feature = {
   jobs: [processEvent, settleAttempt, reconcile, sweepRent, dropOldEvents],
   on: { movedOut },
   personalData,
-  routes(app, services) {
-    mountWebhook(app, services);
-    mountReturn(app, services);
-  },
+  routes: mountWebhook,
 };

@@ -1,15 +1,15 @@
 import { randomUUID } from 'node:crypto';
 import { later } from '@resident/domain/core/calendar';
-import { API } from '@resident/domain/core/endpoint';
-import { id } from '@resident/domain/core/fields';
-import { found, Refusal } from '@resident/domain/core/refusal';
-import { validate } from '@resident/domain/core/validation';
-import { nextCheck, pageLifetime, timeToPay } from '@resident/domain/features/rent/payment-rules';
+import { Refusal } from '@resident/domain/core/refusal';
+import {
+  nextCheck,
+  pageLifetime,
+  paymentReturnQuery,
+  timeToPay,
+} from '@resident/domain/features/rent/payment-rules';
 import { payRefusal } from '@resident/domain/features/rent/rules';
 import type { ChargeDetail } from '@resident/domain/features/rent/shapes';
-import type { FastifyInstance } from 'fastify';
 import { sql } from 'kysely';
-import * as z from 'zod';
 import { type Db, DatabaseUnavailable } from '../../core/database/database';
 import type { Acting, ActorWork } from '../../core/http/handler';
 import type { Services } from '../../core/services';
@@ -22,8 +22,6 @@ type Paying<Answer> = Acting & {
   write: (run: (work: ActorWork) => Promise<Answer>) => Promise<Answer>;
 };
 type Page = { id: string; sessionId: string; url: string; amountCents: number; expiresAt: Date };
-
-const returnPath = `${API}/payments/return`;
 
 async function withProvider<Result>({ log }: Services, call: () => Promise<Result>): Promise<Result> {
   try {
@@ -104,7 +102,10 @@ async function choosePage(work: ActorWork, chargeId: string, fresh?: Page): Prom
   return fresh.url;
 }
 
-async function createPage(services: Services, charge: ChargeDetail): Promise<Page> {
+async function createPage(
+  { services, actor }: Acting & { services: Services },
+  charge: ChargeDetail,
+): Promise<Page> {
   const [attemptId, expiresAt] = [randomUUID(), later(services.clock(), pageLifetime)];
   const page = await withProvider(services, () =>
     providerOf(services).createSession({
@@ -113,7 +114,9 @@ async function createPage(services: Services, charge: ChargeDetail): Promise<Pag
       amountCents: charge.openCents,
       currency: charge.currency,
       title: `${charge.description} · ${charge.unitLabel}`,
-      returnUrl: `${services.publicUrl}${returnPath}/${attemptId}`,
+      // Straight to the screen, because that is a link which a phone hands to the app. A roommate who
+      // finishes on the same page lands on their own Home.
+      returnUrl: `${services.publicUrl}/m/${actor.membershipId}/rent/charges/${charge.id}${paymentReturnQuery}`,
       expiresAt,
     }),
   );
@@ -129,7 +132,7 @@ export async function pay(paying: Paying<{ url: string }>, chargeId: string): Pr
   await payable(paying, chargeId);
   await settlePages(services, chargeId);
   const charge = await payable(paying, chargeId);
-  const fresh = charge.pending === 'page' ? undefined : await createPage(services, charge);
+  const fresh = charge.pending === 'page' ? undefined : await createPage(paying, charge);
 
   let url: string | undefined;
   try {
@@ -158,18 +161,4 @@ export async function cancelPayment(paying: Paying<ChargeDetail>, chargeId: stri
   // The answer should say so if the page had just been paid. If the provider is down, the job goes on trying.
   await settlePages(paying.services, chargeId).catch(() => undefined);
   return showCharge(paying, chargeId);
-}
-
-/** Where the provider sends the payer afterwards. It proves nothing, and only leads on to the charge. */
-export function mountReturn(app: FastifyInstance, { db, publicUrl }: Services): void {
-  const params = z.object({ attemptId: id });
-  app.get(`${returnPath}/:attemptId`, async (request, reply) => {
-    const attempt = await db
-      .selectFrom('payment_attempts')
-      .select(['payerId', 'chargeId'])
-      .where('id', '=', validate(params, request.params).attemptId)
-      .executeTakeFirst();
-    const { payerId, chargeId } = found(attempt, 'attemptId');
-    return reply.redirect(`${publicUrl}/m/${payerId}/rent/charges/${chargeId}`, 303);
-  });
 }

@@ -1,0 +1,1 @@
+export { PublicLinks } from './PublicLinks';

@@ -1,0 +1,2 @@
+// Written by `npm run brand -w app` from app.json.
+export const appName = 'Resident';

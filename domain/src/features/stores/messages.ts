@@ -1,0 +1,38 @@
+export const storesMessages = {
+  pages: { privacy: 'Privacy policy', terms: 'Terms of use', contact: 'Contact us' },
+  updatedOn: 'Last updated {{date}}',
+  unpublished: 'This page has not been published yet. Please ask your building office.',
+  editor: {
+    title: 'Privacy, terms and contact',
+    hint: 'Anyone can read these pages, and the app stores ask for their addresses. Start a line with # to make it a heading. A blank page is not published.',
+    publish: 'Publish',
+    published: 'Published',
+  },
+  update: {
+    title: 'Update the app to continue',
+    hint: 'This version is too old to work with your building. You will stay signed in.',
+    action: 'Get the update',
+    noStore: 'The app store could not be opened on this device.',
+  },
+  newVersion: 'A new version is ready.',
+  reload: 'Reload',
+  paidInApp: 'If you started this payment in the phone app, switch back to it to see how it stands.',
+  errors: {
+    reviewer_confined: 'The reviewer’s account is for the sample building only.',
+  },
+  sample: {
+    building: 'Sample House (app review)',
+    reviewer: 'App Reviewer',
+    neighbour: 'Sample Neighbour',
+    manager: 'Sample Manager',
+    postTitle: 'Welcome to Sample House',
+    postBody: 'Nobody lives here. Try anything: report a repair, book the lounge or reply to a neighbour.',
+    threadTitle: 'Where does glass go?',
+    threadBody: 'I cannot find the recycling bin. Does anyone know?',
+    amenity: 'Lounge',
+    amenityRules: 'Leave it as you found it.',
+    shelf: 'Mailroom, shelf C',
+    charge: 'Rent',
+    hold: 'No real payment is taken in the sample building.',
+  },
+};

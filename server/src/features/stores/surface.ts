@@ -1,0 +1,1 @@
+export { seatReviewer } from './reviewer';
