@@ -31,7 +31,7 @@ test('every account on the sign-in screen signs in', async () => {
     const { memberships } = await (await signInAt(url, email)).call(accountsApi.me);
     roles.push(memberships.map(({ role }) => role).join());
   }
-  expect(roles).toEqual(['resident', 'manager', 'desk', 'maintenance', 'manager,manager', '']);
+  expect(roles).toEqual(['resident', 'resident', 'manager', 'desk', 'maintenance', 'manager,manager', '']);
 });
 
 test('the outbox answers only to local names', async () => {
