@@ -92,21 +92,60 @@ test('a manager starts a tenancy, invites someone and revokes it', async ({ worl
   await expect(text(page, code)).toBeHidden();
 });
 
-test('a manager removes one person, then ends the tenancy', async ({ building, openAs }) => {
+test('a manager removes one person, takes back a move-out, transfers the household and retires the unit', async ({
+  building,
+  openAs,
+}) => {
+  await building.unit('7C');
   await building.roommate(await building.resident('4B', { name: 'Ada Quill' }), 'Ben Marsh');
   const page = await openAs(await building.staff('manager'));
   await openUnit(page, '4B');
 
-  await button(page, 'End tenancy').click();
-  await expect(page.getByRole('dialog', { name: 'End this tenancy now?' })).toBeVisible();
+  await button(page, 'Remove Ben Marsh').click();
+  await expect(page.getByRole('dialog', { name: 'Remove Ben Marsh from this household?' })).toBeVisible();
   await page.keyboard.press('Escape');
-  await expect(button(page, 'End tenancy')).toBeFocused();
+  await expect(button(page, 'Remove Ben Marsh')).toBeFocused();
 
   await confirm(page, 'Remove Ben Marsh');
   await expect(text(page, 'Ben Marsh')).toBeHidden();
-  await confirm(page, 'End tenancy');
+  await button(page, 'Schedule move-out').click();
+  await button(page, 'Move out now').click();
+  await page
+    .getByRole('dialog', { name: 'Move this household out now?' })
+    .getByRole('button', { name: 'Move out now' })
+    .click();
   await expect(text(page, /^Moved out$/)).toBeVisible();
   await expect(button(page, 'Start a tenancy')).toBeVisible();
+
+  await button(page, 'Correct move-out').click();
+  await page.getByLabel('Last day').fill('2099-01-31');
+  await inSheet(page, 'Save').click();
+  await expect(text(page, 'Leaving Jan 31, 2099')).toBeVisible();
+  await button(page, 'Change move-out').click();
+  await button(page, 'Cancel move-out').click();
+  await page
+    .getByRole('dialog', { name: 'Let this household stay?' })
+    .getByRole('button', { name: 'Cancel move-out' })
+    .click();
+
+  await button(page, 'Transfer').click();
+  await field(page, 'New unit').fill('7C');
+  await page
+    .getByRole('dialog')
+    .getByRole('button', { name: /^Unit 7C/ })
+    .click();
+  await inSheet(page, 'Transfer household').click();
+  await expect(button(page, 'Start a tenancy')).toBeVisible();
+  await button(page, 'Edit unit').click();
+  await field(page, 'Name').fill('7c');
+  await inSheet(page, 'Save').click();
+  await expect(field(page, 'Name')).toHaveAccessibleDescription('Another unit has this name.');
+  await button(page, 'Retire unit').click();
+  await page
+    .getByRole('dialog', { name: 'Retire this unit?' })
+    .getByRole('button', { name: 'Retire unit' })
+    .click();
+  await expect(button(page, 'Put back in use')).toBeVisible();
 });
 
 test('the desk finds a resident and can change nothing', async ({ building, openAs }) => {
@@ -122,5 +161,5 @@ test('the desk finds a resident and can change nothing', async ({ building, open
 
   await button(page, /^Unit 4B/).click();
   await expect(text(page, ada.email)).toBeVisible();
-  await expect(button(page, /Invite|Remove|tenancy/)).toHaveCount(0);
+  await expect(button(page, /Invite|Remove|tenancy|move-out|Edit|Balance|document/)).toHaveCount(0);
 });

@@ -7,6 +7,8 @@ create table rent_schedules (
   "firstDueDate" date not null,
   -- Null once the schedule has stopped.
   "nextDueDate" date check ("nextDueDate" >= "firstDueDate"),
+  -- Where it goes on if the move-out that stopped it is corrected.
+  "resumesOn" date,
   "importId" uuid,
   "createdAt" timestamptz not null,
   foreign key ("tenancyId", "buildingId") references tenancies (id, "buildingId")

@@ -9,6 +9,7 @@ import { rent } from './008-rent';
 import { imports } from './009-imports';
 import { community } from './010-community';
 import { stores } from './011-stores';
+import { documents } from './012-documents';
 
 /** Applied in the order of their names. A released migration never changes. */
 export const migrations: Record<string, string> = {
@@ -23,4 +24,5 @@ export const migrations: Record<string, string> = {
   '009-imports': imports,
   '010-community': community,
   '011-stores': stores,
+  '012-documents': documents,
 };

@@ -11,6 +11,7 @@ import type { Environment, Services } from './core/services';
 import { accounts } from './features/accounts/feature';
 import { amenities } from './features/amenities/feature';
 import { community } from './features/community/feature';
+import { documents } from './features/documents/feature';
 import { home } from './features/home/feature';
 import { imports } from './features/imports/feature';
 import { maintenance } from './features/maintenance/feature';
@@ -29,6 +30,7 @@ const features: Feature[] = [
   home,
   maintenance,
   portfolio,
+  documents,
   notifications,
   updates,
   moveIn,

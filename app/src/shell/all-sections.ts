@@ -3,6 +3,7 @@ import type { ScreenEntry, Section } from '../core/sections';
 import { accountsScreens } from '../features/accounts/sections';
 import { amenitiesSections } from '../features/amenities/sections';
 import { communitySections } from '../features/community/sections';
+import { documentsSections } from '../features/documents/sections';
 import { homeSections } from '../features/home/sections';
 import { importsSections } from '../features/imports/sections';
 import { maintenanceSections } from '../features/maintenance/sections';
@@ -35,6 +36,7 @@ export const allSections: Section[] = [
   packagesSections,
   amenitiesSections,
   officeSections,
+  documentsSections,
   moveInSections,
   importsSections,
   notificationsSections,

@@ -10,6 +10,7 @@ export type Topic =
   | 'failures'
   | 'pages'
   | 'units'
+  | 'documents'
   | 'requests'
   | 'notifications'
   | 'posts'

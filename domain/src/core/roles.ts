@@ -17,6 +17,8 @@ const permissions = {
   'units.find': staffRoles,
   'directory.read': ['manager', 'desk'],
   'tenancies.manage': ['manager'],
+  'documents.read': roles,
+  'documents.manage': ['manager'],
 
   'requests.read': ['resident', 'manager', 'maintenance'],
   'requests.create': roles,

@@ -2,8 +2,12 @@ import type { Db } from './database/database';
 import type { Work } from './work';
 
 interface Changes {
-  /** The household's stay has ended, or was called off before it began. */
-  movedOut: { buildingId: string; tenancyId: string };
+  /** The household's stay has ended, or was called off before it began. It comes again if the date is corrected. */
+  movedOut: { buildingId: string; tenancyId: string; lastDay: string };
+  /** A move-out that had happened was taken back. */
+  movedBackIn: { buildingId: string; tenancyId: string };
+  /** The same people have started this tenancy in another unit. Their old one has a move-out of its own. */
+  transferred: { buildingId: string; tenancyId: string; fromTenancyId: string };
   /** One person has left a household that goes on. */
   memberRemoved: { buildingId: string; tenancyId: string; membershipId: string };
   /** The user's row stays, emptied, so that the operator's records can still point to it. */

@@ -15,6 +15,7 @@ export interface RentTables {
     description: string;
     firstDueDate: string;
     nextDueDate: string | null;
+    resumesOn: string | null;
     importId: string | null;
     createdAt: Date;
   };

@@ -1,5 +1,6 @@
 import type { AmenitiesTables } from './amenities';
 import type { CommunityTables } from './community';
+import type { DocumentsTables } from './documents';
 import type { FoundationTables } from './foundation';
 import type { ImportsTables } from './imports';
 import type { MaintenanceTables } from './maintenance';
@@ -22,4 +23,5 @@ export interface Tables
     RentTables,
     ImportsTables,
     StoresTables,
+    DocumentsTables,
     CommunityTables {}

@@ -5,6 +5,7 @@ import { accounts } from './scenes/accounts';
 import { admin } from './scenes/admin';
 import { amenities } from './scenes/amenities';
 import { community } from './scenes/community';
+import { documents } from './scenes/documents';
 import { files } from './scenes/files';
 import { home } from './scenes/home';
 import { imports } from './scenes/imports';
@@ -28,6 +29,7 @@ const features = [
   home,
   maintenance,
   portfolio,
+  documents,
   notifications,
   updates,
   moveIn,

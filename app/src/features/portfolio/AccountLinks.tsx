@@ -4,6 +4,7 @@ import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import FileText from 'lucide-react-native/icons/file-text';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import Settings from 'lucide-react-native/icons/settings';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import User from 'lucide-react-native/icons/user';
 import type { ReactNode } from 'react';
 import { useMe } from '../../core/reads';
@@ -23,6 +24,13 @@ export function AccountLinks(): ReactNode {
           icon={Settings}
           title={t('portfolio.admin.area')}
           onPress={() => navigation.navigate('Buildings')}
+        />
+      )}
+      {isAdmin && (
+        <Row
+          icon={ShieldCheck}
+          title={t('portfolio.admin.admins')}
+          onPress={() => navigation.navigate('Admins')}
         />
       )}
       {isAdmin && (

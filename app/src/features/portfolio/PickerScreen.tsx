@@ -4,14 +4,16 @@ import House from 'lucide-react-native/icons/house';
 import type { ReactNode } from 'react';
 import type { ScreenProps } from '../../core/navigation';
 import { useMe } from '../../core/reads';
+import { Badge } from '../../ui/Badge';
 import { Card } from '../../ui/Card';
+import { Notice } from '../../ui/Notice';
 import { Row } from '../../ui/Row';
 import { Screen } from '../../ui/Screen';
 import { t } from '../../ui/translate';
 import { AccountLinks } from './AccountLinks';
 
 export function PickerScreen({ navigation }: ScreenProps<'Picker'>): ReactNode {
-  const { memberships = [] } = useMe().data ?? {};
+  const { memberships = [], isAdmin } = useMe().data ?? {};
   const cameFromPlace = navigation.getState().routes.some(({ name }) => name === 'Place');
   return (
     <Screen
@@ -19,6 +21,20 @@ export function PickerScreen({ navigation }: ScreenProps<'Picker'>): ReactNode {
       width="narrow"
       onBack={cameFromPlace ? () => navigation.goBack() : undefined}
     >
+      {isAdmin && memberships.length === 0 && (
+        <Card>
+          <Notice
+            icon={Building}
+            title={t('portfolio.admin.empty')}
+            hint={t('portfolio.admin.emptyHint')}
+            action={{
+              kind: 'primary',
+              label: t('portfolio.admin.add'),
+              onPress: () => navigation.navigate('BuildingForm'),
+            }}
+          />
+        </Card>
+      )}
       {memberships.length > 0 && (
         <Card padded={false}>
           {memberships.map((membership) => (
@@ -29,6 +45,11 @@ export function PickerScreen({ navigation }: ScreenProps<'Picker'>): ReactNode {
               subtitle={[membership.unit?.label, t(`roles.${standingOf(membership)}`)]
                 .filter(Boolean)
                 .join(' · ')}
+              trailing={
+                membership.building.isArchived && (
+                  <Badge tone="neutral" label={t('portfolio.admin.archived')} />
+                )
+              }
               onPress={() =>
                 navigation.reset({ routes: [{ name: 'Place', params: { membershipId: membership.id } }] })
               }

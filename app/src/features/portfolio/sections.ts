@@ -9,6 +9,9 @@ declare module '../../core/navigation' {
     Buildings: undefined;
     Building: { buildingId: string };
     BuildingForm: { buildingId?: string } | undefined;
+    Admins: undefined;
+    Setup: undefined;
+    Invites: undefined;
     MovedOut: undefined;
     Residents: { search?: string; unitId?: string } | undefined;
     Unit: { unitId: string };
@@ -20,6 +23,7 @@ export const portfolioScreens: ScreenEntry[] = [
   screen('Picker', 'choose', () => import('./PickerScreen')),
   screen('Join', 'join', () => import('./JoinScreen')),
   screen('Buildings', 'admin/buildings', () => import('./admin/BuildingsScreen')),
+  screen('Admins', 'admin/admins', () => import('./admin/AdminsScreen')),
   screen('BuildingForm', 'admin/building-form', () => import('./admin/BuildingFormScreen')),
   screen('Building', 'admin/buildings/:buildingId', () => import('./admin/BuildingScreen')),
 ];
@@ -39,6 +43,8 @@ export const portfolioSections: Section[] = [
     isFor: holding('directory.read'),
     screens: [
       screen('Residents', '', () => import('./staff/ResidentsScreen')),
+      screen('Setup', 'setup', () => import('./staff/SetupScreen')),
+      screen('Invites', 'invites', () => import('./staff/InvitesScreen')),
       screen('Unit', ':unitId', () => import('./staff/UnitScreen')),
     ],
   },

@@ -5,6 +5,7 @@ import { page, pageQuery } from '../../core/page';
 import { staffRoles } from '../../core/roles';
 import { building } from './contract';
 import { canonicalLocale, canonicalTimezone, isCurrency, mostUnitsAtOnce } from './rules';
+import { floor, unitFields } from './turnover-contract';
 
 const currency = line(1, 8).toUpperCase().refine(isCurrency, says('portfolio.admin.currencyFormat'));
 const locale = line(1, 20)
@@ -31,8 +32,6 @@ const newBuilding = buildingFields.extend({
   locale: locale.default('en-US'),
   hasAmenities: z.boolean().default(true),
 });
-
-const floor = z.int().min(-20).max(200);
 
 /** What the "Add units" form asks; `unitsOfPlan` turns it into the list that is sent. */
 export const unitPlan = z
@@ -89,16 +88,52 @@ export const adminApi = {
     output: building,
     topics: ['buildings', 'me'],
   }),
+  archiveBuilding: endpoint({
+    ...admin,
+    summary: 'Close a building: every household moves out and its staff are removed. Its history stays.',
+    method: 'POST',
+    path: `${buildings}/{buildingId}/archive`,
+    output: done,
+    topics: ['buildings', 'me'],
+  }),
+  restoreBuilding: endpoint({
+    ...admin,
+    summary: 'Open an archived building again',
+    method: 'POST',
+    path: `${buildings}/{buildingId}/restore`,
+    output: done,
+    topics: ['buildings', 'me'],
+  }),
+  listAdmins: endpoint({
+    ...admin,
+    summary: "The operator's admins",
+    method: 'GET',
+    path: `${API}/admin/admins`,
+    output: z.object({ items: z.array(staffMember.pick({ id: true, name: true, email: true })) }),
+  }),
+  addAdmin: endpoint({
+    ...admin,
+    summary: 'Make a person an admin, and tell them by email',
+    method: 'POST',
+    path: `${API}/admin/admins`,
+    body: z.object({ email }),
+    output: done,
+  }),
+  removeAdmin: endpoint({
+    ...admin,
+    summary: "End a person's role as admin and as manager of every building. The last admin stays.",
+    method: 'DELETE',
+    path: `${API}/admin/admins/{userId}`,
+    output: done,
+    topics: ['buildings', 'me'],
+  }),
   addUnits: endpoint({
     ...admin,
     summary: 'Add units. Labels that the building already has are skipped and listed.',
     method: 'POST',
     path: `${buildings}/{buildingId}/units`,
     body: z.object({
-      units: z
-        .array(z.object({ label: line(1, 20), floor }))
-        .min(1)
-        .max(mostUnitsAtOnce),
+      units: z.array(unitFields).min(1).max(mostUnitsAtOnce),
     }),
     output: z.object({ added: z.int(), skipped: z.array(z.string()) }),
     topics: ['buildings', 'units'],

@@ -5,6 +5,7 @@ import { calendarDate, done, email, id, instant, line, optional } from '../../co
 import { page, pageQuery } from '../../core/page';
 import { tenancyPhases } from './rules';
 import { setupApi } from './setup-contract';
+import { tenancyDates, turnoverApi } from './turnover-contract';
 
 export const building = z.object({
   id,
@@ -19,14 +20,16 @@ export const building = z.object({
   emergencyPhone: z.string().nullable(),
   hasAmenities: z.boolean(),
   isSample: z.boolean(),
+  isArchived: z.boolean(),
 });
 export type Building = z.infer<typeof building>;
 
-const unit = z.object({ id, label: z.string(), floor: z.int() });
+const unit = z.object({ id, label: z.string(), floor: z.int(), isRetired: z.boolean() });
 
 const household = z.object({
   tenancyId: id,
   phase: z.enum(tenancyPhases),
+  lastDay: calendarDate.nullable(),
   /** Members who have joined, and those invited by name. */
   names: z.array(z.string()),
   joined: z.int(),
@@ -46,6 +49,7 @@ const invite = z.object({
   email: z.string().nullable(),
   expiresAt: instant,
   expired: z.boolean(),
+  emailedAt: instant.nullable(),
 });
 export type Invite = z.infer<typeof invite>;
 
@@ -54,6 +58,8 @@ const tenancy = z.object({
   phase: z.enum(tenancyPhases),
   startsOn: calendarDate,
   leaseEndsOn: calendarDate.nullable(),
+  /** Set once a move-out is scheduled. */
+  lastDay: calendarDate.nullable(),
   movedOutOn: calendarDate.nullable(),
   members: z.array(member),
   /** Empty unless the caller manages tenancies. */
@@ -73,10 +79,28 @@ export const move = z.object({
 });
 export type Move = z.infer<typeof move>;
 
+export const lettersAtOnce = 500;
+const letterQuery = z.object({
+  who: z.enum(['noEmail', 'everyone']).default('noEmail'),
+  skip: z.coerce.number<number>().int().min(0).max(1_000_000).default(0),
+});
+export type LetterQuery = z.output<typeof letterQuery>;
+
+const inviteCounts = z.object({
+  open: z.int(),
+  /** With an address, and not emailed in the last day. */
+  emailable: z.int(),
+  expired: z.int(),
+  /** Without an address, and not expired. */
+  noEmail: z.int(),
+});
+export type InviteCounts = z.infer<typeof inviteCounts>;
+
 const manage = { method: 'POST', access: 'tenancies.manage', topics: ['units'] } as const;
 
 export const portfolioApi = {
   ...setupApi,
+  ...turnoverApi,
   redeemInvite: endpoint({
     summary: 'Join a household with an invite code',
     method: 'POST',
@@ -87,7 +111,8 @@ export const portfolioApi = {
     topics: ['me'],
   }),
   listUnits: endpoint({
-    summary: "The building's units with their present and next households, by floor",
+    summary:
+      "The building's units with their present and next households, by floor. Only a search finds retired ones.",
     method: 'GET',
     path: `${M}/units`,
     access: 'units.find',
@@ -107,14 +132,8 @@ export const portfolioApi = {
     ...manage,
     summary: "Start a household's stay in a unit, beside the outgoing one if there is one",
     path: `${M}/tenancies`,
-    body: z.object({ unitId: id, startsOn: calendarDate, leaseEndsOn: optional(calendarDate) }),
+    body: tenancyDates.extend({ unitId: id }),
     output: z.object({ id }),
-  }),
-  endTenancy: endpoint({
-    ...manage,
-    summary: 'Move a household out now. It keeps access to its ledger and nothing else.',
-    path: `${M}/tenancies/{tenancyId}/end`,
-    output: done,
   }),
   invite: endpoint({
     ...manage,
@@ -123,9 +142,44 @@ export const portfolioApi = {
     body: z.object({
       name: optional(line(1, 80)),
       email: optional(email),
-      sendEmail: z.boolean().default(true),
+      sendEmail: z.boolean().default(false),
     }),
     output: invite,
+  }),
+  listInvites: endpoint({
+    ...manage,
+    summary: 'Who has been invited and has not joined, by unit',
+    method: 'GET',
+    path: `${M}/invites`,
+    query: pageQuery,
+    output: page(invite.extend({ unitId: id, unitLabel: z.string() })),
+  }),
+  countInvites: endpoint({
+    ...manage,
+    summary: 'How many have not joined, and how they can be reached',
+    method: 'GET',
+    path: `${M}/invites/counts`,
+    output: inviteCounts,
+  }),
+  emailInvites: endpoint({
+    ...manage,
+    summary: 'Renew and email every unused invite that has an address and was not emailed in the last day',
+    path: `${M}/invites/email`,
+    output: z.object({ count: z.int() }),
+  }),
+  renewInvites: endpoint({
+    ...manage,
+    summary: 'Give every expired invite a new code, and email nobody',
+    path: `${M}/invites/renew`,
+    output: z.object({ count: z.int() }),
+  }),
+  inviteLetters: endpoint({
+    ...manage,
+    summary: `A page to print, with a letter and QR code for up to ${lettersAtOnce} invites`,
+    method: 'GET',
+    path: `${M}/invites/letters`,
+    query: letterQuery,
+    output: 'file',
   }),
   resendInvite: endpoint({
     ...manage,

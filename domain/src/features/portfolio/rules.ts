@@ -4,6 +4,8 @@ import { Refusal } from '../../core/refusal';
 
 export const inviteCodeLength = 8;
 export const inviteLifetime = 14 * DAY;
+/** A second press of "Email everyone" within this time sends nothing twice. */
+export const reminderGap = DAY;
 export const mostUnitsAtOnce = 5000;
 
 export const inviteLimits = {
@@ -22,7 +24,7 @@ export function inviteLink(publicUrl: string, inviteCode: string): string {
 export const tenancyPhases = ['current', 'upcoming', 'ended'] as const;
 export type TenancyPhase = (typeof tenancyPhases)[number];
 
-interface Stay {
+export interface Stay {
   startsOn: string;
   movedOutOn: string | null;
 }
@@ -39,13 +41,29 @@ export function hasRoomForTenancy(sameUnit: readonly Stay[]): boolean {
   return sameUnit.filter((stay) => stay.movedOutOn === null).length < 2;
 }
 
-export function checkNewTenancy(
-  { startsOn, leaseEndsOn }: { startsOn: string; leaseEndsOn: string | null },
-  sameUnit: readonly Stay[],
-): void {
+interface Dates {
+  startsOn: string;
+  leaseEndsOn: string | null;
+}
+
+function checkLease({ startsOn, leaseEndsOn }: Dates): void {
   if (leaseEndsOn !== null && leaseEndsOn < startsOn) {
     throw new Refusal(400, 'portfolio.errors.lease_ends_early', { field: 'leaseEndsOn' });
   }
+}
+
+/** New dates never change which of a unit's two households comes first. */
+export function checkChangedTenancy(before: Stay, dates: Dates, others: readonly Stay[]): void {
+  checkLease(dates);
+  const overtakes = ({ startsOn, movedOutOn }: Stay): boolean =>
+    movedOutOn === null &&
+    (startsOn < before.startsOn ? startsOn >= dates.startsOn : startsOn <= dates.startsOn);
+  if (others.some(overtakes))
+    throw new Refusal(409, 'portfolio.errors.starts_too_early', { field: 'startsOn' });
+}
+
+export function checkNewTenancy({ startsOn, leaseEndsOn }: Dates, sameUnit: readonly Stay[]): void {
+  checkLease({ startsOn, leaseEndsOn });
   if (!hasRoomForTenancy(sameUnit))
     throw new Refusal(409, 'portfolio.errors.unit_taken', { field: 'unitId' });
   if (sameUnit.some((stay) => stay.movedOutOn === null && stay.startsOn >= startsOn)) {

@@ -21,7 +21,7 @@ afterAll(world.close);
 const building = await addBuilding(world);
 const [manager, { tenancyId }] = [await building.staff('manager'), await building.resident('4B')];
 const invite = (email: string) =>
-  manager.call(portfolioApi.invite, { params: { tenancyId }, body: { email } });
+  manager.call(portfolioApi.invite, { params: { tenancyId }, body: { email, sendEmail: true } });
 const askCode = (email: string) => world.anonymous.send(accountsApi.requestCode, { body: { email } });
 
 async function mailComesUp(options = {}) {

@@ -27,6 +27,7 @@ export const me = statement({}, (eb) =>
                     'address',
                     'hasAmenities',
                     'isSample',
+                    'isArchived',
                   ])
                   .select(['officeEmail', 'officePhone', 'officeHours', 'emergencyPhone'])
                   .whereRef('id', '=', 'm.buildingId'),

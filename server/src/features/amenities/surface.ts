@@ -20,3 +20,11 @@ export function nextBookingCard(eb: Scope, now: Expression<Date>): RawBuilder<Bo
 export function hasActiveAmenity(buildingId: Expression<string>): RawBuilder<boolean> {
   return sql`exists (select from amenities where "buildingId" = ${buildingId} and active)`;
 }
+
+/** In a query: how many of a household's bookings start after a moment. */
+export function countBookingsAfter(
+  tenancyId: Expression<string>,
+  moment: Expression<Date>,
+): RawBuilder<number> {
+  return sql`(select count(*) from bookings b where b."tenancyId" = ${tenancyId} and ${confirmed} and b."startsAt" > ${moment})`;
+}

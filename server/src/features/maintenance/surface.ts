@@ -1,5 +1,5 @@
 import type { RequestSummary } from '@resident/domain/features/maintenance/contract';
-import { type RawBuilder, sql } from 'kysely';
+import { type Expression, type RawBuilder, sql } from 'kysely';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
 import type { Scope } from '../../core/access/statement';
 import { inBatches } from '../../core/database/sql';
@@ -10,6 +10,13 @@ import { announceRequest } from './timeline';
 export function openRequestsCard(eb: Scope): RawBuilder<RequestSummary[]> {
   return jsonArrayFrom(
     summaries(eb).where(inHousehold).where(filters.open).orderBy('r.position', 'desc').limit(sql.lit(3)),
+  );
+}
+
+/** A household's open requests, then its latest closed ones. The caller checks who may see them. */
+export function latestRequestsOf(eb: Scope, tenancyId: Expression<string>): RawBuilder<RequestSummary[]> {
+  return jsonArrayFrom(
+    summaries(eb).where('r.tenancyId', '=', tenancyId).orderBy('r.position', 'desc').limit(sql.lit(5)),
   );
 }
 

@@ -1,5 +1,6 @@
 import { DAY, later } from '@resident/domain/core/calendar';
 import { daysKeptAfterMoveOut } from '@resident/domain/features/move-in/rules';
+import { sql } from 'kysely';
 import { anyOf } from '../../core/database/sql';
 import { discardFiles } from '../../core/files/discard';
 import type { Job } from '../../core/jobs/job';
@@ -35,6 +36,30 @@ export const reactions: Reactions = {
   async movedOut(work, { buildingId, tenancyId }) {
     await work.db.deleteFrom('move_in_bookings').where('tenancyId', '=', tenancyId).execute();
     await scheduleErasure(work, buildingId, { tenancyId });
+  },
+
+  async movedBackIn(work, { buildingId, tenancyId }) {
+    const household = work.db
+      .selectFrom('memberships')
+      .select('id')
+      .where((eb) => eb.and({ tenancyId, status: 'active' }));
+    await work.db
+      .updateTable('move_in_submissions')
+      .set({ eraseAt: null })
+      .where('memberId', 'in', household)
+      .execute();
+    announceToManagers(work, buildingId);
+  },
+
+  // Whoever has finished moving in to the building is not asked again.
+  async transferred(work, { buildingId, tenancyId, fromTenancyId }) {
+    await sql`
+      insert into finished_move_ins ("memberId", at)
+      select next.id, f.at from memberships next
+      join memberships earlier on earlier."userId" = next."userId" and earlier.status = 'active'
+      join finished_move_ins f on f."memberId" = earlier.id
+      where next."tenancyId" = ${tenancyId} and earlier."tenancyId" = ${fromTenancyId}`.execute(work.db);
+    announceToManagers(work, buildingId);
   },
 
   memberRemoved: (work, { buildingId, membershipId }) =>

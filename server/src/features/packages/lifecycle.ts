@@ -3,12 +3,15 @@ import { notify } from '../notifications/surface';
 import { freshCode } from './codes';
 import { newCodeNotice, type Waiting, waitingColumns } from './notices';
 
+// The flag is read from the tenancy, so the desk only has to look again.
+const refreshFlags: Reactions['movedBackIn'] = ({ announce }, { buildingId }) => {
+  announce({ staffOf: buildingId, permission: 'packages.work' }, 'packages');
+  return Promise.resolve();
+};
+
 export const reactions: Reactions = {
-  // The flag is read from the tenancy, so the desk only has to look again.
-  movedOut({ announce }, { buildingId }) {
-    announce({ staffOf: buildingId, permission: 'packages.work' }, 'packages');
-    return Promise.resolve();
-  },
+  movedOut: refreshFlags,
+  movedBackIn: refreshFlags,
 
   async memberRemoved(work, { buildingId, tenancyId }) {
     const { db } = work;

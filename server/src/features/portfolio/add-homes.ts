@@ -3,9 +3,10 @@ import type { RosterPlan } from '@resident/domain/features/imports/roster-plan';
 import { inviteCodeLength, inviteLifetime } from '@resident/domain/features/portfolio/rules';
 import { sql } from 'kysely';
 import { randomCode } from '../../core/access/attempts';
-import { inBatches } from '../../core/database/sql';
+import { anyOf, inBatches } from '../../core/database/sql';
 import type { Work } from '../../core/work';
 import { announceUnits } from './access-changes';
+import { holdBuildingInUse } from './tenancies';
 
 type Homes = Pick<RosterPlan, 'units' | 'tenancies' | 'invites'>;
 
@@ -32,11 +33,14 @@ async function addInvites({ db, now }: Work, buildingId: string, invites: Homes[
 
 /** Adds units, tenancies and invites that the caller has checked under its locks. No email is sent. */
 export async function addHomes(work: Work, buildingId: string, homes: Homes): Promise<void> {
+  await holdBuildingInUse(work, buildingId);
   for (const units of inBatches(homes.units, batchSize)) {
     await sql`
       insert into units ("buildingId", id, label, floor)
       select ${buildingId}::uuid, given.*
-      from json_to_recordset(${JSON.stringify(units)}::json) as given (id uuid, label text, floor int)`.execute(work.db);
+      from json_to_recordset(${JSON.stringify(units)}::json) as given (id uuid, label text, floor int)`.execute(
+      work.db,
+    );
   }
   for (const tenancies of inBatches(homes.tenancies, batchSize)) {
     await sql`
@@ -45,6 +49,13 @@ export async function addHomes(work: Work, buildingId: string, homes: Homes): Pr
       from json_to_recordset(${JSON.stringify(tenancies)}::json)
         as given (id uuid, "unitId" uuid, "startsOn" date, "leaseEndsOn" date)`.execute(work.db);
   }
+  // A roster that houses someone in a retired unit puts it back in use.
+  await work.db
+    .updateTable('units')
+    .set({ isRetired: false })
+    .where((eb) => eb.and({ buildingId, isRetired: true }))
+    .where('id', '=', anyOf(homes.tenancies.map(({ unitId }) => unitId)))
+    .execute();
   for (const invites of inBatches(homes.invites, batchSize)) await addInvites(work, buildingId, invites);
   announceUnits(work, buildingId);
 }

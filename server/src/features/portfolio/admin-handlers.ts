@@ -1,33 +1,16 @@
 import { line } from '@resident/domain/core/fields';
 import { found, Refusal } from '@resident/domain/core/refusal';
 import type { StaffRole } from '@resident/domain/core/roles';
-import { translator } from '@resident/domain/core/text';
 import { adminApi } from '@resident/domain/features/portfolio/admin-contract';
-import type { Building } from '@resident/domain/features/portfolio/contract';
-import { type SelectQueryBuilder, sql } from 'kysely';
-import type { Db } from '../../core/database/database';
+import { sql } from 'kysely';
 import { readCursor, toPage } from '../../core/database/paging';
 import { inBatches } from '../../core/database/sql';
 import { checked, type Handler, write } from '../../core/http/handler';
-import { sendMail } from '../../core/mail/mailer';
 import type { Work } from '../../core/work';
-import type { Tables } from '../../schema/tables';
-import { ensureUser } from '../accounts/surface';
-import { freeAssignments } from '../maintenance/surface';
 import { guardCurrency } from '../rent/surface';
-import { announceUnits, withdrawAccess } from './access-changes';
+import { announceUnits } from './access-changes';
 import { announceBuildings, lockPortfolio, seatAdmins } from './admins';
-
-type BuildingQuery = SelectQueryBuilder<Tables, 'buildings', Building & { unitCount: number }>;
-
-function buildings(db: Db): BuildingQuery {
-  const unitCount = sql<number>`(select count(*) from units where units."buildingId" = buildings.id)`;
-  return db.selectFrom('buildings').selectAll().select(unitCount.as('unitCount'));
-}
-
-async function getBuilding(db: Db, id: string): Promise<Building & { unitCount: number }> {
-  return found(await buildings(db).where('id', '=', id).executeTakeFirst(), 'buildingId');
-}
+import { buildingColumns, buildings, getBuilding } from './buildings';
 
 async function claimName(work: Work, name: string, ownId?: string): Promise<void> {
   await lockPortfolio(work);
@@ -70,7 +53,7 @@ export const adminHandlers: Handler[] = [
     const building = await work.db
       .insertInto('buildings')
       .values(body)
-      .returningAll()
+      .returning(buildingColumns)
       .executeTakeFirstOrThrow();
     await seatAdmins(work);
     await announceBuildings(work);
@@ -91,7 +74,7 @@ export const adminHandlers: Handler[] = [
       .updateTable('buildings')
       .set(body)
       .where('id', '=', buildingId)
-      .returningAll()
+      .returning(buildingColumns)
       .executeTakeFirst();
     const building = found(saved, 'buildingId');
     await work.audit({
@@ -129,57 +112,5 @@ export const adminHandlers: Handler[] = [
     announceUnits(work, buildingId);
     await announceBuildings(work);
     return { added, skipped: body.units.map(({ label }) => label).filter((label) => !fresh.delete(label)) };
-  }),
-
-  write(adminApi.addStaff, async (work, { params: { buildingId }, body: { email, role } }) => {
-    const building = await getBuilding(work.db, buildingId);
-    const userId = await ensureUser(work, email);
-    const added = await work.db
-      .insertInto('memberships')
-      .values({ buildingId, userId, role, status: 'active', createdAt: work.now })
-      .onConflict((conflict) => conflict.doNothing())
-      .returning('id')
-      .executeTakeFirst();
-    if (!added) throw new Refusal(409, 'portfolio.errors.already_staff', { field: 'email' });
-
-    const t = translator(building.locale);
-    const values = { building: building.name, role: t(`roles.${role}`), link: work.services.publicUrl };
-    await work.enqueue(sendMail, {
-      to: email,
-      subject: t('portfolio.mail.staffSubject', values),
-      text: t('portfolio.mail.staffText', values),
-    });
-    await work.audit({
-      by: work.actor,
-      buildingId,
-      action: 'staff.added',
-      subjectId: added.id,
-      details: { role },
-    });
-    work.announce({ userId }, 'me');
-    await announceBuildings(work);
-    return added;
-  }),
-
-  write(adminApi.removeStaff, async (work, { params: { buildingId, staffId } }) => {
-    await getBuilding(work.db, buildingId);
-    const removed = await work.db
-      .updateTable('memberships as m')
-      .from('users as u')
-      .set({ status: 'ended' })
-      .whereRef('u.id', '=', 'm.userId')
-      .where((eb) => eb.and({ 'm.id': staffId, 'm.buildingId': buildingId, 'm.status': 'active' }))
-      .where('m.role', '!=', 'resident')
-      .returning(['m.id', 'm.userId', 'm.role', 'u.isAdmin'])
-      .executeTakeFirst();
-    const staff = found(removed, 'staffId');
-    if (staff.isAdmin && staff.role === 'manager')
-      throw new Refusal(409, 'portfolio.errors.admin_stays', { field: 'staffId' });
-
-    await freeAssignments(work, { buildingId, assigneeId: staffId, by: work.actor });
-    await work.audit({ by: work.actor, buildingId, action: 'staff.removed', subjectId: staffId });
-    withdrawAccess(work, [staff]);
-    await announceBuildings(work);
-    return { ok: true };
   }),
 ];

@@ -26,11 +26,27 @@ export async function announceBuildings({ db, announce }: Work): Promise<void> {
   for (const { id } of admins) announce({ userId: id }, 'buildings');
 }
 
-export async function addAdmin(work: Work, email: string): Promise<void> {
+/** Admins stay as they are until the transaction is over. */
+export async function isLastAdmin(work: Work, userId: string): Promise<boolean> {
+  await lockPortfolio(work);
+  const [first, second] = await work.db
+    .selectFrom('users')
+    .select('id')
+    .where(sql<boolean>`"isAdmin"`)
+    .limit(2)
+    .execute();
+  return first?.id === userId && !second;
+}
+
+export async function addAdmin(
+  work: Work,
+  email: string,
+  by: { userId: string } | null = null,
+): Promise<void> {
   await lockPortfolio(work);
   const userId = await ensureUser(work, email);
   await work.db.updateTable('users').set({ isAdmin: true }).where('id', '=', userId).execute();
   await seatAdmins(work);
-  await work.audit({ by: null, buildingId: null, action: 'admin.added', subjectId: userId });
+  await work.audit({ by, buildingId: null, action: 'admin.added', subjectId: userId });
   work.announce({ userId }, 'me');
 }

@@ -1,48 +1,20 @@
-import { dateIn, later } from '@resident/domain/core/calendar';
-import { formatsFor } from '@resident/domain/core/format';
+import { later } from '@resident/domain/core/calendar';
 import { found, Refusal } from '@resident/domain/core/refusal';
-import { translator } from '@resident/domain/core/text';
 import { type Invite, portfolioApi } from '@resident/domain/features/portfolio/contract';
 import {
   inviteAdmits,
   inviteCodeLength,
   inviteLifetime,
   inviteLimits,
-  inviteLink,
 } from '@resident/domain/features/portfolio/rules';
 import { refuseReviewer } from '@resident/domain/features/stores/rules';
 import { randomCode, refundAttempt, spendAttempt } from '../../core/access/attempts';
 import { type ActorWork, checked, type Handler, write } from '../../core/http/handler';
-import { sendMail } from '../../core/mail/mailer';
 import type { Work } from '../../core/work';
 import { announceUnits } from './access-changes';
+import { emailInvites, renewInvites } from './invitations';
 import { asInvite } from './queries';
 import { holdTenancy } from './surface';
-
-async function emailInvite({ db, services, enqueue }: Work, invite: Invite): Promise<void> {
-  if (invite.email === null) return;
-  const place = await db
-    .selectFrom('memberships as m')
-    .innerJoin('tenancies as t', 't.id', 'm.tenancyId')
-    .innerJoin('units as u', 'u.id', 't.unitId')
-    .innerJoin('buildings as b', 'b.id', 'm.buildingId')
-    .select(['b.name', 'b.timezone', 'b.locale', 'u.label'])
-    .where('m.id', '=', invite.id)
-    .executeTakeFirstOrThrow();
-  const t = translator(place.locale);
-  const values = {
-    building: place.name,
-    unit: place.label,
-    code: invite.inviteCode,
-    link: inviteLink(services.publicUrl, invite.inviteCode),
-    date: formatsFor(place, t).date(dateIn(place.timezone, new Date(invite.expiresAt))),
-  };
-  await enqueue(sendMail, {
-    to: invite.email,
-    subject: t('portfolio.mail.inviteSubject', values),
-    text: t('portfolio.mail.inviteText', values),
-  });
-}
 
 async function lockInvite({ db, actor, now }: ActorWork, inviteId: string): Promise<Invite> {
   const row = await db
@@ -119,7 +91,7 @@ export const inviteHandlers: Handler[] = [
     await holdTenancy(db, actor, tenancyId);
     if (body.email !== null) await refuseRepeatInvite(work, tenancyId, body.email);
 
-    const row = await db
+    const { id } = await db
       .insertInto('memberships')
       .values({
         buildingId,
@@ -132,32 +104,22 @@ export const inviteHandlers: Handler[] = [
         inviteExpiresAt: later(now, inviteLifetime),
         createdAt: now,
       })
-      .returningAll()
+      .returning('id')
       .executeTakeFirstOrThrow();
-    const invite = asInvite(row, now);
-    if (body.sendEmail) await emailInvite(work, invite);
-    await work.audit({ by: actor, buildingId, action: 'invite.created', subjectId: invite.id });
+    if (body.sendEmail) await emailInvites(work, buildingId, [id]);
+    await work.audit({ by: actor, buildingId, action: 'invite.created', subjectId: id });
     announceUnits(work, buildingId);
-    return invite;
+    return lockInvite(work, id);
   }),
 
   write(portfolioApi.resendInvite, async (work, { params }) => {
-    const { db, actor, now } = work;
-    const { id, expired, inviteCode } = await lockInvite(work, params.inviteId);
-    const row = await db
-      .updateTable('memberships')
-      .set({
-        inviteCode: expired ? randomCode(inviteCodeLength) : inviteCode,
-        inviteExpiresAt: later(now, inviteLifetime),
-      })
-      .where('id', '=', id)
-      .returningAll()
-      .executeTakeFirstOrThrow();
-    const invite = asInvite(row, now);
-    await emailInvite(work, invite);
+    const { actor } = work;
+    const { id } = await lockInvite(work, params.inviteId);
+    await renewInvites(work, [id]);
+    await emailInvites(work, actor.buildingId, [id]);
     await work.audit({ by: actor, buildingId: actor.buildingId, action: 'invite.resent', subjectId: id });
     announceUnits(work, actor.buildingId);
-    return invite;
+    return lockInvite(work, id);
   }),
 
   write(portfolioApi.revokeInvite, async (work, { params }) => {

@@ -57,7 +57,7 @@ test("wrong, used, revoked, expired and someone else's codes get the same answer
 
 test("an emailed invite carries its link and the building's name as typed, and admits that address alone", async () => {
   const person = await addPerson(world);
-  const made = await invite({ email: ` ${person.email.toUpperCase()}` });
+  const made = await invite({ email: ` ${person.email.toUpperCase()}`, sendEmail: true });
   const [mail] = await mailTo(person.email);
   expect(mail?.subject).toBe(`Your invite to ${building.name}`);
   expect(mail?.text).toContain(`join ${building.name}, unit 4B`);
@@ -70,7 +70,7 @@ test("an emailed invite carries its link and the building's name as typed, and a
 
 test('resending mails the same code and gives it 14 more days', async () => {
   const person = await addPerson(world);
-  const made = await invite({ email: person.email, sendEmail: false });
+  const made = await invite({ email: person.email });
   expect(await mailTo(person.email)).toEqual([]);
   world.travel(10 * DAY);
   await manager.call(api.resendInvite, { params: { inviteId: made.id } });
@@ -125,7 +125,7 @@ test('one person with five codes at once joins once', async () => {
 });
 
 test('one address invited eight times at once gets one invite', async () => {
-  const body = { email: newEmail() };
+  const body = { email: newEmail(), sendEmail: true };
   expect(tally(await atOnce(8, () => manager.send(api.invite, { params, body })))).toEqual({
     200: 1,
     409: 7,

@@ -1,25 +1,13 @@
 import { Refusal } from '@resident/domain/core/refusal';
-import { sql } from 'kysely';
 import { type PersonalData, tellFeatures } from '../../core/lifecycle';
 import type { Work } from '../../core/work';
 import { announceUnits, withdrawAccess } from './access-changes';
-import { announceBuildings, lockPortfolio } from './admins';
-
-async function refuseLastAdmin(work: Work, userId: string): Promise<void> {
-  await lockPortfolio(work);
-  const [first, second] = await work.db
-    .selectFrom('users')
-    .select('id')
-    .where(sql<boolean>`"isAdmin"`)
-    .limit(2)
-    .execute();
-  if (first?.id === userId && !second) throw new Refusal(409, 'accounts.errors.last_admin');
-}
+import { announceBuildings, isLastAdmin } from './admins';
 
 /** The person leaves every household and post. Their tenancies go on until a manager ends them. */
 export async function accountDeleted(work: Work, { userId }: { userId: string }): Promise<void> {
   const { db } = work;
-  await refuseLastAdmin(work, userId);
+  if (await isLastAdmin(work, userId)) throw new Refusal(409, 'accounts.errors.last_admin');
   const held = await db
     .selectFrom('memberships')
     .select(['id', 'userId', 'buildingId', 'tenancyId', 'status'])

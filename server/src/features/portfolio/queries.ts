@@ -13,7 +13,7 @@ import { readCursor, toPage } from '../../core/database/paging';
 import { anyOf, contains } from '../../core/database/sql';
 import type { Tables } from '../../schema/tables';
 
-const unitCursor = z.tuple([z.int32(), line(1, 60), id]);
+export const unitCursor = z.tuple([z.int32(), line(1, 60), id]);
 
 export async function listUnits(
   db: Db,
@@ -23,12 +23,18 @@ export async function listUnits(
 ): Promise<Page<UnitSummary>> {
   let query = db
     .selectFrom('units as u')
-    .select(['u.id', 'u.label', 'u.floor', sql`json_build_array(u.floor, u."sortLabel", u.id)`.as('cursor')])
+    .select([
+      'u.id',
+      'u.label',
+      'u.floor',
+      'u.isRetired',
+      sql`json_build_array(u.floor, u."sortLabel", u.id)`.as('cursor'),
+    ])
     .select((eb) =>
       jsonArrayFrom(
         eb
           .selectFrom('tenancies as t')
-          .select(['t.id', 't.startsOn', 't.movedOutOn'])
+          .select(['t.id', 't.startsOn', 't.lastDay', 't.movedOutOn'])
           .select((tenancy) =>
             jsonArrayFrom(
               tenancy
@@ -45,7 +51,8 @@ export async function listUnits(
           .orderBy('t.startsOn'),
       ).as('tenancies'),
     )
-    .where('u.buildingId', '=', actor.buildingId);
+    .where('u.buildingId', '=', actor.buildingId)
+    .$if(!search, (all) => all.where('u.isRetired', '=', false));
 
   const after = readCursor(cursor, unitCursor);
   if (after)
@@ -82,6 +89,7 @@ export async function listUnits(
     households: tenancies.map((tenancy) => ({
       tenancyId: tenancy.id,
       phase: phaseOf(tenancy, tenancies, today),
+      lastDay: tenancy.lastDay,
       names: tenancy.people.flatMap(({ name }) => (name ? [name] : [])),
       joined: tenancy.people.filter(({ status }) => status === 'active').length,
       invited: tenancy.people.filter(({ status }) => status === 'invited').length,
@@ -99,6 +107,7 @@ export function asInvite(row: Selectable<Tables['memberships']>, now: Date): Inv
     email: row.inviteEmail,
     expiresAt: expiresAt.toISOString(),
     expired: expiresAt <= now,
+    emailedAt: row.inviteSentAt?.toISOString() ?? null,
   };
 }
 
@@ -112,7 +121,7 @@ export async function getUnit(
   const unit = found(
     await db
       .selectFrom('units')
-      .select(['id', 'label', 'floor'])
+      .select(['id', 'label', 'floor', 'isRetired'])
       .where('id', '=', unitId)
       .where('buildingId', '=', actor.buildingId)
       .executeTakeFirst(),
@@ -121,7 +130,7 @@ export async function getUnit(
   const manages = can(actor.standing, 'tenancies.manage');
   const tenancies = await db
     .selectFrom('tenancies')
-    .select(['id', 'startsOn', 'leaseEndsOn', 'movedOutOn'])
+    .select(['id', 'startsOn', 'leaseEndsOn', 'lastDay', 'movedOutOn'])
     .where('unitId', '=', unit.id)
     .$if(!manages, (query) => query.where('movedOutOn', 'is', null))
     .orderBy('movedOutOn', (order) => order.desc().nullsFirst())

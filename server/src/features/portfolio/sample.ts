@@ -33,10 +33,32 @@ function planBuilding(sample: SampleBuilding, now: Date, rows: Rows, cast: Map<s
     rows.memberships.push({ id: membershipId, buildingId, tenancyId, userId, role, status, createdAt });
     cast.set(account, { membershipId, name, buildingId, timezone, unitId, tenancyId });
   };
-  const addTenancy = (unitId: string, daysIn: number, movedOutOn: string | null = null): Place => {
+  const addTenancy = (
+    unitId: string,
+    daysIn: number,
+    end: { lastDay?: string; movedOutOn?: string } = {},
+  ): Place => {
     const tenancyId = randomUUID();
-    rows.tenancies.push({ id: tenancyId, buildingId, unitId, startsOn: addDays(today, -daysIn), movedOutOn });
+    rows.tenancies.push({ id: tenancyId, buildingId, unitId, startsOn: addDays(today, -daysIn), ...end });
     return { unitId, tenancyId, since: daysAgo(daysIn) };
+  };
+  const addInvite = (
+    { tenancyId }: Place,
+    invited: { name: string; daysAgo: number; email?: string },
+  ): void => {
+    const createdAt = daysAgo(invited.daysAgo);
+    rows.memberships.push({
+      buildingId,
+      tenancyId,
+      role: 'resident',
+      status: 'invited',
+      inviteCode: randomCode(inviteCodeLength),
+      inviteName: invited.name,
+      inviteEmail: invited.email,
+      inviteSentAt: invited.email ? createdAt : null,
+      inviteExpiresAt: later(createdAt, inviteLifetime),
+      createdAt,
+    });
   };
 
   rows.buildings.push({ ...sample.details, id: buildingId, isSample: true });
@@ -50,30 +72,21 @@ function planBuilding(sample: SampleBuilding, now: Date, rows: Rows, cast: Map<s
     if (unit.floor === sample.vacantFloor) continue;
 
     const account = sample.accountPrefix + unit.label.toLowerCase();
-    const { name, roommate, former, invited, daysIn } = {
+    const { name, roommate, former, invited, leaving, daysIn } = {
       name: sampleName(rows.users.length),
       daysIn: 100 + ((index * 137) % 1100),
       ...sample.homes[unit.label],
     };
-    const home = addTenancy(unitId, daysIn);
+    const home = addTenancy(unitId, daysIn, { lastDay: leaving && addDays(today, leaving.inDays) });
     addMember(account, name, 'resident', home);
     if (roommate) addMember(`${account}-roommate`, roommate, 'resident', home);
     if (former) {
-      const earlier = addTenancy(unitId, daysIn + 740, addDays(today, -daysIn - 10));
+      const lastDay = addDays(today, -daysIn - 10);
+      const earlier = addTenancy(unitId, daysIn + 740, { lastDay, movedOutOn: lastDay });
       addMember(`${account}-former`, former, 'resident', earlier, true);
     }
-    if (invited) {
-      rows.memberships.push({
-        buildingId,
-        tenancyId: home.tenancyId,
-        role: 'resident',
-        status: 'invited',
-        inviteCode: randomCode(inviteCodeLength),
-        inviteName: invited.name,
-        inviteExpiresAt: later(daysAgo(invited.daysAgo), inviteLifetime),
-        createdAt: daysAgo(invited.daysAgo),
-      });
-    }
+    if (invited) addInvite(home, invited);
+    if (leaving) addInvite(addTenancy(unitId, -leaving.inDays - 3), { name: leaving.next, daysAgo: 1 });
   }
 }
 

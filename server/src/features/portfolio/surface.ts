@@ -5,6 +5,7 @@ import type { Actor } from '../../core/access/actor';
 import type { Db } from '../../core/database/database';
 import type { Work } from '../../core/work';
 import { announceUnits } from './access-changes';
+import { refuseEnded } from './tenancies';
 
 export { addHomes } from './add-homes';
 export { lockPortfolio, seatAdmins } from './admins';
@@ -28,9 +29,9 @@ export async function holdTenancy(
     .where('buildingId', '=', actor.buildingId)
     .forNoKeyUpdate()
     .executeTakeFirst();
-  const { unitId, movedOutOn } = found(tenancy, 'tenancyId');
-  if (movedOutOn !== null) throw new Refusal(409, 'portfolio.errors.tenancy_ended', { field: 'tenancyId' });
-  return { unitId, tenancyId };
+  const held = found(tenancy, 'tenancyId');
+  refuseEnded(held);
+  return { unitId: held.unitId, tenancyId };
 }
 
 /** The household that staff mean. A unit alone is enough only when it cannot mean two. */

@@ -54,6 +54,9 @@ export function horizon(today: string): string {
   return addDays(today, leadDays);
 }
 
+/** The last day of the household of a schedule `s`. Nothing is issued for after it. */
+export const lastDayOfStay = sql<string | null>`(select "lastDay" from tenancies where id = s."tenancyId")`;
+
 /** Issues every charge of these schedules that is due by `until`, months that were missed too. */
 export async function issueCharges(
   work: Work,
@@ -74,7 +77,7 @@ export async function issueCharges(
   // Read apart from the lock, to see a rent change for which the lock had to wait.
   const schedules = await db
     .selectFrom('rent_schedules as s')
-    .select(['id', 'tenancyId', 'description', 'firstDueDate', 'nextDueDate'])
+    .select(['id', 'tenancyId', 'description', 'firstDueDate', 'nextDueDate', lastDayOfStay.as('lastDay')])
     .select((eb) =>
       jsonArrayFrom(
         eb
@@ -89,21 +92,27 @@ export async function issueCharges(
     .execute();
 
   const charges: NewCharge[] = [];
-  const advanced = schedules.map(({ id, tenancyId, description, firstDueDate, nextDueDate, amounts }) => {
-    let dueDate = nextDueDate;
-    for (; dueDate <= until; dueDate = dueDateAfter(dueDate, firstDueDate)) {
-      const amountCents = amountOn(dueDate, amounts);
-      charges.push({
-        scheduleId: id,
-        tenancyId,
-        description,
-        period: periodOf(dueDate),
-        dueDate,
-        amountCents,
-      });
-    }
-    return dueDate;
-  });
+  const advanced = schedules.map(
+    ({ id, tenancyId, description, firstDueDate, nextDueDate, amounts, lastDay }) => {
+      let dueDate = nextDueDate;
+      for (
+        ;
+        dueDate <= until && dueDate <= (lastDay ?? until);
+        dueDate = dueDateAfter(dueDate, firstDueDate)
+      ) {
+        const amountCents = amountOn(dueDate, amounts);
+        charges.push({
+          scheduleId: id,
+          tenancyId,
+          description,
+          period: periodOf(dueDate),
+          dueDate,
+          amountCents,
+        });
+      }
+      return dueDate;
+    },
+  );
   await insertCharges(work, keeper, charges);
   await sql`
     update rent_schedules s set "nextDueDate" = given.date

@@ -1,5 +1,5 @@
 import { Refusal } from '@resident/domain/core/refusal';
-import { sql } from 'kysely';
+import { type Expression, type RawBuilder, sql } from 'kysely';
 import type { Db } from '../../core/database/database';
 import { anyOf, inBatches } from '../../core/database/sql';
 import type { Work } from '../../core/work';
@@ -8,6 +8,7 @@ import { insertSchedules, type NewSchedule, stopSchedules, voidIssued } from './
 
 export type { NewCharge, NewSchedule };
 export { rentCard } from './queries';
+export { balanceOfTenancy } from './reports';
 
 /** Rows to a statement, so that none comes near the database's time limit. */
 const batchSize = 5000;
@@ -110,4 +111,17 @@ export async function guardCurrency(db: Db, buildingId: string, currency: string
     if (await used.executeTakeFirst())
       throw new Refusal(409, 'rent.errors.currency_in_use', { field: 'currency' });
   }
+}
+
+/** In a query: how many schedules a move-out with this last day would stop, and how many charges it would void. */
+export function rentAfter(
+  tenancyId: Expression<string>,
+  lastDay: Expression<string>,
+): Record<'schedules' | 'voidedCharges', RawBuilder<number>> {
+  return {
+    schedules: sql`(select count(*) from rent_schedules where "tenancyId" = ${tenancyId} and "nextDueDate" is not null)`,
+    voidedCharges: sql`(select count(*) from charges
+      where "tenancyId" = ${tenancyId} and "scheduleId" is not null and "dueDate" > ${lastDay}
+        and status <> 'void' and "paidCents" = 0 and coalesce(pending, 'page') = 'page')`,
+  };
 }

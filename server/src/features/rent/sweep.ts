@@ -7,7 +7,7 @@ import { inTransaction, type Work } from '../../core/work';
 import { notifyAll } from '../notifications/surface';
 import { announceBooks } from './charges';
 import { householdNotice } from './notices';
-import { horizon, issueCharges } from './schedules';
+import { horizon, issueCharges, lastDayOfStay } from './schedules';
 
 interface Day {
   buildingId: string;
@@ -29,10 +29,11 @@ function inBatch(buildingId: string, which: Expression<SqlBool>): RawBuilder<Sql
 
 const issue: Step = async (work, { buildingId, today }) => {
   const ready = await work.db
-    .selectFrom('rent_schedules')
+    .selectFrom('rent_schedules as s')
     .select('id')
     .where('buildingId', '=', buildingId)
     .where('nextDueDate', '<=', horizon(today))
+    .where(sql<SqlBool>`s."nextDueDate" <= coalesce(${lastDayOfStay}, 'infinity')`)
     .limit(batchSize)
     .execute();
   if (ready.length === 0) return 0;

@@ -1,8 +1,13 @@
 import { adminApi as api } from '@resident/domain/features/portfolio/admin-contract';
+import { addAdminPerson, addBuilding } from '../people';
 import { type FeatureScenes, scene } from '../scene';
-import { inBuilding, staff, unique } from '../stage';
+import { inBuilding, staff, type Stage, unique } from '../stage';
 
 const allowed = ['admin'] as const;
+
+async function anotherBuilding({ world }: Stage): Promise<{ params: { buildingId: string } }> {
+  return { params: { buildingId: (await addBuilding(world)).id } };
+}
 
 export const admin: FeatureScenes = {
   scenes: [
@@ -20,6 +25,19 @@ export const admin: FeatureScenes = {
         params: { buildingId: id },
         body: { name, timezone, address: unique() },
       }),
+    }),
+    scene(api.archiveBuilding, { allowed, hints: ['admin'], prepare: anotherBuilding }),
+    scene(api.restoreBuilding, { allowed, hints: ['admin'], prepare: anotherBuilding }),
+    scene(api.listAdmins, { allowed }),
+    scene(api.addAdmin, {
+      allowed,
+      hints: ['admin'],
+      prepare: () => ({ body: { email: `${unique()}@example.com` } }),
+    }),
+    scene(api.removeAdmin, {
+      allowed,
+      hints: ['admin'],
+      prepare: async ({ world }) => ({ params: { userId: (await addAdminPerson(world)).userId } }),
     }),
     scene(api.addUnits, {
       allowed,

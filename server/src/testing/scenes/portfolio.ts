@@ -4,9 +4,18 @@ import { type FeatureScenes, scene } from '../scene';
 import { inBuilding, managers, staff, type Stage, unique } from '../stage';
 
 const managing = { allowed: managers, hints: staff };
+const anyManager = [...managers, 'otherManager'] as const;
 
 function newHousehold({ building }: Stage): Promise<Resident> {
   return building.resident(`9-${unique()}`);
+}
+
+async function aTenancy(stage: Stage): Promise<{ params: { tenancyId: string } }> {
+  return { params: { tenancyId: (await newHousehold(stage)).tenancyId } };
+}
+
+async function aUnit({ building }: Stage): Promise<{ params: { unitId: string } }> {
+  return { params: { unitId: await building.unit(`9-${unique()}`) } };
 }
 
 async function openInvite(stage: Stage): Promise<{ params: { inviteId: string } }> {
@@ -43,8 +52,8 @@ export const portfolio: FeatureScenes = {
         return { body: { inviteCode } };
       },
     }),
-    scene(api.getSetup, { allowed: [...managers, 'otherManager'] }),
-    scene(api.hideSetup, { allowed: [...managers, 'otherManager'], hints: staff }),
+    scene(api.getSetup, { allowed: anyManager }),
+    scene(api.hideSetup, { allowed: anyManager, hints: staff }),
     scene(api.listUnits, { allowed: [...staff, 'otherManager'] }),
     scene(api.listUnits, {
       about: 'searched',
@@ -63,8 +72,61 @@ export const portfolio: FeatureScenes = {
     }),
     scene(api.endTenancy, {
       ...managing,
-      prepare: async (stage) => ({ params: { tenancyId: (await newHousehold(stage)).tenancyId } }),
+      prepare: aTenancy,
     }),
+    scene(api.getActivity, {
+      allowed: [...managers, 'desk'],
+      prepare: ({ cast }) => ({ params: { tenancyId: cast.resident.tenancyId } }),
+    }),
+    scene(api.getActivity, {
+      about: 'of a former household',
+      allowed: managers,
+      prepare: ({ cast }) => ({ params: { tenancyId: cast.previousTenant.tenancyId } }),
+    }),
+    scene(api.previewMoveOut, {
+      allowed: managers,
+      prepare: ({ cast }) => ({
+        params: { tenancyId: cast.resident.tenancyId },
+        query: { lastDay: '2099-01-31' },
+      }),
+    }),
+    scene(api.saveTenancy, {
+      ...managing,
+      prepare: async (stage) => ({ ...(await aTenancy(stage)), body: { startsOn: '2020-01-01' } }),
+    }),
+    scene(api.setMoveOut, {
+      ...managing,
+      prepare: async (stage) => ({ ...(await aTenancy(stage)), body: { lastDay: '2099-01-31' } }),
+    }),
+    scene(api.cancelMoveOut, {
+      ...managing,
+      async prepare(stage) {
+        const given = await aTenancy(stage);
+        await stage.cast.manager.call(api.setMoveOut, { ...given, body: { lastDay: '2099-01-31' } });
+        return given;
+      },
+    }),
+    scene(api.transfer, {
+      ...managing,
+      prepare: async (stage) => ({
+        ...(await aTenancy(stage)),
+        body: { ...(await aUnit(stage)).params, startsOn: '2099-02-01' },
+      }),
+    }),
+    scene(api.saveUnit, {
+      ...managing,
+      prepare: async (stage) => ({ ...(await aUnit(stage)), body: { label: unique(), floor: 9 } }),
+    }),
+    scene(api.retireUnit, { ...managing, prepare: aUnit }),
+    scene(api.restoreUnit, { ...managing, prepare: aUnit }),
+    scene(api.listInvites, { allowed: anyManager }),
+    scene(api.countInvites, { allowed: anyManager }),
+    scene(api.inviteLetters, {
+      allowed: anyManager,
+      prepare: () => ({ query: { who: 'everyone' as const } }),
+    }),
+    scene(api.emailInvites, { allowed: anyManager, hints: staff }),
+    scene(api.renewInvites, { allowed: anyManager, hints: staff }),
     scene(api.invite, {
       ...managing,
       prepare: ({ cast }) => ({

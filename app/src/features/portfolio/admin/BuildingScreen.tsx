@@ -1,7 +1,13 @@
+import { useLinkTo } from '@react-navigation/native';
+import { adminApi } from '@resident/domain/features/portfolio/admin-contract';
 import DoorClosed from 'lucide-react-native/icons/door-closed';
+import ListChecks from 'lucide-react-native/icons/list-checks';
 import { type ReactNode, useState } from 'react';
+import { ActionButton } from '../../../core/ActionButton';
 import type { ScreenProps } from '../../../core/navigation';
 import { QueryView } from '../../../core/QueryView';
+import { useMe } from '../../../core/reads';
+import { Banner } from '../../../ui/Banner';
 import { Button } from '../../../ui/Button';
 import { Card } from '../../../ui/Card';
 import { Row } from '../../../ui/Row';
@@ -68,6 +74,45 @@ function Units({ building: { id, unitCount } }: { building: BuildingDetail }): R
   );
 }
 
+function SetupLink({ buildingId }: { buildingId: string }): ReactNode {
+  const linkTo = useLinkTo();
+  const seat = useMe().data?.memberships.find(
+    ({ role, building }) => role === 'manager' && building.id === buildingId,
+  );
+  return (
+    seat && (
+      <Card padded={false}>
+        <Row
+          icon={ListChecks}
+          title={t('portfolio.setup.title')}
+          subtitle={t('portfolio.setup.hint')}
+          onPress={() => linkTo(`/m/${seat.id}/residents/setup`)}
+        />
+      </Card>
+    )
+  );
+}
+
+function Archive({
+  building: { id: buildingId, name, isArchived },
+}: {
+  building: BuildingDetail;
+}): ReactNode {
+  const button = { kind: 'secondary', params: { buildingId } } as const;
+  if (isArchived)
+    return (
+      <ActionButton {...button} label={t('portfolio.admin.restore')} endpoint={adminApi.restoreBuilding} />
+    );
+  return (
+    <ActionButton
+      {...button}
+      label={t('portfolio.admin.archive')}
+      endpoint={adminApi.archiveBuilding}
+      confirm={{ title: t('portfolio.admin.archiveTitle', { name }), hint: t('portfolio.admin.archiveHint') }}
+    />
+  );
+}
+
 export function BuildingScreen({ route, navigation }: ScreenProps<'Building'>): ReactNode {
   const { buildingId } = route.params;
   const query = useBuilding(buildingId);
@@ -84,11 +129,17 @@ export function BuildingScreen({ route, navigation }: ScreenProps<'Building'>): 
       <QueryView query={query}>
         {(building) => (
           <>
+            {building.isArchived ? (
+              <Banner tone="warning" message={t('portfolio.admin.archivedHint')} />
+            ) : (
+              <SetupLink buildingId={buildingId} />
+            )}
             <Units building={building} />
             <StaffSection building={building} />
             <Section title={t('portfolio.admin.details')} action={edit}>
               <Facts building={building} />
             </Section>
+            <Archive building={building} />
           </>
         )}
       </QueryView>

@@ -28,14 +28,21 @@ export function BuildingsScreen({ navigation }: ScreenProps<'Buildings'>): React
       <PagedList
         query={buildings}
         empty={{ icon: Building, title: t('portfolio.admin.empty'), hint: t('portfolio.admin.emptyHint') }}
-        renderItem={({ id, name, address, unitCount, isSample }) => (
+        renderItem={({ id, name, address, unitCount, isSample, isArchived }) => (
           <Row
             icon={Building}
             title={name}
             subtitle={[t('portfolio.admin.unitCount', { count: unitCount }), address]
               .filter(Boolean)
               .join(' · ')}
-            trailing={isSample && <Badge tone="neutral" label={t('portfolio.sample')} />}
+            trailing={
+              (isArchived || isSample) && (
+                <Badge
+                  tone="neutral"
+                  label={t(isArchived ? 'portfolio.admin.archived' : 'portfolio.sample')}
+                />
+              )
+            }
             onPress={() => navigation.navigate('Building', { buildingId: id })}
           />
         )}

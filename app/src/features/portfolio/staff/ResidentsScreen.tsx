@@ -3,9 +3,11 @@ import Search from 'lucide-react-native/icons/search';
 import Users from 'lucide-react-native/icons/users';
 import type { ReactNode } from 'react';
 import { ScrollView } from 'react-native';
+import { useCan } from '../../../core/membership';
 import type { ScreenProps } from '../../../core/navigation';
 import { PagedList } from '../../../core/PagedList';
 import { QueryView } from '../../../core/QueryView';
+import { Button } from '../../../ui/Button';
 import { Card } from '../../../ui/Card';
 import { Notice } from '../../../ui/Notice';
 import { Screen } from '../../../ui/Screen';
@@ -17,6 +19,7 @@ import { t } from '../../../ui/translate';
 import { space } from '../../../ui/theme';
 import { useLayout } from '../../../ui/useLayout';
 import { useUnit, useUnits } from '../queries';
+import { EditUnit } from './EditUnit';
 import { Tenancies } from './Tenancies';
 import { UnitRow } from './UnitRow';
 
@@ -27,9 +30,12 @@ function UnitPane({ unitId }: { unitId: string }): ReactNode {
       <QueryView query={query}>
         {(unit) => (
           <>
-            <Stack gap={0}>
-              <Text variant="heading">{t('portfolio.unit', { label: unit.label })}</Text>
-              <Text variant="muted">{t('portfolio.floor', { floor: unit.floor })}</Text>
+            <Stack row justify="space-between">
+              <Stack gap={0}>
+                <Text variant="heading">{t('portfolio.unit', { label: unit.label })}</Text>
+                <Text variant="muted">{t('portfolio.floor', { floor: unit.floor })}</Text>
+              </Stack>
+              <EditUnit unit={unit} />
             </Stack>
             <Tenancies unit={unit} />
           </>
@@ -80,8 +86,21 @@ export function ResidentsScreen({ route, navigation }: ScreenProps<'Residents'>)
       <UnitPane key={chosenId} unitId={chosenId} />
     );
 
+  const notJoined = useCan('tenancies.manage') && (
+    <Button
+      kind="secondary"
+      label={t('portfolio.invites.title')}
+      onPress={() => navigation.navigate('Invites')}
+    />
+  );
+
   return (
-    <Screen title={t('portfolio.residents')} width={split ? 'full' : 'reading'} scroll={false}>
+    <Screen
+      actions={notJoined}
+      title={t('portfolio.residents')}
+      width={split ? 'full' : 'reading'}
+      scroll={false}
+    >
       {split ? <SplitView list={list} detail={detail} /> : list}
     </Screen>
   );

@@ -4,9 +4,8 @@ import { ActionButton } from '../../../core/ActionButton';
 import { useCan } from '../../../core/membership';
 import { useRead } from '../../../core/reads';
 import { Section } from '../../../ui/Section';
-import { Text } from '../../../ui/Text';
 import { t } from '../../../ui/translate';
-import { SetupChecklist, setupProgress } from './SetupChecklist';
+import { SetupChecklist } from './SetupChecklist';
 
 /** Shows to managers while the building's set-up is unfinished, and to nobody else. */
 export function SetupCard(): ReactNode {
@@ -15,7 +14,6 @@ export function SetupCard(): ReactNode {
   const hide = <ActionButton kind="quiet" label={t('portfolio.setup.hide')} endpoint={setupApi.hideSetup} />;
   return (
     <Section title={t('portfolio.setup.title')} action={hide}>
-      <Text variant="muted">{setupProgress(setup)}</Text>
       <SetupChecklist setup={setup} />
     </Section>
   );

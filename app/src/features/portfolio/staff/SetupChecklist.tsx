@@ -8,9 +8,10 @@ import { useMe } from '../../../core/reads';
 import { Badge } from '../../../ui/Badge';
 import { Card } from '../../../ui/Card';
 import { Row } from '../../../ui/Row';
+import { Text } from '../../../ui/Text';
 import { t } from '../../../ui/translate';
 
-export function setupProgress({ done }: Setup): string {
+function progressOf(done: Setup['done']): string {
   const count = setupSteps.filter((step) => done[step]).length;
   return t('portfolio.setup.progress', { done: count, total: setupSteps.length });
 }
@@ -29,22 +30,25 @@ export function SetupChecklist({ setup: { done } }: { setup: Setup }): ReactNode
     invitations: `/m/${id}/residents/invites`,
   };
   return (
-    <Card padded={false}>
-      {setupSteps.map((step) => {
-        const link = links[step];
-        return (
-          <Row
-            key={step}
-            icon={done[step] ? Check : Circle}
-            tone={done[step] ? 'accent' : 'neutral'}
-            muted={done[step]}
-            title={t(`portfolio.setup.steps.${step}`)}
-            subtitle={done[step] ? null : t(`portfolio.setup.hints.${step}`)}
-            trailing={done[step] && <Badge tone="accent" label={t('common.done')} />}
-            onPress={link === undefined ? undefined : () => linkTo(link)}
-          />
-        );
-      })}
-    </Card>
+    <>
+      <Text variant="muted">{progressOf(done)}</Text>
+      <Card padded={false}>
+        {setupSteps.map((step) => {
+          const link = links[step];
+          return (
+            <Row
+              key={step}
+              icon={done[step] ? Check : Circle}
+              tone={done[step] ? 'accent' : 'neutral'}
+              muted={done[step]}
+              title={t(`portfolio.setup.steps.${step}`)}
+              subtitle={done[step] ? null : t(`portfolio.setup.hints.${step}`)}
+              trailing={done[step] && <Badge tone="accent" label={t('common.done')} />}
+              onPress={link === undefined ? undefined : () => linkTo(link)}
+            />
+          );
+        })}
+      </Card>
+    </>
   );
 }

@@ -1,21 +1,18 @@
 import { type Member, portfolioApi, type Tenancy } from '@resident/domain/features/portfolio/contract';
 import User from 'lucide-react-native/icons/user';
 import UserMinus from 'lucide-react-native/icons/user-minus';
-import UserPlus from 'lucide-react-native/icons/user-plus';
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { ActionButton } from '../../../core/ActionButton';
-import { useCan, useFormats } from '../../../core/membership';
+import { useCan, useFormats, useMembership } from '../../../core/membership';
 import { Badge } from '../../../ui/Badge';
-import { Button } from '../../../ui/Button';
 import { Card } from '../../../ui/Card';
 import { Row } from '../../../ui/Row';
-import { Sheet } from '../../../ui/Sheet';
 import { Stack } from '../../../ui/Stack';
 import { Text } from '../../../ui/Text';
 import { t } from '../../../ui/translate';
 import { space } from '../../../ui/theme';
-import { InviteForm } from './InviteForm';
 import { InviteRow } from './InviteRow';
+import { TenancyActions } from './TenancyActions';
 
 const phaseTones = { current: 'accent', upcoming: 'info', ended: 'neutral' } as const;
 const padded = { padding: space.lg };
@@ -47,10 +44,11 @@ function MemberRow({ member, removable }: { member: Member; removable: boolean }
 }
 
 export function TenancyCard({ tenancy, unitLabel }: { tenancy: Tenancy; unitLabel: string }): ReactNode {
-  const { id, phase, startsOn, leaseEndsOn, movedOutOn, members, invites } = tenancy;
+  const { phase, startsOn, leaseEndsOn, lastDay, movedOutOn, members, invites } = tenancy;
   const { date } = useFormats();
-  const editable = useCan('tenancies.manage') && phase !== 'ended';
-  const [inviting, setInviting] = useState(false);
+  const { isArchived } = useMembership().building;
+  const manages = useCan('tenancies.manage') && !isArchived;
+  const editable = manages && phase !== 'ended';
   const dates = [
     t('portfolio.tenancy.since', { date: date(startsOn) }),
     movedOutOn
@@ -62,6 +60,9 @@ export function TenancyCard({ tenancy, unitLabel }: { tenancy: Tenancy; unitLabe
     <Card padded={false}>
       <Stack row wrap gap={space.sm} style={padded}>
         <Badge label={t(`portfolio.phase.${phase}`)} tone={phaseTones[phase]} />
+        {lastDay !== null && phase !== 'ended' && (
+          <Badge tone="warning" label={t('portfolio.moveOut.leaving', { date: date(lastDay) })} />
+        )}
         <Text variant="muted">{dates.filter(Boolean).join(', ')}</Text>
       </Stack>
       {members.map((member) => (
@@ -75,21 +76,7 @@ export function TenancyCard({ tenancy, unitLabel }: { tenancy: Tenancy; unitLabe
           {t(editable ? 'portfolio.nobodyYet' : 'portfolio.nobodyJoined')}
         </Text>
       )}
-      {editable && (
-        <Stack key="actions" row wrap gap={space.sm} justify="space-between" style={padded}>
-          <Button icon={UserPlus} label={t('portfolio.invite.add')} onPress={() => setInviting(true)} />
-          <ActionButton
-            kind="secondary"
-            label={t('portfolio.tenancy.end')}
-            endpoint={portfolioApi.endTenancy}
-            params={{ tenancyId: id }}
-            confirm={{ title: t('portfolio.tenancy.endTitle'), hint: t('portfolio.tenancy.endHint') }}
-          />
-          <Sheet open={inviting} title={t('portfolio.invite.add')} onClose={() => setInviting(false)}>
-            <InviteForm tenancyId={id} onDone={() => setInviting(false)} />
-          </Sheet>
-        </Stack>
-      )}
+      {manages && <TenancyActions key="actions" tenancy={tenancy} />}
     </Card>
   );
 }

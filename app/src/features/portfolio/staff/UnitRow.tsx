@@ -1,12 +1,20 @@
+import type { Formats } from '@resident/domain/core/format';
 import type { UnitSummary } from '@resident/domain/features/portfolio/contract';
 import DoorClosed from 'lucide-react-native/icons/door-closed';
 import type { ComponentProps, ReactNode } from 'react';
+import { useFormats } from '../../../core/membership';
 import { Badge } from '../../../ui/Badge';
 import { Row } from '../../../ui/Row';
 import { t } from '../../../ui/translate';
 
 /** What the office may want to act on. A settled household has no badge. */
-function flagOf({ households }: UnitSummary): ComponentProps<typeof Badge> | undefined {
+function flagOf(
+  { households, isRetired }: UnitSummary,
+  { date }: Formats,
+): ComponentProps<typeof Badge> | undefined {
+  if (isRetired) return { tone: 'neutral', label: t('portfolio.editUnit.retired') };
+  const lastDay = households[0]?.lastDay;
+  if (lastDay) return { tone: 'warning', label: t('portfolio.moveOut.leaving', { date: date(lastDay) }) };
   if (households.length === 0) return { tone: 'neutral', label: t('portfolio.vacant') };
   if (households.some(({ phase }) => phase === 'upcoming')) {
     return { tone: 'info', label: t('portfolio.phase.upcoming') };
@@ -35,7 +43,7 @@ interface Props {
 }
 
 export function UnitRow({ unit, ...row }: Props): ReactNode {
-  const flag = flagOf(unit);
+  const flag = flagOf(unit, useFormats());
   return (
     <Row
       {...row}

@@ -4,6 +4,7 @@ import { QueryView } from '../../../core/QueryView';
 import { Screen } from '../../../ui/Screen';
 import { t } from '../../../ui/translate';
 import { useUnit } from '../queries';
+import { EditUnit } from './EditUnit';
 import { Tenancies } from './Tenancies';
 
 export function UnitScreen({ route, navigation }: ScreenProps<'Unit'>): ReactNode {
@@ -12,6 +13,7 @@ export function UnitScreen({ route, navigation }: ScreenProps<'Unit'>): ReactNod
     <Screen
       title={query.data ? t('portfolio.unit', { label: query.data.label }) : t('portfolio.residents')}
       onBack={() => navigation.goBack()}
+      actions={query.data && <EditUnit unit={query.data} />}
       onRefresh={query.refetch}
     >
       <QueryView query={query}>{(unit) => <Tenancies unit={unit} />}</QueryView>

@@ -3,6 +3,7 @@ import { canVoid, officeMethods } from '@resident/domain/features/rent/rules';
 import type { ChargeDetail } from '@resident/domain/features/rent/shapes';
 import type { ReactNode } from 'react';
 import { useRead } from '../../../core/reads';
+import { FormButton } from '../../../core/FormButton';
 import { Submit } from '../../../core/Submit';
 import { useAction } from '../../../core/useAction';
 import { useForm } from '../../../core/useForm';
@@ -12,7 +13,7 @@ import { Stack } from '../../../ui/Stack';
 import { TextField } from '../../../ui/TextField';
 import { space } from '../../../ui/theme';
 import { t } from '../../../ui/translate';
-import { FormButton, MoneyField, ReasonForm, useToday } from './fields';
+import { MoneyField, ReasonForm, useToday } from './fields';
 
 interface FormProps {
   charge: ChargeDetail;

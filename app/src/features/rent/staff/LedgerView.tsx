@@ -4,6 +4,7 @@ import { lineName } from '@resident/domain/features/rent/wording';
 import { type ReactNode, useState } from 'react';
 import { ActionButton } from '../../../core/ActionButton';
 import { DownloadButton } from '../../../core/files/DownloadButton';
+import { FormButton } from '../../../core/FormButton';
 import { useFormats } from '../../../core/membership';
 import { QueryView } from '../../../core/QueryView';
 import { useList, useRead } from '../../../core/reads';
@@ -19,7 +20,7 @@ import { space } from '../../../ui/theme';
 import { t } from '../../../ui/translate';
 import { Money, useMoney } from '../Money';
 import { joined, Rows, ScheduleRow } from '../rows';
-import { FormButton, ReasonForm } from './fields';
+import { ReasonForm } from './fields';
 import { householdName } from './household';
 import { ChargeForm, ScheduleChangeForm, ScheduleForm } from './ledger-forms';
 

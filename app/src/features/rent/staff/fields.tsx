@@ -3,12 +3,9 @@ import { parseMoney, plainMoney } from '@resident/domain/core/money';
 import { rentApi } from '@resident/domain/features/rent/contract';
 import { type ReactNode, useState } from 'react';
 import { useMembership, useNow } from '../../../core/membership';
-import { useOnline } from '../../../core/online';
 import { Submit } from '../../../core/Submit';
 import { useForm } from '../../../core/useForm';
-import { Button, type ButtonProps } from '../../../ui/Button';
 import type { FieldProps } from '../../../ui/field';
-import { Sheet } from '../../../ui/Sheet';
 import { Text } from '../../../ui/Text';
 import { TextField } from '../../../ui/TextField';
 import { t } from '../../../ui/translate';
@@ -37,23 +34,6 @@ export function MoneyField({ value, onChange, error }: Omit<FieldProps<number>, 
         onChange(parseMoney(text, building) ?? NaN);
       }}
     />
-  );
-}
-
-/** A button that opens a form, in a sheet of the same name. */
-export function FormButton({
-  children,
-  ...button
-}: Omit<ButtonProps, 'onPress'> & { children: (close: () => void) => ReactNode }): ReactNode {
-  const [open, setOpen] = useState(false);
-  const close = (): void => setOpen(false);
-  return (
-    <>
-      <Button kind="secondary" {...button} disabled={!useOnline()} onPress={() => setOpen(true)} />
-      <Sheet open={open} title={button.label} onClose={close}>
-        {children(close)}
-      </Sheet>
-    </>
   );
 }
 

@@ -1,0 +1,105 @@
+import { dateIn } from '@resident/domain/core/calendar';
+import { Refusal } from '@resident/domain/core/refusal';
+import { canMoveBackIn, hasLeft } from '@resident/domain/features/portfolio/turnover-rules';
+import { sql } from 'kysely';
+import type { ActorWork } from '../../core/http/handler';
+import type { Job } from '../../core/jobs/job';
+import { tellFeatures } from '../../core/lifecycle';
+import { inTransaction, type Work } from '../../core/work';
+import { announceUnits, withdrawAccess } from './access-changes';
+import { type HeldTenancy, refuseRetired, type TenancyRow } from './tenancies';
+
+/** Ends a tenancy that the caller has locked. On one that has ended, it corrects the date. */
+export async function moveOut(
+  work: Work,
+  { id: tenancyId, buildingId, movedOutOn }: TenancyRow,
+  lastDay: string,
+  by: { userId: string } | null,
+): Promise<void> {
+  const { db } = work;
+  await db
+    .updateTable('tenancies')
+    .set({ lastDay, movedOutOn: lastDay })
+    .where('id', '=', tenancyId)
+    .execute();
+  const household = await db
+    .updateTable('memberships')
+    .set({ status: sql`case status when 'active' then 'former' else 'ended' end`, inviteCode: null })
+    .where('tenancyId', '=', tenancyId)
+    .where('status', 'in', ['active', 'invited'])
+    .returning(['id', 'userId'])
+    .execute();
+  const action = movedOutOn === null ? 'tenancy.ended' : 'tenancy.changed';
+  await work.audit({ by, buildingId, action, subjectId: tenancyId, details: { lastDay } });
+  await tellFeatures(work, 'movedOut', { buildingId, tenancyId, lastDay });
+  withdrawAccess(work, household);
+  announceUnits(work, buildingId);
+}
+
+/** Sets a last day that is still to come, or none. A household that has moved out gets its home back. */
+export async function stayUntil(work: ActorWork, held: HeldTenancy, lastDay: string | null): Promise<void> {
+  const { db, actor, now } = work;
+  const { id: tenancyId, buildingId, movedOutOn } = held.tenancy;
+  if (movedOutOn !== null) {
+    refuseRetired(held);
+    if (!canMoveBackIn(held.tenancy, held.others, dateIn(actor.timezone, now)))
+      throw new Refusal(409, 'portfolio.errors.unit_relet');
+  }
+  await db.updateTable('tenancies').set({ lastDay, movedOutOn: null }).where('id', '=', tenancyId).execute();
+  await work.audit({
+    by: actor,
+    buildingId,
+    action: lastDay === null ? 'move_out.cancelled' : 'move_out.scheduled',
+    subjectId: tenancyId,
+    details: { lastDay },
+  });
+  announceUnits(work, buildingId);
+  if (movedOutOn === null) return;
+
+  const household = await db
+    .updateTable('memberships')
+    .set({ status: 'active' })
+    .where((eb) => eb.and({ tenancyId, status: 'former' }))
+    .returning(['id', 'userId'])
+    .execute();
+  await tellFeatures(work, 'movedBackIn', { buildingId, tenancyId });
+  // Their sockets were admitted as a former household's, and must join afresh.
+  withdrawAccess(work, household);
+}
+
+async function moveOutIfDue(work: Work, id: string, today: string): Promise<void> {
+  const tenancy = await work.db
+    .selectFrom('tenancies')
+    .selectAll()
+    .where('id', '=', id)
+    .where('movedOutOn', 'is', null)
+    .forNoKeyUpdate()
+    .executeTakeFirst();
+  if (tenancy?.lastDay && hasLeft(tenancy.lastDay, today))
+    await moveOut(work, tenancy, tenancy.lastDay, null);
+}
+
+/** Midnight falls on some quarter hour in every zone. A late run still goes by each household's own last day. */
+export const runMoveOuts: Job<object> = {
+  name: 'run-move-outs',
+  cron: '*/15 * * * *',
+  concurrency: 1,
+  async run(services) {
+    const now = services.clock();
+    const leaving = await services.db
+      .selectFrom('tenancies as t')
+      .innerJoin('buildings as b', 'b.id', 't.buildingId')
+      .select(['t.id', 'b.timezone'])
+      .where('t.movedOutOn', 'is', null)
+      // No building's yesterday is later than the date in UTC.
+      .where('t.lastDay', '<=', dateIn('UTC', now))
+      .execute();
+    const failures: unknown[] = [];
+    for (const { id, timezone } of leaving) {
+      await inTransaction(services, (work) => moveOutIfDue(work, id, dateIn(timezone, now))).catch(
+        (error: unknown) => failures.push(error),
+      );
+    }
+    if (failures.length > 0) throw new AggregateError(failures, 'Some households could not be moved out');
+  },
+};

@@ -1,0 +1,57 @@
+import type { Permission } from '@resident/domain/core/roles';
+import { type Expression, type RawBuilder, sql } from 'kysely';
+import { jsonObjectFrom } from 'kysely/helpers/postgres';
+import { actorCan, statement } from '../../core/access/statement';
+import { countBookingsAfter } from '../amenities/surface';
+import { latestRequestsOf } from '../maintenance/surface';
+import { waitingPackagesOf } from '../packages/surface';
+import { balanceOfTenancy, rentAfter } from '../rent/surface';
+
+function onlyWith<Value>(permission: Permission, value: Expression<Value>): RawBuilder<Value | null> {
+  return sql`case when ${actorCan(permission)} then ${value} end`;
+}
+
+export const tenancyActivity = statement({ tenancyId: 'uuid' }, (eb, { tenancyId }) =>
+  jsonObjectFrom(
+    eb
+      .selectFrom('tenancies as t')
+      .select([
+        onlyWith('rent.manage', balanceOfTenancy).as('balanceCents'),
+        onlyWith('requests.work', latestRequestsOf(eb, tenancyId)).as('requests'),
+        onlyWith('packages.work', waitingPackagesOf(eb, tenancyId)).as('parcels'),
+      ])
+      .where('t.id', '=', tenancyId)
+      .whereRef('t.buildingId', '=', 'actor.buildingId')
+      .where(sql<boolean>`(t."movedOutOn" is null or ${actorCan('tenancies.manage')})`),
+  ),
+);
+
+function countMembers(status: 'active' | 'invited'): RawBuilder<number> {
+  return sql`(select count(*) from memberships where "tenancyId" = t.id and status = ${sql.lit(status)})`;
+}
+
+export const moveOutPreview = statement(
+  { tenancyId: 'uuid', lastDay: 'date', endsAt: 'timestamptz' },
+  (eb, { tenancyId, lastDay, endsAt }) => {
+    const { schedules, voidedCharges } = rentAfter(tenancyId, lastDay);
+    return jsonObjectFrom(
+      eb
+        .selectFrom('tenancies as t')
+        .select([
+          countMembers('active').as('people'),
+          countMembers('invited').as('invites'),
+          countBookingsAfter(tenancyId, endsAt).as('bookings'),
+          sql<number>`json_array_length(${waitingPackagesOf(eb, tenancyId)})`.as('parcels'),
+          schedules.as('schedules'),
+          voidedCharges.as('voidedCharges'),
+          balanceOfTenancy.as('balanceCents'),
+          sql<string | null>`(select min("startsOn") from tenancies
+            where "unitId" = t."unitId" and "movedOutOn" is null and "startsOn" > t."startsOn")`.as(
+            'nextStartsOn',
+          ),
+        ])
+        .where('t.id', '=', tenancyId)
+        .whereRef('t.buildingId', '=', 'actor.buildingId'),
+    );
+  },
+);
