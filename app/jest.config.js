@@ -3,7 +3,8 @@ module.exports = {
   roots: ['<rootDir>/src', '<rootDir>/test'],
   globalSetup: '<rootDir>/test/support/start-server.ts',
   globalTeardown: '<rootDir>/test/support/stop-server.ts',
-  setupFiles: ['<rootDir>/test/support/network.ts'],
+  setupFiles: ['<rootDir>/test/support/network.ts', '<rootDir>/test/support/hermes.ts', 'intl-pluralrules'],
+  clearMocks: true,
   setupFilesAfterEnv: ['<rootDir>/test/support/native-modules.ts'],
   transform: { '\\.mjs$': 'babel-jest' },
   // These packages ship source that Node cannot run as it is.

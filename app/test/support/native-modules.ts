@@ -34,7 +34,7 @@ jest.mock('react-native-keychain', () => {
   let entry: { password: string } | false = false;
   return {
     ACCESSIBLE: {},
-    getGenericPassword: () => Promise.resolve(entry),
+    getGenericPassword: jest.fn(() => Promise.resolve(entry)),
     setGenericPassword: (_name: string, password: string) => Promise.resolve((entry = { password })),
     resetGenericPassword: () => Promise.resolve((entry = false)),
   };
@@ -52,7 +52,11 @@ jest.mock('@react-native-documents/picker', () => ({
   pick: jest.fn(),
   saveDocuments: jest.fn(),
 }));
-jest.mock('@react-native-documents/viewer', () => ({ viewDocument: jest.fn() }));
+jest.mock('@react-native-documents/viewer', () => ({
+  ...jest.requireActual<object>('../../../node_modules/@react-native-documents/viewer/src/errors'),
+  viewDocument: jest.fn(),
+}));
+jest.mock('react-native-camera-kit', () => jest.requireActual('./camera'));
 jest.mock(
   '@dr.pogodin/react-native-fs',
   () => jest.requireActual<{ fileSystem: object }>('./documents').fileSystem,

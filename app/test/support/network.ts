@@ -52,8 +52,25 @@ class DataUriReader {
   }
 }
 
+/** Every socket that the app has opened. */
+export const sockets: WebSocket[] = [];
+
+class PhoneSocket extends WebSocket {
+  constructor(url: string) {
+    super(url);
+    sockets.push(this);
+    // A phone reports a failure only by closing.
+    this.on('error', () => undefined);
+  }
+}
+
+export const radio = { on: true };
+const { fetch: overTheAir } = globalThis;
+
 Object.assign(globalThis, {
-  WebSocket,
+  fetch: (...request: Parameters<typeof fetch>) =>
+    radio.on ? overTheAir(...request) : Promise.reject(new TypeError('Network request failed')),
+  WebSocket: PhoneSocket,
   FormData: PhoneFormData,
   XMLHttpRequest: UploadRequest,
   FileReader: DataUriReader,

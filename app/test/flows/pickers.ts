@@ -3,8 +3,8 @@ import { expect, jest, test } from '@jest/globals';
 import { pick } from '@react-native-documents/picker';
 import { waitFor } from '@testing-library/react-native';
 import ImagePicker from 'react-native-image-crop-picker';
-import { pickFiles } from '../src/platform/pickers';
-import { temporaryPhoto } from './support/photos';
+import { pickFiles } from '../../src/platform/pickers';
+import { temporaryPhoto } from '../support/photos';
 
 test('backing out of any picker picks nothing', async () => {
   jest.mocked(ImagePicker.openPicker).mockRejectedValueOnce({ code: 'E_PICKER_CANCELLED' });

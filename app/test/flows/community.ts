@@ -2,8 +2,8 @@ import { expect, test } from '@jest/globals';
 import { communityApi } from '@resident/domain/features/community/contract';
 import { officeApi } from '@resident/domain/features/office/contract';
 import { screen, waitFor } from '@testing-library/react-native';
-import { addBuilding } from './support/backstage';
-import { press, signIn, type } from './support/phone';
+import { addBuilding } from '../support/backstage';
+import { press, signIn, type } from '../support/phone';
 
 test('a resident accepts the rules, starts a thread, hears a reply, answers and writes to the office', async () => {
   const { resident, asManager } = await addBuilding();

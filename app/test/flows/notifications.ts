@@ -1,13 +1,9 @@
-import { afterEach, expect, test } from '@jest/globals';
+import { expect, test } from '@jest/globals';
 import { maintenanceApi } from '@resident/domain/features/maintenance/contract';
 import { screen, waitFor } from '@testing-library/react-native';
-import { addBuilding, sentPushes } from './support/backstage';
-import { press, signIn } from './support/phone';
-import { phonePush } from './support/push';
-
-afterEach(
-  () => void Object.assign(phonePush, { hasCredentials: false, permission: -1, answer: 1, startedBy: null }),
-);
+import { addBuilding, sentPushes } from '../support/backstage';
+import { press, signIn } from '../support/phone';
+import { phonePush } from '../support/push';
 
 async function homeWithRepair() {
   const { asManager, resident } = await addBuilding();

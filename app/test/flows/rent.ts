@@ -2,13 +2,13 @@ import { expect, jest, test } from '@jest/globals';
 import { rentApi } from '@resident/domain/features/rent/contract';
 import { screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
-import { addBuilding } from './support/backstage';
-import { press, signIn } from './support/phone';
+import { addBuilding } from '../support/backstage';
+import { press, signIn } from '../support/phone';
 
 test('a resident opens the payment page, cancels it, and later finds a cheque and a hold', async () => {
   const { resident, asManager } = await addBuilding();
   const { tenancyId } = resident;
-  const openURL = jest.spyOn(Linking, 'openURL').mockResolvedValue(undefined as never);
+  const openURL = jest.mocked(Linking.openURL);
   const pageText = async () => (await fetch(openURL.mock.lastCall?.[0] ?? '')).text();
   const { id: chargeId } = await asManager(rentApi.create, {
     body: { tenancyId, description: 'Rent', amountCents: 150_000, dueDate: '2190-02-01' },

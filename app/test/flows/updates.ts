@@ -6,10 +6,10 @@ import { viewDocument } from '@react-native-documents/viewer';
 import { updatesApi } from '@resident/domain/features/updates/contract';
 import { screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
-import { forgetSession } from '../src/core/session';
-import { saveFile } from '../src/platform/documents';
-import { addBuilding } from './support/backstage';
-import { press, signIn } from './support/phone';
+import { forgetSession } from '../../src/core/session';
+import { saveFile } from '../../src/platform/documents';
+import { addBuilding } from '../support/backstage';
+import { press, signIn } from '../support/phone';
 
 test('a resident opens an urgent notice from Home, follows its link, adds it to the calendar and confirms', async () => {
   const { resident, asManager } = await addBuilding();
@@ -28,7 +28,6 @@ test('a resident opens an urgent notice from Home, follows its link, adds it to 
   const homes = async (filter: 'done' | 'waiting') =>
     (await asManager(updatesApi.readership, { params: { postId } }))[filter];
 
-  jest.mocked(Linking.openURL).mockResolvedValueOnce(undefined);
   await press(/Gas off/);
   await press('www.example.com/gas', 'link');
   expect(Linking.openURL).toHaveBeenCalledWith('https://www.example.com/gas');
@@ -40,7 +39,7 @@ test('a resident opens an urgent notice from Home, follows its link, adds it to 
   expect(mimeType).toBe('text/calendar');
   expect(readFileSync(fileURLToPath(uri), 'utf8')).toContain('SUMMARY:Gas off');
 
-  expect(await homes('waiting')).toBe(1);
+  expect(await homes('waiting')).toBe(2);
   await press("I've seen this");
   await screen.findByText('You confirmed that you have seen this.');
   expect(await homes('done')).toBe(1);

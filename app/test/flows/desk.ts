@@ -1,8 +1,8 @@
 import { expect, test } from '@jest/globals';
 import { maintenanceApi } from '@resident/domain/features/maintenance/contract';
 import { screen } from '@testing-library/react-native';
-import { addBuilding } from './support/backstage';
-import { press, signIn, type } from './support/phone';
+import { addBuilding } from '../support/backstage';
+import { press, signIn, type } from '../support/phone';
 
 async function sendRepair(location: string) {
   await press('Plumbing', 'radio');

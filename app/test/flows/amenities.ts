@@ -2,8 +2,8 @@ import { expect, jest, test } from '@jest/globals';
 import { viewDocument } from '@react-native-documents/viewer';
 import { amenitiesApi } from '@resident/domain/features/amenities/contract';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { addBuilding } from './support/backstage';
-import { press, signIn } from './support/phone';
+import { addBuilding } from '../support/backstage';
+import { press, signIn } from '../support/phone';
 
 test('a resident books a slot, adds it to the calendar, meets the limit and cancels', async () => {
   const { resident, asManager } = await addBuilding();

@@ -1,0 +1,112 @@
+// The paths on which Android differs from an iPhone.
+import { expect, jest, test } from '@jest/globals';
+import { pick, saveDocuments } from '@react-native-documents/picker';
+import { viewDocument } from '@react-native-documents/viewer';
+import { report } from '@resident/server/testing/repairs';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { DeviceEventEmitter, Linking, PermissionsAndroid } from 'react-native';
+import { openFile } from '../src/platform/documents';
+import { pickFiles } from '../src/platform/pickers';
+import { installed } from '../src/platform/version';
+import { addBuilding, devicesOf } from './support/backstage';
+import { press, signIn, startApp } from './support/phone';
+import { notifyKit, phonePush, pushEvents } from './support/push';
+
+jest.mock('react-native/Libraries/Utilities/Platform', () =>
+  jest.requireActual('react-native/Libraries/Utilities/Platform.android'),
+);
+jest.mock('react-native/Libraries/Utilities/BackHandler', () =>
+  jest.requireActual('react-native/Libraries/Utilities/BackHandler.android'),
+);
+
+test('push: channels are made, the token is renewed, and one that arrives in front is shown and opens', async () => {
+  const { resident } = await addBuilding();
+  const { requestId: id } = await report(resident);
+  // Android says "denied" before it has asked.
+  Object.assign(phonePush, { hasCredentials: true, permission: 0, fcmToken: `first-${id}` });
+  await signIn(resident.email);
+  await press('Turn on');
+  const registered = async (token: string) =>
+    expect(await devicesOf(resident.email)).toEqual([{ platform: 'android', token }]);
+  await waitFor(() => registered(`first-${id}`));
+  expect(notifyKit.default.createChannels.mock.lastCall[0]).toHaveLength(2);
+
+  phonePush.fcmToken = `second-${id}`;
+  pushEvents.emit('token');
+  await waitFor(() => registered(`second-${id}`));
+
+  const data = { id, path: `/m/${resident.membershipId}/requests/${id}` };
+  pushEvents.emit('message', {
+    notification: { body: '<b>Tom & Co', android: { channelId: 'urgent' } },
+    data,
+  });
+  const [shown] = notifyKit.default.displayNotification.mock.lastCall;
+  expect(shown).toMatchObject({ body: '&#60;b>Tom &#38; Co', android: { channelId: 'urgent' } });
+  pushEvents.emit('foreground', { type: notifyKit.EventType.PRESS, detail: { notification: shown } });
+  await screen.findByText('Timeline');
+
+  await press(/^More/);
+  await press(/Profile/);
+  await press('Sign out');
+  await waitFor(() => expect(phonePush.fcmToken).toBeNull());
+  expect(await devicesOf(resident.email)).toEqual([]);
+});
+
+test('push that was refused is explained on Packages', async () => {
+  Object.assign(phonePush, { hasCredentials: true, permission: 0, answer: 0 });
+  await signIn((await addBuilding()).resident.email);
+  await press('Turn on');
+  await press(/^More/);
+  await press(/^Packages/);
+  await screen.findByText(/only in the app/);
+});
+
+test('Back closes a sheet, then leaves the screen, then the tab', async () => {
+  await signIn((await addBuilding()).resident.email);
+  await press(/^Requests/);
+  await press('New request');
+  await press('Add photo');
+  // A native modal takes the key for itself.
+  await fireEvent(await screen.findByText('Take a photo'), 'requestClose');
+  await waitFor(() => expect(screen.queryByText('Take a photo')).toBeNull());
+  DeviceEventEmitter.emit('hardwareBackPress');
+  await waitFor(() => expect(screen.queryByLabelText('What is wrong?')).toBeNull());
+  DeviceEventEmitter.emit('hardwareBackPress');
+  await screen.findByRole('heading', { name: /, Sam$/ });
+});
+
+test("the scanner asks for Android's camera permission", async () => {
+  const request = jest.spyOn(PermissionsAndroid, 'request').mockResolvedValue('never_ask_again');
+  await signIn((await addBuilding()).desk.email);
+  await press(/^Packages/);
+  await press('Log packages');
+  await press('Scan with the camera');
+  await screen.findByRole('button', { name: 'Open settings' });
+  await press('Type it instead');
+
+  request.mockResolvedValue('granted');
+  await press('Scan with the camera');
+  await screen.findByTestId('camera');
+  expect(request).toHaveBeenLastCalledWith('android.permission.CAMERA');
+});
+
+test('files are picked by MIME type, and one that no app can open is saved instead', async () => {
+  jest.mocked(pick).mockResolvedValueOnce([] as never);
+  await pickFiles('file', 1, 'attachments');
+  expect(jest.mocked(pick).mock.lastCall[0].type).toEqual(['image/jpeg', 'image/png', 'application/pdf']);
+
+  jest.mocked(viewDocument).mockRejectedValueOnce({ code: 'UNABLE_TO_OPEN_FILE_TYPE' });
+  jest.mocked(saveDocuments).mockResolvedValueOnce([{ uri: '', name: null, error: null }]);
+  await openFile(new Blob(['%PDF'], { type: 'application/pdf' }), 'lease.pdf');
+  expect(saveDocuments).toHaveBeenCalledWith(expect.objectContaining({ fileName: 'lease.pdf' }));
+});
+
+test("a build older than the server's minimum leads only to Google Play", async () => {
+  jest.replaceProperty(installed, 'build', 0);
+  await startApp();
+  await press('Get the update');
+  expect(Linking.openURL).toHaveBeenCalledWith(
+    'https://play.google.com/store/apps/details?id=com.example.resident',
+  );
+  expect(screen.queryByLabelText('Email')).toBeNull();
+});
