@@ -1,5 +1,5 @@
 import { defineConfig } from '@playwright/test';
-import { findChromium } from './support/chromium';
+import { findChromium } from '@resident/server/testing/chromium';
 
 export default defineConfig({
   testMatch: '*.spec.ts',

@@ -4,7 +4,7 @@ import { filesApi } from '@resident/domain/core/files';
 import { Client } from '@resident/server/testing/client';
 import { report } from '@resident/server/testing/repairs';
 import { afterAll, beforeAll, expect, test, vi } from 'vitest';
-import { findChromium } from '../support/chromium';
+import { findChromium } from '@resident/server/testing/chromium';
 import { signIn, text } from '../support/steps';
 import { picker, seed, short } from './chance';
 import { capacity, gatherPeople, startLoad } from './load';
