@@ -40,6 +40,7 @@ create table messages (
   "userId" uuid not null references users,
   "authorFloor" int,
   body text not null,
+  words tsvector check (words is null or state <> 'deleted'),
   state text not null check (state in ('visible', 'held', 'hidden', 'removed', 'deleted')),
   -- Others have seen it, so it leaves a trace when it goes.
   published boolean not null,
@@ -53,6 +54,7 @@ create table messages (
   check (published or state in ('held', 'removed', 'deleted'))
 );
 create index messages_user on messages ("userId");
+create index messages_words on messages using gin (words) with (fastupdate = off) where words is not null;
 
 create table participants (
   "conversationId" uuid references conversations,

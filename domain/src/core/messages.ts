@@ -119,6 +119,7 @@ export const coreMessages = {
     too_many_attempts_one: 'Too many tries. Wait a minute and try again.',
     too_many_attempts_other: 'Too many tries. Wait {{count}} minutes and try again.',
     key_reused: 'This Idempotency-Key was already used for a different request.',
+    already_done: 'This was done already.',
     unavailable: 'The service is busy right now. Try again in a moment.',
     internal: 'Something went wrong on our side. Try again.',
     network: "Can't reach the server. Check your connection and try again.",

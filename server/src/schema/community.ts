@@ -38,6 +38,8 @@ export interface CommunityTables {
     position: number;
     revision: Generated<number>;
     body: string;
+    /** What search finds. Only on the board. */
+    words: string | null;
     state: MessageState;
     published: boolean;
     restored: Generated<boolean>;

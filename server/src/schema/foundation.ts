@@ -33,7 +33,7 @@ export interface FoundationTables {
     userId: string;
     key: string;
     fingerprint: string;
-    answer: ColumnType<unknown, undefined, string>;
+    answer: ColumnType<unknown, undefined, string | null>;
     createdAt: Date;
   };
   buildings: {

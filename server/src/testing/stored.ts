@@ -20,3 +20,16 @@ export async function everythingStored({ db, filesFolder, outbox }: World): Prom
     sent: outbox.mail.length + outbox.push.length,
   };
 }
+
+/** The tables in which any row holds the text, in alphabetical order. */
+export async function tablesHolding({ db }: World, text: string): Promise<string[]> {
+  const tables = sql<{
+    name: string;
+  }>`select tablename as name from pg_tables where schemaname = 'public' order by 1`;
+  const holding = [];
+  for (const { name } of (await tables.execute(db)).rows) {
+    const hits = await sql`select from ${sql.table(name)} t where strpos(t::text, ${text}) > 0`.execute(db);
+    if (hits.rows.length > 0) holding.push(name);
+  }
+  return holding;
+}

@@ -19,6 +19,7 @@ import { UnblockButton } from './BlockedPeople';
 import { Byline } from './Byline';
 import { nameOf } from './describe';
 import { ReportForm } from './ReportForm';
+import { SuspendForm } from './staff/forms';
 
 interface Props {
   personId: string;
@@ -34,7 +35,7 @@ export function PersonActions({ personId, inDm, onDone }: Props): ReactNode {
   const resident = useCan('community.dm');
   const params = { personId };
   const query = useRead(communityApi.person, { params });
-  const [reporting, setReporting] = useState(false);
+  const [explaining, setExplaining] = useState(false);
 
   function messageButton(staff: boolean): ReactNode {
     const leaveFor =
@@ -67,7 +68,13 @@ export function PersonActions({ personId, inDm, onDone }: Props): ReactNode {
     );
   }
 
-  if (reporting) return <ReportForm endpoint={communityApi.reportPerson} params={params} onDone={onDone} />;
+  if (explaining && query.data) {
+    return resident ? (
+      <ReportForm endpoint={communityApi.reportPerson} params={params} onDone={onDone} />
+    ) : (
+      <SuspendForm person={query.data} onDone={onDone} />
+    );
+  }
   return (
     <QueryView query={query}>
       {({ phone, present, blockId, ...person }) => (
@@ -96,9 +103,9 @@ export function PersonActions({ personId, inDm, onDone }: Props): ReactNode {
           {person.floor !== null && !inDm && (
             <Button
               kind="secondary"
-              icon={Flag}
-              label={t('community.report.person')}
-              onPress={() => setReporting(true)}
+              icon={resident ? Flag : Ban}
+              label={t(resident ? 'community.report.person' : 'community.suspension.suspend')}
+              onPress={() => setExplaining(true)}
             />
           )}
         </>

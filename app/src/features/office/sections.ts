@@ -8,6 +8,7 @@ import { conversationScreen } from '../community/surface';
 declare module '../../core/navigation' {
   interface Screens {
     Office: undefined;
+    OfficeContacts: undefined;
     OfficeInbox: { filter?: string; conversationId?: string } | undefined;
   }
 }
@@ -26,7 +27,11 @@ export const officeSections: Section[] = [
     label: 'office.inbox',
     icon: Inbox,
     isFor: holding('office.answer'),
-    screens: [screen('OfficeInbox', '', () => import('./staff/OfficeInboxScreen')), conversationScreen],
+    screens: [
+      screen('OfficeInbox', '', () => import('./staff/OfficeInboxScreen')),
+      screen('OfficeContacts', 'contacts', () => import('./staff/OfficeContactsScreen')),
+      conversationScreen,
+    ],
     useCount: () => useRead(officeApi.count).data?.waiting,
   },
 ];

@@ -75,6 +75,13 @@ export const moderationApi = {
     path: `${M}/reviews/{reviewId}/remove`,
     body: z.object({ reason }),
   }),
+  removeMessage: endpoint({
+    ...acting,
+    summary: 'Remove a message from the board, or a thread by its first, whether or not it was reported',
+    path: `${M}/messages/{messageId}/remove`,
+    body: z.object({ reason }),
+    topics: ['moderation', 'messages', 'threads'],
+  }),
   suspend: endpoint({
     ...acting,
     summary: "Suspend a resident's posting on the board and to neighbours",

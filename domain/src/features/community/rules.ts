@@ -45,12 +45,18 @@ export function postingBar(facts: PostingFacts, now: Date): PostingBar | null {
   return facts.rulesAccepted ? null : 'rules_not_accepted';
 }
 
-function asWords(text: string): string {
-  const plain = text
+/** Without case, accents and invisible characters. */
+export function plainText(text: string): string {
+  return text
     .normalize('NFKD')
     .toLowerCase()
     .replace(/[\p{M}\p{Cf}]/gu, '');
-  return ` ${plain.replace(/[\s\p{P}\p{Sm}]+/gu, ' ').trim()} `;
+}
+
+function asWords(text: string): string {
+  return ` ${plainText(text)
+    .replace(/[\s\p{P}\p{Sm}]+/gu, ' ')
+    .trim()} `;
 }
 
 /** The first listed word or phrase that the text holds whole, whatever its case, accents and punctuation. */

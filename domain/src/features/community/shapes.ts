@@ -5,7 +5,6 @@ import { conversationKinds, longestMessage, messageStates, threadTopics } from '
 /** All that a neighbour learns of someone. Their id is that of their membership. */
 const author = {
   authorId: id,
-  /** Empty once the account is deleted. */
   authorName: z.string(),
   /** Null for staff, and only for staff. */
   authorFloor: z.int().nullable(),

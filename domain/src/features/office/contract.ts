@@ -3,6 +3,7 @@ import { endpoint, M } from '../../core/endpoint';
 import { done, id, line } from '../../core/fields';
 import { page, pageQuery } from '../../core/page';
 import { conversation, privateSummary } from '../community/shapes';
+import { adminApi } from '../portfolio/admin-contract';
 
 const officeSummary = privateSummary.extend({ unitLabel: z.string(), waiting: z.boolean() });
 
@@ -43,6 +44,17 @@ export const officeApi = {
     access: 'office.answer',
     output: done,
     topics: ['office'],
+  }),
+  saveContacts: endpoint({
+    summary: "Change the office's hours, phone or email, or the emergency number",
+    method: 'PUT',
+    path: `${M}/office/contacts`,
+    access: 'office.answer',
+    body: adminApi.saveBuilding.body
+      .pick({ officeHours: true, officePhone: true, officeEmail: true, emergencyPhone: true })
+      .required(),
+    output: done,
+    topics: ['me'],
   }),
   residents: endpoint({
     summary: 'Find a resident to write to, by name or unit',

@@ -11,6 +11,8 @@ export const officeMessages = {
   emergencyHint:
     'For a flood, a gas smell or no heat. If a life is at risk, call the emergency services first.',
   noContacts: 'The office has not added its contact details yet.',
+  editContacts: 'Hours and contacts',
+  editContactsHint: 'Residents see these under Office and contacts. One left blank is not shown.',
   inbox: 'Inbox',
   newMessage: 'New message',
   filter: { label: 'Show', all: 'All', waiting: 'Needs a reply' },

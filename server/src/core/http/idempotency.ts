@@ -43,6 +43,7 @@ export async function once<Answer>(
       .executeTakeFirstOrThrow();
     if (first.fingerprint !== fingerprint)
       throw new Refusal(422, 'errors.key_reused', { field: 'Idempotency-Key' });
+    if (first.answer === null) throw new Refusal(409, 'errors.already_done');
     return first.answer as Answer;
   }
 

@@ -1,6 +1,7 @@
 import { Refusal } from '@resident/domain/core/refusal';
 import { translator } from '@resident/domain/core/text';
 import { discardFiles } from '../../core/files/discard';
+import { eraseAnswers } from '../../core/http/stored-answers';
 import { tellFeatures } from '../../core/lifecycle';
 import { sendMail } from '../../core/mail/mailer';
 import type { Work } from '../../core/work';
@@ -25,7 +26,7 @@ export async function deleteAccount(work: Work, email: string): Promise<void> {
   const { db } = work;
   const user = await db
     .selectFrom('users')
-    .select(['id', 'language'])
+    .select(['id', 'language', 'name', 'phone'])
     .where('email', '=', email)
     .forNoKeyUpdate()
     .executeTakeFirst();
@@ -38,6 +39,7 @@ export async function deleteAccount(work: Work, email: string): Promise<void> {
   await endSessions(work, { userId });
   // They hold copies of answers.
   await db.deleteFrom('idempotency_keys').where('userId', '=', userId).execute();
+  await eraseAnswers(db, [email, user.name, user.phone ?? '']);
   await db
     .updateTable('users')
     .set({

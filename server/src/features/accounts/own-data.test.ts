@@ -1,6 +1,5 @@
 import { accountsApi as api } from '@resident/domain/features/accounts/contract';
 import { maintenanceApi } from '@resident/domain/features/maintenance/contract';
-import { sql } from 'kysely';
 import { afterAll, expect, test } from 'vitest';
 import { pdf } from '../../testing/images';
 import { addStep, submitStep } from '../../testing/move-in';
@@ -9,6 +8,7 @@ import { addAdminPerson, addBuilding, addPerson } from '../../testing/people';
 import { tally } from '../../testing/races';
 import { report } from '../../testing/repairs';
 import { mailedCode, newEmail, signIn } from '../../testing/sign-in';
+import { tablesHolding } from '../../testing/stored';
 import { startWorld } from '../../testing/world';
 
 const world = await startWorld();
@@ -25,18 +25,6 @@ async function changeCode(person, email) {
 async function deletionCode({ email }) {
   await anonymous.call(api.requestDeletion, { body: { email } });
   return { body: { email, code: lastCode(email) } };
-}
-
-async function tablesHolding(text) {
-  const { rows } = await sql`select tablename from pg_tables where schemaname = 'public'`.execute(world.db);
-  const holding = [];
-  for (const { tablename } of rows) {
-    const hits = await sql`select from ${sql.table(tablename)} t where strpos(t::text, ${text}) > 0`.execute(
-      world.db,
-    );
-    if (hits.rows.length > 0) holding.push(tablename);
-  }
-  return holding;
 }
 
 test('a new address counts once its code is entered, and the old one is told', async () => {
@@ -102,13 +90,13 @@ test('deleting takes the profile, access and move-in uploads, and leaves the rep
     await resident.upload(pdf, 'passport.pdf'),
   ];
   await submitStep(resident, await addStep(manager, 'upload'), { fileKey: sent.key });
-  expect(await tablesHolding(profile.name)).toContain('users');
+  expect(await tablesHolding(world, profile.name)).toContain('users');
 
   await anonymous.call(api.deleteAccount, await deletionCode(resident));
   expect((await sentTo(world, resident)).mail.at(-1).subject).toBe('Your Resident account was deleted');
   expect((await resident.refused(api.me)).status).toBe(401);
   for (const trace of [profile.name, profile.phone, resident.email, 'passport.pdf']) {
-    expect(await tablesHolding(trace), trace).toEqual([]);
+    expect(await tablesHolding(world, trace), trace).toEqual([]);
   }
   for (const { key } of [sent, unsent]) await expect(world.services.fileStore.get(key)).rejects.toThrow();
   expect((await roommate.call(maintenanceApi.get, { params })).events).toMatchObject([
@@ -120,13 +108,22 @@ test('deleting takes the profile, access and move-in uploads, and leaves the rep
   });
 });
 
-test("a member of staff's open requests go back to the queue", async () => {
+test("a member of staff's open requests go back to the queue, and their name leaves every copy", async () => {
   const building = await addBuilding(world);
-  const [manager, worker] = [await building.staff('manager'), await building.staff('maintenance')];
+  const [manager, worker] = [
+    await building.staff('manager'),
+    await building.staff('maintenance', 'Zebedee Quill'),
+  ];
   const params = await report(await building.resident('4B'));
-  await manager.call(maintenanceApi.assign, { params, body: { assigneeId: worker.membershipId } });
+  await manager.call(maintenanceApi.assign, {
+    params,
+    body: { assigneeId: worker.membershipId },
+    headers: { 'idempotency-key': 'assign' },
+  });
+  await world.runJobs();
   await anonymous.call(api.deleteAccount, await deletionCode(worker));
   expect((await manager.call(maintenanceApi.get, { params })).assigneeId).toBeNull();
+  expect(await tablesHolding(world, 'Zebedee')).toEqual([]);
 });
 
 test('of the last two admins deleting at once, one stays, with everything intact', async () => {

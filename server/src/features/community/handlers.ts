@@ -7,11 +7,13 @@ import * as z from 'zod';
 import type { Ask } from '../../core/access/statement';
 import { readCursor, toPage } from '../../core/database/paging';
 import { type Handler, quickRead, write } from '../../core/http/handler';
+import { eraseAnswers } from '../../core/http/stored-answers';
 import { listTopics, lockRooms, openPrivate, showConversation } from './conversations';
 import { findNeighbour } from './people';
 import { ofKind, sendMessage, startThread, type Target } from './posting';
 import { dmList, messageList, standing, threadList } from './queries';
 import { dropHolds } from './reviews';
+import { wordsOf } from './search';
 import { changeMessages } from './states';
 
 const sortKey = z.int();
@@ -52,7 +54,11 @@ export const handlers: Handler[] = [
   }),
 
   quickRead(api.threads, async ({ ask, query }) => {
-    const given = { ...windowOf(query), topic: query.topic ?? null, search: query.search ?? null };
+    const given = {
+      ...windowOf(query),
+      topic: query.topic ?? null,
+      search: wordsOf(query.search ?? '').join(' '),
+    };
     return toPage(await ask(threadList(query.search ? 'search' : 'browse'), given), query.limit);
   }),
   write(api.startThread, (work, { body }) => startThread(work, body)),
@@ -104,12 +110,19 @@ export const handlers: Handler[] = [
   write(api.deleteMessage, async (work, { params: { messageId } }) => {
     const own = await work.db
       .selectFrom('messages')
-      .select('conversationId')
+      .select(['conversationId', 'position'])
       .where((eb) => eb.and({ id: messageId, authorId: work.actor.membershipId }))
       .executeTakeFirst();
-    const [room] = await lockRooms(work.db, [found(own, 'messageId').conversationId]);
+    const { conversationId, position } = found(own, 'messageId');
+    const [room] = await lockRooms(work.db, [conversationId]);
     await changeMessages(work, found(room, 'messageId'), [messageId], { state: 'deleted' });
     await dropHolds(work, [messageId]);
+    // The answer that started a thread has its title.
+    await eraseAnswers(
+      work.db,
+      position === 1 ? [messageId, conversationId] : [messageId],
+      work.actor.userId,
+    );
     return { ok: true };
   }),
 ];

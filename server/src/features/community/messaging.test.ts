@@ -66,7 +66,15 @@ describe('the board', () => {
     ]);
     expect(await listed({ topic: 'for_sale' })).toEqual([shelf.id]);
     expect(await listed({ search: 'MASONRY' })).toEqual([drill.id]);
-    expect(await listed({ search: '%' })).toEqual([shelf.id]);
+    await say(maya, shelf, 'Perfecto para la reunión de 字典');
+    await say(maya, await startDm(maya, omar), 'A private drill');
+    await startThread((await house()).maya, 'A drill elsewhere');
+    for (const search of ['50%', 'oak shel', 'REUNION', '典'])
+      expect(await listed({ search }), search).toEqual([shelf.id]);
+    for (const search of ['%', 'private', 'elsewhere', 'oak drill'])
+      expect(await listed({ search }), search).toEqual([]);
+    expect(await listed({ search: "drill':* | (!" })).toEqual([drill.id]);
+    await say(omar, drill, 'Up again');
     expect(await allPages((cursor) => maya.call(api.threads, { query: { cursor, limit: 1 } }))).toMatchObject(
       [[{ id: drill.id }], [{ id: shelf.id }]],
     );
@@ -315,6 +323,20 @@ describe('the office', () => {
     expect(await manager.call(officeApi.count)).toEqual({ waiting: 1 });
     await colleague.call(officeApi.markAnswered, inside(chat));
     expect((await manager.call(officeApi.list, { query: { filter: 'waiting' } })).items).toEqual([]);
+  });
+
+  test('a manager sets its hours and contacts, which residents then have', async () => {
+    const { maya, manager } = await house();
+    const body = {
+      officeHours: 'Weekdays, 9 to 5',
+      officePhone: '',
+      officeEmail: null,
+      emergencyPhone: '311',
+    };
+    await manager.call(officeApi.saveContacts, { body });
+    expect((await maya.call(accountsApi.me)).memberships).toMatchObject([
+      { building: { ...body, officePhone: null } },
+    ]);
   });
 
   test('can find a resident and write first', async () => {

@@ -46,6 +46,25 @@ async function closeReview(
   return { ...review, room, messageIds: evidence.map((quote) => quote.id) };
 }
 
+/** The author is told, unless all of it had gone already. */
+async function takeDown(
+  work: ActorWork,
+  room: Room,
+  { personId, subjectId, messageIds }: Pick<Closed, 'personId' | 'subjectId' | 'messageIds'>,
+  reason: string,
+): Promise<void> {
+  if (!(await changeMessages(work, room, messageIds, { state: 'removed', removalReason: reason }))) return;
+  await notify(work, {
+    buildingId: room.buildingId,
+    to: { membershipIds: [personId] },
+    category: 'community',
+    type: 'removal',
+    id: subjectId,
+    path: pathOf(room),
+    say: (t) => ({ title: t('community.notify.removed'), body: reason }),
+  });
+}
+
 async function setSuspension(
   work: ActorWork,
   personId: string,
@@ -103,16 +122,30 @@ export const moderationHandlers: Handler[] = [
       { reason },
     );
     if (!room) throw new Refusal(409, 'community.errors.nothing_to_remove');
-    await changeMessages(work, room, messageIds, { state: 'removed', removalReason: reason });
-    await notify(work, {
-      buildingId: room.buildingId,
-      to: { membershipIds: [personId] },
-      category: 'community',
-      type: 'removal',
-      id: subjectId,
-      path: pathOf(room),
-      say: (t) => ({ title: t('community.notify.removed'), body: reason }),
-    });
+    await takeDown(work, room, { personId, subjectId, messageIds }, reason);
+    return { ok: true };
+  }),
+
+  write(api.removeMessage, async (work, { params: { messageId: subjectId }, body: { reason } }) => {
+    const { db, actor } = work;
+    const { buildingId } = actor;
+    const posted = await db
+      .selectFrom('messages as m')
+      .innerJoin('conversations as c', 'c.id', 'm.conversationId')
+      .select(['c.id', 'm.authorId'])
+      .where((eb) => eb.and({ 'm.id': subjectId, 'c.buildingId': buildingId, 'c.kind': 'thread' }))
+      .executeTakeFirst();
+    const { id, authorId: personId } = found(posted, 'messageId');
+    const [room] = await lockRooms(db, [id]);
+    const review = await db
+      .selectFrom('reviews')
+      .select('id')
+      .where('subjectId', '=', subjectId)
+      .executeTakeFirst();
+    const details = { personId, reason };
+    if (review) await closeReview(work, review.id, 'review.removed', details);
+    else await work.audit({ by: actor, buildingId, action: 'message.removed', subjectId, details });
+    await takeDown(work, found(room, 'messageId'), { personId, subjectId, messageIds: [subjectId] }, reason);
     return { ok: true };
   }),
 

@@ -74,6 +74,14 @@ export const tellAbsent: Job<{ messageId: string }> = {
   name: 'tell-of-message',
   run: (services, { messageId }) =>
     inTransaction(services, async (work) => {
+      // A take-down either comes first, or waits and then withdraws what is sent here. The lock has a
+      // statement of its own, because one that waited for it would still see the message as it was.
+      await work.db
+        .selectFrom('conversations')
+        .select('id')
+        .where('id', '=', work.db.selectFrom('messages').select('conversationId').where('id', '=', messageId))
+        .forShare()
+        .execute();
       const sent = await work.db
         .selectFrom('messages as m')
         .innerJoin('conversations as c', 'c.id', 'm.conversationId')
@@ -89,8 +97,6 @@ export const tellAbsent: Job<{ messageId: string }> = {
         .where('m.id', '=', messageId)
         .where('m.state', '=', 'visible')
         .where('c.state', '=', 'visible')
-        // A take-down either comes first, or waits and then withdraws what is sent here.
-        .forShare('c')
         .executeTakeFirst();
       if (!sent) return;
       const { kind, conversationId: id, buildingId, name, title } = sent;

@@ -26,7 +26,7 @@ export async function eraseMessages(work: Work, userId: string, kinds: Conversat
   const rooms = await lockRooms(db, conversationIds);
   await db
     .updateTable('messages')
-    .set({ state: 'deleted', body: '', removalReason: null, revision: sql`revision + 1` })
+    .set({ state: 'deleted', body: '', words: null, removalReason: null, revision: sql`revision + 1` })
     .where('id', '=', anyOf(messageIds))
     .execute();
   await summarise(db, conversationIds);

@@ -139,7 +139,7 @@ export async function startThread(
     })
     .returning(['id', 'kind', 'buildingId', 'title'])
     .executeTakeFirstOrThrow();
-  const message = await appendMessage(work, room.id, author, { body, clientKey: null, held });
+  const message = await appendMessage(work, room.id, author, { title, body, clientKey: null, held });
   await deliver(work, { ...room, userIds: [author.userId] }, message, heldFor);
   return showConversation(work.ask, room.id);
 }

@@ -20,6 +20,7 @@ import {
   unreadAfter,
   visibleConversation,
 } from './fragments';
+import { mentions } from './search';
 
 type Conversations<Row> = SelectQueryBuilder<Scoped & { c: Tables['conversations'] }, 'actor' | 'c', Row>;
 
@@ -55,11 +56,7 @@ export const threadList = variants((mode: 'browse' | 'search') =>
           .where(visibleConversation)
           .where('c.activity', '<', before)
           .where(sql<SqlBool>`c.topic = coalesce(${topic}, c.topic)`)
-          .$if(mode === 'search', (threads) =>
-            threads.where(sql<SqlBool>`(strpos(lower(c.title), lower(${search})) > 0 or (
-            select true from messages m
-            where m."conversationId" = c.id and m.state = 'visible' and strpos(lower(m.body), lower(${search})) > 0 limit 1))`),
-          )
+          .$if(mode === 'search', (threads) => threads.where(mentions(search)))
           .orderBy('c.activity', 'desc')
           .limit(rows),
       ),

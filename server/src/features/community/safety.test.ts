@@ -16,6 +16,7 @@ import {
 import { addDevice, sentTo } from '../../testing/notifications';
 import { addBuilding, type Member } from '../../testing/people';
 import { tally } from '../../testing/races';
+import { tablesHolding } from '../../testing/stored';
 import { startWorld } from '../../testing/world';
 import { office } from '../office/feature';
 import { community } from './feature';
@@ -151,6 +152,47 @@ describe('reports', () => {
     world.travel(7 * DAY);
     await startThread(omar);
   });
+});
+
+test('a manager removes a post that nobody reported, or closes its review, but never a private message', async () => {
+  const { maya, omar, manager } = await house();
+  const thread = await startThread(maya);
+  const [plain, reported] = [await say(omar, thread, 'One'), await say(omar, thread, 'Two')];
+  const about = ({ id }) => ({ params: { messageId: id }, ...removal });
+  await report(maya, reported);
+  for (const message of [plain, reported, plain]) await manager.call(api.removeMessage, about(message));
+  const gone = { state: 'removed', body: '' };
+  expect(await messagesOf(maya, thread)).toMatchObject([{ state: 'visible' }, gone, gone]);
+  expect(await manager.call(api.reviewCount)).toEqual({ open: 0 });
+  const told = { title: 'A manager removed your message', body: removal.body.reason };
+  expect((await sentTo(world, omar)).push).toMatchObject([told, told]);
+  const whisper = await say(omar, await startDm(omar, maya), 'Three');
+  expect((await manager.refused(api.removeMessage, about(whisper))).status).toBe(404);
+});
+
+test('no copy of a deleted message or title is left, and repeating its call does not bring it back', async () => {
+  const { maya, omar } = await house();
+  const start = {
+    body: { title: 'Regretted title', body: 'Regretted opening' },
+    headers: { 'idempotency-key': 'a' },
+  };
+  const thread = await omar.call(api.startThread, start);
+  await say(maya, thread, 'Oh');
+  const dm = await startDm(omar, maya);
+  const send = { ...inside(dm), body: { body: 'Regretted whisper' }, headers: { 'idempotency-key': 'b' } };
+  const doomed = [await omar.call(api.send, send), (await messagesOf(omar, thread))[0]];
+  await world.runJobs();
+  expect(await tablesHolding(world, 'egretted')).toEqual([
+    'conversations',
+    'idempotency_keys',
+    'messages',
+    'notifications',
+  ]);
+
+  for (const { id } of doomed) await omar.call(api.deleteMessage, { params: { messageId: id } });
+  expect(await tablesHolding(world, 'egretted')).toEqual([]);
+  expect((await omar.refused(api.send, send)).code).toBe('already_done');
+  expect(await messagesOf(maya, dm)).toMatchObject([{ state: 'deleted' }]);
 });
 
 test('house rules come before a first post', async () => {

@@ -24,12 +24,14 @@ export async function sampleMessages(
   cast: Cast,
   conversationId: string,
   lines: Line[],
+  title?: string,
 ): Promise<Message[]> {
   const messages: Message[] = [];
   for (const [account, minutesAgo, body] of lines) {
     const author = { ...(await sampleAuthor(work, cast(account))), authorName: cast(account).name };
     const then = { db: work.db, now: later(work.now, -minutesAgo * MINUTE) };
-    messages.push(await appendMessage(then, conversationId, author, { body, clientKey: null, held: false }));
+    const draft = { title: messages.length === 0 ? title : undefined, body, clientKey: null, held: false };
+    messages.push(await appendMessage(then, conversationId, author, draft));
   }
   return messages;
 }
@@ -61,7 +63,7 @@ export async function sampleCommunity(work: Work, cast: Cast): Promise<void> {
       })
       .returning('id')
       .executeTakeFirstOrThrow();
-    const last = (await sampleMessages(work, cast, id, lines)).at(-1);
+    const last = (await sampleMessages(work, cast, id, lines, title)).at(-1);
     if (!report || !last) continue;
     const { userId } = await sampleAuthor(work, cast(report.by));
     await fileReport(

@@ -18,13 +18,18 @@ const reachedFrom: Record<Change['state'], MessageState[]> = {
   deleted: ['visible', 'held', 'hidden', 'removed'],
 };
 
-/** Moves messages of a locked conversation to another state, and tells everyone concerned. */
-export async function changeMessages(work: Work, room: Room, ids: string[], change: Change): Promise<void> {
+/** Moves messages of a locked conversation to another state, and tells everyone concerned. False if none could move. */
+export async function changeMessages(
+  work: Work,
+  room: Room,
+  ids: string[],
+  change: Change,
+): Promise<boolean> {
   const { state } = change;
   const changed = await work.db
     .updateTable('messages as m')
     .set({ removalReason: null, ...change, revision: sql`revision + 1` })
-    .$if(state === 'deleted', (update) => update.set({ body: '' }))
+    .$if(state === 'deleted', (update) => update.set({ body: '', words: null }))
     .$if(state === 'visible', (update) => update.set({ published: true }))
     .where('id', '=', anyOf(ids))
     .where('state', '=', anyOf(reachedFrom[state]))
@@ -41,7 +46,7 @@ export async function changeMessages(work: Work, room: Room, ids: string[], chan
     ])
     .returning((row) => [nameOf('m.userId').as('authorName'), iso(row.ref('createdAt')).as('createdAt')])
     .execute();
-  if (changed.length === 0) return;
+  if (changed.length === 0) return false;
 
   await summarise(work.db, [room.id]);
   if (state !== 'visible' && changed.some(({ published }) => published)) await withdrawNotices(work, room);
@@ -56,6 +61,7 @@ export async function changeMessages(work: Work, room: Room, ids: string[], chan
     );
   }
   announceLists(work, room);
+  return true;
 }
 
 /** A held message is news when it is let through, so a reply takes the last place and its thread the first. */

@@ -4,6 +4,7 @@ import type { Db } from '../../core/database/database';
 import { anyOf } from '../../core/database/sql';
 import type { Work } from '../../core/work';
 import type { Author } from '../../schema/community';
+import { indexed } from './search';
 
 function previewOf(body: Expression<string>): RawBuilder<string> {
   return sql`case when length(${body}) > 140 then rtrim(left(${body}, 139)) || '…' else ${body} end`;
@@ -13,6 +14,8 @@ export interface Draft {
   body: string;
   clientKey: string | null;
   held: boolean;
+  /** A thread's, with its first message. Search finds the two together. */
+  title?: string;
 }
 
 /** Adds a message at the end, in one statement. Its author has then joined the conversation and read it. */
@@ -20,7 +23,7 @@ export async function appendMessage(
   { db, now }: Pick<Work, 'db' | 'now'>,
   conversationId: string,
   { authorId, userId, authorFloor, authorName }: Author & { authorName: string },
-  { body, clientKey, held }: Draft,
+  { body, clientKey, held, title = '' }: Draft,
 ): Promise<Message> {
   const state = held ? 'held' : 'visible';
   const shown = sql`,
@@ -30,14 +33,16 @@ export async function appendMessage(
   const { rows } = await sql<{ id: string; position: number }>`
     with placed as (
       update conversations set "lastPosition" = "lastPosition" + 1 ${held ? sql`` : shown}
-      where id = ${conversationId} returning id, "lastPosition" as position
+      where id = ${conversationId} returning id, kind, "buildingId", "lastPosition" as position
     ), joined as (
       insert into participants ("conversationId", "membershipId", joined, "readPosition")
       select id, ${authorId}, true, position from placed
       on conflict ("conversationId", "membershipId") do update set joined = true, "readPosition" = excluded."readPosition"
     )
-    insert into messages ("conversationId", position, "authorId", "userId", "authorFloor", body, state, published, "clientKey", "createdAt")
-    select id, position, ${authorId}, ${userId}, ${authorFloor}, ${body}, ${state}, ${!held}, ${clientKey}, ${now} from placed
+    insert into messages ("conversationId", position, "authorId", "userId", "authorFloor", body, state, published, "clientKey", "createdAt", words)
+    select id, position, ${authorId}, ${userId}, ${authorFloor}, ${body}, ${state}, ${!held}, ${clientKey}, ${now},
+      case when kind = 'thread' then ${indexed(`${title} ${body}`, 'placed.buildingId')} end
+    from placed
     returning id, position`.execute(db);
   const [placed] = rows;
   if (!placed) throw new Error(`There is no conversation ${conversationId}`);

@@ -15,6 +15,7 @@ import {
   showConversation,
   windowOf,
 } from '../community/surface';
+import { announceBuildings } from '../portfolio/surface';
 import { inbox, residentsMatching, waitingCount } from './queries';
 
 export const office: Feature = {
@@ -45,6 +46,16 @@ export const office: Feature = {
       const room = found(locked?.kind === 'office' ? locked : null, 'conversationId');
       await work.db.updateTable('conversations').set({ waiting: false }).where('id', '=', room.id).execute();
       announceLists(work, room);
+      return { ok: true };
+    }),
+
+    write(api.saveContacts, async (work, { body }) => {
+      const { buildingId } = work.actor;
+      await work.db.updateTable('buildings').set(body).where('id', '=', buildingId).execute();
+      const action = 'building.changed';
+      await work.audit({ by: work.actor, buildingId, action, subjectId: buildingId, details: body });
+      work.announce({ buildingId, permission: 'live.listen' }, 'me');
+      await announceBuildings(work);
       return { ok: true };
     }),
   ],

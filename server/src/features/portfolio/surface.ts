@@ -8,7 +8,7 @@ import { announceUnits } from './access-changes';
 import { refuseEnded } from './tenancies';
 
 export { addHomes } from './add-homes';
-export { lockPortfolio, seatAdmins } from './admins';
+export { announceBuildings, lockPortfolio, seatAdmins } from './admins';
 
 export interface Place {
   unitId: string;

@@ -172,6 +172,7 @@ export const community: FeatureScenes = {
     scene(api.review, { allowed: managers, prepare: review }),
     scene(api.restore, { allowed: managers, hints: managers, prepare: review }),
     scene(api.remove, { allowed: managers, hints: board, prepare: withBody(reason, review) }),
+    scene(api.removeMessage, { allowed: managers, hints: board, prepare: withBody(reason, strangersReply) }),
     scene(api.suspend, {
       allowed: managers,
       hints: managers,

@@ -1,7 +1,7 @@
 import { officeApi as api } from '@resident/domain/features/office/contract';
 import { inside } from '../neighbours';
 import { type FeatureScenes, scene } from '../scene';
-import { managers, residents } from '../stage';
+import { inBuilding, managers, residents, unique } from '../stage';
 import { officeChat } from './community';
 
 const anyManager = [...managers, 'otherManager'] as const;
@@ -14,6 +14,13 @@ export const office: FeatureScenes = {
     scene(api.list, { allowed: [...residents, ...anyManager] }),
     scene(api.count, { allowed: anyManager }),
     scene(api.residents, { allowed: anyManager }),
+    scene(api.saveContacts, {
+      allowed: anyManager,
+      hints: inBuilding,
+      prepare: () => ({
+        body: { officeHours: unique(), officePhone: null, officeEmail: null, emergencyPhone: '911' },
+      }),
+    }),
     scene(api.open, {
       allowed: [...managers, 'resident'],
       prepare: ({ cast }) => ({ body: { residentId: cast.resident.membershipId } }),

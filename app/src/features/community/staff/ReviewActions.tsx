@@ -3,75 +3,14 @@ import type { Review } from '@resident/domain/features/community/moderation-cont
 import { type ReactNode, useState } from 'react';
 import { ActionButton } from '../../../core/ActionButton';
 import { useFormats } from '../../../core/membership';
-import { Submit } from '../../../core/Submit';
-import { useAction } from '../../../core/useAction';
-import { useForm } from '../../../core/useForm';
 import { Banner } from '../../../ui/Banner';
 import { Button } from '../../../ui/Button';
-import { Choice } from '../../../ui/Choice';
 import { Sheet } from '../../../ui/Sheet';
 import { Stack } from '../../../ui/Stack';
-import { TextField } from '../../../ui/TextField';
 import { space } from '../../../ui/theme';
 import { toast } from '../../../ui/toast';
 import { t } from '../../../ui/translate';
-import { nameOf } from '../describe';
-
-interface FormProps {
-  review: Review;
-  onDone: () => void;
-}
-
-const lengths = [1, 7, 30];
-
-function reasonWords({ person }: Review): { label: string; hint: string } {
-  return {
-    label: t('community.moderation.reason'),
-    hint: t('community.moderation.reasonHint', { name: nameOf(person) }),
-  };
-}
-
-function RemoveForm({ review, onDone }: FormProps): ReactNode {
-  const remove = useAction(communityApi.remove);
-  const form = useForm({
-    schema: communityApi.remove.body,
-    initial: { reason: '' },
-    draft: `remove:${review.id}`,
-    submit: (body) => remove.run({ params: { reviewId: review.id }, body }).then(onDone),
-  });
-  return (
-    <>
-      <TextField {...reasonWords(review)} multiline {...form.field('reason')} />
-      <Submit form={form} label={t('community.moderation.remove')} />
-    </>
-  );
-}
-
-function SuspendForm({ review, onDone }: FormProps): ReactNode {
-  const suspend = useAction(communityApi.suspend);
-  const form = useForm({
-    schema: communityApi.suspend.body,
-    initial: { days: 7, reason: '' },
-    draft: `suspend:${review.id}`,
-    submit: (body) => suspend.run({ params: { personId: review.person.id }, body }).then(onDone),
-  });
-  const days = form.field('days');
-  return (
-    <>
-      <Choice
-        label={t('community.suspension.length')}
-        options={lengths.map((count) => ({
-          value: String(count),
-          label: t('community.suspension.days', { count }),
-        }))}
-        value={String(days.value)}
-        onChange={(value) => days.onChange(Number(value))}
-      />
-      <TextField {...reasonWords(review)} multiline {...form.field('reason')} />
-      <Submit form={form} label={t('community.suspension.suspend')} />
-    </>
-  );
-}
+import { RemoveForm, SuspendForm } from './forms';
 
 function outcomeOfKeeping({ subject, heldFor, hidden }: Review): 'person' | 'held' | 'hidden' | 'visible' {
   if (subject === 'person') return 'person';
@@ -124,9 +63,9 @@ export function ReviewActions({ review, onClosed }: { review: Review; onClosed: 
         onClose={close}
       >
         {asking === 'suspend' ? (
-          <SuspendForm review={review} onDone={close} />
+          <SuspendForm person={person} onDone={close} />
         ) : (
-          <RemoveForm review={review} onDone={decided} />
+          <RemoveForm params={{ reviewId: id }} person={person} onDone={decided} />
         )}
       </Sheet>
     </>

@@ -1,4 +1,5 @@
 import { inboxFilters, officeApi } from '@resident/domain/features/office/contract';
+import Clock from 'lucide-react-native/icons/clock';
 import Inbox from 'lucide-react-native/icons/inbox';
 import Plus from 'lucide-react-native/icons/plus';
 import { type ReactNode, Suspense, useState } from 'react';
@@ -10,6 +11,7 @@ import { Badge } from '../../../ui/Badge';
 import { Button } from '../../../ui/Button';
 import { Card } from '../../../ui/Card';
 import { Filters } from '../../../ui/Filters';
+import { IconButton } from '../../../ui/IconButton';
 import { Loading } from '../../../ui/Loading';
 import { Notice } from '../../../ui/Notice';
 import { Screen } from '../../../ui/Screen';
@@ -35,6 +37,11 @@ export function OfficeInboxScreen({ route, navigation }: ScreenProps<'OfficeInbo
     else navigation.navigate('Conversation', { conversationId });
   }
 
+  const contacts = {
+    icon: Clock,
+    label: t('office.editContacts'),
+    onPress: () => navigation.navigate('OfficeContacts'),
+  };
   const list = (
     <Suspense fallback={<Loading />}>
       <PagedList
@@ -70,12 +77,15 @@ export function OfficeInboxScreen({ route, navigation }: ScreenProps<'OfficeInbo
       width={split ? 'full' : 'reading'}
       scroll={false}
       actions={
-        <Button
-          icon={Plus}
-          label={t('office.newMessage')}
-          disabled={!online}
-          onPress={() => setFinding(true)}
-        />
+        <>
+          {split ? <Button kind="secondary" {...contacts} /> : <IconButton kind="secondary" {...contacts} />}
+          <Button
+            icon={Plus}
+            label={t('office.newMessage')}
+            disabled={!online}
+            onPress={() => setFinding(true)}
+          />
+        </>
       }
       banner={
         <Filters
