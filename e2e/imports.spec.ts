@@ -8,15 +8,26 @@ async function choose(page: Page, label: string, name: string, content: string):
   await chooser.setFiles({ name, mimeType: 'text/csv', buffer: Buffer.from(content) });
 }
 
-test('a manager imports residents, then their charges, and undoes those', async ({ world, building, openAs }) => {
+test('a manager imports residents, then their charges, and undoes those', async ({
+  world,
+  building,
+  openAs,
+}) => {
   const page = await openAs(await building.staff('manager'));
   const radio = (name: RegExp) => page.getByRole('radio', { name });
   const statuses = async () =>
-    (await world.db.selectFrom('charges').select('status').where('buildingId', '=', building.id).execute()).map(({ status }) => status);
+    (
+      await world.db.selectFrom('charges').select('status').where('buildingId', '=', building.id).execute()
+    ).map(({ status }) => status);
 
   await goTo(page, 'Import');
   await radio(/^Residents/).click();
-  await choose(page, 'Choose a file', 'roster.csv', 'Unit,Name,Email\n4B,Maya Chen,maya@example.com\n5A,Sam Reyes,');
+  await choose(
+    page,
+    'Choose a file',
+    'roster.csv',
+    'Unit,Name,Email\n4B,Maya Chen,maya@example.com\n5A,Sam Reyes,',
+  );
   await expect(text(page, '2 units, 2 households, 2 invites')).toBeVisible();
   await button(page, 'Import residents').click();
   await expect(text(page, 'Earlier imports')).toBeVisible();

@@ -39,13 +39,27 @@ export function importCommand(): Command {
     .requiredOption('--building <name>', 'the building that the file is about')
     .option('--dry-run', 'show what would be imported, and store nothing', false)
     .option('--json', 'print {rows, skipped, problems}', false)
-    .option('--map <field=column>', 'take a field from this column, or with none leave it out (repeatable)', addPair)
-    .option('--due <date>', "the due date of charges that have none; for a roster, the first rent's", readDate)
+    .option(
+      '--map <field=column>',
+      'take a field from this column, or with none leave it out (repeatable)',
+      addPair,
+    )
+    .option(
+      '--due <date>',
+      "the due date of charges that have none; for a roster, the first rent's",
+      readDate,
+    )
     .addOption(new Option('--dates <order>', 'how to read 03/01/2027').choices(['mdy', 'dmy']))
     .addOption(new Option('--decimal <mark>', 'how to read 1.500').choices(['point', 'comma']))
     .option('--sheet <name>', 'which sheet of a workbook')
-    .addOption(new Option('--repeats <what>', 'for rows that look like existing charges').choices(['add', 'skip']))
-    .option('--answer <question=choice>', 'answer another question, as its problem says (repeatable)', addPair);
+    .addOption(
+      new Option('--repeats <what>', 'for rows that look like existing charges').choices(['add', 'skip']),
+    )
+    .option(
+      '--answer <question=choice>',
+      'answer another question, as its problem says (repeatable)',
+      addPair,
+    );
 }
 
 /** The questions that have a flag of their own name. */
@@ -56,9 +70,12 @@ export function optionsFrom(kind: ImportKind, flags: ImportFlags): ImportOptions
   const columns = map.map(({ key, value: column }) => {
     const typed = fold(key).replaceAll(' ', '').replace(/^due$/, 'duedate');
     const field = fieldsOf[kind].find((each) => fold(each) === typed);
-    if (!field) throw new OperatorError(`--map knows no field "${key}". There are: ${fieldsOf[kind].join(', ')}.`);
+    if (!field)
+      throw new OperatorError(`--map knows no field "${key}". There are: ${fieldsOf[kind].join(', ')}.`);
     return { field, column };
   });
-  const flagged = flaggedQuestions.flatMap((key) => (flags[key] === undefined ? [] : { key, value: flags[key] }));
+  const flagged = flaggedQuestions.flatMap((key) =>
+    flags[key] === undefined ? [] : { key, value: flags[key] },
+  );
   return { kind, columns, due, answers: [...answer, ...flagged] };
 }

@@ -16,7 +16,8 @@ export function problemsOf(problems: Preview['problems'], open: Question[]): Pre
   const asked = open.map(({ key, line, message, choices }) => {
     const hasFlag = flaggedQuestions.some((each) => each === key);
     const ways = choices.map(
-      ({ value, label }) => `${hasFlag ? `--${key} ${forShell(value)}` : `--answer ${forShell(`${key}=${value}`)}`} (${label})`,
+      ({ value, label }) =>
+        `${hasFlag ? `--${key} ${forShell(value)}` : `--answer ${forShell(`${key}=${value}`)}`} (${label})`,
     );
     return { line, message: `${message} Use ${ways.join(' or ')}.` };
   });
@@ -38,7 +39,9 @@ export function asText(outcome: Outcome, coinage: Coinage, t: Translate): string
     return `Line ${row.line}: ${[row.unit, ...cells, flag].filter(Boolean).join('  ')}`;
   });
   const tally = describeTally(adds, coinage, t);
-  const summary = applied ? `Imported: ${tally}` : `A dry run, so nothing was stored. It would import: ${tally}`;
+  const summary = applied
+    ? `Imported: ${tally}`
+    : `A dry run, so nothing was stored. It would import: ${tally}`;
   return [
     ...rowLines,
     ...skipped.map(({ line, reason }) => `Line ${line} skipped: ${reason}`),

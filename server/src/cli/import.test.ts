@@ -24,8 +24,14 @@ test("on the demo's data, a question is a problem until a flag answers it", asyn
   const flags = ['--dates', 'mdy', '--repeats', 'add'];
   const tried = await importing('charges', 'ambiguous-dates.csv', ...flags, '--dry-run', '--json');
   expect(tried.code).toBe(0);
-  expect(JSON.parse(tried.stdout).rows[0]).toMatchObject({ unit: '4B', dueDate: '2027-03-01', amountCents: 150000 });
-  expect((await importing('charges', 'ambiguous-dates.csv', ...flags)).stdout).toContain('Imported: 2 charges · $2,524.10');
+  expect(JSON.parse(tried.stdout).rows[0]).toMatchObject({
+    unit: '4B',
+    dueDate: '2027-03-01',
+    amountCents: 150000,
+  });
+  expect((await importing('charges', 'ambiguous-dates.csv', ...flags)).stdout).toContain(
+    'Imported: 2 charges · $2,524.10',
+  );
   expect((await importing('charges', 'ambiguous-dates.csv')).stdout).toContain('Imported: Nothing new');
 });
 
@@ -33,5 +39,8 @@ test.each([
   [['roster', 'missing.csv'], 'Cannot read'],
   [['roster', 'roster.csv', '--map', 'colour=Name'], '--map knows no field "colour"'],
 ])('%j is refused with the cause', async ([kind, file, ...flags], message) => {
-  expect(await importing(kind, file, ...flags)).toMatchObject({ code: 1, stderr: expect.stringContaining(message) });
+  expect(await importing(kind, file, ...flags)).toMatchObject({
+    code: 1,
+    stderr: expect.stringContaining(message),
+  });
 });

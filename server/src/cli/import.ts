@@ -49,18 +49,26 @@ async function openPortfolio(): Promise<Services> {
 }
 
 async function findBuilding(db: Db, typed: string): Promise<Coinage & { id: string }> {
-  const all = await db.selectFrom('buildings').select(['id', 'name', 'currency', 'locale']).orderBy('name').execute();
+  const all = await db
+    .selectFrom('buildings')
+    .select(['id', 'name', 'currency', 'locale'])
+    .orderBy('name')
+    .execute();
   const building = all.find(({ name }) => name.toLowerCase() === typed.trim().toLowerCase());
   if (building) return building;
   const names = all.map(({ name }) => name).join(', ');
-  throw new OperatorError(`There is no building called ${JSON.stringify(typed)}. There are: ${names || 'none'}.`);
+  throw new OperatorError(
+    `There is no building called ${JSON.stringify(typed)}. There are: ${names || 'none'}.`,
+  );
 }
 
 function carryOut(services: Services, request: ImportRequest, dryRun: boolean): Promise<Outcome> {
   return inTransaction(services, async (work) => {
     const plan = await planImport(work.db, request, { lock: !dryRun });
     const preview = previewOf(plan, request.fileName, t);
-    const open = preview.questions.filter(({ key, answer }) => answer === null && !(dryRun && key === repeatsQuestion));
+    const open = preview.questions.filter(
+      ({ key, answer }) => answer === null && !(dryRun && key === repeatsQuestion),
+    );
     const problems = problemsOf(preview.problems, open);
     const applies = !dryRun && problems.length === 0;
     if (applies) await applyPlan(work, null, request, plan);
@@ -76,7 +84,14 @@ export async function importFile(kind: ImportKind, file: string, flags: ImportFl
     const sheets = await readSheetsAt(file);
     services = await openPortfolio();
     const building = await findBuilding(services.db, flags.building);
-    const request = { buildingId: building.id, fileName: basename(file), sheets, options, now: services.clock(), t };
+    const request = {
+      buildingId: building.id,
+      fileName: basename(file),
+      sheets,
+      options,
+      now: services.clock(),
+      t,
+    };
     const outcome = await carryOut(services, request, flags.dryRun);
     console.log(flags.json ? asJson(outcome) : asText(outcome, building, t));
     if (outcome.problems.length > 0) process.exitCode = 1;

@@ -13,21 +13,32 @@ import type { Adjusting } from './Questions';
 export function ColumnChooser({ preview, options, onChange }: Adjusting): ReactNode {
   const [showing, setShowing] = useState<Field | 'all' | null>(null);
   const field = showing === 'all' ? null : showing;
-  const columnOf = (wanted: Field): string => preview.columns.find((each) => each.field === wanted)?.column ?? '';
+  const columnOf = (wanted: Field): string =>
+    preview.columns.find((each) => each.field === wanted)?.column ?? '';
   const choose = (chosen: Field, column: string): void => {
-    const others = options.columns.filter((each) => each.field !== chosen && (column === '' || each.column !== column));
+    const others = options.columns.filter(
+      (each) => each.field !== chosen && (column === '' || each.column !== column),
+    );
     onChange({ columns: [...others, { field: chosen, column }] });
     setShowing('all');
   };
 
   return (
     <>
-      <Button kind="secondary" icon={Columns3} label={t('imports.columns')} onPress={() => setShowing('all')} />
+      <Button
+        kind="secondary"
+        icon={Columns3}
+        label={t('imports.columns')}
+        onPress={() => setShowing('all')}
+      />
       <Sheet open={showing !== null} title={t('imports.columns')} onClose={() => setShowing(null)}>
         {field ? (
           <Choice
             label={t('imports.columnFor', { field: t(`imports.field.${field}`) })}
-            options={[...preview.headings, ''].map((value) => ({ value, label: value || t('imports.notUsed') }))}
+            options={[...preview.headings, ''].map((value) => ({
+              value,
+              label: value || t('imports.notUsed'),
+            }))}
             value={columnOf(field)}
             onChange={(column) => choose(field, column)}
           />

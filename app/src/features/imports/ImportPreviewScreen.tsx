@@ -67,22 +67,38 @@ export function ImportPreviewScreen({ route, navigation }: ScreenProps<'ImportPr
       title={t('imports.preview')}
       eyebrow={query.data?.fileName}
       onBack={leave}
-      footer={query.data && <Submit form={form} label={t(`imports.run.${kind}`)} blocked={busy ? undefined : obstacle(query.data)} />}
+      footer={
+        query.data && (
+          <Submit
+            form={form}
+            label={t(`imports.run.${kind}`)}
+            blocked={busy ? undefined : obstacle(query.data)}
+          />
+        )
+      }
     >
       <QueryView query={query}>
         {(preview) => (
           <>
-            {(addsAnything(preview.adds) || preview.counts.problems + preview.counts.unanswered === 0) && (<Card>
-              <Stack gap={space.xs}>
-                <Text variant="muted">{t('imports.wouldAdd')}</Text>
-                <Text variant="heading">{describeTally(preview.adds, building, t)}</Text>
-                {preview.adds.invites > 0 && <Text variant="muted">{t('imports.noEmailSent')}</Text>}
-              </Stack>
-            </Card>)}
+            {(addsAnything(preview.adds) || preview.counts.problems + preview.counts.unanswered === 0) && (
+              <Card>
+                <Stack gap={space.xs}>
+                  <Text variant="muted">{t('imports.wouldAdd')}</Text>
+                  <Text variant="heading">{describeTally(preview.adds, building, t)}</Text>
+                  {preview.adds.invites > 0 && <Text variant="muted">{t('imports.noEmailSent')}</Text>}
+                </Stack>
+              </Card>
+            )}
             <Questions preview={preview} options={options} onChange={change} />
             <Stack row wrap>
               <ColumnChooser preview={preview} options={options} onChange={change} />
-              <Button kind="secondary" icon={FileUp} label={t('imports.chooseAgain')} onPress={another.choose} busy={another.busy} />
+              <Button
+                kind="secondary"
+                icon={FileUp}
+                label={t('imports.chooseAgain')}
+                onPress={another.choose}
+                busy={another.busy}
+              />
             </Stack>
             {another.error !== undefined && <Banner tone="danger" message={another.error} />}
             <Lines key={Math.sign(preview.counts.problems)} preview={preview} />

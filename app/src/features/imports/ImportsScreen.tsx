@@ -16,7 +16,9 @@ import { useSpreadsheet } from './useSpreadsheet';
 
 export function ImportsScreen({ route, navigation }: ScreenProps<'Imports'>): ReactNode {
   const kind = route.params?.kind === 'roster' ? 'roster' : 'charges';
-  const { choose, busy, error } = useSpreadsheet((draftId) => navigation.navigate('ImportPreview', { kind, draftId }));
+  const { choose, busy, error } = useSpreadsheet((draftId) =>
+    navigation.navigate('ImportPreview', { kind, draftId }),
+  );
   const online = useOnline();
 
   return (

@@ -93,7 +93,13 @@ export function Lines({ preview }: { preview: Preview }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  line: { flexDirection: 'row', alignItems: 'baseline', gap: space.md, paddingHorizontal: space.lg, paddingVertical: 10 },
+  line: {
+    flexDirection: 'row',
+    alignItems: 'baseline',
+    gap: space.md,
+    paddingHorizontal: space.lg,
+    paddingVertical: 10,
+  },
   number: { minWidth: 52, fontVariant: ['tabular-nums'] },
   note: { flex: 1 },
   amount: { fontVariant: ['tabular-nums'] },

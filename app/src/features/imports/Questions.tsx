@@ -30,7 +30,12 @@ export function Questions({ preview, options, onChange }: Adjusting): ReactNode 
     <Card>
       <Stack gap={space.lg}>
         {asksDue && (
-          <DateField label={t(`imports.due.${kind}`)} hint={t(`imports.dueHint.${kind}`)} value={typedDue} onChange={changeDue} />
+          <DateField
+            label={t(`imports.due.${kind}`)}
+            hint={t(`imports.dueHint.${kind}`)}
+            value={typedDue}
+            onChange={changeDue}
+          />
         )}
         {preview.questions.map(({ key, line, message, choices, answer }) => (
           <Choice
@@ -38,7 +43,9 @@ export function Questions({ preview, options, onChange }: Adjusting): ReactNode 
             label={key.startsWith('line:') ? t('imports.lineNote', { line, text: message }) : message}
             options={choices}
             value={answers.find((each) => each.key === key)?.value ?? answer}
-            onChange={(value) => onChange({ answers: [...answers.filter((each) => each.key !== key), { key, value }] })}
+            onChange={(value) =>
+              onChange({ answers: [...answers.filter((each) => each.key !== key), { key, value }] })
+            }
           />
         ))}
       </Stack>

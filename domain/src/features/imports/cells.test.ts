@@ -111,7 +111,10 @@ test.each<[Cell, string | undefined]>([
   ['41B', undefined],
 ])('the unit %s is %s', (cell, expected) => {
   const labels = ['4B', '0101', '12', '1-2', '3-4', '4-3', '07', '007'];
-  const found = unitFinder(labels.map((label) => ({ id: label, label, households: [] })), 'en-US')(cell);
+  const found = unitFinder(
+    labels.map((label) => ({ id: label, label, households: [] })),
+    'en-US',
+  )(cell);
   expect(found instanceof Unreadable ? found.problem : found?.label).toBe(expected);
 });
 

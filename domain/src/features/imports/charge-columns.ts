@@ -23,7 +23,9 @@ export function chargeColumns(table: Table, rows: DataRow[], reading: Reading): 
     const verdict = holdsCharges(description);
     if (taken.includes(index) || verdict === 'no' || isUsualHeading(description)) return [];
     if (verdict === 'unclear' && !perKind) return [];
-    const filled = rows.map(({ cells }) => cells[index] ?? '').filter((cell) => !/^0*$/.test(fold(cell).replaceAll(' ', '')));
+    const filled = rows
+      .map(({ cells }) => cells[index] ?? '')
+      .filter((cell) => !/^0*$/.test(fold(cell).replaceAll(' ', '')));
     if (!filled.some(looksLikeAmount)) return [];
 
     const isSure = verdict === 'yes' && perKind && !findings.isAnswered(`column:${description}`);

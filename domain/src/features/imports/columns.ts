@@ -41,17 +41,23 @@ const usualNames: Record<Field, string[]> = {
   ],
   dueDate: names(`due date, date due, due, due on, due by, payment due, payment due date, rent due date, date,
     charge date, echeance, date d echeance, fallig, falligkeit, vencimiento`),
-  description: names(`description, charge description, charge type, charge name, charge code, charge, item, memo,
+  description:
+    names(`description, charge description, charge type, charge name, charge code, charge, item, memo,
     desc, details, type, category, libelle, beschreibung, concepto, descripcion`),
   period: names('period, month, billing period, rent period, billing month, for month, periode, monat, mes'),
   name: names(`name, full name, resident name, tenant name, tenant, tenants, tenant s, resident, residents,
     leaseholder, occupant, nom, locataire, mieter, nombre, inquilino`),
-  firstName: names('first name, given name, forename, first, tenant first name, resident first name, prenom, vorname'),
-  lastName: names('last name, surname, family name, last, tenant last name, resident last name, nachname, apellido'),
+  firstName: names(
+    'first name, given name, forename, first, tenant first name, resident first name, prenom, vorname',
+  ),
+  lastName: names(
+    'last name, surname, family name, last, tenant last name, resident last name, nachname, apellido',
+  ),
   email: names(`email, email address, tenant email, resident email, primary email, login email, emails, mail,
     courriel, correo`),
   floor: names('floor, floor number, floor no, level, storey, etage, piso'),
-  startsOn: names(`move in, move in date, moved in, starts on, start date, start, lease start, lease start date,
+  startsOn:
+    names(`move in, move in date, moved in, starts on, start date, start, lease start, lease start date,
     lease from`),
   leaseEndsOn: names(`lease end, lease end date, lease ends, lease ends on, lease to, lease expiration,
     lease expiry, end date, end`),
@@ -95,5 +101,7 @@ const charged =
 export function holdsCharges(heading: string): 'yes' | 'no' | 'unclear' {
   const words = fold(heading);
   if (notCharged.test(words)) return 'no';
-  return charged.test(words) && !/\b(spaces?|spots?|stalls?|lockers?|units?|pets)\b/.test(words) ? 'yes' : 'unclear';
+  return charged.test(words) && !/\b(spaces?|spots?|stalls?|lockers?|units?|pets)\b/.test(words)
+    ? 'yes'
+    : 'unclear';
 }

@@ -90,7 +90,9 @@ export function dateReader(table: Table, { building, findings, t }: Reading): Da
   const byDay = new Set<Order>();
   const byPeriod = new Set<Order>();
   for (const row of table.body) {
-    for (const cell of row.cells.filter((each) => typeof each === 'string' && yearLast.test(plainText(each)))) {
+    for (const cell of row.cells.filter(
+      (each) => typeof each === 'string' && yearLast.test(plainText(each)),
+    )) {
       const { mdy, dmy } = read(cell);
       if (!mdy !== !dmy) byDay.add(mdy ? 'mdy' : 'dmy');
     }
@@ -109,7 +111,9 @@ export function dateReader(table: Table, { building, findings, t }: Reading): Da
       settled ??
       (findings.ask('dates', line, 'dates', { cell: quoted(cell) }, () =>
         orders.map((value) => {
-          const example = both[value] ? formatsFor(building, t).date(both[value]) : t('imports.choice.noDate');
+          const example = both[value]
+            ? formatsFor(building, t).date(both[value])
+            : t('imports.choice.noDate');
           return { value, label: t(`imports.choice.${value}`, { example }) };
         }),
       ) as Order | null);

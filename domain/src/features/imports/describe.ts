@@ -11,7 +11,9 @@ export function addsAnything(tally: Tally): boolean {
 /** "3 charges · $5,174.10" */
 export function describeTally(tally: Tally, coinage: Coinage, t: Translate): string {
   if (!addsAnything(tally)) return t('imports.addsNothing');
-  const counts = counted.filter((name) => tally[name] > 0).map((name) => t(`imports.count.${name}`, { count: tally[name] }));
+  const counts = counted
+    .filter((name) => tally[name] > 0)
+    .map((name) => t(`imports.count.${name}`, { count: tally[name] }));
   if (tally.totalCents === 0) return counts.join(', ');
   const total = formatMoney(tally.totalCents, coinage);
   return `${counts.join(', ')} · ${tally.charges > 0 ? total : t('imports.monthly', { total })}`;

@@ -63,7 +63,14 @@ export class Findings {
     const given = this.#answers.get(name) ?? this.#remembered.get(name);
     const offered = choices();
     const answer = offered.find(({ value }) => value === given)?.value ?? null;
-    this.questions.set(name, { name, line, key: `imports.questions.${question}`, values, choices: offered, answer });
+    this.questions.set(name, {
+      name,
+      line,
+      key: `imports.questions.${question}`,
+      values,
+      choices: offered,
+      answer,
+    });
     return answer;
   }
 

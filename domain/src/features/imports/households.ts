@@ -9,7 +9,8 @@ const turnoverDays = 60;
 /** "Chen, Maya" and "Chen" are both Maya Chen, and so is part of "Maya Chen & Jordan Ellis". */
 function mentions(written: string, name: string | null): boolean {
   const [ours, theirs] = [fold(name ?? '').split(' '), fold(written).split(' ')];
-  const within = (part: string[], whole: string[]): boolean => part.every((word) => word && whole.includes(word));
+  const within = (part: string[], whole: string[]): boolean =>
+    part.every((word) => word && whole.includes(word));
   return within(ours, theirs) || within(theirs, ours);
 }
 
@@ -28,14 +29,24 @@ export function payerOf(
       startsOn <= to && (movedOutOn === null || (movedOutOn >= from && movedOutOn >= startsOn)),
   );
   const [only] = candidates;
-  if (only && candidates.length === 1 && only.startsOn <= dueDate && dueDate <= (only.movedOutOn ?? dueDate)) {
+  if (
+    only &&
+    candidates.length === 1 &&
+    only.startsOn <= dueDate &&
+    dueDate <= (only.movedOutOn ?? dueDate)
+  ) {
     return { payer: only, candidates, turnover: false };
   }
-  const named = candidates.filter(({ people }) => people.some((person) => mentions(name, person.name) || mentions(name, person.listedAs ?? null)));
+  const named = candidates.filter(({ people }) =>
+    people.some((person) => mentions(name, person.name) || mentions(name, person.listedAs ?? null)),
+  );
   return { payer: named.length === 1 ? named[0] : undefined, candidates, turnover: true };
 }
 
-export function describeHousehold({ people, startsOn, movedOutOn }: Household, { building, t }: Reading): string {
+export function describeHousehold(
+  { people, startsOn, movedOutOn }: Household,
+  { building, t }: Reading,
+): string {
   const present = people.filter(({ left }) => !left || movedOutOn !== null);
   const names = present.map(({ name, email }) => name ?? email).filter(Boolean);
   return t(movedOutOn === null ? 'imports.choice.livesFrom' : 'imports.choice.movedOut', {

@@ -5,7 +5,8 @@ export const importsMessages = {
   kind: { charges: 'Charges', roster: 'Residents' },
   intro: {
     charges: 'A spreadsheet or rent roll with a unit and an amount on each row.',
-    roster: 'A spreadsheet with a unit and a name or email on each row. It adds units, households and invites, and sends no email.',
+    roster:
+      'A spreadsheet with a unit and a name or email on each row. It adds units, households and invites, and sends no email.',
   },
   formats: 'CSV or .xlsx, up to 10 MB. You will see a preview before anything is saved.',
   choose: 'Choose a file',
@@ -108,11 +109,13 @@ export const importsMessages = {
     noSuchColumn: 'There is no column “{{column}}”. The file has: {{headings}}.',
     twoColumns: 'Columns {{first}} and {{second}} could both be {{field}}. Choose one.',
     manyBuildings: 'The column “{{column}}” names several buildings, and none is {{building}}.',
-    spilled: 'This row has more cells than there are headings, ending in “{{cell}}”. Put quotes around any value with a comma.',
+    spilled:
+      'This row has more cells than there are headings, ending in “{{cell}}”. Put quotes around any value with a comma.',
     noUnit: 'This row has no unit: “{{cell}}”.',
     unknownUnit: '{{building}} has no unit “{{cell}}”.',
     unitUnclear: '“{{cell}}” could be any of these units: {{labels}}.',
-    unitIsDate: 'The unit “{{cell}}” is a date. Excel does that to labels like 1-2: format the column as text and type it again.',
+    unitIsDate:
+      'The unit “{{cell}}” is a date. Excel does that to labels like 1-2: format the column as text and type it again.',
     nobodyThere: 'No household has unit {{unit}} on the due date.',
     noAmount: 'Unit {{unit}} has no amount. Enter 0 if nothing is due.',
     amount: '“{{cell}}” is not an amount.',
@@ -127,7 +130,8 @@ export const importsMessages = {
     email: '“{{cell}}” is not one email address. Give each person a row of their own.',
     sharedEmail: '“{{cell}}” is also on line {{other}}. Each person needs their own address, or none.',
     floor: '“{{cell}}” is not a floor number.',
-    datesDiffer: 'The people in unit {{unit}} differ in their dates or household. Import one household of a unit at a time.',
+    datesDiffer:
+      'The people in unit {{unit}} differ in their dates or household. Import one household of a unit at a time.',
     rentsDiffer: 'The people in unit {{unit}} have different rents. Give the whole household’s rent.',
     leaseEndsEarly: 'The lease of unit {{unit}} ends before its household moves in. Give the move-in date.',
     crowded: 'Unit {{unit}} has more than {{limit}} rows. Check that the right column is the unit.',
@@ -140,7 +144,8 @@ export const importsMessages = {
     payer: 'Unit {{unit}} changes hands near this due date. Whose charge is it?',
     household: 'Someone else already lives in unit {{unit}}. Who are these people?',
     repeats_one: 'One row looks like a charge that is already made or scheduled for its period. Add it too?',
-    repeats_other: '{{count}} rows look like charges that are already made or scheduled for their period. Add them too?',
+    repeats_other:
+      '{{count}} rows look like charges that are already made or scheduled for their period. Add them too?',
   },
   choice: {
     mdy: 'Month first: {{example}}',
@@ -160,7 +165,8 @@ export const importsMessages = {
   },
   errors: {
     file_empty: 'This file is empty.',
-    not_a_spreadsheet: 'This is not a CSV or .xlsx file. If it is an older .xls or has a password, save it as a plain .xlsx.',
+    not_a_spreadsheet:
+      'This is not a CSV or .xlsx file. If it is an older .xls or has a password, save it as a plain .xlsx.',
     workbook_damaged: 'This workbook cannot be opened. Save it again as .xlsx or CSV.',
     workbook_too_large: 'This workbook is too large once unpacked. Save just the sheet that you need as CSV.',
     quote_open: 'A quotation mark from line {{line}} is never closed.',
@@ -168,8 +174,11 @@ export const importsMessages = {
     too_many_columns: 'Line {{line}} has too many columns. The limit is {{limit}}.',
     not_ready: 'Nothing was imported. Line {{line}}: {{text}}',
     already_undone: 'This import has already been undone.',
-    roster_stays: 'An import of residents cannot be undone. Withdraw invites or end tenancies under Residents.',
-    has_payments_one: 'One of its charges has a payment, so nothing was undone. Reverse that first, or void charges one by one.',
-    has_payments_other: '{{count}} of its charges have payments, so nothing was undone. Reverse those first, or void charges one by one.',
+    roster_stays:
+      'An import of residents cannot be undone. Withdraw invites or end tenancies under Residents.',
+    has_payments_one:
+      'One of its charges has a payment, so nothing was undone. Reverse that first, or void charges one by one.',
+    has_payments_other:
+      '{{count}} of its charges have payments, so nothing was undone. Reverse those first, or void charges one by one.',
   },
 };

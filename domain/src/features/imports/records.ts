@@ -15,7 +15,8 @@ export interface DataRow extends SheetRow {
   vacant: boolean;
 }
 
-const total = /^((grand|sub) ?)?(totals?|totaux|totales|sum|summe|gesamt)\b|\btotals?$|^\d+ (units|residents|rows)$/;
+const total =
+  /^((grand|sub) ?)?(totals?|totaux|totales|sum|summe|gesamt)\b|\btotals?$|^\d+ (units|residents|rows)$/;
 const vacant = /^(vacant|vacancy|empty|unoccupied)\b/;
 
 /** A title or note has text in one place alone, and no more like a label than "Floor 2" is. */
@@ -27,7 +28,12 @@ function isHeading(table: Table, row: SheetRow): boolean {
 }
 
 /** The rows that are about this building's units. Each of the others is listed as skipped, with its reason. */
-export function dataRows(table: Table, findUnit: FindUnit, portfolio: Portfolio, reading: Reading): DataRow[] {
+export function dataRows(
+  table: Table,
+  findUnit: FindUnit,
+  portfolio: Portfolio,
+  reading: Reading,
+): DataRow[] {
   const { findings, building } = reading;
   const buildings = [building.name, ...portfolio.otherBuildings]
     .map((name) => ({ name, words: ` ${fold(name)} ` }))

@@ -17,7 +17,10 @@ export const repeatsQuestion = 'repeats';
 
 export function isRent(description: string): boolean {
   const words = fold(description);
-  return /\b(rent|rnt|loyer|miete|alquiler|renta)\b/.test(words) && !/\b(pet|parking|garage|storage|late)\b/.test(words);
+  return (
+    /\b(rent|rnt|loyer|miete|alquiler|renta)\b/.test(words) &&
+    !/\b(pet|parking|garage|storage|late)\b/.test(words)
+  );
 }
 
 function identity({ tenancyId, period, dueDate, amountCents, description }: Billed | PlannedCharge): string {
@@ -50,7 +53,12 @@ export function withoutRepeats(rows: PlannedCharge[], billed: Billed[], reading:
   for (const row of rows) {
     const key = identity(row);
     const left = imported.get(key) ?? 0;
-    const alike = left === 0 && existing.size > 0 && likenesses(row).map((each) => existing.get(each)).find(Boolean);
+    const alike =
+      left === 0 &&
+      existing.size > 0 &&
+      likenesses(row)
+        .map((each) => existing.get(each))
+        .find(Boolean);
     const twin = firstOf.get(key);
     if (left > 0) {
       imported.set(key, left - 1);

@@ -45,23 +45,37 @@ function termsOf(people: Entry[], unit: string): Terms | Unreadable {
 }
 
 /** The household that these people join, or null for a new one. Strangers never join one unasked. */
-function householdFor(first: Entry, people: Entry[], terms: Terms, reading: Reading): Household | null | Unreadable {
+function householdFor(
+  first: Entry,
+  people: Entry[],
+  terms: Terms,
+  reading: Reading,
+): Household | null | Unreadable {
   const all = first.known?.households ?? [];
   const open = all.filter(({ movedOutOn }) => movedOutOn === null);
-  const theirs = open.filter((each) => each.people.some((one) => people.some((person) => isSame(one, person))));
+  const theirs = open.filter((each) =>
+    each.people.some((one) => people.some((person) => isSame(one, person))),
+  );
   if (open.length === 0) return null;
   if (theirs.length > 1) return new Unreadable('datesDiffer', { unit: first.label });
   if (theirs[0]) return theirs[0];
   if (open.length === 1 && open[0]?.people.length === 0) return open[0];
 
-  const canFollow = hasRoomForTenancy(all) && open.every(({ startsOn }) => startsOn < (terms.startsOn ?? reading.today));
-  const answer = reading.findings.ask(`line:${first.line}`, first.line, 'household', { unit: first.label }, () => [
-    ...open.map((each) => ({
-      value: each.id,
-      label: reading.t('imports.choice.join', { household: describeHousehold(each, reading) }),
-    })),
-    ...(canFollow ? [{ value: 'next', label: reading.t('imports.choice.next') }] : []),
-  ]);
+  const canFollow =
+    hasRoomForTenancy(all) && open.every(({ startsOn }) => startsOn < (terms.startsOn ?? reading.today));
+  const answer = reading.findings.ask(
+    `line:${first.line}`,
+    first.line,
+    'household',
+    { unit: first.label },
+    () => [
+      ...open.map((each) => ({
+        value: each.id,
+        label: reading.t('imports.choice.join', { household: describeHousehold(each, reading) }),
+      })),
+      ...(canFollow ? [{ value: 'next', label: reading.t('imports.choice.next') }] : []),
+    ],
+  );
   return answer === null ? awaitingAnswer : (open.find(({ id }) => id === answer) ?? null);
 }
 
@@ -70,12 +84,15 @@ function newcomers(entries: Entry[], { findings }: Reading): Entry[] {
   const people: Entry[] = [];
   for (const entry of entries) {
     const { line, label: unit, name, email } = entry;
-    const records = (entry.known?.households ?? []).flatMap((each) => each.people.filter((one) => isSame(one, entry)));
+    const records = (entry.known?.households ?? []).flatMap((each) =>
+      each.people.filter((one) => isSame(one, entry)),
+    );
     const twin = people.find((person) => isSame(person, entry));
     if (name === null && email === null) findings.skip(line, 'vacant', { unit });
     else if (records.length > 0 && records.every(({ left }) => left)) findings.skip(line, 'left', { unit });
     else if (!twin) people.push(entry);
-    else if (name === null || isSame({ name, email: null }, twin)) findings.skip(line, 'twice', { other: twin.line });
+    else if (name === null || isSame({ name, email: null }, twin))
+      findings.skip(line, 'twice', { other: twin.line });
     else findings.report(line, new Unreadable('sharedEmail', { cell: email ?? '', other: twin.line }));
   }
   return people;
@@ -84,7 +101,8 @@ function newcomers(entries: Entry[], { findings }: Reading): Entry[] {
 function planHome(entries: [Entry, ...Entry[]], planning: Planning): Unreadable | undefined {
   const { plan, newId, paying, options, today, t } = planning;
   const [{ known, label, floor }] = entries;
-  if (entries.length > mostInHousehold) return new Unreadable('crowded', { unit: label, limit: mostInHousehold });
+  if (entries.length > mostInHousehold)
+    return new Unreadable('crowded', { unit: label, limit: mostInHousehold });
   const unitId = known?.id ?? newId();
   if (!known) plan.units.push({ id: unitId, label, floor });
   const people = newcomers(entries, planning);
@@ -95,11 +113,13 @@ function planHome(entries: [Entry, ...Entry[]], planning: Planning): Unreadable 
   if (household instanceof Unreadable) return household;
 
   // With no date given, a first household has been there all month, so that this month's rent finds it.
-  const startsOn = household?.startsOn ?? terms.startsOn ?? (known?.households.length ? today : `${periodOf(today)}-01`);
+  const startsOn =
+    household?.startsOn ?? terms.startsOn ?? (known?.households.length ? today : `${periodOf(today)}-01`);
   const tenancyId = household?.id ?? newId();
   const { leaseEndsOn, rentCents } = terms;
   if (!household) {
-    if (leaseEndsOn !== null && leaseEndsOn < startsOn) return new Unreadable('leaseEndsEarly', { unit: label });
+    if (leaseEndsOn !== null && leaseEndsOn < startsOn)
+      return new Unreadable('leaseEndsEarly', { unit: label });
     plan.tenancies.push({ id: tenancyId, unitId, startsOn, leaseEndsOn });
   }
 
@@ -115,7 +135,14 @@ function planHome(entries: [Entry, ...Entry[]], planning: Planning): Unreadable 
     const isKnown = household?.people.some((one) => !one.left && isSame(one, person));
     if (!isKnown) plan.invites.push({ tenancyId, name, email });
     const flag = isKnown ? 'known' : household?.people.length ? 'roommate' : known ? null : 'newUnit';
-    plan.rows.push({ line, unit: label, name, email, rentCents: scheduled && index === 0 ? rentCents : null, flag });
+    plan.rows.push({
+      line,
+      unit: label,
+      name,
+      email,
+      rentCents: scheduled && index === 0 ? rentCents : null,
+      flag,
+    });
   }
   return undefined;
 }

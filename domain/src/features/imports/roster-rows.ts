@@ -27,13 +27,20 @@ export interface Entry {
 type Read<Value> = (cell: Cell, line: number) => Value | Unreadable;
 
 const readEmail: Read<string> = (cell) =>
-  emailField.safeParse(String(cell).normalize('NFKC').replace(/^mailto:|^.*<(?=.*>$)|[>.]$/gi, '')).data ??
-  new Unreadable('email', { cell: quoted(cell) });
+  emailField.safeParse(
+    String(cell)
+      .normalize('NFKC')
+      .replace(/^mailto:|^.*<(?=.*>$)|[>.]$/gi, ''),
+  ).data ?? new Unreadable('email', { cell: quoted(cell) });
 
 const readFloor: Read<number> = (cell) => {
   const text = String(cell).normalize('NFKC').replace('−', '-');
-  const floor = /^g(round)?$/i.test(text) ? 0 : Number(/^(?:floor )?(-?\d+)(?:[.,]0+|st|nd|rd|th)?$/i.exec(text)?.[1]);
-  return floor >= floors.lowest && floor <= floors.highest ? floor : new Unreadable('floor', { cell: quoted(cell) });
+  const floor = /^g(round)?$/i.test(text)
+    ? 0
+    : Number(/^(?:floor )?(-?\d+)(?:[.,]0+|st|nd|rd|th)?$/i.exec(text)?.[1]);
+  return floor >= floors.lowest && floor <= floors.highest
+    ? floor
+    : new Unreadable('floor', { cell: quoted(cell) });
 };
 
 function isComplete<Parts extends object>(
@@ -45,14 +52,20 @@ function isComplete<Parts extends object>(
 export function readEntries(table: Table, portfolio: Portfolio, reading: Reading): Entry[] {
   const { options, findings, building } = reading;
   const isUnitList = table.headings.length === table.columns.size;
-  if (!hasColumns(table, reading, [['unit'], isUnitList ? ['unit'] : ['name', 'lastName', 'email']])) return [];
+  if (!hasColumns(table, reading, [['unit'], isUnitList ? ['unit'] : ['name', 'lastName', 'email']]))
+    return [];
 
   const rows = dataRows(table, unitFinder(portfolio.units, building.locale), portfolio, reading);
   const dates = dateReader(table, reading);
-  const readAmount = amountReader(table.body.map((row) => table.cell(row, 'rent')), reading);
+  const readAmount = amountReader(
+    table.body.map((row) => table.cell(row, 'rent')),
+    reading,
+  );
   const readRent: Read<number | null> = (cell, line) => {
     const cents = options.due === null ? 0 : readAmount(cell, line);
-    return typeof cents === 'number' && cents < 0 ? new Unreadable('negative', { cell: quoted(cell) }) : cents || null;
+    return typeof cents === 'number' && cents < 0
+      ? new Unreadable('negative', { cell: quoted(cell) })
+      : cents || null;
   };
   if (options.due === null && table.columns.has('rent')) {
     findings.skip(table.header.line, 'rentUnused', { column: table.heading('rent') });
@@ -85,7 +98,9 @@ export function readEntries(table: Table, portfolio: Portfolio, reading: Reading
       name: vacant || name === '' ? null : fitting(name, longest.name),
       email: read('email', readEmail),
       startsOn: read('startsOn', dates.date),
-      leaseEndsOn: read('leaseEndsOn', (cell) => (/^(mtm|m2m|month to month)$/.test(fold(cell)) ? null : dates.date(cell, line))),
+      leaseEndsOn: read('leaseEndsOn', (cell) =>
+        /^(mtm|m2m|month to month)$/.test(fold(cell)) ? null : dates.date(cell, line),
+      ),
       rentCents: read('rent', readRent),
     };
     if (!isComplete(parts)) {

@@ -82,7 +82,8 @@ function mapColumns(table: Table, remembered: ImportOptions['columns'], reading:
   for (const [field, column] of chosen) {
     if (column === '') continue;
     if (indexOf(column) >= 0) columns.set(field, indexOf(column));
-    else findings.report(header.line, new Unreadable('noSuchColumn', { column, headings: headings.join(', ') }));
+    else
+      findings.report(header.line, new Unreadable('noSuchColumn', { column, headings: headings.join(', ') }));
   }
   for (const field of wanted.filter((each) => !chosen.has(each))) {
     const taken = [...columns.values()];
@@ -96,7 +97,8 @@ function mapColumns(table: Table, remembered: ImportOptions['columns'], reading:
     }
   }
   // Beside a rent column, "Type" is the unit's and not the charge's.
-  const isUnitType = isRentHeading(table.heading('amount')) && /^(type|category)$/i.test(table.heading('description'));
+  const isUnitType =
+    isRentHeading(table.heading('amount')) && /^(type|category)$/i.test(table.heading('description'));
   if (isUnitType && !chosen.has('description')) columns.delete('description');
 }
 
@@ -122,7 +124,10 @@ export function findTable(
 export function hasColumns(table: Table, { findings, t }: Reading, needs: [Field, ...Field[]][]): boolean {
   for (const [field] of needs.filter((need) => !need.some((each) => table.columns.has(each)))) {
     const values = { field: t(`imports.field.${field}`), headings: table.headings.join(', ') };
-    findings.report(table.header.line, new Unreadable(field === 'dueDate' ? 'noDueColumn' : 'noColumn', values));
+    findings.report(
+      table.header.line,
+      new Unreadable(field === 'dueDate' ? 'noDueColumn' : 'noColumn', values),
+    );
   }
   return findings.problems.length === 0;
 }

@@ -34,12 +34,15 @@ export function bareLabel(cell: Cell): string {
 
 /** 4-b is 4B, and 101 is 0101 after Excel has had it, but 1-2 is not 12. */
 export function looseLabel(cell: Cell): string {
-  return (fold(bareLabel(cell)).match(/\d+|[^\d\s]+/g) ?? []).map((part) => part.replace(/^0+(?=\d)/, '')).join(' ');
+  return (fold(bareLabel(cell)).match(/\d+|[^\d\s]+/g) ?? [])
+    .map((part) => part.replace(/^0+(?=\d)/, ''))
+    .join(' ');
 }
 
 /** The labels that Excel may have turned into this cell, if it is a date. */
 function labelsBehindDate(cell: Cell, locale: string): string[] {
-  const [, month, day] = /^\d{4}-(\d\d)-(\d\d)$/.exec(textOf(cell)) ?? /^(\d\d?)\/(\d\d?)\/\d{4}$/.exec(textOf(cell)) ?? [];
+  const [, month, day] =
+    /^\d{4}-(\d\d)-(\d\d)$/.exec(textOf(cell)) ?? /^(\d\d?)\/(\d\d?)\/\d{4}$/.exec(textOf(cell)) ?? [];
   const short = /^(?:(\d\d?)-(\p{L}{3})|(\p{L}{3})-(\d\d?))$/u.exec(textOf(cell));
   const first = short ? monthNamed(fold(short[2] ?? short[3] ?? ''), locale) : Number(month);
   const second = Number(short ? (short[1] ?? short[4]) : day);

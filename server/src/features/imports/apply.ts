@@ -45,9 +45,24 @@ export async function applyPlan(
     })
     .execute();
   if (kind === 'roster') await addHomes(work, buildingId, roster);
-  if (added.schedules > 0) await startSchedules(work, keeper, roster.schedules.map((each) => ({ ...each, importId })));
-  if (added.charges > 0) await addCharges(work, keeper, charges.map((each) => ({ ...each, importId })));
-  await work.audit({ ...keeper, action: `import.${kind}`, subjectId: importId, details: { fileName, ...added } });
+  if (added.schedules > 0)
+    await startSchedules(
+      work,
+      keeper,
+      roster.schedules.map((each) => ({ ...each, importId })),
+    );
+  if (added.charges > 0)
+    await addCharges(
+      work,
+      keeper,
+      charges.map((each) => ({ ...each, importId })),
+    );
+  await work.audit({
+    ...keeper,
+    action: `import.${kind}`,
+    subjectId: importId,
+    details: { fileName, ...added },
+  });
   announceImports(work, buildingId);
   return { id: importId, added };
 }
@@ -55,7 +70,10 @@ export async function applyPlan(
 export async function undoImport(work: ActorWork, id: string, t: Translate): Promise<{ voided: number }> {
   const { db, actor, now } = work;
   const { buildingId } = actor;
-  const row = db.selectFrom('imports').select(['kind', 'undoneAt']).where((eb) => eb.and({ id, buildingId }));
+  const row = db
+    .selectFrom('imports')
+    .select(['kind', 'undoneAt'])
+    .where((eb) => eb.and({ id, buildingId }));
   const { kind, undoneAt } = found(await row.forNoKeyUpdate().executeTakeFirst(), 'importId');
   if (kind === 'roster') throw new Refusal(409, 'imports.errors.roster_stays');
   if (undoneAt !== null) throw new Refusal(409, 'imports.errors.already_undone');

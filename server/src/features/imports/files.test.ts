@@ -21,21 +21,37 @@ await building.unit('20A');
 
 const due = '2027-03-01';
 const preview = async (file, options = {}) => manager.call(api.preview, await draft(manager, file, options));
-const brief = ({ rows }) => rows.map(({ unit, description, amountCents }) => `${unit} ${description} ${amountCents}`);
-const refusal = async (bytes) => (await manager.refused(api.upload, { body: formWith(Buffer.from(bytes)) })).code;
+const brief = ({ rows }) =>
+  rows.map(({ unit, description, amountCents }) => `${unit} ${description} ${amountCents}`);
+const refusal = async (bytes) =>
+  (await manager.refused(api.upload, { body: formWith(Buffer.from(bytes)) })).code;
 
 test.each(cases)('$file $args', async ({ file, kind, args: [flag, value], rows, refused }) => {
-  const options = { kind, ...(flag === '--due' && { due: value }), answers: flag === '--dates' ? [{ key: 'dates', value }] : [] };
+  const options = {
+    kind,
+    ...(flag === '--due' && { due: value }),
+    answers: flag === '--dates' ? [{ key: 'dates', value }] : [],
+  };
   const seen = await preview(readFileSync(join(import.meta.dirname, 'fixtures', file)), options);
   const obstacles = [...seen.problems, ...seen.questions.filter(({ answer }) => answer === null)];
   if (refused) expect(obstacles.map(({ message }) => message)).toEqual([expect.stringMatching(refused)]);
   else expect({ obstacles, rows: seen.rows }).toMatchObject({ obstacles: [], rows });
 });
 
-const clean = 'unit,description,amount,due_date\n4B,Café “dues”,1500.00,2027-03-01\n5A,Rent,1024.10,2027-03-01\n';
+const clean =
+  'unit,description,amount,due_date\n4B,Café “dues”,1500.00,2027-03-01\n5A,Rent,1024.10,2027-03-01\n';
 const dated = { value: new Date(due), format: 'mm/dd/yyyy' };
-const grid = [[], [null, 'March'], [null, 'Unit', 'Description', 'Amount', 'Due'], [null, '4B', 'Café “dues”', 1500, dated], [null, '5A', 'Rent', 1024.1, dated]];
-const workbook = await writeXlsxFile([{ sheet: 'Notes', data: [['Read me']] }, { sheet: 'March', data: grid }]).toBuffer();
+const grid = [
+  [],
+  [null, 'March'],
+  [null, 'Unit', 'Description', 'Amount', 'Due'],
+  [null, '4B', 'Café “dues”', 1500, dated],
+  [null, '5A', 'Rent', 1024.1, dated],
+];
+const workbook = await writeXlsxFile([
+  { sheet: 'Notes', data: [['Read me']] },
+  { sheet: 'March', data: grid },
+]).toBuffer();
 
 test.each([
   ['tabs in UTF-16', Buffer.from(`\ufeff${clean.replaceAll(',', '\t')}`, 'utf16le')],
@@ -43,7 +59,10 @@ test.each([
   ['old Mac line ends and decomposed accents', clean.replaceAll('\n', '\r').normalize('NFD')],
   ['a separator line and a title with commas', `sep=;\nRent, fees, and so on\n${clean.replaceAll(',', ';')}`],
   ['quotes after spaces', clean.replace(',1500.00', ', "1,500.00" ')],
-  ['headings repeated on each page', clean.replace('5A', '\nUNIT,DESCRIPTION,AMOUNT,DUE_DATE\n5A') + ',Grand total,2524.10'],
+  [
+    'headings repeated on each page',
+    clean.replace('5A', '\nUNIT,DESCRIPTION,AMOUNT,DUE_DATE\n5A') + ',Grand total,2524.10',
+  ],
   ['a workbook with real dates and numbers', workbook],
 ])('%s reads like a clean file', async (_, file) => {
   const { rows, problems, questions } = await preview(file);
@@ -55,7 +74,8 @@ test.each([
 });
 
 test('every line that is not a charge is listed with its reason', async () => {
-  const file = 'Rent roll\n\nUnit,Name,Rent\n4B,A,1500\n20A,VACANT,0\n5A,B,0\nBirch Court\n12C,C,900\nTotal,,2400';
+  const file =
+    'Rent roll\n\nUnit,Name,Rent\n4B,A,1500\n20A,VACANT,0\n5A,B,0\nBirch Court\n12C,C,900\nTotal,,2400';
   expect((await preview(file, { due })).skipped).toEqual([
     { line: 1, reason: 'A title or note' },
     { line: 5, reason: 'Unit 20A is vacant' },
@@ -67,7 +87,8 @@ test('every line that is not a charge is listed with its reason', async () => {
 });
 
 test('a column for each kind of charge gives each, and an unknown one is asked about', async () => {
-  const file = 'Unit,Type,Market Rent,Rent,Parking,Gym,Deposit,Total\n4B,1BR,1600,1500,75,20,1500,1595\n5A,2BR,1200,1000,,,1000,1000';
+  const file =
+    'Unit,Type,Market Rent,Rent,Parking,Gym,Deposit,Total\n4B,1BR,1600,1500,75,20,1500,1595\n5A,2BR,1200,1000,,,1000,1000';
   expect((await preview(file, { due })).questions).toMatchObject([{ key: 'column:Gym', answer: null }]);
   const answered = await preview(file, { due, answers: [{ key: 'column:Gym', value: 'charge' }] });
   expect(brief(answered)).toEqual(['4B Rent 150000', '4B Parking 7500', '4B Gym 2000', '5A Rent 100000']);
@@ -98,22 +119,31 @@ test.each([
 test('columns that are missing or tied are named, and can be chosen', async () => {
   const file = 'Home,Amount,Amount\n4B,1,2';
   expect((await preview(file, { due })).problems[0].message).toMatch('Columns 2 and 3 could both be Amount');
-  const columns = [{ field: 'unit', column: 'home' }, { field: 'amount', column: 'Amount (3)' }];
+  const columns = [
+    { field: 'unit', column: 'home' },
+    { field: 'amount', column: 'Amount (3)' },
+  ];
   expect(brief(await preview(file, { due, columns }))).toEqual(['4B Rent 200']);
 });
 
 test('of two sheets with charges, neither is taken unasked', async () => {
-  const file = await writeXlsxFile([{ sheet: 'March', data: grid }, { sheet: 'April', data: grid.slice(0, 4) }]).toBuffer();
+  const file = await writeXlsxFile([
+    { sheet: 'March', data: grid },
+    { sheet: 'April', data: grid.slice(0, 4) },
+  ]).toBuffer();
   expect(await preview(file)).toMatchObject({ rows: [], questions: [{ key: 'sheet', answer: null }] });
   expect((await preview(file, { answers: [{ key: 'sheet', value: 'April' }] })).rows).toHaveLength(1);
 });
 
-const withSheet = (xml) => Buffer.from(zipSync({ ...unzipSync(workbook), 'xl/worksheets/sheet2.xml': xml }, { level: 1 }));
+const withSheet = (xml) =>
+  Buffer.from(zipSync({ ...unzipSync(workbook), 'xl/worksheets/sheet2.xml': xml }, { level: 1 }));
 
 test("a formula's error is quoted, not taken for an empty cell", async () => {
   const xml = Buffer.from(unzipSync(workbook)['xl/worksheets/sheet2.xml']).toString();
   const broken = xml.replace(/<c r="D5".*?<\/c>/, '<c r="D5" t="e"><v>#REF!</v></c>');
-  expect((await preview(withSheet(strToU8(broken)))).problems).toEqual([{ line: 5, message: '“#REF!” is not an amount.' }]);
+  expect((await preview(withSheet(strToU8(broken)))).problems).toEqual([
+    { line: 5, message: '“#REF!” is not an amount.' },
+  ]);
 });
 
 test('what is no spreadsheet is refused with the cause', async () => {
@@ -132,7 +162,8 @@ test('files past a limit are refused', async () => {
   // The directory's entry gives the unpacked size 22 bytes before the name.
   bomb.writeUInt32LE(1000, bomb.lastIndexOf('xl/worksheets/sheet2.xml') - 22);
   expect(await refusal(bomb)).toBe('workbook_damaged');
-  const farCell = '<worksheet><sheetData><row r="1048576"><c r="XFD1048576"><v>1</v></c></row></sheetData></worksheet>';
+  const farCell =
+    '<worksheet><sheetData><row r="1048576"><c r="XFD1048576"><v>1</v></c></row></sheetData></worksheet>';
   expect(await refusal(withSheet(strToU8(farCell)))).toBe('workbook_too_large');
   expect(await refusal(`unit,amount\n${'4B,1\n'.repeat(50_100)}`)).toBe('too_many_rows');
   expect(await refusal('a,'.repeat(300))).toBe('too_many_columns');

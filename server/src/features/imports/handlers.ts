@@ -12,7 +12,9 @@ import { readSheets } from './read-sheets';
 const mostListed = 200;
 const draftsKept = 5;
 
-async function requestOf(call: Call<typeof importsApi.preview | typeof importsApi.run> & Acting): Promise<ImportRequest> {
+async function requestOf(
+  call: Call<typeof importsApi.preview | typeof importsApi.run> & Acting,
+): Promise<ImportRequest> {
   const { services, actor, params, body, now, t } = call;
   const { fileName, bytes } = await getDraft(services.db, actor, params.draftId);
   return { buildingId: actor.buildingId, fileName, sheets: await readSheets(bytes), options: body, now, t };
@@ -38,7 +40,12 @@ export const handlers: Handler[] = [
 
   checked(importsApi.preview, async (call) => {
     const request = await requestOf(call);
-    return previewOf(await planImport(call.db, request, { lock: false }), request.fileName, call.t, mostListed);
+    return previewOf(
+      await planImport(call.db, request, { lock: false }),
+      request.fileName,
+      call.t,
+      mostListed,
+    );
   }),
 
   checked(importsApi.run, async (call) => {

@@ -27,10 +27,14 @@ const refused = async (file, options = {}) => manager.refused(api.run, await dra
 const answering = (key, value) => ({ answers: [{ key, value }] });
 const flags = ({ rows }) => rows.map(({ flag }) => flag);
 const owed = async (resident) =>
-  (await resident.call(rentApi.list)).items.filter(({ status }) => status !== 'void').map(({ amountCents }) => amountCents).sort((a, b) => a - b);
+  (await resident.call(rentApi.list)).items
+    .filter(({ status }) => status !== 'void')
+    .map(({ amountCents }) => amountCents)
+    .sort((a, b) => a - b);
 
 describe('charges', () => {
-  const twins = 'unit,description,amount,due\n4B,Rent,1500,2027-03-01\n4B,Parking,75,2027-03-01\n4B,Parking,75,2027-03-01';
+  const twins =
+    'unit,description,amount,due\n4B,Rent,1500,2027-03-01\n4B,Parking,75,2027-03-01\n4B,Parking,75,2027-03-01';
 
   test('equal rows are pointed out and both charged, and a second run adds none', async () => {
     expect(flags(await preview(twins))).toEqual([null, 'twin', 'twin']);
@@ -92,11 +96,16 @@ describe('charges', () => {
   test("a leaver's last bill never lands on the next tenant", async () => {
     const next = await building.resident('4B', { name: 'Sam Reyes', startsOn: '2027-02-21' });
     await manager.call(portfolioApi.endTenancy, { params: { tenancyId: maya.tenancyId } });
-    await run('unit,name,description,amount,due\n4B,"Chen, Maya",Cleaning,120,2027-03-01\n4B,Sam Reyes,Rent,1600,2027-03-01');
+    await run(
+      'unit,name,description,amount,due\n4B,"Chen, Maya",Cleaning,120,2027-03-01\n4B,Sam Reyes,Rent,1600,2027-03-01',
+    );
 
     const unnamed = 'unit,description,amount,due\n4B,Water,40,2027-03-05';
     const [{ key, choices }] = (await preview(unnamed)).questions;
-    expect(choices.map(({ label }) => label)).toEqual(['Maya Chen, moved out Feb 20, 2027', 'Sam Reyes, from Feb 21, 2027']);
+    expect(choices.map(({ label }) => label)).toEqual([
+      'Maya Chen, moved out Feb 20, 2027',
+      'Sam Reyes, from Feb 21, 2027',
+    ]);
     const stranger = await building.resident('5A');
     expect((await refused(unnamed, answering(key, stranger.tenancyId))).code).toBe('not_ready');
     await run(unnamed, answering(key, maya.tenancyId));
@@ -106,8 +115,12 @@ describe('charges', () => {
   test('answers and columns are remembered for the building, until a file shows otherwise', async () => {
     const columns = [{ field: 'amount', column: 'Betaling' }];
     await run('unit,Betaling,due\n4B,1500,01/03/2027', { ...answering('dates', 'dmy'), columns });
-    expect((await preview('unit,Betaling,due\n4B,1500,01/04/2027')).rows).toMatchObject([{ dueDate: '2027-04-01' }]);
-    expect((await preview('unit,amount,due\n4B,9,04/15/2027')).rows).toMatchObject([{ dueDate: '2027-04-15' }]);
+    expect((await preview('unit,Betaling,due\n4B,1500,01/04/2027')).rows).toMatchObject([
+      { dueDate: '2027-04-01' },
+    ]);
+    expect((await preview('unit,amount,due\n4B,9,04/15/2027')).rows).toMatchObject([
+      { dueDate: '2027-04-15' },
+    ]);
   });
 
   test('an upload is dropped after a day', async () => {
@@ -136,13 +149,25 @@ describe('a roster', () => {
     const mailed = world.outbox.mail.length;
     const options = { kind, due: '2027-03-01' };
     const { added, id } = await run(roster, options);
-    expect(added).toEqual({ charges: 0, units: 3, tenancies: 2, invites: 3, schedules: 2, totalCents: 380000 });
+    expect(added).toEqual({
+      charges: 0,
+      units: 3,
+      tenancies: 2,
+      invites: 3,
+      schedules: 2,
+      totalCents: 380000,
+    });
     expect((await run(roster, options)).id).toBeNull();
     await world.runJobs();
     expect(world.outbox.mail).toHaveLength(mailed);
     expect((await manager.refused(api.undo, { params: { importId: id } })).code).toBe('roster_stays');
 
-    const schedules = await world.db.selectFrom('rent_schedules').select('firstDueDate').where('importId', '=', id).orderBy('firstDueDate').execute();
+    const schedules = await world.db
+      .selectFrom('rent_schedules')
+      .select('firstDueDate')
+      .where('importId', '=', id)
+      .orderBy('firstDueDate')
+      .execute();
     expect(schedules).toEqual([{ firstDueDate: '2027-03-01' }, { firstDueDate: '2027-05-01' }]);
     const { floor, tenancies } = await unit('21A');
     expect({ floor, tenancies }).toMatchObject({ floor: 21, tenancies: [{ startsOn: '2027-01-15' }] });
@@ -161,10 +186,15 @@ describe('a roster', () => {
   test('never puts strangers in a household unasked', async () => {
     const file = 'Unit,Name,Move in\n4B,Sam Reyes,2027-04-01';
     expect((await refused(file, { kind })).message).toMatch('Someone else already lives in unit 4B');
-    expect((await preview(file, { kind, ...answering('line:2', maya.tenancyId) })).adds).toMatchObject({ tenancies: 0, invites: 1 });
+    expect((await preview(file, { kind, ...answering('line:2', maya.tenancyId) })).adds).toMatchObject({
+      tenancies: 0,
+      invites: 1,
+    });
     await run(file, { kind, ...answering('line:2', 'next') });
     const { tenancies } = await unit('4B');
-    expect(tenancies.find(({ phase }) => phase === 'upcoming').invites).toMatchObject([{ name: 'Sam Reyes' }]);
+    expect(tenancies.find(({ phase }) => phase === 'upcoming').invites).toMatchObject([
+      { name: 'Sam Reyes' },
+    ]);
   });
 
   test('does not let back in someone who has left', async () => {

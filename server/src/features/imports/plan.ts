@@ -37,11 +37,21 @@ export interface Plan {
 
 type Contents = Pick<Plan, 'rows' | 'charges' | 'roster'>;
 
-const nothing: Contents = { rows: [], charges: [], roster: { units: [], tenancies: [], invites: [], schedules: [] } };
+const nothing: Contents = {
+  rows: [],
+  charges: [],
+  roster: { units: [], tenancies: [], invites: [], schedules: [] },
+};
 // Every schedule that still runs has a charge to come in this month, however late it starts.
 const farFuture = '2199-12';
 
-async function readContents(db: Db, buildingId: string, table: Table, reading: Reading, lock: boolean): Promise<Contents> {
+async function readContents(
+  db: Db,
+  buildingId: string,
+  table: Table,
+  reading: Reading,
+  lock: boolean,
+): Promise<Contents> {
   const { kind, due } = reading.options;
   const portfolio = await getPortfolio(db, buildingId, lock);
   if (kind === 'charges') {
@@ -50,7 +60,9 @@ async function readContents(db: Db, buildingId: string, table: Table, reading: R
     return { ...nothing, rows, charges: withoutRepeats(rows, billed, reading) };
   }
   const billed = due === null ? [] : await billedIn(db, buildingId, [periodOf(due), farFuture]);
-  const paying = new Set(billed.filter(({ description }) => isRent(description)).map(({ tenancyId }) => tenancyId));
+  const paying = new Set(
+    billed.filter(({ description }) => isRent(description)).map(({ tenancyId }) => tenancyId),
+  );
   const entries = readEntries(table, portfolio, reading);
   const { rows, ...roster } = planRoster(entries, { ...reading, paying, newId: randomUUID });
   return { ...nothing, rows, roster };

@@ -21,7 +21,10 @@ export function previewOf(plan: Plan, fileName: string, t: Translate, most = Inf
   return {
     fileName,
     headings: table?.headings ?? [],
-    columns: [...(table?.columns.keys() ?? [])].map((field) => ({ field, column: table?.heading(field) ?? '' })),
+    columns: [...(table?.columns.keys() ?? [])].map((field) => ({
+      field,
+      column: table?.heading(field) ?? '',
+    })),
     rows: rows.map((row) => ({ ...row, tenancyId: undefined })),
     skipped: cut(skipped).map((note) => ({ line: note.line, reason: say(note) })),
     problems: cut(problems).map((note) => ({ line: note.line, message: say(note) })),

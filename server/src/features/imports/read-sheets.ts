@@ -65,7 +65,8 @@ function parseRows(text: string, delimiter: string, { sample }: { sample: boolea
       on_record(values: string[], { records, empty_lines }) {
         if (records > mostRows + mostBlankRows) throw tooManyRows();
         // A stray quote swallows the rows up to the next one, and the parser then leaves it in place.
-        if (!sample && values.some((value) => /^"[^"\r\n]*[\r\n]/.test(value))) throw quoteOpen(records + empty_lines);
+        if (!sample && values.some((value) => /^"[^"\r\n]*[\r\n]/.test(value)))
+          throw quoteOpen(records + empty_lines);
         addRow(rows, records + empty_lines, values);
         return null;
       },

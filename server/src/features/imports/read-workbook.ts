@@ -17,7 +17,10 @@ function gridSize(xml: Buffer): number {
   let [rows, columns] = [0, 3];
   for (const [, letters = '', digits] of xml.toString('latin1').matchAll(cellReference)) {
     rows = Math.max(rows, Number(digits));
-    columns = Math.max(columns, Array.from(letters).reduce((sum, letter) => sum * 26 + parseInt(letter, 36) - 9, 0));
+    columns = Math.max(
+      columns,
+      Array.from(letters).reduce((sum, letter) => sum * 26 + parseInt(letter, 36) - 9, 0),
+    );
   }
   return rows * columns;
 }
@@ -49,6 +52,8 @@ export async function readWorkbook(bytes: Buffer): Promise<{ sheet: string; data
   try {
     return await readXlsxFile(zipSync(await unpack(bytes), { level: 0 }).buffer);
   } catch (error) {
-    throw error instanceof Refusal ? error : new Refusal(415, 'imports.errors.workbook_damaged', { field: 'file' });
+    throw error instanceof Refusal
+      ? error
+      : new Refusal(415, 'imports.errors.workbook_damaged', { field: 'file' });
   }
 }
