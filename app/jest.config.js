@@ -11,5 +11,7 @@ module.exports = {
   transformIgnorePatterns: [
     'node_modules/(?!(@?react-native[^/]*|@react-navigation|@gorhom|lucide-react-native|standard-navigation)/)',
   ],
+  // A second worker would transform the whole app again, which costs more than the tests do.
+  maxWorkers: 1,
   testTimeout: 180_000,
 };

@@ -37,7 +37,9 @@ test('every XML file parses, and every resource, class and placeholder that is n
     files
       .filter((file) => !file.includes('rn_edit_text'))
       .map(read)
-      .join('\n') + read('firebase.json');
+      .join('\n') +
+    read('firebase.json') +
+    `@drawable/${/smallIcon: '(\w+)'/.exec(phoneCode())[1]}`;
   const resources = filesIn(`${main}/res`, /\.\w+$/).join('\n');
   for (const [, kind, name] of ours.matchAll(/@(\w+)\/(\w+)/g)) {
     const found =
@@ -71,7 +73,8 @@ test("the permissions, once the libraries' own are merged in, are the ones that 
     'WRITE_EXTERNAL_STORAGE',
   ]);
   expect(removed.filter((name) => !ofLibraries.includes(name))).toEqual([]);
-  for (const [, asked] of phoneCode().matchAll(/PERMISSIONS\.(\w+)/g)) expect(merged).toContain(asked);
+  for (const [, asked] of phoneCode().matchAll(/(?:PERMISSIONS|android\.permission)\.(\w+)/g))
+    expect(merged).toContain(asked);
 });
 
 test('nothing is backed up, and links open the app only once the server has vouched for it', () => {

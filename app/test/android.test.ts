@@ -9,7 +9,8 @@ import { openFile } from '../src/platform/documents';
 import { pickFiles } from '../src/platform/pickers';
 import { installed } from '../src/platform/version';
 import { addBuilding, devicesOf } from './support/backstage';
-import { press, signIn, startApp } from './support/phone';
+import { setFlightMode } from './support/device';
+import { press, recreateScreen, signIn, startApp } from './support/phone';
 import { notifyKit, phonePush, pushEvents } from './support/push';
 
 jest.mock('react-native/Libraries/Utilities/Platform', () =>
@@ -41,7 +42,10 @@ test('push: channels are made, the token is renewed, and one that arrives in fro
     data,
   });
   const [shown] = notifyKit.default.displayNotification.mock.lastCall;
-  expect(shown).toMatchObject({ body: '&#60;b>Tom &#38; Co', android: { channelId: 'urgent' } });
+  expect(shown).toMatchObject({
+    body: '&#60;b>Tom &#38; Co',
+    android: { channelId: 'urgent', smallIcon: 'ic_notification' },
+  });
   pushEvents.emit('foreground', { type: notifyKit.EventType.PRESS, detail: { notification: shown } });
   await screen.findByText('Timeline');
 
@@ -73,6 +77,16 @@ test('Back closes a sheet, then leaves the screen, then the tab', async () => {
   await waitFor(() => expect(screen.queryByLabelText('What is wrong?')).toBeNull());
   DeviceEventEmitter.emit('hardwareBackPress');
   await screen.findByRole('heading', { name: /, Sam$/ });
+});
+
+test('saved data outlasts a screen that Android ends and makes again', async () => {
+  const { resident } = await addBuilding();
+  await report(resident);
+  await signIn(resident.email);
+  await screen.findByText(/The tap leaks/);
+  setFlightMode(true);
+  await recreateScreen();
+  await screen.findByText(/The tap leaks/);
 });
 
 test("the scanner asks for Android's camera permission", async () => {

@@ -3,6 +3,7 @@ import './flows/amenities';
 import './flows/community';
 import './flows/desk';
 import './flows/links';
+import './flows/live';
 import './flows/notifications';
 import './flows/packages';
 import './flows/pickers';

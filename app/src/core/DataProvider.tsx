@@ -32,7 +32,8 @@ export function DataProvider({ children }: { children: ReactNode }): ReactNode {
     const stops = [connectLive(), onSignedOutElsewhere(() => void forgetSession())];
     return () => {
       for (const stop of stops) stop();
-      queryClient.clear();
+      // Android also unmounts the app when it ends its screen, and an emptied cache would be saved.
+      if (useSession.getState().status !== 'signedIn') queryClient.clear();
     };
   }, [status]);
 

@@ -2,7 +2,7 @@ import { accountsApi, type Tokens } from '@resident/domain/features/accounts/con
 import { create } from 'zustand';
 import { forgetDocuments } from '../platform/documents';
 import { storage } from '../platform/storage';
-import { exclusively, tokenStore } from '../platform/token-store';
+import { exclusively, tokenStore, unfinishedSignOut } from '../platform/token-store';
 import { ApiError, asApiError, send } from './http';
 
 interface Session {
@@ -15,10 +15,6 @@ export const useSession = create<Session>(() => ({ status: 'loading' }));
 
 let accessToken: string | undefined;
 let refreshing: Promise<string> | undefined;
-
-// Set when a sign-out could not reach the server: until it does, a browser still holds its cookie.
-const unfinishedKey = 'resident.unfinished-sign-out';
-let unfinishedToken: string | undefined;
 
 // Someone leaving a shared desk will not wait out a stalled network.
 const signOutWithinMs = 2000;
@@ -42,7 +38,7 @@ export async function restoreSession(): Promise<void> {
 }
 
 export async function startSession(tokens: Tokens): Promise<void> {
-  await storage.clear();
+  await Promise.all([storage.clear(), unfinishedSignOut.clear()]);
   await tokenStore.save({ refreshToken: tokens.refreshToken });
   accessToken = tokens.accessToken;
   useSession.setState({ status: 'signedIn' });
@@ -91,20 +87,19 @@ export async function signOut(): Promise<void> {
     (error: unknown) => asApiError(error).refused,
   );
   const gaveUp = new Promise<boolean>((resolve) => setTimeout(() => resolve(false), signOutWithinMs));
-  const unfinished = !(await Promise.race([told, gaveUp]));
-  unfinishedToken = unfinished ? (await tokenStore.load())?.refreshToken : undefined;
+  const unfinished = (await Promise.race([told, gaveUp])) ? null : await tokenStore.load();
   await forgetSession();
-  if (unfinished) await storage.setItem(unfinishedKey, 'true');
+  if (unfinished) await unfinishedSignOut.save(unfinished);
 }
 
-/** Ends on the server a session that was signed out while offline. */
+/** Ends on the server a session that was signed out while offline, and with it the pushes to this device. */
 export async function finishSignOut(): Promise<void> {
-  if ((await storage.getItem(unfinishedKey)) === null) return;
+  const unfinished = await unfinishedSignOut.load().catch(() => null);
+  if (!unfinished) return;
   try {
-    await send(accountsApi.signOut, { body: {} }, (await exchange(unfinishedToken)).accessToken);
+    await send(accountsApi.signOut, { body: {} }, (await exchange(unfinished.refreshToken)).accessToken);
   } catch (error) {
     if (!asApiError(error).refused) return;
   }
-  unfinishedToken = undefined;
-  await storage.removeItem(unfinishedKey);
+  await unfinishedSignOut.clear();
 }

@@ -22,6 +22,7 @@ import notifee, {
   type Event,
   EventType,
 } from 'react-native-notify-kit';
+import settings from '../../app.json';
 import type { DevicePush } from './push-types';
 import { storage } from './storage';
 
@@ -54,7 +55,13 @@ function show({ messageId, notification, data }: RemoteMessage): Promise<string>
       ? notification?.body
       : notification?.body?.replace(/[&<]/g, (sign) => `&#${sign.charCodeAt(0)};`),
     data,
-    android: { channelId, pressAction: { id: 'default' } },
+    // Android draws only an icon's outline here, which for the default, the launcher's, is a blank disc.
+    android: {
+      channelId,
+      smallIcon: 'ic_notification',
+      color: settings.accent.light,
+      pressAction: { id: 'default' },
+    },
   });
 }
 

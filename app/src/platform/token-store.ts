@@ -6,9 +6,7 @@ import {
 } from 'react-native-keychain';
 import type { SavedSession, TokenStore } from './token-store-types';
 
-const service = 'resident.session';
-
-export const tokenStore: TokenStore = {
+const keptAs = (service: string): TokenStore => ({
   async load() {
     const entry = await getGenericPassword({ service });
     return entry ? (JSON.parse(entry.password) as SavedSession) : null;
@@ -23,7 +21,12 @@ export const tokenStore: TokenStore = {
   async clear() {
     await resetGenericPassword({ service });
   },
-};
+});
+
+export const tokenStore = keptAs('resident.session');
+
+/** The session of a sign-out that has yet to reach the server. */
+export const unfinishedSignOut = keptAs('resident.unfinished-sign-out');
 
 /** A phone runs one copy of the app, so there is nobody to wait for. */
 export function exclusively<T>(action: () => Promise<T>): Promise<T> {

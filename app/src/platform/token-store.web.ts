@@ -7,18 +7,23 @@ window.addEventListener('storage', ({ key, newValue }) => {
   if (key === marker && newValue !== null) location.reload();
 });
 
-/** The token is in a cookie that scripts cannot read. The marker tells an offline start that there is one. */
-export const tokenStore: TokenStore = {
-  load: () => Promise.resolve(localStorage.getItem(marker) ? {} : null),
+/** The token is in a cookie that scripts cannot read. A marker tells an offline start that there is one. */
+const markedBy = (key: string): TokenStore => ({
+  load: () => Promise.resolve(localStorage.getItem(key) ? {} : null),
   save() {
-    localStorage.setItem(marker, 'yes');
+    localStorage.setItem(key, 'yes');
     return Promise.resolve();
   },
   clear() {
-    localStorage.removeItem(marker);
+    localStorage.removeItem(key);
     return Promise.resolve();
   },
-};
+});
+
+export const tokenStore = markedBy(marker);
+
+/** The session of a sign-out that has yet to reach the server. */
+export const unfinishedSignOut = markedBy('unfinished-sign-out');
 
 /** Tabs share the cookie, so they take turns at replacing it. */
 export async function exclusively<T>(action: () => Promise<T>): Promise<T> {

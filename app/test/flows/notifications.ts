@@ -1,7 +1,8 @@
-import { expect, test } from '@jest/globals';
+import { expect, jest, test } from '@jest/globals';
 import { maintenanceApi } from '@resident/domain/features/maintenance/contract';
-import { screen, waitFor } from '@testing-library/react-native';
-import { addBuilding, sentPushes } from '../support/backstage';
+import { cleanup, screen, waitFor } from '@testing-library/react-native';
+import { addBuilding, devicesOf, sentPushes } from '../support/backstage';
+import { setFlightMode } from '../support/device';
 import { press, signIn } from '../support/phone';
 import { phonePush } from '../support/push';
 
@@ -44,6 +45,29 @@ test('a resident turns on push, gets one, reads it in the inbox, and signs out',
   await press(/Profile/);
   await press('Sign out');
   await waitFor(() => expect(phonePush.registered).toBe(false));
+});
+
+test('a phone that was signed out offline gets no more pushes, even if the app was ended meanwhile', async () => {
+  const { resident } = await addBuilding();
+  Object.assign(phonePush, { hasCredentials: true, permission: 1 });
+  await signIn(resident.email);
+  await waitFor(async () => expect(await devicesOf(resident.email)).toHaveLength(1));
+  await press(/^More/);
+  await press(/Profile/);
+  setFlightMode(true);
+  await press('Sign out');
+  await screen.findByLabelText('Email');
+  await cleanup();
+
+  // Loaded afresh, it knows only what the phone has kept.
+  const kept = ['react-native-keychain', '@react-native-async-storage/async-storage'];
+  const modules = kept.map((name) => jest.requireMock(name));
+  setFlightMode(false);
+  await jest.isolateModulesAsync(async () => {
+    kept.forEach((name, at) => jest.doMock(name, () => modules[at]));
+    await (await import('../../src/core/session')).finishSignOut();
+  });
+  expect(await devicesOf(resident.email)).toEqual([]);
 });
 
 test('a tap that starts the app opens its item after sign-in, and a refusal is explained', async () => {

@@ -31,12 +31,13 @@ jest.mock('@react-native-async-storage/async-storage', () =>
 );
 
 jest.mock('react-native-keychain', () => {
-  let entry: { password: string } | false = false;
+  const entries = new Map<string, { password: string }>();
   return {
     ACCESSIBLE: {},
-    getGenericPassword: jest.fn(() => Promise.resolve(entry)),
-    setGenericPassword: (_name: string, password: string) => Promise.resolve((entry = { password })),
-    resetGenericPassword: () => Promise.resolve((entry = false)),
+    getGenericPassword: jest.fn(({ service }) => Promise.resolve(entries.get(service) ?? false)),
+    setGenericPassword: (_name: string, password: string, { service }) =>
+      Promise.resolve(entries.set(service, { password })),
+    resetGenericPassword: ({ service }) => Promise.resolve(entries.delete(service)),
   };
 });
 

@@ -33,10 +33,16 @@ export async function closeApp() {
   queryClient.clear();
 }
 
+/** Android ends a screen that is left by Back, or when the text size changes, while the code runs on. */
+export async function recreateScreen() {
+  await cleanup();
+  await startApp();
+}
+
 /** As when the system ends the app: only the keychain and the saved data last. */
 export async function restartApp() {
-  useSession.setState({ status: 'loading' });
   await cleanup();
+  useSession.setState({ status: 'loading' });
   queryClient.clear();
   await startApp();
 }
