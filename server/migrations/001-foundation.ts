@@ -12,6 +12,7 @@ create table users (
   phone text,
   "phoneVisible" boolean not null default false,
   language text not null default 'en',
+  "languageChosen" boolean not null default false,
   "isAdmin" boolean not null default false,
   "createdAt" timestamptz not null
 );

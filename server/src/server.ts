@@ -1,3 +1,4 @@
+import { languages, loadLanguage } from '@resident/domain/core/text';
 import type { FastifyInstance } from 'fastify';
 import { accessTokens } from './core/access/tokens';
 import { kyselyOn } from './core/database/database';
@@ -47,6 +48,7 @@ const features: Feature[] = [
 /** What requests, jobs and commands work with. The database must be migrated. */
 export async function openServices(environment: Environment): Promise<Services> {
   const { database, secret, log } = environment;
+  await Promise.all(languages.map(loadLanguage));
   const jobs = [sendMail, dropUnusedUploads, eraseFile, ...features.flatMap((feature) => feature.jobs ?? [])];
   return {
     ...environment,

@@ -1,9 +1,9 @@
 import { type Endpoint, type OutputOf, urlOf } from '@resident/domain/core/endpoint';
 import { filesApi, type StoredFile } from '@resident/domain/core/files';
 import { randomId } from '../platform/ids';
-import { deviceLocale } from '../platform/locale';
 import type { PickedFile } from '../platform/picker-types';
 import { serverUrl } from '../platform/server';
+import { t } from '../ui/translate';
 import { failure, type Given, send, unreachable } from './http';
 import { withToken } from './session';
 
@@ -34,7 +34,7 @@ export function uploadTo<E extends Endpoint & { upload: true }>(
         const request = new XMLHttpRequest();
         request.open('POST', serverUrl + urlOf(endpoint, { params: { membershipId } }));
         request.setRequestHeader('authorization', `Bearer ${token}`);
-        request.setRequestHeader('accept-language', deviceLocale);
+        request.setRequestHeader('accept-language', t.language);
         request.setRequestHeader('idempotency-key', randomId());
         request.responseType = 'json';
         request.upload.onprogress = ({ loaded, total }) => onProgress?.(total > 0 ? loaded / total : 0);

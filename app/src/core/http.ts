@@ -2,7 +2,6 @@ import type { Arguments, BodyInput, Endpoint, ParamsOf, QueryInput } from '@resi
 import { urlOf } from '@resident/domain/core/endpoint';
 import { errorBody, type ErrorBody, Refusal } from '@resident/domain/core/refusal';
 import { onlineManager } from '@tanstack/react-query';
-import { deviceLocale } from '../platform/locale';
 import { serverUrl } from '../platform/server';
 import { t } from '../ui/translate';
 
@@ -69,7 +68,7 @@ export async function send<E extends Endpoint>(
   const response = await fetch(serverUrl + urlOf(endpoint, { params, query }), {
     method: endpoint.method,
     headers: {
-      'accept-language': deviceLocale,
+      'accept-language': t.language,
       ...(token && { authorization: `Bearer ${token}` }),
       ...(idempotencyKey && { 'idempotency-key': idempotencyKey }),
       ...(body !== undefined && { 'content-type': 'application/json' }),

@@ -1,5 +1,5 @@
 import { MINUTE } from '@resident/domain/core/calendar';
-import { type Formats, formatsFor } from '@resident/domain/core/format';
+import { type Formats, formatsFor, localeFor } from '@resident/domain/core/format';
 import { can, type Permission, type Standing, standingOf } from '@resident/domain/core/roles';
 import type { Membership } from '@resident/domain/features/accounts/contract';
 import { createContext, use, useEffect, useState } from 'react';
@@ -23,6 +23,11 @@ export function useCan(permission: Permission): boolean {
 
 export function useFormats(): Formats {
   return formatsFor(useMembership().building, t);
+}
+
+/** For dates that `Formats` has no form for. */
+export function useLocale(): string {
+  return localeFor(useMembership().building, t);
 }
 
 /** The time, renewed each minute so that "5 min ago" stays true. */

@@ -1,6 +1,7 @@
 import { Component, type ReactNode } from 'react';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { DataProvider } from '../core/DataProvider';
+import { useChosenLanguage, useStartingLanguage } from '../core/language';
 import { QueryView } from '../core/QueryView';
 import { useMe } from '../core/reads';
 import { useSession } from '../core/session';
@@ -36,6 +37,7 @@ class ErrorBoundary extends Component<{ children: ReactNode }, { failed: boolean
 
 function SignedIn(): ReactNode {
   const me = useMe();
+  useChosenLanguage(me.data?.language);
   if (me.data) return me.data.name === '' ? <NameScreen /> : <RootNavigator />;
   return (
     <Screen title={t('appName')} width="narrow">
@@ -49,6 +51,7 @@ export function App(): ReactNode {
   const { status } = useSession();
   usePushDevice();
   useOpenedLinks();
+  if (!useStartingLanguage()) return null;
   return (
     <SafeAreaProvider>
       <DataProvider>

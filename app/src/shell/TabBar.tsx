@@ -5,7 +5,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { useMembership } from '../core/membership';
 import { Row } from '../ui/Row';
 import { space, useColors } from '../ui/theme';
-import { t } from '../ui/translate';
+import { t, useLanguage } from '../ui/translate';
 import { useLayout } from '../ui/useLayout';
 import { menuFor } from './all-sections';
 import { moreSection } from './MoreScreen';
@@ -13,6 +13,7 @@ import { TabButton } from './TabButton';
 
 /** Tabs along the bottom of a phone, and a sidebar at a desk. */
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
+  useLanguage();
   const colors = useColors();
   const { wide } = useLayout();
   const membership = useMembership();

@@ -38,10 +38,14 @@ function elapsed(moment: Moment, now: Date): { unit: 'minutes' | 'hours' | 'days
   return { unit: 'days', count: Math.floor(span / DAY) };
 }
 
-export function formatsFor(
-  { timezone, locale }: { timezone: string; locale: string },
-  t: Translate,
-): Formats {
+/** The reader's language with the customs of the building's region: en-US read in Spanish is es-US. */
+export function localeFor({ locale }: { locale: string }, { language }: Translate): string {
+  return locale.replace(/^[a-z]+(-[A-Z][a-z]{3}\b)?/, language);
+}
+
+export function formatsFor(building: { timezone: string; locale: string }, t: Translate): Formats {
+  const { timezone } = building;
+  const locale = localeFor(building, t);
   const clock = { timeZone: timezone, hour: 'numeric', minute: '2-digit' } as const;
   const calendar = { timeZone: timezone, weekday: 'short', month: 'short', day: 'numeric' } as const;
 

@@ -12,10 +12,17 @@ type Keys<Node> = {
 
 export type TextKey = Keys<typeof english>;
 export type TextValues = Record<string, string | number>;
-export type Translate = (key: TextKey, values?: TextValues) => string;
 
-export const languages = ['en'] as const;
+export const languages = ['en', 'es'] as const;
 export type Language = (typeof languages)[number];
+
+/** Each in its own words, so that it can be found from any other. */
+export const languageNames: Record<Language, string> = { en: 'English', es: 'Español' };
+
+export interface Translate {
+  (key: TextKey, values?: TextValues): string;
+  readonly language: Language;
+}
 
 const i18n = createInstance();
 void i18n.init({
@@ -26,14 +33,43 @@ void i18n.init({
   interpolation: { escapeValue: false, defaultVariables: { app: appName } },
 });
 
-/** Text in the language closest to `locale`. */
+const catalogues: Record<Language, () => Promise<typeof english>> = {
+  en: () => Promise.resolve(english),
+  es: async () => (await import('../catalogue.es')).spanish,
+};
+
+/** Spanish gives whole millions a form of their own, which beside digits reads like any other plural. */
+function withMany(node: object): object {
+  return Object.fromEntries(
+    Object.entries(node).flatMap(([name, value]: [string, string | object]): [string, unknown][] => {
+      if (typeof value !== 'string') return [[name, withMany(value)]];
+      return [name, name.replace(/_other$/, '_many')].map((each) => [each, value]);
+    }),
+  );
+}
+
+/** Until this resolves the language's text is English, so that a browser fetches only what it shows. */
+export async function loadLanguage(language: Language): Promise<void> {
+  if (i18n.hasResourceBundle(language, 'translation')) return;
+  i18n.addResourceBundle(language, 'translation', withMany(await catalogues[language]()));
+}
+
+/** The language of the first of these locales that has one of ours. */
+export function languageAmong(locales: readonly string[]): Language | undefined {
+  const wanted = locales.map((locale) => /[a-z]+/.exec(locale.toLowerCase())?.[0]);
+  return wanted.flatMap((each) => languages.filter((language) => language === each))[0];
+}
+
+/** Text in the language of `locale`, or in English. */
 export function translator(locale: string): Translate {
-  return (key, values = {}) =>
+  const language = languageAmong([locale]) ?? 'en';
+  const translate = (key: TextKey, values: TextValues = {}): string =>
     i18n.t(key, {
-      lng: locale,
+      lng: language,
       replace: values,
       ...(typeof values.count === 'number' && { count: values.count }),
     });
+  return Object.assign(translate, { language });
 }
 
 export function isTextKey(candidate: string): candidate is TextKey {

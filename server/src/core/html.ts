@@ -1,3 +1,5 @@
+import type { Translate } from '@resident/domain/core/text';
+
 class Markup {
   constructor(readonly text: string) {}
 }
@@ -27,9 +29,9 @@ const style = new Markup(`<style>
 </style>`);
 
 /** A plain page that stands apart from the app, and runs no script. */
-export function htmlPage(title: string, content: Markup): string {
+export function htmlPage({ language }: Translate, title: string, content: Markup): string {
   return html`<!doctype html>
-    <html lang="en">
+    <html lang="${language}">
       <meta charset="utf-8" />
       <meta name="viewport" content="width=device-width, initial-scale=1" />
       <meta http-equiv="content-security-policy" content="default-src 'none'; style-src 'unsafe-inline'" />

@@ -1,3 +1,4 @@
+import type { TextKey } from '@resident/domain/core/text';
 import type { Logger } from 'pino';
 import type { AccessTokens } from './access/tokens';
 import type { Database, Db } from './database/database';
@@ -26,7 +27,7 @@ export interface Environment {
   /** Absent where there are no phone apps to speak of, as in the demo. */
   phones?: PhoneSettings;
   /** Offered on the demo's sign-in screen. */
-  sampleAccounts: { email: string; label: string }[];
+  sampleAccounts: { email: string; label: TextKey }[];
 }
 
 export interface Services extends Environment {

@@ -14,7 +14,9 @@ export interface FoundationTables {
     name: Generated<string>;
     phone: string | null;
     phoneVisible: Generated<boolean>;
+    /** Of mail and pushes: the person's choice, or else that of the device they used last. */
     language: Generated<Language>;
+    languageChosen: Generated<boolean>;
     isAdmin: Generated<boolean>;
     createdAt: Date;
   };

@@ -19,6 +19,7 @@ import { Toggle } from '../../ui/Toggle';
 import { BlockedPeople } from '../community/surface';
 import { NotificationSettingsLink } from '../notifications/surface';
 import { PublicLinks } from '../stores/surface';
+import { LanguageChoice } from './LanguageChoice';
 import { OwnData } from './OwnData';
 
 export function ProfileScreen({ navigation }: ScreenProps<'Profile'>): ReactNode {
@@ -49,6 +50,7 @@ export function ProfileScreen({ navigation }: ScreenProps<'Profile'>): ReactNode
           <Submit form={form} label={t('common.save')} />
         </Stack>
       </Card>
+      <LanguageChoice />
       <NotificationSettingsLink />
       <BlockedPeople />
       <OwnData />

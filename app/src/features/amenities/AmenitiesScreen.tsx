@@ -3,7 +3,7 @@ import Armchair from 'lucide-react-native/icons/armchair';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { refetch } from '../../core/cache';
-import { useCan, useMembership } from '../../core/membership';
+import { useCan, useLocale } from '../../core/membership';
 import type { ScreenProps } from '../../core/navigation';
 import { QueryView } from '../../core/QueryView';
 import { useRead } from '../../core/reads';
@@ -20,7 +20,7 @@ import { DayView } from './staff/DayView';
 import { BookingRow } from './surface';
 
 function AmenityRow({ amenity, onPress }: { amenity: Amenity; onPress: () => void }): ReactNode {
-  const { locale } = useMembership().building;
+  const locale = useLocale();
   return (
     <Row
       icon={Armchair}

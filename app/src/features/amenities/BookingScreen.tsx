@@ -84,7 +84,7 @@ export function BookingScreen({ route, navigation }: ScreenProps<'Booking'>): Re
                     label={t('amenities.bookings.addToCalendar')}
                     endpoint={amenitiesApi.calendar}
                     params={params}
-                    fileName="booking.ics"
+                    fileName={t('amenities.bookings.calendarFile')}
                     action="open"
                   />
                   <Cancelling booking={booking} />

@@ -3,7 +3,7 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useMembership } from '../../core/membership';
+import { useLocale } from '../../core/membership';
 import { IconButton } from '../../ui/IconButton';
 import { Pressable } from '../../ui/Pressable';
 import { Stack } from '../../ui/Stack';
@@ -22,7 +22,7 @@ interface Props {
 /** Seven days at a time, since a strip that scrolls sideways is out of a mouse's reach. */
 export function DayPicker({ first, last, value, onChange }: Props): ReactNode {
   const colors = useColors();
-  const { locale } = useMembership().building;
+  const locale = useLocale();
   const start = addDays(first, Math.floor((Date.parse(value) - Date.parse(first)) / DAY / 7) * 7);
   const [before, after] = [addDays(start, -7), addDays(start, 7)];
 

@@ -8,7 +8,7 @@ import { useSession } from '../../core/session';
 import { devicePush } from '../../platform/push';
 import type { PushPermission, Tap } from '../../platform/push-types';
 import { toast } from '../../ui/toast';
-import { t } from '../../ui/translate';
+import { t, useLanguage } from '../../ui/translate';
 
 interface Device {
   permission?: PushPermission;
@@ -64,6 +64,8 @@ export function turnOnPush(): void {
 export function usePushDevice(): void {
   const signedIn = useSession().status === 'signedIn';
   const online = useOnline();
+  // Android's channels are named in it.
+  const language = useLanguage();
 
   useEffect(() => {
     const sync = (): void => void inTurn(syncDevice);
@@ -82,5 +84,5 @@ export function usePushDevice(): void {
 
   useEffect(() => {
     if (signedIn) void inTurn(syncDevice);
-  }, [signedIn, online]);
+  }, [signedIn, online, language]);
 }

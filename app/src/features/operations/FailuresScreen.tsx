@@ -18,11 +18,10 @@ import { Text } from '../../ui/Text';
 import { toast } from '../../ui/toast';
 import { t } from '../../ui/translate';
 
-// Only spans of time are shown, which are the same in every zone.
-const formats = formatsFor({ timezone: 'UTC', locale: 'en' }, t);
-
 function Failure({ name, retrying, givenUp, since, lastError }: TroubledJob): ReactNode {
   const now = useNow();
+  // Only spans of time are shown, which are the same in every zone.
+  const formats = formatsFor({ timezone: 'UTC', locale: 'en' }, t);
   return (
     <Card>
       <Stack>

@@ -5,7 +5,7 @@ import { periodName } from '@resident/domain/features/rent/wording';
 import type { ReactNode } from 'react';
 import { ActionButton } from '../../core/ActionButton';
 import { DownloadButton } from '../../core/files/DownloadButton';
-import { useCan, useFormats, useMembership } from '../../core/membership';
+import { useCan, useFormats, useLocale } from '../../core/membership';
 import type { ScreenProps } from '../../core/navigation';
 import { QueryView } from '../../core/QueryView';
 import { useRead } from '../../core/reads';
@@ -67,7 +67,7 @@ function PayActions({ charge }: { charge: ChargeDetail }): ReactNode {
 }
 
 function Overview({ charge, staff }: { charge: ChargeDetail; staff: boolean }): ReactNode {
-  const { locale } = useMembership().building;
+  const locale = useLocale();
   const money = useMoney();
   const due = t('rent.dueOn', { date: useFormats().date(charge.dueDate) });
   const partly = charge.openCents > 0 && charge.openCents < charge.amountCents;

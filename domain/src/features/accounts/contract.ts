@@ -3,6 +3,7 @@ import { normaliseCode } from '../../core/codes';
 import { API, endpoint } from '../../core/endpoint';
 import { clearable, done, email, id, line, phone, says } from '../../core/fields';
 import { roles } from '../../core/roles';
+import { languages } from '../../core/text';
 import { building } from '../portfolio/contract';
 import { codeDigits } from './rules';
 
@@ -29,6 +30,9 @@ const membership = z.object({
 });
 export type Membership = z.infer<typeof membership>;
 
+/** Null follows the device. */
+const chosenLanguage = z.enum(languages).nullable();
+
 const me = z.object({
   id,
   email: z.string(),
@@ -36,6 +40,7 @@ const me = z.object({
   name: z.string(),
   phone: z.string().nullable(),
   phoneVisible: z.boolean(),
+  language: chosenLanguage,
   isAdmin: z.boolean(),
   memberships: z.array(membership),
 });
@@ -95,6 +100,15 @@ export const accountsApi = {
     path: `${API}/me/profile`,
     access: 'user',
     body: z.object({ name: line(1, 80), phone: clearable(phone), phoneVisible: z.boolean().optional() }),
+    output: done,
+    topics: ['me'],
+  }),
+  chooseLanguage: endpoint({
+    summary: 'Choose the language of the app, mail and pushes. With null, `Accept-Language` decides.',
+    method: 'PUT',
+    path: `${API}/me/language`,
+    access: 'user',
+    body: z.object({ language: chosenLanguage }),
     output: done,
     topics: ['me'],
   }),

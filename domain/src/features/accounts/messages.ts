@@ -24,6 +24,11 @@ export const accountsMessages = {
   phone: 'Phone',
   phoneVisible: 'Show my phone to neighbours',
   phoneVisibleHint: 'Building staff can always see it, to reach you about your home.',
+  language: {
+    label: 'Language',
+    hint: 'For the app, your email and your notifications.',
+    device: 'Same as the device',
+  },
   signOut: 'Sign out',
   signOutEverywhere: 'Sign out everywhere',
   signOutEverywhereTitle: 'Sign out everywhere?',

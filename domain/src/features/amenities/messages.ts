@@ -44,6 +44,7 @@ export const amenitiesMessages = {
     one: 'Booking',
     noneAhead: 'No upcoming bookings',
     addToCalendar: 'Add to calendar',
+    calendarFile: 'booking.ics',
     period: { upcoming: 'Upcoming', earlier: 'Past and cancelled' },
     empty: 'No bookings here',
     emptyHint: 'Choose an amenity to see its open times.',

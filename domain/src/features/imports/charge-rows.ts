@@ -1,3 +1,4 @@
+import { translator } from '../../core/text';
 import { longestDescription } from '../rent/rules';
 import { periodOf } from '../rent/schedule-rules';
 import { amountReader } from './amounts';
@@ -34,7 +35,7 @@ function tenancyFor(
 
 /** The charges in a table, in its order. A row that gives none is skipped, asked about or a problem. */
 export function readCharges(table: Table, portfolio: Portfolio, reading: Reading): PlannedCharge[] {
-  const { options, findings, building, t } = reading;
+  const { options, findings, building } = reading;
   if (!hasColumns(table, reading, [['unit'], ['amount'], [options.due ? 'unit' : 'dueDate']])) return [];
 
   const rows = dataRows(table, unitFinder(portfolio.units, building.locale), portfolio, reading);
@@ -42,7 +43,8 @@ export function readCharges(table: Table, portfolio: Portfolio, reading: Reading
   const amounts = table.body.flatMap(({ cells }) => columns.map(({ index }) => cells[index] ?? ''));
   const readAmount = amountReader(amounts, reading);
   const dates = dateReader(table, reading);
-  const rent = t('imports.rent');
+  // A repeat is known by its description, so that must not depend on who imports.
+  const rent = translator(building.locale)('imports.rent');
 
   function chargedIn(row: DataRow): Charged[] | Unreadable {
     const currency = table.text(row, 'currency');

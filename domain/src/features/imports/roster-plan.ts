@@ -1,3 +1,4 @@
+import { translator } from '../../core/text';
 import { hasRoomForTenancy } from '../portfolio/rules';
 import { dueDateAfter, periodOf } from '../rent/schedule-rules';
 import type { RosterRow } from './contract';
@@ -99,7 +100,7 @@ function newcomers(entries: Entry[], { findings }: Reading): Entry[] {
 }
 
 function planHome(entries: [Entry, ...Entry[]], planning: Planning): Unreadable | undefined {
-  const { plan, newId, paying, options, today, t } = planning;
+  const { plan, newId, paying, options, today, building } = planning;
   const [{ known, label, floor }] = entries;
   if (entries.length > mostInHousehold)
     return new Unreadable('crowded', { unit: label, limit: mostInHousehold });
@@ -127,7 +128,12 @@ function planHome(entries: [Entry, ...Entry[]], planning: Planning): Unreadable 
   if (scheduled && options.due !== null) {
     let firstDueDate = options.due;
     while (firstDueDate < startsOn) firstDueDate = dueDateAfter(firstDueDate, options.due);
-    plan.schedules.push({ tenancyId, description: t('imports.rent'), amountCents: rentCents, firstDueDate });
+    plan.schedules.push({
+      tenancyId,
+      description: translator(building.locale)('imports.rent'),
+      amountCents: rentCents,
+      firstDueDate,
+    });
   } else if (rentCents !== null) planning.findings.skip(people[0].line, 'rentKept', { unit: label });
 
   for (const [index, person] of people.entries()) {

@@ -127,7 +127,7 @@ export const portfolioMessages = {
     who: { noEmail: 'People with no email ({{range}})', everyone: 'Everyone ({{range}})' },
   },
   letter: {
-    title: 'Join {{building}} on Resident',
+    title: 'Join {{building}} on {{app}}',
     why: "See your rent, report repairs, collect packages and read the building's news.",
     scan: "Point your phone's camera at this code, and sign in with your email address.",
     scanAs: "Point your phone's camera at this code, and sign in as {{email}}.",
@@ -250,7 +250,7 @@ export const portfolioMessages = {
   mail: {
     inviteSubject: 'Your invite to {{building}}',
     reminderSubject: 'Reminder: your invite to {{building}}',
-    adminSubject: 'You are now an admin of Resident',
+    adminSubject: 'You are now an admin of {{app}}',
     adminText:
       'You can now manage every building and its staff.\n\nSign in with this email address:\n{{link}}',
     inviteText:

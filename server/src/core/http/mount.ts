@@ -1,15 +1,19 @@
 import { fillPath, parameterNames } from '@resident/domain/core/endpoint';
 import { id } from '@resident/domain/core/fields';
-import { type Translate, translator } from '@resident/domain/core/text';
+import { type Language, languageAmong, type Translate, translator } from '@resident/domain/core/text';
 import { validate } from '@resident/domain/core/validation';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import * as z from 'zod';
 import type { Services } from '../services';
 import type { FileAnswer, Handler } from './handler';
 
+/** Browsers list their languages in order of preference. A script may name none. */
+export function languageAskedBy({ headers }: FastifyRequest): Language | undefined {
+  return languageAmong(headers['accept-language']?.split(',') ?? []);
+}
+
 export function translatorFor(request: FastifyRequest): Translate {
-  return (key, values) =>
-    translator(/^[a-z]{2}/.exec(request.headers['accept-language'] ?? '')?.[0] ?? 'en')(key, values);
+  return translator(languageAskedBy(request) ?? 'en');
 }
 
 function sendFile(reply: FastifyReply, { bytes, contentType, name }: FileAnswer): Buffer | string {

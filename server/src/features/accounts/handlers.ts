@@ -4,6 +4,7 @@ import { reviewerEmail } from '@resident/domain/features/stores/rules';
 import { spendAttempt } from '../../core/access/attempts';
 import { signedOut } from '../../core/access/tokens';
 import { type Handler, open, quickRead, write } from '../../core/http/handler';
+import { languageAskedBy } from '../../core/http/mount';
 import { inTransaction } from '../../core/work';
 import { announcePerson } from '../portfolio/surface';
 import { seatReviewer } from '../stores/surface';
@@ -14,8 +15,10 @@ import { endSessions, refreshSession, startSession } from './sessions';
 import { ensureUser } from './surface';
 
 export const handlers: Handler[] = [
-  open(accountsApi.signInOptions, ({ services }) =>
-    Promise.resolve({ sampleAccounts: services.sampleAccounts }),
+  open(accountsApi.signInOptions, ({ services, t }) =>
+    Promise.resolve({
+      sampleAccounts: services.sampleAccounts.map(({ email, label }) => ({ email, label: t(label) })),
+    }),
   ),
 
   open(accountsApi.requestCode, async ({ body: { email }, services, request, now, t }) => {
@@ -33,16 +36,18 @@ export const handlers: Handler[] = [
     await spendGuess(services, errand, body.code, now);
     const tokens = await inTransaction(services, async (work) => {
       await consumeCode(work, errand, body.code);
-      if (body.email === reviewerEmail && services.phones?.REVIEWER_CODE)
-        return startSession(work, await seatReviewer(work));
-      return startSession(work, await ensureUser(work, body.email));
+      const isReviewer = body.email === reviewerEmail && services.phones?.REVIEWER_CODE;
+      const userId = await (isReviewer ? seatReviewer(work) : ensureUser(work, body.email));
+      return startSession(work, userId, languageAskedBy(request));
     });
     return deliverTokens(call, tokens);
   }),
 
   open(accountsApi.refresh, async (call) => {
     const token = readCookie(call) ?? call.body.refreshToken;
-    const tokens = token && (await inTransaction(call.services, (work) => refreshSession(work, token)));
+    const language = languageAskedBy(call.request);
+    const tokens =
+      token && (await inTransaction(call.services, (work) => refreshSession(work, token, language)));
     if (!tokens) throw signedOut();
     return deliverTokens(call, tokens);
   }),
@@ -61,6 +66,16 @@ export const handlers: Handler[] = [
     await db.updateTable('users').set(body).where('id', '=', actor.userId).execute();
     announce({ userId: actor.userId }, 'me');
     await announcePerson(work, actor.userId);
+    return { ok: true };
+  }),
+
+  write(accountsApi.chooseLanguage, async ({ db, actor, announce }, { body: { language }, t }) => {
+    await db
+      .updateTable('users')
+      .set({ language: language ?? t.language, languageChosen: language !== null })
+      .where('id', '=', actor.userId)
+      .execute();
+    announce({ userId: actor.userId }, 'me');
     return { ok: true };
   }),
 ];

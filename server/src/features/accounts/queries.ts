@@ -1,3 +1,4 @@
+import type { Language } from '@resident/domain/core/text';
 import { sql } from 'kysely';
 import { jsonArrayFrom, jsonObjectFrom } from 'kysely/helpers/postgres';
 import { statement } from '../../core/access/statement';
@@ -8,6 +9,7 @@ export const me = statement({}, (eb) =>
     eb
       .selectFrom('users')
       .select(['id', 'email', 'name', 'phone', 'phoneVisible', 'isAdmin'])
+      .select(sql<Language | null>`case when "languageChosen" then language end`.as('language'))
       .select(
         jsonArrayFrom(
           eb

@@ -1,6 +1,7 @@
 import { randomBytes } from 'node:crypto';
 import { later } from '@resident/domain/core/calendar';
 import { id } from '@resident/domain/core/fields';
+import type { Language } from '@resident/domain/core/text';
 import type { Tokens } from '@resident/domain/features/accounts/contract';
 import { lifetimes, rotate } from '@resident/domain/features/accounts/rules';
 import type { Selectable } from 'kysely';
@@ -27,7 +28,26 @@ function tokensOf(work: Work, session: Session): Required<Tokens> {
   };
 }
 
-export async function startSession(work: Work, userId: string): Promise<Required<Tokens>> {
+/** Mail and pushes follow the device in use, unless the person has chosen a language. */
+async function followDevice({ db }: Work, userId: string, language: Language | undefined): Promise<void> {
+  if (language === undefined) return;
+  // An account that is being deleted is locked first and its sessions second, so waiting could deadlock.
+  const outdated = db
+    .selectFrom('users')
+    .select('id')
+    .where((eb) => eb.and({ id: userId, languageChosen: false }))
+    .where('language', '<>', language)
+    .forNoKeyUpdate()
+    .skipLocked();
+  await db.updateTable('users').set({ language }).where('id', 'in', outdated).execute();
+}
+
+export async function startSession(
+  work: Work,
+  userId: string,
+  language?: Language,
+): Promise<Required<Tokens>> {
+  await followDevice(work, userId, language);
   const session = await work.db
     .insertInto('sessions')
     .values({
@@ -55,7 +75,11 @@ export async function endSessions(
 }
 
 /** New tokens, or null. It does not throw, because ending a replayed session must be committed. */
-export async function refreshSession(work: Work, token: string): Promise<Required<Tokens> | null> {
+export async function refreshSession(
+  work: Work,
+  token: string,
+  language?: Language,
+): Promise<Required<Tokens> | null> {
   const [sessionId, generation] = token.split('.');
   const parsedId = id.safeParse(sessionId);
   if (!parsedId.success) return null;
@@ -77,5 +101,6 @@ export async function refreshSession(work: Work, token: string): Promise<Require
     .set({ generation: next.generation, parent: next.parent, rotatedAt: next.rotatedAt })
     .where('id', '=', session.id)
     .execute();
+  await followDevice(work, session.userId, language);
   return tokensOf(work, { ...session, ...next });
 }

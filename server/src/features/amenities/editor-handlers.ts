@@ -6,6 +6,7 @@ import {
 } from '@resident/domain/features/amenities/contract';
 import type { Schedule } from '@resident/domain/features/amenities/hours';
 import { affectedBy, misfits, mostAmenities } from '@resident/domain/features/amenities/rules';
+import { buildingTranslator } from '../../core/building-text';
 import { type ActorWork, type Handler, write } from '../../core/http/handler';
 import { amenityDetail, amenityList, lockedAmenity } from './amenity-queries';
 import { bookingsAhead } from './booking-queries';
@@ -56,7 +57,7 @@ export const editorHandlers: Handler[] = [
     return { items: await affected(work, before, body) };
   }),
 
-  write(api.save, async (work, { params: { amenityId: id }, body: { cancelAffected, ...settings }, t }) => {
+  write(api.save, async (work, { params: { amenityId: id }, body: { cancelAffected, ...settings } }) => {
     const before = found(await work.ask(lockedAmenity, { amenityId: id }), 'amenityId');
     const bookings = await affected(work, before, settings);
     await work.db
@@ -66,6 +67,7 @@ export const editorHandlers: Handler[] = [
       .execute();
 
     if (cancelAffected || !settings.active) {
+      const t = await buildingTranslator(work.db, work.actor.buildingId);
       for (const misfit of misfits) {
         const alike = bookings.filter((booking) => booking.misfit === misfit);
         await cancelAndTell(work, alike, t(`amenities.reasons.${misfit}`));

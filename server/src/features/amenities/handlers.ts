@@ -1,7 +1,11 @@
 import { HOUR, later } from '@resident/domain/core/calendar';
 import { id, instant } from '@resident/domain/core/fields';
 import { found, Refusal } from '@resident/domain/core/refusal';
-import { amenitiesApi as api, type Closure, type NewClosure } from '@resident/domain/features/amenities/contract';
+import {
+  amenitiesApi as api,
+  type Closure,
+  type NewClosure,
+} from '@resident/domain/features/amenities/contract';
 import { openingDateOf, type Schedule, slotsOn, spanOfDays } from '@resident/domain/features/amenities/hours';
 import { judgeSlot } from '@resident/domain/features/amenities/rules';
 import * as z from 'zod';
@@ -53,7 +57,10 @@ export const handlers: Handler[] = [
   }),
 
   quickRead(api.bookings, async ({ ask, query: { period, cursor, limit }, now }) => {
-    const [at, id] = readCursor(cursor, position) ?? [period === 'upcoming' ? '-infinity' : 'infinity', anyId];
+    const [at, id] = readCursor(cursor, position) ?? [
+      period === 'upcoming' ? '-infinity' : 'infinity',
+      anyId,
+    ];
     const rows = await ask(bookingList(period), { now, at, id, rows: limit + 1 });
     return toPage(
       rows.map((row) => Object.assign(row, { cursor: [row.startsAt, row.id] })),
@@ -63,7 +70,9 @@ export const handlers: Handler[] = [
 
   quickRead(api.day, async ({ ask, query: { date } }) => {
     const wholeDay = { firstDay: date, lastDay: date, fromTime: null, untilTime: null };
-    const days = new Map((await ask(amenitySchedules, {})).map((each) => [each.id, spanOfDays(each, wholeDay)]));
+    const days = new Map(
+      (await ask(amenitySchedules, {})).map((each) => [each.id, spanOfDays(each, wholeDay)]),
+    );
     const items = (await ask(bookingsStarting, around(date))).filter(({ amenityId, startsAt }) => {
       const day = days.get(amenityId);
       return day && day.startsAt <= startsAt && startsAt < day.endsAt;
@@ -73,10 +82,10 @@ export const handlers: Handler[] = [
 
   quickRead(api.booking, async ({ ask, params }) => found(await ask(bookingDetail, params), 'bookingId')),
 
-  quickRead(api.calendar, async ({ ask, params, now }) => {
+  quickRead(api.calendar, async ({ ask, params, now, t }) => {
     const { status, ...event } = found(await ask(bookingEvent, params), 'bookingId');
     if (status === 'cancelled') throw new Refusal(409, 'amenities.errors.booking_over');
-    return { ...calendarFile(event, now), name: 'booking.ics' };
+    return { ...calendarFile(event, now), name: t('amenities.bookings.calendarFile') };
   }),
 
   write(api.book, (work, { body }) => book(work, body)),

@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { found, Refusal } from '@resident/domain/core/refusal';
-import type { Translate } from '@resident/domain/core/text';
 import type { Tally } from '@resident/domain/features/imports/contract';
 import { addsAnything } from '@resident/domain/features/imports/describe';
+import { buildingTranslator } from '../../core/building-text';
 import type { ActorWork } from '../../core/http/handler';
 import type { Work } from '../../core/work';
 import { addHomes } from '../portfolio/surface';
@@ -67,7 +67,7 @@ export async function applyPlan(
   return { id: importId, added };
 }
 
-export async function undoImport(work: ActorWork, id: string, t: Translate): Promise<{ voided: number }> {
+export async function undoImport(work: ActorWork, id: string): Promise<{ voided: number }> {
   const { db, actor, now } = work;
   const { buildingId } = actor;
   const row = db
@@ -78,6 +78,7 @@ export async function undoImport(work: ActorWork, id: string, t: Translate): Pro
   if (kind === 'roster') throw new Refusal(409, 'imports.errors.roster_stays');
   if (undoneAt !== null) throw new Refusal(409, 'imports.errors.already_undone');
 
+  const t = await buildingTranslator(db, buildingId);
   const { voided, kept } = await voidImported(work, { buildingId, by: actor }, id, t('imports.undoReason'));
   if (kept > 0) throw new Refusal(409, 'imports.errors.has_payments', { values: { count: kept } });
   await db.updateTable('imports').set({ undoneAt: now }).where('id', '=', id).execute();

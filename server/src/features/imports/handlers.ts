@@ -60,5 +60,5 @@ export const handlers: Handler[] = [
     return toPage(await ask(importsPage, { before, limit: limit + 1 }), limit);
   }),
 
-  write(importsApi.undo, (work, { params, t }) => undoImport(work, params.importId, t)),
+  write(importsApi.undo, (work, { params }) => undoImport(work, params.importId)),
 ];

@@ -36,6 +36,13 @@ describe('charges', () => {
   const twins =
     'unit,description,amount,due\n4B,Rent,1500,2027-03-01\n4B,Parking,75,2027-03-01\n4B,Parking,75,2027-03-01';
 
+  test('a file is known again by a manager who reads Spanish', async () => {
+    const file = 'unit,amount,due\n4B,1500,2027-03-01';
+    await run(file);
+    const given = { ...(await draft(manager, file, {})), headers: { 'accept-language': 'es' } };
+    expect(flags(await manager.call(api.preview, given))).toEqual(['imported']);
+  });
+
   test('equal rows are pointed out and both charged, and a second run adds none', async () => {
     expect(flags(await preview(twins))).toEqual([null, 'twin', 'twin']);
     expect(await owed(maya)).toEqual([]);

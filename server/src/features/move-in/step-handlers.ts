@@ -4,6 +4,7 @@ import { overlaps, slotRefusal } from '@resident/domain/core/slots';
 import { moveInApi } from '@resident/domain/features/move-in/contract';
 import { checkSlotCount, mostSteps, plannedSlots } from '@resident/domain/features/move-in/rules';
 import { sql } from 'kysely';
+import { buildingTranslator } from '../../core/building-text';
 import { type ActorWork, type Handler, quickRead } from '../../core/http/handler';
 import { tellCancelled } from './notices';
 import { announceToBuilding, recordFinishes, writeInTurn } from './progress';
@@ -40,9 +41,10 @@ export const stepHandlers: Handler[] = [
     return { id };
   }),
 
-  writeInTurn(moveInApi.addStarterSteps, async (work, { t }) => {
+  writeInTurn(moveInApi.addStarterSteps, async (work) => {
     if ((await work.ask(stepList, {})).length > 0) throw new Refusal(409, 'moveIn.errors.has_steps');
     const { buildingId } = work.actor;
+    const t = await buildingTranslator(work.db, buildingId);
     return changeSteps(work, 'starter_added', buildingId, () =>
       appendSteps(work, buildingId, starterList(t)),
     );

@@ -10,9 +10,9 @@ import { inboxPage, turnedOff, unreadCount } from './queries';
 const position = z.int();
 
 export const handlers: Handler[] = [
-  quickRead(api.list, async ({ ask, query: { cursor, limit } }) => {
+  quickRead(api.list, async ({ ask, query: { cursor, limit }, t: { language } }) => {
     const before = readCursor(cursor, position) ?? Number.MAX_SAFE_INTEGER;
-    return toPage(await ask(inboxPage, { before, rows: limit + 1 }), limit);
+    return toPage(await ask(inboxPage, { before, rows: limit + 1, language }), limit);
   }),
 
   quickRead(api.unread, async ({ ask }) => ({ count: await ask(unreadCount, {}) })),

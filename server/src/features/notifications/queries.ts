@@ -6,26 +6,27 @@ import { iso } from '../../core/database/sql';
 
 // A move-out clears the inbox, but a hand-out that was under way may still add to it.
 const stillTheirs = sql<boolean>`(actor.standing <> 'former' or n."reachesFormer")`;
-const wording = sql`coalesce(n.texts -> (select language from users where id = actor."userId"), n.texts -> 'en')`;
 
-export const inboxPage = statement({ before: 'int8', rows: 'int8' }, (eb, { before, rows }) =>
-  jsonArrayFrom(
-    eb
-      .selectFrom('inbox_entries as e')
-      .innerJoin('notifications as n', 'n.id', 'e.notificationId')
-      .select(['n.id as cursor', 'n.category', 'n.type', 'n.subjectId', 'n.path', 'n.urgent', 'e.read'])
-      .select((entry) => [
-        sql<string>`n.id::text`.as('id'),
-        sql<string>`${wording} ->> 'title'`.as('title'),
-        sql<string>`${wording} ->> 'body'`.as('body'),
-        iso(entry.ref('n.createdAt')).as('createdAt'),
-      ])
-      .whereRef('e.membershipId', '=', 'actor.membershipId')
-      .where('e.notificationId', '<', before)
-      .where(stillTheirs)
-      .orderBy('e.notificationId', 'desc')
-      .limit(rows),
-  ),
+export const inboxPage = statement(
+  { before: 'int8', rows: 'int8', language: 'text' },
+  (eb, { before, rows, language }) =>
+    jsonArrayFrom(
+      eb
+        .selectFrom('inbox_entries as e')
+        .innerJoin('notifications as n', 'n.id', 'e.notificationId')
+        .select(['n.id as cursor', 'n.category', 'n.type', 'n.subjectId', 'n.path', 'n.urgent', 'e.read'])
+        .select((entry) => [
+          sql<string>`n.id::text`.as('id'),
+          sql<string>`coalesce(n.texts -> ${language}, n.texts -> 'en') ->> 'title'`.as('title'),
+          sql<string>`coalesce(n.texts -> ${language}, n.texts -> 'en') ->> 'body'`.as('body'),
+          iso(entry.ref('n.createdAt')).as('createdAt'),
+        ])
+        .whereRef('e.membershipId', '=', 'actor.membershipId')
+        .where('e.notificationId', '<', before)
+        .where(stillTheirs)
+        .orderBy('e.notificationId', 'desc')
+        .limit(rows),
+    ),
 );
 
 export const unreadCount = statement(

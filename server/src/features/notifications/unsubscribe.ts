@@ -20,7 +20,8 @@ function sendPage(reply: FastifyReply, t: Translate, heading: string, rest = '')
     .header(
       'content-security-policy',
       "default-src 'none'; style-src 'unsafe-inline'; frame-ancestors 'none'",
-    ).send(`<!doctype html><meta name="viewport" content="width=device-width"><title>${t('appName')}</title>
+    )
+    .send(`<!doctype html><html lang="${t.language}"><meta name="viewport" content="width=device-width"><title>${t('appName')}</title>
 <style>
   :root { color-scheme: light dark; font: 16px/1.5 system-ui }
   main { max-width: 28rem; margin: 15vh auto; padding: 1rem }

@@ -9,6 +9,7 @@ import { anyOf } from '../../core/database/sql';
 import { sendMail } from '../../core/mail/mailer';
 import type { Work } from '../../core/work';
 import type { Tables } from '../../schema/tables';
+import { knownLanguages } from '../accounts/surface';
 import { getBuilding } from './buildings';
 
 type Joined = Tables & { m: Tables['memberships']; t: Tables['tenancies']; u: Tables['units'] };
@@ -34,23 +35,21 @@ export function openInvites(
 
 type Facts = Record<'building' | 'unit' | 'code' | 'link' | 'date', string>;
 
-/** What an email or a letter says of each invite, in the building's language. */
+/** What an email or a letter says of each invite. `t` speaks the building's language. */
 export async function inviteWording(
   db: Db,
   buildingId: string,
   publicUrl: string,
-): Promise<{ t: Translate; factsOf: (invite: OpenInvite) => Facts }> {
+): Promise<{ t: Translate; factsOf: (invite: OpenInvite, t: Translate) => Facts }> {
   const building = await getBuilding(db, buildingId);
-  const t = translator(building.locale);
-  const { date } = formatsFor(building, t);
   return {
-    t,
-    factsOf: ({ unitLabel, inviteCode, inviteExpiresAt, createdAt }) => ({
+    t: translator(building.locale),
+    factsOf: ({ unitLabel, inviteCode, inviteExpiresAt, createdAt }, t) => ({
       building: building.name,
       unit: unitLabel,
       code: inviteCode ?? '',
       link: inviteLink(publicUrl, inviteCode ?? ''),
-      date: date(dateIn(building.timezone, inviteExpiresAt ?? createdAt)),
+      date: formatsFor(building, t).date(dateIn(building.timezone, inviteExpiresAt ?? createdAt)),
     }),
   };
 }
@@ -67,16 +66,21 @@ export async function renewInvites({ db, now }: Work, ids: string[]): Promise<vo
 /** Emails those of the invites that have an address. Whoever has had one gets a reminder. */
 export async function emailInvites(work: Work, buildingId: string, ids: string[]): Promise<void> {
   const { db, now, services } = work;
-  const { t, factsOf } = await inviteWording(db, buildingId, services.publicUrl);
+  const { t: buildings, factsOf } = await inviteWording(db, buildingId, services.publicUrl);
   const invites = await openInvites(db, buildingId)
     .where('m.id', '=', anyOf(ids))
     .where('m.inviteEmail', 'is not', null)
     .$narrowType<{ inviteEmail: string }>()
     .execute();
+  const known = await knownLanguages(
+    work,
+    invites.map(({ inviteEmail }) => inviteEmail),
+  );
   await work.enqueue(
     sendMail,
     invites.map((invite) => {
-      const facts = factsOf(invite);
+      const t = translator(known.get(invite.inviteEmail) ?? buildings.language);
+      const facts = factsOf(invite, t);
       return {
         to: invite.inviteEmail,
         subject: t(

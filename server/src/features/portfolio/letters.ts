@@ -44,7 +44,7 @@ export async function inviteLetters(
   const letters: Markup[] = [];
   for (const invite of invites) {
     const { inviteName: name, inviteEmail: email } = invite;
-    const facts = factsOf(invite);
+    const facts = factsOf(invite, t);
     letters.push(
       html`<section style="break-after: page; padding-block: 2rem">
         <p>${[name, t('portfolio.unit', { label: facts.unit })].filter(Boolean).join(' · ')}</p>
@@ -60,5 +60,5 @@ export async function inviteLetters(
     // Each code takes milliseconds to make, and other requests must not wait for them all.
     await breathe();
   }
-  return htmlPage(t('portfolio.invites.letters'), html`${letters}`);
+  return htmlPage(t, t('portfolio.invites.letters'), html`${letters}`);
 }

@@ -4,7 +4,7 @@ import { adminApi } from '@resident/domain/features/portfolio/admin-contract';
 import { sql } from 'kysely';
 import { checked, type Handler, write } from '../../core/http/handler';
 import { sendMail } from '../../core/mail/mailer';
-import { ensureUser } from '../accounts/surface';
+import { ensureUser, knownLanguages } from '../accounts/surface';
 import { addAdmin, announceBuildings, isLastAdmin } from './admins';
 import { getBuilding } from './buildings';
 import { dismissStaff } from './staff';
@@ -24,7 +24,7 @@ export const staffHandlers: Handler[] = [
       .executeTakeFirst();
     if (!added) throw new Refusal(409, 'portfolio.errors.already_staff', { field: 'email' });
 
-    const t = translator(building.locale);
+    const t = translator((await knownLanguages(work, [email])).get(email) ?? building.locale);
     const values = { building: building.name, role: t(`roles.${role}`), link: work.services.publicUrl };
     await work.enqueue(sendMail, {
       to: email,
@@ -66,11 +66,12 @@ export const staffHandlers: Handler[] = [
       .execute(),
   })),
 
-  write(adminApi.addAdmin, async (work, { body: { email }, t }) => {
+  write(adminApi.addAdmin, async (work, { body: { email }, t: callers }) => {
     const known = work.db.selectFrom('users').select('id').where('email', '=', email).where(isAdmin);
     if (await known.executeTakeFirst())
       throw new Refusal(409, 'portfolio.errors.already_admin', { field: 'email' });
     await addAdmin(work, email, work.actor);
+    const t = translator((await knownLanguages(work, [email])).get(email) ?? callers.language);
     await work.enqueue(sendMail, {
       to: email,
       subject: t('portfolio.mail.adminSubject'),

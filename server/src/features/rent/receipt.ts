@@ -1,4 +1,4 @@
-import { formatsFor } from '@resident/domain/core/format';
+import { formatsFor, localeFor } from '@resident/domain/core/format';
 import { formatMoney } from '@resident/domain/core/money';
 import { found } from '@resident/domain/core/refusal';
 import type { Translate } from '@resident/domain/core/text';
@@ -41,7 +41,7 @@ export async function receipt(ask: Ask, t: Translate, entryId: string): Promise<
   const { date } = formatsFor(paid, t);
   const facts: [string, string | null][] = [
     [t('rent.column.description'), paid.description],
-    [t('rent.column.period'), periodName(paid.period, paid.locale)],
+    [t('rent.column.period'), periodName(paid.period, localeFor(paid, t))],
     [t('rent.column.unit'), paid.unitLabel],
     [t('rent.column.payer'), paid.payerName],
     [t('rent.column.note'), paid.note],
@@ -62,6 +62,7 @@ export async function receipt(ask: Ask, t: Translate, entryId: string): Promise<
   const place = [paid.name, paid.address].filter(Boolean).join(' · ');
   return {
     bytes: htmlPage(
+      t,
       title,
       html`<h1>${title}</h1>
         <p>${place}</p>

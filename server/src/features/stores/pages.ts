@@ -33,8 +33,10 @@ export function mountPages(app: FastifyInstance, { db }: Services): void {
         .status(page ? 200 : 404)
         .type('text/html; charset=utf-8')
         .header('cache-control', 'no-cache')
+        .header('vary', 'accept-language')
         .send(
           htmlPage(
+            t,
             `${title} · ${t('appName')}`,
             html`<h1>${title}</h1>
               ${content}`,

@@ -65,6 +65,11 @@ export const accounts: FeatureScenes = {
         withCode(stage, { to: 'deleteAccount', email: (await addPerson(stage.world)).email }),
     }),
     scene(api.me, { allowed: signedIn }),
+    scene(api.chooseLanguage, {
+      allowed: signedIn,
+      hints: ['resident'],
+      prepare: () => ({ body: { language: 'en' as const } }),
+    }),
     scene(api.saveProfile, {
       allowed: signedIn,
       hints: ['resident', ...staff],

@@ -5,7 +5,7 @@ import { amenitiesApi, type Amenity } from '@resident/domain/features/amenities/
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
-import { useFormats, useMembership, useNow } from '../../../core/membership';
+import { useFormats, useLocale, useMembership, useNow } from '../../../core/membership';
 import { useRead } from '../../../core/reads';
 import { Button } from '../../../ui/Button';
 import { Card } from '../../../ui/Card';
@@ -27,7 +27,8 @@ interface Props {
 
 export function DayView({ amenities, date: asked, onDate }: Props): ReactNode {
   const navigation = useNavigation();
-  const { locale, timezone } = useMembership().building;
+  const { timezone } = useMembership().building;
+  const locale = useLocale();
   const formats = useFormats();
   const today = dateIn(timezone, useNow());
   const date = calendarDate.safeParse(asked).data ?? today;

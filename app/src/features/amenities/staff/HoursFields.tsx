@@ -1,7 +1,7 @@
 import type { AmenitySettings } from '@resident/domain/features/amenities/contract';
 import { type Hours, weekdays } from '@resident/domain/features/amenities/hours';
 import type { ReactNode } from 'react';
-import { useMembership } from '../../../core/membership';
+import { useLocale } from '../../../core/membership';
 import type { Form } from '../../../core/useForm';
 import { Card } from '../../../ui/Card';
 import { FieldNote } from '../../../ui/FieldNote';
@@ -16,7 +16,7 @@ import { weekdayName } from '../describe';
 type Day = AmenitySettings['weekdayHours'][number];
 
 function DayFields({ hours, onChange }: { hours: Day; onChange: (hours: Day) => void }): ReactNode {
-  const day = weekdayName(useMembership().building.locale, hours.weekday);
+  const day = weekdayName(useLocale(), hours.weekday);
   const time = (name: keyof Hours, label: string): ReactNode => (
     <Stack grow>
       <TimeField

@@ -7,7 +7,7 @@ import type { ReactNode } from 'react';
 import { ScrollView } from 'react-native';
 import { DownloadButton } from '../../../core/files/DownloadButton';
 import { FormButton } from '../../../core/FormButton';
-import { useMembership } from '../../../core/membership';
+import { useLocale } from '../../../core/membership';
 import { type ScreenProps, useOpenPath } from '../../../core/navigation';
 import { useRead } from '../../../core/reads';
 import { Button } from '../../../ui/Button';
@@ -28,7 +28,7 @@ import { Arrears, Charges, Households } from './lists';
 const views = ['ledgers', 'arrears', 'open', 'overpaid'] as const;
 
 function ExportButton({ period }: { period: string }): ReactNode {
-  const month = periodName(period, useMembership().building.locale);
+  const month = periodName(period, useLocale());
   const today = useToday();
   return (
     <FormButton label={t('rent.books.export')}>

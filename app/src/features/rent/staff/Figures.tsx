@@ -5,7 +5,7 @@ import { periodName } from '@resident/domain/features/rent/wording';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
-import { useMembership } from '../../../core/membership';
+import { useLocale } from '../../../core/membership';
 import { Card } from '../../../ui/Card';
 import { IconButton } from '../../../ui/IconButton';
 import { Stack } from '../../../ui/Stack';
@@ -43,7 +43,7 @@ function Figure({
 }
 
 export function Figures({ period, figures, onPeriod }: Props): ReactNode {
-  const { locale } = useMembership().building;
+  const locale = useLocale();
   const money = useMoney();
   const { split } = useLayout();
   const month = figures && {

@@ -1,0 +1,6 @@
+export const deviceLocales: readonly string[] = navigator.languages;
+
+/** Tells screen readers how to pronounce the page. */
+export function declareLanguage(language: string): void {
+  document.documentElement.lang = language;
+}

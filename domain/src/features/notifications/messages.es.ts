@@ -1,0 +1,52 @@
+import type { notificationsMessages } from './messages';
+
+export const notificationsSpanish: typeof notificationsMessages = {
+  title: 'Notificaciones',
+  bellUnread_one: 'Notificaciones, {{count}} sin leer',
+  bellUnread_other: 'Notificaciones, {{count}} sin leer',
+  empty: 'Aún no hay nada',
+  emptyHint: 'Cuando algo necesite tu atención, aparecerá aquí.',
+  new: 'Nueva',
+  urgent: 'Urgente',
+  markAllRead: 'Marcar todo como leído',
+  categories: {
+    updates: 'Avisos del edificio',
+    requests: 'Solicitudes de reparación',
+    moveIn: 'Mudanza',
+    packages: 'Paquetes',
+    bookings: 'Reservas',
+    rent: 'Alquiler',
+    community: 'Comunidad',
+    office: 'Mensajes con la oficina',
+  },
+  channels: { push: 'Push', email: 'Correo' },
+  settings: {
+    title: 'Configurar notificaciones',
+    summary: 'Elige qué recibes por push y por correo',
+    hint: 'El correo solo se envía si el push está desactivado o no te llega. Los avisos urgentes siempre van por ambos medios, y todo aparece en la app.',
+    offline: 'Podrás cambiar esto cuando vuelvas a conectarte.',
+    nothing: 'Únete a una residencia para elegir qué notificaciones recibes.',
+  },
+  device: {
+    invitation: 'Entérate al momento de paquetes, reparaciones y avisos.',
+    off: 'Las notificaciones están desactivadas en este dispositivo.',
+    turnOn: 'Activar',
+    openSettings: 'Abrir configuración',
+    failed: 'No se pudieron activar las notificaciones. Inténtalo más tarde.',
+  },
+  androidChannels: { ordinary: 'General', urgent: 'Avisos urgentes' },
+  mail: {
+    subject: '{{building}}: {{title}}',
+    open: 'Ábrelo en {{app}}: {{url}}',
+    unsubscribe: 'Para dejar de recibir correos de la categoría “{{category}}”: {{url}}',
+    urgent: 'Es urgente, así que se envió sin importar tu configuración de notificaciones.',
+  },
+  unsubscribe: {
+    question: '¿Dejar de recibir correos de la categoría “{{category}}”?',
+    button: 'Dejar de recibirlos',
+    done: 'Ya no recibirás correos de la categoría “{{category}}”.',
+    hint: 'Los avisos urgentes se siguen enviando. Puedes cambiar esto cuando quieras en tu perfil.',
+    broken: 'Este enlace está incompleto.',
+  },
+  errors: { device: 'Este dispositivo no se puede registrar para recibir notificaciones.' },
+};

@@ -1,0 +1,17 @@
+import type { operationsMessages } from './messages';
+
+export const operationsSpanish: typeof operationsMessages = {
+  title: 'Envíos y tareas fallidos',
+  refresh: 'Actualizar',
+  empty: 'Nada ha fallado',
+  emptyHint:
+    'Los correos, las notificaciones push, los eventos de pago y las tareas programadas aparecen aquí si falla un intento.',
+  retrying_one: '1 se está reintentando',
+  retrying_other: '{{count}} se están reintentando',
+  givenUp_one: '1 agotó sus intentos',
+  givenUp_other: '{{count}} agotaron sus intentos',
+  since: 'Lo más antiguo es de {{ago}}',
+  retry: 'Reintentar ahora',
+  retried_one: '1 se está intentando de nuevo',
+  retried_other: '{{count}} se están intentando de nuevo',
+};
