@@ -16,7 +16,14 @@ const servedByServer = ['api', 'local', 'unsubscribe', 'healthz', '\\.well-known
 export default defineConfig(({ mode }) => ({
   root: import.meta.dirname,
   define: { __DEV__: mode === 'development', global: 'globalThis' },
-  resolve: { alias: { 'react-native': 'react-native-web' }, extensions },
+  resolve: {
+    alias: {
+      'react-native': 'react-native-web',
+      // The same icons as plain SVG elements, which spares every page react-native-svg.
+      'lucide-react-native/icons': 'lucide-react/dist/esm/icons',
+    },
+    extensions,
+  },
   optimizeDeps: { rolldownOptions: { resolve: { extensions }, moduleTypes } },
   build: {
     outDir: '../../dist/web',

@@ -1,6 +1,6 @@
 import type { UseInfiniteQueryResult } from '@tanstack/react-query';
 import { type ComponentProps, type ReactElement, type ReactNode, useState } from 'react';
-import { ActivityIndicator, FlatList, StyleSheet, View } from 'react-native';
+import { ActivityIndicator, FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Notice } from '../ui/Notice';
 import { t } from '../ui/translate';
 import { radius, space, useColors } from '../ui/theme';
@@ -14,6 +14,8 @@ interface Props<Item> {
   header?: ReactElement;
 }
 
+const typicalRowHeight = 100;
+
 /** One card of rows that loads more as it is scrolled. It needs a screen that does not scroll itself. */
 export function PagedList<Item extends { id: string }>({
   query,
@@ -22,6 +24,7 @@ export function PagedList<Item extends { id: string }>({
   header,
 }: Props<Item>): ReactNode {
   const colors = useColors();
+  const { height } = useWindowDimensions();
   const [pulled, setPulled] = useState(false);
   const line = { borderColor: colors.line };
 
@@ -46,7 +49,9 @@ export function PagedList<Item extends { id: string }>({
                 <ActivityIndicator aria-label={t('common.loading')} style={styles.more} />
               ) : undefined
             }
-            initialNumToRender={20}
+            // A screenful is painted first, and the rest follows.
+            initialNumToRender={Math.ceil(height / typicalRowHeight)}
+            windowSize={7}
             keyboardShouldPersistTaps="handled"
             onEndReached={() => {
               if (query.hasNextPage && !query.isError) void query.fetchNextPage({ cancelRefetch: false });

@@ -1,14 +1,16 @@
-import { lazy } from 'react';
+import { deferred } from '../../core/deferred';
 import { screen } from '../../core/sections';
+import { Loading } from '../../ui/Loading';
 
-// Lazy, because the shell loads this file first.
+// Deferred, because the shell loads this file first.
 export const conversationScreen = screen(
   'Conversation',
   ':conversationId',
   () => import('./chat/ConversationScreen'),
 );
-export const ConversationPane = lazy(async () => ({
-  default: (await import('./chat/ConversationPane')).ConversationPane,
-}));
-export const PrivateRow = lazy(async () => ({ default: (await import('./PrivateRow')).PrivateRow }));
-export const BlockedPeople = lazy(async () => ({ default: (await import('./BlockedPeople')).BlockedPeople }));
+export const ConversationPane = deferred(
+  async () => (await import('./chat/ConversationPane')).ConversationPane,
+  <Loading />,
+);
+export const PrivateRow = deferred(async () => (await import('./PrivateRow')).PrivateRow);
+export const BlockedPeople = deferred(async () => (await import('./BlockedPeople')).BlockedPeople);

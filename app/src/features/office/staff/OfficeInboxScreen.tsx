@@ -2,7 +2,7 @@ import { inboxFilters, officeApi } from '@resident/domain/features/office/contra
 import Clock from 'lucide-react-native/icons/clock';
 import Inbox from 'lucide-react-native/icons/inbox';
 import Plus from 'lucide-react-native/icons/plus';
-import { type ReactNode, Suspense, useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import type { ScreenProps } from '../../../core/navigation';
 import { useOnline } from '../../../core/online';
 import { PagedList } from '../../../core/PagedList';
@@ -12,7 +12,6 @@ import { Button } from '../../../ui/Button';
 import { Card } from '../../../ui/Card';
 import { Filters } from '../../../ui/Filters';
 import { IconButton } from '../../../ui/IconButton';
-import { Loading } from '../../../ui/Loading';
 import { Notice } from '../../../ui/Notice';
 import { Screen } from '../../../ui/Screen';
 import { Sheet } from '../../../ui/Sheet';
@@ -43,31 +42,27 @@ export function OfficeInboxScreen({ route, navigation }: ScreenProps<'OfficeInbo
     onPress: () => navigation.navigate('OfficeContacts'),
   };
   const list = (
-    <Suspense fallback={<Loading />}>
-      <PagedList
-        query={useList(officeApi.list, { query: { filter } })}
-        empty={{ icon: Inbox, title: t(`office.empty.${filter}`), hint: t('office.emptyHint') }}
-        renderItem={(conversation) => (
-          <PrivateRow
-            conversation={conversation}
-            place={conversation.unitLabel}
-            badge={conversation.waiting && <Badge tone="warning" label={t('office.filter.waiting')} />}
-            selected={split && conversation.id === chosenId}
-            onPress={() => open(conversation.id)}
-          />
-        )}
-      />
-    </Suspense>
+    <PagedList
+      query={useList(officeApi.list, { query: { filter } })}
+      empty={{ icon: Inbox, title: t(`office.empty.${filter}`), hint: t('office.emptyHint') }}
+      renderItem={(conversation) => (
+        <PrivateRow
+          conversation={conversation}
+          place={conversation.unitLabel}
+          badge={conversation.waiting && <Badge tone="warning" label={t('office.filter.waiting')} />}
+          selected={split && conversation.id === chosenId}
+          onPress={() => open(conversation.id)}
+        />
+      )}
+    />
   );
   const detail = (
     <Card style={{ flex: 1, marginBottom: space.lg, paddingTop: space.sm, paddingBottom: 0 }}>
-      <Suspense fallback={<Loading />}>
-        {chosenId === undefined ? (
-          <Notice icon={Inbox} title={t('office.select')} />
-        ) : (
-          <ConversationPane conversationId={chosenId} />
-        )}
-      </Suspense>
+      {chosenId === undefined ? (
+        <Notice icon={Inbox} title={t('office.select')} />
+      ) : (
+        <ConversationPane conversationId={chosenId} />
+      )}
     </Card>
   );
 
