@@ -30,7 +30,7 @@ export function send(socket: WebSocket, frame: ServerFrame | Buffer): void {
     socket.send(Buffer.isBuffer(frame) ? frame : JSON.stringify(frame), { binary: false });
 }
 
-const crowd = { above: 20, msEach: 10, longestMs: 30_000 };
+const crowd = { above: 20, msEach: 10, longestMs: 30_000, restMs: 1000 };
 
 /** A hint to a crowd is spread over time, or every phone in the building would refetch at once. */
 function paced(frame: ServerFrame, listeners: number): ServerFrame {
@@ -42,6 +42,8 @@ function paced(frame: ServerFrame, listeners: number): ServerFrame {
 export class Hub {
   readonly #clients = new Set<Client>();
   readonly #rooms = new Map<string, Set<Subscription>>();
+  /** Hints that a crowd has just had, and whether each has come again since. */
+  readonly #resting = new Map<string, boolean>();
 
   add(socket: WebSocket, caller: Caller): Client {
     const client = { ...caller, socket, subscriptions: new Set<Subscription>() };
@@ -85,10 +87,26 @@ export class Hub {
       this.#revoke(event.revoke);
       return;
     }
+    const key = event.frame.type === 'hint' ? JSON.stringify(event) : undefined;
+    if (key !== undefined && this.#resting.has(key)) {
+      this.#resting.set(key, true);
+      return;
+    }
     const members = event.rooms.flatMap((room) => [...(this.#rooms.get(room) ?? [])]);
     const sockets = new Set(members.map(({ client }) => client.socket));
     const bytes = Buffer.from(JSON.stringify(paced(event.frame, sockets.size)));
     for (const socket of sockets) send(socket, bytes);
+    if (key !== undefined && sockets.size > crowd.above) this.#rest(key, event);
+  }
+
+  /** A busy thread would otherwise write to every socket in the building for each message. */
+  #rest(key: string, hint: LiveEvent): void {
+    this.#resting.set(key, false);
+    setTimeout(() => {
+      const again = this.#resting.get(key);
+      this.#resting.delete(key);
+      if (again) this.deliver(hint);
+    }, crowd.restMs).unref();
   }
 
   /** Revocations may have been missed too, so every client must be admitted afresh. */
