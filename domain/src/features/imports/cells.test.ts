@@ -126,6 +126,7 @@ test('within 60 days of a turnover, only a name says whose a charge is', () => {
   const stay = (name: string, startsOn: string, movedOutOn: string | null) => ({
     id: name,
     startsOn,
+    lastDay: movedOutOn,
     movedOutOn,
     people: [{ name, email: null, left: movedOutOn !== null }],
   });

@@ -6,7 +6,7 @@ import { chargeColumns } from './charge-columns';
 import type { ChargeRow } from './contract';
 import { dateReader } from './dates';
 import { awaitingAnswer, Unreadable } from './findings';
-import { describeHousehold, payerOf } from './households';
+import { describeHousehold, householdsNamed, payerOf } from './households';
 import { type DataRow, dataRows, type Portfolio } from './records';
 import { quoted } from './sheet';
 import { hasColumns, type Reading, type Table } from './table';
@@ -92,6 +92,14 @@ export function readCharges(table: Table, portfolio: Portfolio, reading: Reading
     return charged.map((charge) => ({ line, unit: unit.label, ...charge, period, dueDate, flag, tenancyId }));
   }
 
+  /** Someone who has left or has yet to come is charged only if they are known by name. */
+  function isOwed(row: DataRow): boolean {
+    const { status, unit } = row;
+    if (status !== 'past' && status !== 'future') return status === undefined;
+    const households = unit instanceof Unreadable ? undefined : unit?.households;
+    return householdsNamed(households ?? [], table.text(row, 'name')).length > 0;
+  }
+
   // Some reports give a unit's further charges, by kind, on the rows straight under it.
   const continues = (row: DataRow, above: DataRow | undefined): boolean =>
     above?.line === row.line - 1 &&
@@ -110,8 +118,12 @@ export function readCharges(table: Table, portfolio: Portfolio, reading: Reading
       });
     const next = rows[index + 1];
     const onlyNamesUnit = next && continues(next, row) && table.cell(row, 'amount') === '';
-    if (lead.vacant) findings.skip(row.line, 'vacant', { unit: quoted(label) });
-    if (lead.vacant || (onlyNamesUnit && row === lead && columns.length === 1)) return [];
+    if (!isOwed(lead)) {
+      if (lead.status === 'vacant') findings.skip(row.line, 'vacant', { unit: quoted(label) });
+      else findings.skip(row.line, 'status', { status: quoted(table.cell(lead, 'status')) });
+      return [];
+    }
+    if (onlyNamesUnit && row === lead && columns.length === 1) return [];
 
     const planned = unit instanceof Unreadable ? unit : plan(row, lead, unit);
     if (!(planned instanceof Unreadable)) return planned;

@@ -14,33 +14,39 @@ function mentions(written: string, name: string | null): boolean {
   return within(ours, theirs) || within(theirs, ours);
 }
 
+export function householdsNamed(households: Household[], name: string): Household[] {
+  if (name === '') return [];
+  return households.filter(({ people }) =>
+    people.some((person) => mentions(name, person.name) || mentions(name, person.listedAs ?? null)),
+  );
+}
+
 /**
  * Whose a charge is. Near a turnover the unit alone does not say, so the name must: without one that fits
- * a single household, there is no `payer` and a person chooses among the `candidates`.
+ * a single household, there is no `payer` and a person chooses among the `candidates`. They also choose when
+ * the name is that of a household which is long gone or far off.
  */
 export function payerOf(
   households: Household[],
   dueDate: string,
   name: string,
 ): { payer: Household | undefined; candidates: Household[]; turnover: boolean } {
+  const holds = ({ startsOn, lastDay, movedOutOn }: Household): boolean =>
+    startsOn <= dueDate && dueDate <= (lastDay ?? movedOutOn ?? dueDate);
+  if (households.length === 1 && households.every(holds))
+    return { payer: households[0], candidates: households, turnover: false };
+
   const [from, to] = [addDays(dueDate, -turnoverDays), addDays(dueDate, turnoverDays)];
-  const candidates = households.filter(
+  const near = households.filter(
     ({ startsOn, movedOutOn }) =>
       startsOn <= to && (movedOutOn === null || (movedOutOn >= from && movedOutOn >= startsOn)),
   );
-  const [only] = candidates;
-  if (
-    only &&
-    candidates.length === 1 &&
-    only.startsOn <= dueDate &&
-    dueDate <= (only.movedOutOn ?? dueDate)
-  ) {
-    return { payer: only, candidates, turnover: false };
-  }
-  const named = candidates.filter(({ people }) =>
-    people.some((person) => mentions(name, person.name) || mentions(name, person.listedAs ?? null)),
-  );
-  return { payer: named.length === 1 ? named[0] : undefined, candidates, turnover: true };
+  const named = householdsNamed(households, name);
+  const namedNear = named.filter((each) => near.includes(each));
+  if (named.length > 0 && namedNear.length === 0)
+    return { payer: undefined, candidates: [...named, ...near], turnover: true };
+  if (near.length === 1 && near.every(holds)) return { payer: near[0], candidates: near, turnover: false };
+  return { payer: namedNear.length === 1 ? namedNear[0] : undefined, candidates: near, turnover: true };
 }
 
 export function describeHousehold(

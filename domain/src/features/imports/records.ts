@@ -1,6 +1,7 @@
 import { looksLikeAmount } from './amounts';
 import { Unreadable } from './findings';
 import { fold, quoted, type SheetRow } from './sheet';
+import { type RowStatus, statusOf } from './statuses';
 import type { Reading, Table } from './table';
 import type { FindUnit, KnownUnit } from './units';
 
@@ -12,12 +13,12 @@ export interface Portfolio {
 
 export interface DataRow extends SheetRow {
   unit: ReturnType<FindUnit>;
-  vacant: boolean;
+  status: RowStatus | undefined;
 }
 
 const total =
   /^((grand|sub) ?)?(totals?|totaux|totales|sum|summe|gesamt)\b|\btotals?$|^\d+ (units|residents|rows)$/;
-const vacant = /^(vacant|vacancy|empty|unoccupied)\b/;
+const bareTotal = /^(grand |sub ?|unit |resident |tenant )?totals?$/;
 
 /** A title or note has text in one place alone, and no more like a label than "Floor 2" is. */
 function isHeading(table: Table, row: SheetRow): boolean {
@@ -56,6 +57,8 @@ export function dataRows(
   let inSummary = false;
   const unitHeading = fold(table.cell(table.header, 'unit'));
 
+  let unitAbove: DataRow['unit'];
+
   return table.body.flatMap((row) => {
     const { line, cells } = row;
     const label = table.cell(row, 'unit');
@@ -64,6 +67,11 @@ export function dataRows(
       findings.skip(...reason);
       return [];
     };
+
+    // A unit's subtotal may repeat its label, and would be charged on top of its parts.
+    const addsUp = label === '' || (unit !== undefined && unit === unitAbove);
+    if (addsUp && cells.some((cell) => bareTotal.test(fold(cell)))) return skip(line, 'total');
+    unitAbove = unit ?? unitAbove;
 
     if (unit) inSummary = false;
     else {
@@ -84,7 +92,8 @@ export function dataRows(
       findings.report(line, new Unreadable('spilled', { cell: quoted(cells.at(-1) ?? '') }));
       return [];
     }
-    const isVacant = (['name', 'status'] as const).some((field) => vacant.test(fold(table.cell(row, field))));
-    return [{ ...row, unit, vacant: isVacant }];
+    const status =
+      statusOf(table.cell(row, 'name')) === 'vacant' ? 'vacant' : statusOf(table.cell(row, 'status'));
+    return [{ ...row, unit, status }];
   });
 }

@@ -36,6 +36,8 @@ function isSame(one: Omit<Person, 'left'>, other: Pick<Person, 'name' | 'email'>
 
 /** Roommates may each repeat the household's dates and rent, but must agree on them. */
 function termsOf(people: Entry[], unit: string): Terms | Unreadable {
+  if (new Set(people.map(({ isFuture }) => isFuture)).size > 1)
+    return new Unreadable('datesDiffer', { unit });
   const terms: Terms = { startsOn: null, leaseEndsOn: null, rentCents: null };
   for (const term of ['startsOn', 'leaseEndsOn', 'rentCents'] as const) {
     const [value = null, other] = new Set(people.map((person) => person[term]).filter(Boolean));

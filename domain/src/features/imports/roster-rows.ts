@@ -22,6 +22,8 @@ export interface Entry {
   startsOn: string | null;
   leaseEndsOn: string | null;
   rentCents: number | null;
+  /** The file says that they have yet to move in. */
+  isFuture: boolean;
 }
 
 type Read<Value> = (cell: Cell, line: number) => Value | Unreadable;
@@ -50,7 +52,7 @@ function isComplete<Parts extends object>(
 }
 
 export function readEntries(table: Table, portfolio: Portfolio, reading: Reading): Entry[] {
-  const { options, findings, building } = reading;
+  const { options, findings, building, today } = reading;
   const isUnitList = table.headings.length === table.columns.size;
   if (!hasColumns(table, reading, [['unit'], isUnitList ? ['unit'] : ['name', 'lastName', 'email']]))
     return [];
@@ -83,7 +85,12 @@ export function readEntries(table: Table, portfolio: Portfolio, reading: Reading
   }
 
   return rows.flatMap((row) => {
-    const { line, unit, vacant } = row;
+    const { line, unit, status } = row;
+    const vacant = status === 'vacant';
+    if (status === 'past' || status === 'inactive') {
+      findings.skip(line, 'status', { status: quoted(table.cell(row, 'status')) });
+      return [];
+    }
     const read = <Value>(field: Field, reader: Read<Value>): Value | Unreadable | null => {
       const cell = table.cell(row, field);
       const isBlank = /^(n\/a|none|[-–—])?$/i.test(String(cell));
@@ -101,13 +108,21 @@ export function readEntries(table: Table, portfolio: Portfolio, reading: Reading
       leaseEndsOn: read('leaseEndsOn', (cell) =>
         /^(mtm|m2m|month to month)$/.test(fold(cell)) ? null : dates.date(cell, line),
       ),
+      movesOutOn: read('movesOutOn', dates.date),
       rentCents: read('rent', readRent),
     };
     if (!isComplete(parts)) {
       for (const part of Object.values(parts)) if (part instanceof Unreadable) findings.report(line, part);
       return [];
     }
+    const { movesOutOn, ...entry } = parts;
+    if (movesOutOn !== null && movesOutOn < today) {
+      findings.skip(line, 'left', { unit: entry.label });
+      return [];
+    }
     const known = unit instanceof Unreadable ? undefined : unit;
-    return [{ ...parts, line, known, floor: parts.floor ?? floorOf(parts.label) }];
+    return [
+      { ...entry, line, known, floor: entry.floor ?? floorOf(entry.label), isFuture: status === 'future' },
+    ];
   });
 }

@@ -14,6 +14,8 @@ export interface Person {
 export interface Household {
   id: string;
   startsOn: string;
+  /** Set once a move-out is planned. */
+  lastDay: string | null;
   movedOutOn: string | null;
   people: Person[];
 }

@@ -86,6 +86,25 @@ test('every line that is not a charge is listed with its reason', async () => {
   ]);
 });
 
+test("a unit's subtotal is no charge, whichever column says so", async () => {
+  const file = 'Amount,Charge,Unit\n1500,Rent,4B\n75,Parking,4B\n1575,Total,4B\n900,Total,5A\n2475,Total,';
+  expect(brief(await preview(file, { due }))).toEqual([
+    '4B Rent 150000',
+    '4B Parking 7500',
+    '5A Total 90000',
+  ]);
+});
+
+test('what is paid or void, and the rent of applicants and strangers who left or are to come, is not charged', async () => {
+  const rows = ['Past due', 'Paid', 'Void', 'Applicant', 'Past', 'Future'].map(
+    (status, n) => `4B,Stranger,${status},${n + 1}`,
+  );
+  const seen = await preview(['Unit,Tenant,Status,Rent', ...rows].join('\n'), { due });
+  expect(brief(seen)).toEqual(['4B Rent 100']);
+  expect(seen.skipped).toHaveLength(5);
+  expect(seen.skipped[0]).toEqual({ line: 3, reason: 'Its status is “Paid”' });
+});
+
 test('a column for each kind of charge gives each, and an unknown one is asked about', async () => {
   const file =
     'Unit,Type,Market Rent,Rent,Parking,Gym,Deposit,Total\n4B,1BR,1600,1500,75,20,1500,1595\n5A,2BR,1200,1000,,,1000,1000';

@@ -119,6 +119,18 @@ describe('charges', () => {
     expect([await owed(maya), await owed(next)]).toEqual([[4000, 12000], [160000]]);
   });
 
+  test('a bill in the name of someone long gone, or for after a planned move-out, is asked about', async () => {
+    await building.resident('4B', { name: 'Sam Reyes', startsOn: '2027-02-21' });
+    await manager.call(portfolioApi.endTenancy, { params: { tenancyId: maya.tenancyId } });
+    const { tenancyId } = await building.resident('5A');
+    await manager.call(portfolioApi.setMoveOut, { params: { tenancyId }, body: { lastDay: '2027-06-30' } });
+    const { rows, questions } = await preview(
+      'unit,name,status,amount,due\n4B,Maya Chen,Past,120,2027-08-01\n4B,,,1600,2027-08-01\n5A,,,900,2027-08-01',
+    );
+    expect(rows).toMatchObject([{ line: 3 }]);
+    expect(questions).toMatchObject([{ line: 2, choices: [{ value: maya.tenancyId }, {}] }, { line: 4 }]);
+  });
+
   test('answers and columns are remembered for the building, until a file shows otherwise', async () => {
     const columns = [{ field: 'amount', column: 'Betaling' }];
     await run('unit,Betaling,due\n4B,1500,01/03/2027', { ...answering('dates', 'dmy'), columns });
@@ -202,6 +214,15 @@ describe('a roster', () => {
     expect(tenancies.find(({ phase }) => phase === 'upcoming').invites).toMatchObject([
       { name: 'Sam Reyes' },
     ]);
+  });
+
+  test('invites nobody whom the file calls gone or an applicant, and keeps the next household apart', async () => {
+    const headings = 'Unit,Name,Status,Move-out';
+    const file = `${headings}\n9A,Al,Past,\n9A,Bo,,2027-01-31\n9A,Cy,Applicant,\n9A,Di,Notice,2027-05-31`;
+    expect((await preview(file, { kind })).rows).toMatchObject([{ name: 'Di' }]);
+    expect((await refused(`${file}\n9A,Ed,Future,`, { kind })).message).toMatch(
+      'one household of a unit at a time',
+    );
   });
 
   test('does not let back in someone who has left', async () => {

@@ -62,7 +62,7 @@ export async function getPortfolio(db: Db, buildingId: string, lock: boolean): P
     .execute();
   const tenancies = await db
     .selectFrom('tenancies')
-    .select(['id', 'unitId', 'startsOn', 'movedOutOn'])
+    .select(['id', 'unitId', 'startsOn', 'lastDay', 'movedOutOn'])
     .where('unitId', 'in', db.selectFrom('units').select('id').where('buildingId', '=', buildingId))
     .orderBy('startsOn')
     .$if(lock, (query) => query.forShare())

@@ -1,4 +1,5 @@
 import { DAY } from '@resident/domain/core/calendar';
+import { accountsApi } from '@resident/domain/features/accounts/contract';
 import { adminApi } from '@resident/domain/features/portfolio/admin-contract';
 import { portfolioApi } from '@resident/domain/features/portfolio/contract';
 import { rentApi as api } from '@resident/domain/features/rent/contract';
@@ -191,6 +192,24 @@ describe('The nightly job', () => {
     expect(await early.issued()).toEqual(['2027-01-01 7500 overdue', '2027-02-01 7500 void']);
     expect((await late.issued()).slice(1)).toEqual(['2027-02-01 7500 overdue', '2027-03-01 7500 overdue']);
   });
+});
+
+test("one's download has the household's charges and payments, also after a move-out, and nobody else's", async () => {
+  const bill = await addBill(world);
+  const { building, manager, resident, params, household } = bill;
+  const [removed, neighbour] = [await building.roommate(resident), await building.resident('5A')];
+  await charge({ ...bill, resident: neighbour }, '2027-02-01', 999);
+  await manager.call(api.record, { params, body: cheque });
+  await manager.call(portfolioApi.removeMember, { params: { memberId: removed.membershipId } });
+  await manager.call(portfolioApi.endTenancy, { params: household });
+  const download = async (person) => (await person.send(accountsApi.downloadData)).json();
+
+  expect(await download(resident)).toMatchObject({
+    charges: [{ description: 'Rent', amountCents: 150_000, openCents: 100_000, currency: 'USD' }],
+    payments: [{ ...params, method: 'cheque', amountCents: 50_000, payerName: 'Maya Chen' }],
+  });
+  for (const person of [removed, manager, await building.resident('4B')])
+    expect(await download(person)).toMatchObject({ charges: [], payments: [] });
 });
 
 test("arrears by age, the month's collection and the exports agree", async () => {

@@ -1,0 +1,17 @@
+import { type Cell, fold } from './sheet';
+
+/** What a row's status says of it. `inactive` is about nobody who lives here, or a charge that is not owed. */
+export type RowStatus = 'vacant' | 'past' | 'future' | 'inactive';
+
+// Whole statuses only: "Past due" and "Partly paid" are still owed.
+const patterns: [RowStatus, RegExp][] = [
+  ['vacant', /^(vacant|vacancy|empty|unoccupied)\b/],
+  ['past', /^(past|former|previous|moved out|vacated|evicted|ended|terminated)( (resident|tenant|lease))?$/],
+  ['future', /^(future|upcoming|incoming)( (resident|tenant|lease))?$/],
+  ['inactive', /^(applicant|prospect|waitlist|denied|inactive|cancell?ed|void|voided|paid|paid in full)$/],
+];
+
+export function statusOf(cell: Cell): RowStatus | undefined {
+  const words = fold(cell);
+  return patterns.find(([, pattern]) => pattern.test(words))?.[0];
+}
