@@ -6,7 +6,7 @@ import { lifetimes } from '@resident/domain/features/accounts/rules';
 import { goOffline, keptOnDevice, savedOnDevice } from './support/device';
 import { test } from './support/fixtures';
 import { reportRepair } from './support/requests';
-import { button, field, goTo, signIn, signOut, text } from './support/steps';
+import { button, field, goTo, openProfile, signIn, signOut, text } from './support/steps';
 
 async function openSecondTab(first: Page): Promise<Page> {
   const second = await first.context().newPage();
@@ -85,6 +85,23 @@ test('signing out leaves nothing for the next person @installed', async ({ world
   await expect(text(page, 'The sink drains slowly')).toBeVisible();
   expect(await page.content()).not.toMatch(traces);
   expect(await keptOnDevice(page)).not.toMatch(traces);
+});
+
+test('a sign-out while offline reaches the server later, also after a reload @desk', async ({
+  building,
+  openAs,
+}) => {
+  const page = await openAs(await building.resident('4B'));
+  await openProfile(page);
+  await expect(button(page, 'Sign out')).toBeVisible();
+  await page.route('**/api/v1/auth/**', (route) => route.abort());
+  await button(page, 'Sign out').click();
+  await expect.poll(() => keptOnDevice(page)).toContain('unfinished-sign-out');
+  expect(await page.context().cookies()).toHaveLength(1);
+
+  await page.reload();
+  await page.unrouteAll();
+  await expect.poll(() => page.context().cookies()).toEqual([]);
 });
 
 test("a browser saves a manager's own home, but no staff data @installed", async ({

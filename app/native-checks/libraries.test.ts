@@ -31,6 +31,14 @@ test('the Google services plugin is the one that React Native Firebase was relea
   );
 });
 
+test("Kotlin is React Native's own version, and async-storage is given a KSP of that generation", () => {
+  const [, kotlin, generation] = /^kotlin = "((\d+\.\d+)\.\d+)"/m.exec(
+    readFileSync(join(packages, 'react-native/gradle/libs.versions.toml'), 'utf8'),
+  );
+  expect(read('android/build.gradle')).toContain(`kotlinVersion = "${kotlin}"`);
+  expect(read('android/build.gradle')).toContain(`kspVersion = "${generation}.`);
+});
+
 test("codegen runs for both platforms, and writes each library's interface", async () => {
   const output = mkdtempSync(join(tmpdir(), 'resident-codegen-'));
   onTestFinished(() => rmSync(output, { recursive: true }));

@@ -1,6 +1,7 @@
 import { CachesDirectoryPath, exists, mkdir, unlink, writeFile } from '@dr.pogodin/react-native-fs';
 import { errorCodes, isErrorWithCode, saveDocuments } from '@react-native-documents/picker';
 import { viewDocument, errorCodes as viewerCodes } from '@react-native-documents/viewer';
+import Share from 'react-native-share';
 import { asDataUri } from './data-uri';
 
 const folder = `${CachesDirectoryPath}/documents`;
@@ -40,4 +41,18 @@ export async function saveFile(content: Blob, name: string): Promise<void> {
   } catch (error) {
     if (!isErrorWithCode(error) || error.code !== errorCodes.OPERATION_CANCELED) throw error;
   }
+}
+
+export const canShareFiles = true as boolean;
+
+/** Offers a file to other apps. Backing out is no failure. */
+export async function shareFile(content: Blob, name: string): Promise<void> {
+  const { uri, mimeType } = await copyOf(content, name);
+  await Share.open({
+    url: uri,
+    type: mimeType,
+    failOnCancel: false,
+    // iOS ends an app that writes to the photo library without having declared it.
+    excludedActivityTypes: ['com.apple.UIKit.activity.SaveToCameraRoll'],
+  });
 }

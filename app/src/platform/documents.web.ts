@@ -17,3 +17,7 @@ export async function saveFile(content: Blob, name: string): Promise<void> {
 export async function openFile(content: Blob, name: string): Promise<void> {
   await saveFile(content, name);
 }
+
+/** A browser shares a file from its downloads. */
+export const canShareFiles = false;
+export const shareFile = saveFile;

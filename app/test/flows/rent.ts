@@ -1,7 +1,10 @@
+import { readFileSync } from 'node:fs';
+import { fileURLToPath } from 'node:url';
 import { expect, jest, test } from '@jest/globals';
 import { rentApi } from '@resident/domain/features/rent/contract';
 import { screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
+import Share from 'react-native-share';
 import { addBuilding } from '../support/backstage';
 import { press, signIn } from '../support/phone';
 
@@ -36,4 +39,20 @@ test('a resident opens the payment page, cancels it, and later finds a cheque an
   await asManager(rentApi.hold, { params: { tenancyId }, body: { reason: 'In court' } });
   await screen.findByText('Online payment is paused for your home. Please contact the office.');
   expect(screen.queryByRole('button', { name: /^(Pay|Continue paying)$/ })).toBeNull();
+});
+
+test("a manager shares a household's ledger", async () => {
+  const { resident, manager, asManager } = await addBuilding();
+  await asManager(rentApi.create, {
+    body: { tenancyId: resident.tenancyId, description: 'Parking', amountCents: 9000, dueDate: '2190-02-01' },
+  });
+  await signIn(manager.email);
+  await press(/^More/);
+  await press(/^Rent/);
+  await press(/4B/);
+  await press(/^Share .*4B\.csv$/);
+  await waitFor(() => expect(Share.open).toHaveBeenCalled());
+  const { url, type } = jest.mocked(Share.open).mock.lastCall[0];
+  expect(type).toBe('text/csv');
+  expect(readFileSync(fileURLToPath(url), 'utf8')).toContain('Parking');
 });

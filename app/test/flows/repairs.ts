@@ -1,15 +1,17 @@
-import { existsSync, writeFileSync } from 'node:fs';
+import { existsSync, readFileSync, writeFileSync } from 'node:fs';
+import { fileURLToPath } from 'node:url';
 import { expect, jest, test } from '@jest/globals';
 import { pick } from '@react-native-documents/picker';
 import { screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import ImagePicker from 'react-native-image-crop-picker';
+import Share from 'react-native-share';
 import { addBuilding } from '../support/backstage';
 import { press, signIn } from '../support/phone';
 import { temporaryPhoto } from '../support/photos';
 import { describeLeak, onlyRequest, takePhoto } from '../support/repairs';
 
-test('a denied camera offers the settings and a file instead', async () => {
+test('a denied camera offers the settings and a file instead, and the photo can be shared later', async () => {
   const building = await addBuilding();
   await signIn(building.resident.email);
   await describeLeak();
@@ -27,6 +29,12 @@ test('a denied camera offers the settings and a file instead', async () => {
   await screen.findByLabelText('Photo 1');
   await press('Send request');
   expect((await onlyRequest(building)).photoKeys).toHaveLength(1);
+
+  await press(/Photo 1/);
+  await press('Share Photo 1.jpg');
+  await waitFor(() => expect(Share.open).toHaveBeenCalled());
+  const { url, type } = jest.mocked(Share.open).mock.lastCall[0];
+  expect([type, readFileSync(fileURLToPath(url)).toString('hex', 0, 2)]).toEqual(['image/jpeg', 'ffd8']);
 });
 
 test('a photo that fails holds the request back until it is retried or removed', async () => {

@@ -57,6 +57,7 @@ jest.mock('@react-native-documents/viewer', () => ({
   ...jest.requireActual<object>('../../../node_modules/@react-native-documents/viewer/src/errors'),
   viewDocument: jest.fn(),
 }));
+jest.mock('react-native-share', () => ({ open: jest.fn() }));
 jest.mock('react-native-camera-kit', () => jest.requireActual('./camera'));
 jest.mock(
   '@dr.pogodin/react-native-fs',
