@@ -61,7 +61,8 @@ create table deliveries (
   standby boolean not null default false,
   attempts int not null default 0,
   "lastError" text,
-  "dueAt" timestamptz not null,
+  -- Null once it is given up. It stays for a while, for admins to see.
+  "dueAt" timestamptz check ("dueAt" is not null or "lastError" is not null),
   foreign key ("membershipId", "notificationId") references inbox_entries on delete cascade,
   check ((channel = 'email') = ("deviceId" is null))
 );

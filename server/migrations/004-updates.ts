@@ -22,6 +22,8 @@ create table posts (
   "editedAt" timestamptz,
   revision int not null default 0,
   "authorId" uuid not null references memberships,
+  -- Shared by the copies of one post in several buildings.
+  "copyGroup" uuid,
   -- The feed sorts by this alone: pinned, then the rest, each newest first. Its remainder is the number.
   position bigint not null generated always as (
     number + case when "pinnedUntil" is null then 0 else 1000000000000 end
@@ -34,6 +36,7 @@ create index posts_latest on posts ("buildingId", (position % 1000000000000))
 create index posts_by_status on posts ("buildingId", status, position);
 create index posts_due on posts ("publishAt") where status = 'scheduled';
 create index posts_pinned on posts ("pinnedUntil") where "pinnedUntil" is not null;
+create index posts_copies on posts ("copyGroup") where "copyGroup" is not null;
 create index posts_attachments on posts using gin ("attachmentKeys");
 
 -- The households that lived on the chosen floors, or in the chosen units, when a post went out.

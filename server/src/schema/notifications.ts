@@ -50,6 +50,6 @@ export interface NotificationsTables {
     standby: Generated<boolean>;
     attempts: Generated<number>;
     lastError: string | null;
-    dueAt: Date;
+    dueAt: Date | null;
   };
 }

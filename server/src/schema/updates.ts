@@ -22,6 +22,7 @@ export interface UpdatesTables {
     editedAt: Date | null;
     revision: Generated<number>;
     authorId: string;
+    copyGroup: string | null;
     position: GeneratedAlways<number>;
   };
   post_homes: { postId: string; tenancyId: string; position: number };

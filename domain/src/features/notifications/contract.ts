@@ -64,11 +64,11 @@ export const notificationsApi = {
     topics,
   }),
   unread: endpoint({
-    summary: 'How many notifications are unread, up to 99',
+    summary: 'How many notifications are unread, up to 99, and the items that they are about',
     method: 'GET',
     path: `${M}/notifications/unread`,
     access: 'notifications.read',
-    output: z.object({ count: z.int() }),
+    output: z.object({ count: z.int(), subjectIds: z.array(z.string()) }),
     topics,
   }),
   markRead: endpoint({

@@ -23,7 +23,7 @@ export const notificationsMessages = {
     summary: 'Choose what reaches you by push and by email',
     hint: 'Email is sent only when a push is off or cannot reach you. Urgent notices always come by both, and everything appears in the app.',
     offline: 'You can change these once you reconnect.',
-    nothing: 'Join a residence to choose what you hear about.',
+    nothing: 'No notifications are sent to you yet, so there is nothing to choose.',
   },
   device: {
     invitation: 'Hear about packages, repairs and notices as they happen.',

@@ -19,7 +19,8 @@ test('waits never shrink, stay within an hour, and obey the service for up to a 
 test('people are offered the categories that can reach them', () => {
   expect(categoriesFor(['resident'])).toEqual(categories);
   expect(categoriesFor(['former'])).toEqual(['rent']);
-  expect(categoriesFor(['former', 'maintenance'])).toEqual(['updates', 'requests', 'rent']);
+  expect(categoriesFor(['former', 'maintenance'])).toEqual(['requests', 'rent']);
+  expect(categoriesFor(['manager'])).toEqual(['requests', 'moveIn', 'rent', 'community', 'office']);
   expect(categoriesFor([])).toEqual([]);
 });
 

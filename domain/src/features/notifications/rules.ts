@@ -16,11 +16,11 @@ export type Category = (typeof categories)[number];
 export const channels = ['push', 'email'] as const;
 
 const concerns: Record<Category, Permission[]> = {
-  updates: ['posts.read'],
+  updates: ['posts.receive'],
   requests: ['requests.read'],
   moveIn: ['moveIn.own', 'moveIn.manage'],
-  packages: ['packages.read'],
-  bookings: ['amenities.use'],
+  packages: ['packages.own'],
+  bookings: ['home.read'],
   rent: ['rent.read'],
   community: ['community.use'],
   office: ['office.write'],
@@ -41,6 +41,8 @@ export const deliveryTimes = {
   mailStandby: 30 * MINUTE,
   /** After this a delivery is given up, and the inbox alone has the notification. */
   giveUp: 3 * DAY,
+  /** How long after its notification a delivery that was given up is shown to admins. */
+  keptAsFailed: 10 * DAY,
   keptInInbox: 180 * DAY,
 };
 

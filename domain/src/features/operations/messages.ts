@@ -3,6 +3,13 @@ export const operationsMessages = {
   refresh: 'Refresh',
   empty: 'Nothing has failed',
   emptyHint: 'Mail, pushes, payment events and scheduled work appear here if a try fails.',
+  kinds: {
+    'deliver-ios': 'Pushes to iPhones',
+    'deliver-android': 'Pushes to Android phones',
+    'deliver-web': 'Pushes to browsers',
+    'deliver-email': 'Notification emails',
+    'send-mail': 'Invitations and other emails',
+  },
   retrying_one: '1 is being retried',
   retrying_other: '{{count}} are being retried',
   givenUp_one: '1 has given up',

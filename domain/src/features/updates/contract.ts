@@ -35,6 +35,8 @@ const postDetail = postSummary.extend({
   /** The selection is for managers. Anyone else gets empty lists. */
   floors: z.array(z.int()),
   units: z.array(chosenUnit),
+  /** Its copies that still stand in the caller's other buildings. */
+  otherCopies: z.int(),
 });
 export type PostDetail = z.infer<typeof postDetail>;
 
@@ -172,6 +174,14 @@ export const updatesApi = {
     summary: 'Take a post back, with its notifications',
     method: 'POST',
     path: `${post}/withdraw`,
+    access: 'posts.write',
+    output: postDetail,
+    topics,
+  }),
+  withdrawEverywhere: endpoint({
+    summary: 'The same, and for its copies in every building that the caller manages',
+    method: 'POST',
+    path: `${post}/withdraw-everywhere`,
     access: 'posts.write',
     output: postDetail,
     topics,

@@ -36,6 +36,8 @@ export const updatesMessages = {
     pinnedUntil: 'Pinned until {{when}}',
     withdrawn: 'Withdrawn. Residents no longer see this.',
     withdraw: 'Withdraw',
+    withdrawHere: 'Withdraw here',
+    withdrawEverywhere: 'Withdraw in all {{total}} buildings',
     withdrawTitle: 'Withdraw this update?',
     withdrawHint:
       'It leaves the feed and the inbox for good. Pushes and emails already sent stay with their readers.',
@@ -54,7 +56,7 @@ export const updatesMessages = {
     filter: { waiting: 'Not yet', unreachable: "Can't be reached", done: 'Done' },
     state: { acknowledged: 'Confirmed', read: 'Read', unread: 'Not read', unreachable: 'Knock' },
     notOnApp: 'Nobody here has joined the app',
-    muted: 'Notifications off',
+    muted: 'No push or email gets through',
     none: 'No homes here',
   },
   form: {

@@ -23,8 +23,8 @@ export async function countJobs(
     from pgboss.job
     where state in ('retry', 'failed') or (state = 'created' and start_after <= now())
     group by 1, 2`.execute(services.db);
-  const swept = (await sweepBacklogs(services)).flatMap((backlog) =>
-    (['due', 'retrying'] as const).map((state) => ({ job: backlog.name, state, count: backlog[state] })),
+  const swept = (await sweepBacklogs(services)).flatMap(({ name, due, retrying, givenUp }) =>
+    Object.entries({ due, retrying, failed: givenUp }).map(([state, count]) => ({ job: name, state, count })),
   );
   return [...rows, ...swept];
 }
@@ -41,8 +41,8 @@ export async function troubledJobs(services: Services): Promise<TroubledJob[]> {
     where state in ('retry', 'failed')
     group by name
     order by name`.execute(services.db);
-  const swept = (await sweepBacklogs(services)).flatMap(({ name, retrying, since, lastError }) =>
-    since === null ? [] : { name, retrying, givenUp: 0, since, lastError: lastError ?? '' },
+  const swept = (await sweepBacklogs(services)).flatMap(({ name, retrying, givenUp, since, lastError }) =>
+    since === null ? [] : { name, retrying, givenUp, since, lastError: lastError ?? '' },
   );
   return [...swept, ...rows];
 }

@@ -9,3 +9,6 @@ export interface Job<Data> {
   /** How many run at once in one process. */
   concurrency?: number;
 }
+
+/** Trying again will not help, so a job that throws this is given up at once. */
+export class FinalFailure extends Error {}

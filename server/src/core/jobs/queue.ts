@@ -1,8 +1,9 @@
+import { sql } from 'kysely';
 import { fromKysely, type JobResult, PgBoss, type Job as Queued } from 'pg-boss';
 import type { Logger } from 'pino';
 import { type Database, type Db, queryOnce } from '../database/database';
 import type { Services } from '../services';
-import type { Job } from './job';
+import { FinalFailure, type Job } from './job';
 import { startSweeper, type Sweeper, sweepsOf } from './sweep';
 
 export interface Queue {
@@ -35,7 +36,8 @@ function runAll(services: Services, job: Job<never>, batch: Queued<unknown>[]): 
         return { id, status: 'completed' };
       } catch (error) {
         services.log.warn({ err: error, job: job.name, jobId: id }, 'A job failed');
-        return { id, status: 'failed', output: { message: String(error) } };
+        const status = error instanceof FinalFailure ? 'deadletter' : 'failed';
+        return { id, status, output: { message: String(error) } };
       }
     }),
   );
@@ -87,7 +89,7 @@ export async function openQueue(database: Database, jobs: Job<never>[], log: Log
       }
     },
     async drain(services) {
-      const failures: [name: string, id: string][] = [];
+      const failures: [name: string, result: JobResult][] = [];
       let ran: number;
       let early = true;
       do {
@@ -98,15 +100,20 @@ export async function openQueue(database: Database, jobs: Job<never>[], log: Log
             ignoreStartAfter: true,
           });
           ran += batch.length;
-          for (const { id, status } of await runAll(services, job, batch)) {
-            if (status === 'completed') await boss.complete(job.name, id);
-            else failures.push([job.name, id]);
+          for (const result of await runAll(services, job, batch)) {
+            if (result.status === 'completed') await boss.complete(job.name, result.id);
+            else failures.push([job.name, result]);
           }
         }
         for (const sweep of sweepsOf(services)) if (await sweep.run(services, early)) ran++;
         early = false;
       } while (ran > 0);
-      for (const [name, id] of failures) await boss.fail(name, id);
+      for (const [name, { id, status, output }] of failures) {
+        // Outside a worker, pg-boss has no call that fails a job for good.
+        if (status === 'deadletter')
+          await sql`update pgboss.job set retry_limit = retry_count where id = ${id}`.execute(services.db);
+        await boss.fail(name, id, output);
+      }
     },
     async stop() {
       await Promise.all([

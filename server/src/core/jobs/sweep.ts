@@ -5,7 +5,8 @@ import type { Services } from '../services';
 export interface Backlog {
   due: number;
   retrying: number;
-  /** Of those being retried: when the oldest began, and why the newest failed. */
+  givenUp: number;
+  /** Of those two: when the oldest began, and why the newest failed. */
   since: string | null;
   lastError: string | null;
 }

@@ -1,4 +1,4 @@
-import type { Job } from '../jobs/job';
+import { FinalFailure, type Job } from '../jobs/job';
 
 /** Plain text only, so that what people typed can never become markup. */
 export interface Mail {
@@ -13,17 +13,10 @@ export interface Mailer {
   send: (mail: Mail) => Promise<void>;
 }
 
-/** The mail server said no for good; trying again will not help. */
-export class MailRejected extends Error {}
+/** The mail server said no for good. */
+export class MailRejected extends FinalFailure {}
 
 export const sendMail: Job<Mail> = {
   name: 'send-mail',
-  async run({ mailer, log }, mail) {
-    try {
-      await mailer.send(mail);
-    } catch (error) {
-      if (!(error instanceof MailRejected)) throw error;
-      log.warn({ err: error }, 'The mail server rejected a message');
-    }
-  },
+  run: ({ mailer }, mail) => mailer.send(mail),
 };

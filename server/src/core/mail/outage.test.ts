@@ -1,9 +1,10 @@
 import { accountsApi } from '@resident/domain/features/accounts/contract';
+import { operationsApi } from '@resident/domain/features/operations/contract';
 import { portfolioApi } from '@resident/domain/features/portfolio/contract';
 import { pino } from 'pino';
 import { afterAll, expect, onTestFinished, test } from 'vitest';
 import { startMailServer } from '../../testing/mail-server';
-import { addBuilding } from '../../testing/people';
+import { addAdminPerson, addBuilding } from '../../testing/people';
 import { freePort } from '../../testing/ports';
 import { newEmail } from '../../testing/sign-in';
 import { startWorld } from '../../testing/world';
@@ -77,5 +78,13 @@ test('a rejected address is not tried again, and sign-in does not give the rejec
   await world.runJobs();
   await world.runJobs();
   expect(server.connections).toBe(1);
+  expect((await (await addAdminPerson(world)).call(operationsApi.listFailures)).items).toMatchObject([
+    {
+      name: 'send-mail',
+      retrying: 0,
+      givenUp: 1,
+      lastError: expect.stringContaining('550 Unknown') as string,
+    },
+  ]);
   expect(await (await askCode(newEmail())).json()).toEqual({ ok: true });
 });

@@ -37,9 +37,9 @@ export function smtpMailer(url: string, from: string): Mailer {
         await transport.sendMail({ from, to: { name: '', address: to }, subject, text, list });
       } catch (error) {
         // A refused login or STARTTLS is permanent too, but it is the operator's to mend, so the mail waits.
-        const { permanent, command, responseCode } = error as NodemailerError;
+        const { permanent, command, response = '', responseCode } = error as NodemailerError;
         if (permanent && responseCode !== loginRequired && (command === 'RCPT TO' || command === 'DATA')) {
-          throw new MailRejected('The message was rejected', { cause: error });
+          throw new MailRejected(`The mail server rejected it: ${response}`, { cause: error });
         }
         throw error;
       }

@@ -12,7 +12,8 @@ export function backlogOf(channel: Channel): SweepBacklog {
         .innerJoin('notifications as n', 'n.id', 'd.notificationId')
         .select([
           sql<number>`count(*) filter (where d.attempts = 0 and d."dueAt" <= ${now})`.as('due'),
-          sql<number>`count(*) ${failing}`.as('retrying'),
+          sql<number>`count(d."dueAt") ${failing}`.as('retrying'),
+          sql<number>`count(*) filter (where d."dueAt" is null)`.as('givenUp'),
           iso(sql<Date | null>`min(n."createdAt") ${failing}`).as('since'),
           sql<Backlog['lastError']>`(array_agg(d."lastError" order by d.id desc) ${failing})[1]`.as(
             'lastError',
@@ -24,7 +25,7 @@ export function backlogOf(channel: Channel): SweepBacklog {
     async retryNow(db, now) {
       const { numUpdatedRows } = await db
         .updateTable('deliveries')
-        .set({ dueAt: now })
+        .set({ dueAt: now, attempts: sql`case when "dueAt" is null then 0 else attempts end` })
         .where('channel', '=', channel)
         .where('lastError', 'is not', null)
         .executeTakeFirst();

@@ -4,6 +4,7 @@ import { accountsApi } from '@resident/domain/features/accounts/contract';
 import { notificationsApi as api } from '@resident/domain/features/notifications/contract';
 import { operationsApi } from '@resident/domain/features/operations/contract';
 import { portfolioApi } from '@resident/domain/features/portfolio/contract';
+import { updatesApi } from '@resident/domain/features/updates/contract';
 import { afterAll, expect, test } from 'vitest';
 import { smtpMailer } from '../../core/mail/smtp';
 import { pushSenderFor, pushSettings } from '../../core/push/settings';
@@ -20,6 +21,7 @@ import { startWorld } from '../../testing/world';
 import { startSession } from '../accounts/sessions';
 import { deliverySweeps } from './deliver';
 import { claimDeliveries } from './deliveries';
+import { forgetOldNotifications } from './forget';
 import { handOut } from './hand-out';
 
 const clock = (): Date => world.now();
@@ -132,6 +134,16 @@ test('a token stays if it was registered after Apple gave it up, or if the fault
     true,
     1,
   ]);
+
+  const admin = await addAdminPerson(world);
+  await world.runJobs();
+  expect((await admin.call(operationsApi.listFailures)).items).toMatchObject([
+    { name: 'deliver-ios', retrying: 0, givenUp: 1, lastError: 'BadDeviceToken' },
+  ]);
+  world.travel(4 * DAY);
+  expect(await admin.call(operationsApi.retry, { body: { name: 'deliver-ios' } })).toEqual({ retried: 1 });
+  await after();
+  expect([pushes(refused).length, (await admin.call(operationsApi.listFailures)).items]).toEqual([1, []]);
 });
 
 test('with the mail server and the push service down, the action succeeds and delivery catches up', async () => {
@@ -144,7 +156,7 @@ test('with the mail server and the push service down, the action succeeds and de
 
   await advance(manager, params, 'in_progress');
   for (const wait of [0, MINUTE, MINUTE]) await after(wait);
-  expect(await maya.call(api.unread)).toEqual({ count: 1 });
+  expect(await maya.call(api.unread)).toMatchObject({ count: 1 });
 
   const admin = await addAdminPerson(world);
   expect((await admin.call(operationsApi.listFailures)).items).toMatchObject([
@@ -173,7 +185,51 @@ test('a push that keeps failing is backed by email after half an hour, and given
   await after(MINUTE);
   await after(3 * DAY);
   expect([pushes(phone).length, mails(maya).length]).toEqual([0, 1]);
+  const admin = await addAdminPerson(world);
+  expect((await admin.call(operationsApi.listFailures)).items).toMatchObject([
+    { name: 'deliver-android', retrying: 0, givenUp: 1, lastError: 'FCM answered 500' },
+  ]);
+  world.travel(7 * DAY);
+  await forgetOldNotifications.run(world.services, {});
   expect(await world.db.selectFrom('deliveries').selectAll().execute()).toEqual([]);
+});
+
+test('a home whose email is refused is one to knock at, unless a push got through', async () => {
+  const { building, maya } = await household();
+  const [omar, manager] = [await building.resident('5A'), await building.staff('manager')];
+  await addPhone(omar);
+  await smtp.close();
+  smtp = await startMailServer(smtpPort, {
+    onRcptTo: (_address, _session, done) => done(Object.assign(new Error('Unknown'), { responseCode: 550 })),
+  });
+  const body = {
+    category: 'notice',
+    title: 'Gas',
+    body: 'Leave.',
+    audience: 'building',
+    urgent: true,
+  } as const;
+  const { id: postId } = await manager.call(updatesApi.create, { body });
+  await after();
+  const homes = await manager.call(updatesApi.homes, {
+    params: { postId },
+    query: { filter: 'unreachable' },
+  });
+  expect(homes.items).toMatchObject([{ id: maya.tenancyId }]);
+  await smtp.close();
+  smtp = await startMailServer(smtpPort);
+});
+
+test('an urgent email goes before those that were already waiting', async () => {
+  const { building, maya } = await household();
+  await tell(building);
+  while (await handOut.run(world.services, false));
+  world.travel(MINUTE);
+  await tell(building, { urgent: true });
+  while (await handOut.run(world.services, false));
+  const first = await claimDeliveries(world.services, { channel: 'email', limit: 1, early: false });
+  expect(first).toMatchObject([{ to: maya.email, urgent: true }]);
+  await after(2 * MINUTE);
 });
 
 test('a worker that dies mid-batch loses nothing, and workers side by side repeat nothing', async () => {

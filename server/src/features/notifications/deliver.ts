@@ -6,7 +6,7 @@ import type { Services } from '../../core/services';
 import { inTransaction } from '../../core/work';
 import { backlogOf } from './backlog';
 import { type Attempt, type Channel, claimDeliveries, type Delivery, settleDeliveries } from './deliveries';
-import { mailOf } from './mail';
+import { mailOf, titleWithBuilding } from './mail';
 
 type Send = (services: Services, delivery: Delivery) => Promise<PushOutcome>;
 
@@ -16,8 +16,10 @@ const sendByMail: Send = async (services, delivery) => {
 };
 
 function sendByPush(platform: PushPlatform): Send {
-  return async ({ push }, { to, token, keys, urgent, type, subjectId, wording, path, notificationId }) => {
-    const payload = { type, id: subjectId, title: wording.title, body: wording.body, path };
+  return async ({ push }, delivery) => {
+    const { to, token, keys, urgent, type, subjectId, wording, path, notificationId } = delivery;
+    const title = delivery.inSeveralBuildings ? titleWithBuilding(delivery) : wording.title;
+    const payload = { type, id: subjectId, title, body: wording.body, path };
     const sending = push.transports[platform]?.({
       to,
       token,
@@ -31,7 +33,9 @@ function sendByPush(platform: PushPlatform): Send {
 }
 
 async function attempt(services: Services, send: Send, delivery: Delivery): Promise<Attempt> {
-  if (!delivery.wanted) return { delivery, outcome: { result: 'refused', reason: 'No longer wanted' } };
+  if (!delivery.wanted) return { delivery, outcome: { result: 'unwanted' } };
+  if (delivery.finalError !== null)
+    return { delivery, outcome: { result: 'refused', reason: delivery.finalError } };
   const outcome = await send(services, delivery).catch((error: unknown): PushOutcome => ({
     result: error instanceof MailRejected ? 'refused' : 'retry',
     reason: String(error),
@@ -41,9 +45,7 @@ async function attempt(services: Services, send: Send, delivery: Delivery): Prom
 
 /** One line for each reason, since an outage fails a whole batch alike. */
 function logFailures({ log }: Services, channel: Channel, attempts: Attempt[]): void {
-  const reasons = attempts.flatMap(({ delivery, outcome }) =>
-    delivery.wanted && 'reason' in outcome ? outcome.reason : [],
-  );
+  const reasons = attempts.flatMap(({ outcome }) => ('reason' in outcome ? outcome.reason : []));
   for (const reason of new Set(reasons)) {
     const count = reasons.filter((each) => each === reason).length;
     log.warn({ channel, reason, count }, 'Notifications were not delivered');

@@ -16,11 +16,14 @@ export interface Delivery extends Pick<Push, 'to' | 'token' | 'keys' | 'urgent'>
   notificationId: number;
   deviceId: string | null;
   attempts: number;
-  /** False once the person has lost access, has turned the channel off, or it is too late. */
+  /** False once the person has lost access or turned the channel off. */
   wanted: boolean;
+  /** Why it failed, once its time for retries is over. */
+  finalError: string | null;
   userId: string;
   language: Language;
   building: string;
+  inSeveralBuildings: boolean;
   category: Category;
   type: string;
   subjectId: string;
@@ -30,7 +33,7 @@ export interface Delivery extends Pick<Push, 'to' | 'token' | 'keys' | 'urgent'>
 
 export interface Attempt {
   delivery: Delivery;
-  outcome: PushOutcome;
+  outcome: PushOutcome | { result: 'unwanted' };
 }
 
 // Longer than a batch can take. If the process dies meanwhile, the deliveries fall due again.
@@ -47,7 +50,7 @@ export async function claimDeliveries(
       update deliveries set "dueAt" = ${later(now, lease)}, attempts = attempts + 1
       where id = any(array(
         select id from deliveries
-        where channel = ${channel} and ${early ? sql`("dueAt" <= ${now} or attempts > 0)` : sql`"dueAt" <= ${now}`}
+        where channel = ${channel} and ${early ? sql`("dueAt" <= ${now} or (attempts > 0 and "dueAt" > ${now}))` : sql`"dueAt" <= ${now}`}
         order by "dueAt" limit ${sql.lit(limit)} for update skip locked))
       returning *
     )
@@ -55,8 +58,11 @@ export async function claimDeliveries(
       u.id as "userId", u.email as "to", u.language, b.name as building,
       n.category, n.type, n."subjectId", n.urgent, '/m/' || m.id || '/' || n.path as path,
       coalesce(n.texts -> u.language, n.texts -> 'en') as wording,
-      ${mayHear} and (n.urgent or not ${isMuted})
-        and (c.attempts = 1 or n."createdAt" > ${later(now, -deliveryTimes.giveUp)}) as wanted
+      exists (
+        select from memberships other
+        where other."userId" = u.id and other."buildingId" <> b.id and other.status = 'active') as "inSeveralBuildings",
+      ${mayHear} and (n.urgent or not ${isMuted}) as wanted,
+      case when c.attempts > 1 and n."createdAt" <= ${later(now, -deliveryTimes.giveUp)} then c."lastError" end as "finalError"
     from claimed c
     join notifications n on n.id = c."notificationId"
     join buildings b on b.id = n."buildingId"
@@ -71,9 +77,10 @@ function idsOf(attempts: Attempt[]): number[] {
   return attempts.map(({ delivery }) => delivery.id);
 }
 
-async function postpone({ db, now }: Work, attempts: Attempt[]): Promise<void> {
+/** One that was refused for good has no next time. */
+async function recordFailures({ db, now }: Work, attempts: Attempt[]): Promise<void> {
   const dueAts = attempts.map(({ delivery, outcome }) =>
-    later(now, retryWait(delivery.attempts, 'afterMs' in outcome ? outcome.afterMs : 0)),
+    outcome.result === 'retry' ? later(now, retryWait(delivery.attempts, outcome.afterMs)) : null,
   );
   const reasons = attempts.map(({ outcome }) => ('reason' in outcome ? outcome.reason : null));
   await sql`
@@ -94,32 +101,42 @@ async function finish({ db }: Work, attempts: Attempt[]): Promise<void> {
 }
 
 /** When a person's last push has failed for good, their email need wait no longer. */
-async function abandon({ db, now }: Work, attempts: Attempt[]): Promise<void> {
+async function hastenMail({ db, now }: Work, attempts: Attempt[]): Promise<void> {
   const ids = idsOf(attempts);
   await sql`
-    with failed as (delete from deliveries where id = ${anyOf(ids)} returning *)
-    update deliveries mail set "dueAt" = ${now} from failed
-    where mail.standby and mail.attempts = 0 and failed.channel <> 'email'
+    update deliveries mail set "dueAt" = ${now} from deliveries failed
+    where failed.id = ${anyOf(ids)} and failed.channel <> 'email' and mail.standby and mail.attempts = 0
       and mail."membershipId" = failed."membershipId" and mail."notificationId" = failed."notificationId"
       and not exists (
         select from deliveries other
         where other."membershipId" = mail."membershipId" and other."notificationId" = mail."notificationId"
-          and other.channel <> 'email' and other.id <> all(${ids}))`.execute(db);
-
-  const dead = attempts.flatMap(({ delivery, outcome }) =>
-    outcome.result === 'gone' ? { id: delivery.deviceId, since: outcome.since ?? now } : [],
+          and other.channel <> 'email' and other."dueAt" is not null and other.id <> all(${ids}))`.execute(
+    db,
   );
+}
+
+async function drop({ db }: Work, attempts: Attempt[]): Promise<void> {
+  await db
+    .deleteFrom('deliveries')
+    .where('id', '=', anyOf(idsOf(attempts)))
+    .execute();
+}
+
+async function forgetDevices({ db, now }: Work, attempts: Attempt[]): Promise<void> {
+  const ids = attempts.map(({ delivery }) => delivery.deviceId);
+  const deaths = attempts.map(({ outcome }) => ('since' in outcome ? outcome.since : null) ?? now);
   await sql`
-    delete from devices
-    using unnest(${dead.map(({ id }) => id)}::uuid[], ${dead.map(({ since }) => since)}::timestamptz[]) dead (id, since)
+    delete from devices using unnest(${ids}::uuid[], ${deaths}::timestamptz[]) dead (id, since)
     where devices.id = dead.id and devices."registeredAt" <= dead.since`.execute(db);
 }
 
 export async function settleDeliveries(work: Work, attempts: Attempt[]): Promise<void> {
   const steps = [
     [finish, ['sent']],
-    [postpone, ['retry']],
-    [abandon, ['gone', 'refused']],
+    [hastenMail, ['refused', 'gone', 'unwanted']],
+    [recordFailures, ['retry', 'refused']],
+    [drop, ['gone', 'unwanted']],
+    [forgetDevices, ['gone']],
   ] as const;
   for (const [settle, results] of steps) {
     const matching = attempts.filter(({ outcome }) => results.some((result) => result === outcome.result));

@@ -40,6 +40,10 @@ export const forgetOldNotifications: Job<object> = {
   cron: '41 * * * *',
   concurrency: 1,
   async run({ db, clock }) {
+    await sql`
+      delete from deliveries d using notifications n
+      where n.id = d."notificationId" and d."dueAt" is null
+        and n."createdAt" < ${later(clock(), -deliveryTimes.keptAsFailed)}`.execute(db);
     // A few at a time, since each may take a whole building's inbox entries with it.
     const oldest = db.selectFrom('notifications').select('id').orderBy('id').limit(50);
     const forget = db

@@ -1,4 +1,4 @@
-import { later } from '@resident/domain/core/calendar';
+import { DAY, later } from '@resident/domain/core/calendar';
 import { deliveryTimes } from '@resident/domain/features/notifications/rules';
 import { sql } from 'kysely';
 import { anyOf } from '../../core/database/sql';
@@ -58,9 +58,22 @@ async function fillInboxes(
   return rows;
 }
 
+/**
+ * Admins sit in every building. Where it has a manager of its own, what is routine and for its staff at large
+ * stays in their inbox.
+ */
+const leftToManagers = sql<boolean>`(
+  m.role = 'manager' and not n.urgent and (n."staffRoles" is not null or n.category = 'office')
+  and (select "isAdmin" from users where id = m."userId")
+  and exists (
+    select from memberships own join users u on u.id = own."userId"
+    where own."buildingId" = m."buildingId" and own.role = 'manager' and own.status = 'active'
+      and own."tenancyId" is null and not u."isAdmin"))`;
+
 /** A person with two memberships in the audience has it in both inboxes, but is sent it once. */
 async function planDeliveries({ db, now, services }: Work, ids: number[]): Promise<void> {
   const [userId, category] = [sql.ref('m.userId'), sql.ref('n.category')];
+  const aheadOfTheQueue = later(now, -DAY);
   await sql`
     with people as materialized (
       select distinct on (n.id, m."userId") n.id as "notificationId", m.id as "membershipId", m."userId", n.urgent,
@@ -69,12 +82,13 @@ async function planDeliveries({ db, now, services }: Work, ids: number[]): Promi
       from notifications n
       join inbox_entries e on e."notificationId" = n.id
       join memberships m on m.id = e."membershipId"
-      where n.id = ${anyOf(ids)}
+      where n.id = ${anyOf(ids)} and not ${leftToManagers}
       order by n.id, m."userId", m."createdAt"
     )
     insert into deliveries ("membershipId", "notificationId", channel, "deviceId", standby, "dueAt")
     select p."membershipId", p."notificationId", way.channel, way."deviceId", way.standby,
-      case when way.standby then ${later(now, deliveryTimes.mailStandby)}::timestamptz else ${now}::timestamptz end
+      case when way.standby then ${later(now, deliveryTimes.mailStandby)}::timestamptz
+        when p.urgent then ${aheadOfTheQueue}::timestamptz else ${now}::timestamptz end
     from people p, lateral (
       with own as (${devicesOf(services.push, sql.ref('p.userId'))} and p."wantsPush")
       select platform as channel, id as "deviceId", false as standby from own

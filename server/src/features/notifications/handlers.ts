@@ -5,7 +5,7 @@ import * as z from 'zod';
 import { readCursor, toPage } from '../../core/database/paging';
 import { checked, type Handler, quickRead, write } from '../../core/http/handler';
 import { setPreference } from './preferences';
-import { inboxPage, turnedOff, unreadCount } from './queries';
+import { inboxPage, turnedOff, unreadSummary } from './queries';
 
 const position = z.int();
 
@@ -15,7 +15,7 @@ export const handlers: Handler[] = [
     return toPage(await ask(inboxPage, { before, rows: limit + 1, language }), limit);
   }),
 
-  quickRead(api.unread, async ({ ask }) => ({ count: await ask(unreadCount, {}) })),
+  quickRead(api.unread, ({ ask }) => ask(unreadSummary, {})),
 
   write(api.markRead, async ({ db, actor, announce }, { body: { subjectId } }) => {
     const unread = db

@@ -10,8 +10,12 @@ export function unsubscribeProof({ secret }: Services, userId: string, category:
   return keyedHash(secret, 'unsubscribe', `${userId}.${category}`);
 }
 
+export function titleWithBuilding({ language, building, wording }: Delivery): string {
+  return translator(language)('notifications.mail.subject', { building, title: wording.title });
+}
+
 export function mailOf(services: Services, delivery: Delivery): Mail {
-  const { to, userId, category, building, wording, urgent } = delivery;
+  const { to, userId, category, wording, urgent } = delivery;
   const t = translator(delivery.language);
   const { publicUrl } = services;
   const url = `${publicUrl}/unsubscribe/${userId}/${category}/${unsubscribeProof(services, userId, category)}`;
@@ -26,7 +30,7 @@ export function mailOf(services: Services, delivery: Delivery): Mail {
   ];
   return {
     to,
-    subject: t('notifications.mail.subject', { building, title: wording.title }),
+    subject: titleWithBuilding(delivery),
     text: paragraphs.filter(Boolean).join('\n\n'),
     ...(!urgent && { unsubscribeUrl: url }),
   };

@@ -18,7 +18,7 @@ export const inboxPage = statement(
         .select((entry) => [
           sql<string>`n.id::text`.as('id'),
           sql<string>`coalesce(n.texts -> ${language}, n.texts -> 'en') ->> 'title'`.as('title'),
-          sql<string>`coalesce(n.texts -> ${language}, n.texts -> 'en') ->> 'body'`.as('body'),
+          sql<string>`left(coalesce(n.texts -> ${language}, n.texts -> 'en') ->> 'body', 400)`.as('body'),
           iso(entry.ref('n.createdAt')).as('createdAt'),
         ])
         .whereRef('e.membershipId', '=', 'actor.membershipId')
@@ -29,13 +29,13 @@ export const inboxPage = statement(
     ),
 );
 
-export const unreadCount = statement(
+export const unreadSummary = statement(
   {},
-  () => sql<number>`(
-    select count(*) from (
-      select from inbox_entries e join notifications n on n.id = e."notificationId"
+  () => sql<{ count: number; subjectIds: string[] }>`(
+    select json_build_object('count', count(*), 'subjectIds', coalesce(json_agg(distinct "subjectId"), '[]')) from (
+      select n."subjectId" from inbox_entries e join notifications n on n.id = e."notificationId"
       where e."membershipId" = actor."membershipId" and not e.read and ${stillTheirs}
-      limit ${sql.lit(mostUnread)}
+      order by e."notificationId" desc limit ${sql.lit(mostUnread)}
     ) unread)`,
 );
 

@@ -94,13 +94,17 @@ export async function withdrawNotifications(work: Work, item: { type: string; id
   announceInboxes(work, withdrawn, entries);
 }
 
-/** In a query: whether an ordinary notification of this category would reach the user by push or email. */
+/** In a query: whether a push or an email about an item can reach a member. One that was given up has not. */
 export function isReachable(
   { push }: Pick<Services, 'push'>,
-  userId: Expression<string | null>,
-  category: Category,
+  member: Record<'id' | 'userId', Expression<string | null>>,
+  { id, category, urgent }: Pick<Notification, 'id' | 'category' | 'urgent'>,
 ): RawBuilder<boolean> {
-  const named = sql.lit(category);
-  return sql`(not ${muted(userId, named, 'email')}
-    or (not ${muted(userId, named, 'push')} and exists (${devicesOf(push, userId)})))`;
+  const wants = (channel: 'push' | 'email'): RawBuilder<boolean> =>
+    urgent ? sql`true` : sql`not ${muted(member.userId, sql.lit(category), channel)}`;
+  const givenUp = sql`
+    select from deliveries d join notifications about on about.id = d."notificationId"
+    where d."membershipId" = ${member.id} and about."subjectId" = ${id} and d."dueAt" is null`;
+  return sql`((${wants('email')} and not exists (${givenUp} and d.channel = 'email'))
+    or (${wants('push')} and exists (${devicesOf(push, member.userId)} and not exists (${givenUp} and d."deviceId" = device.id))))`;
 }

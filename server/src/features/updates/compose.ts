@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { found, notFound, Refusal } from '@resident/domain/core/refusal';
 import type { EditedPost, NewPost, PostDetail } from '@resident/domain/features/updates/contract';
 import { canChange, checkAudience, timesOf } from '@resident/domain/features/updates/rules';
@@ -6,7 +7,7 @@ import { anyOf } from '../../core/database/sql';
 import type { ActorWork } from '../../core/http/handler';
 import { withdrawNotifications } from '../notifications/surface';
 import { replaceAttachments } from './attachments';
-import { mayPost } from './households';
+import { buildingsOf, mayPost } from './households';
 import { announcePost, goingOut, notificationType, notifyReaders, release, withHomes } from './publish';
 import { type Post, postDetail } from './queries';
 
@@ -60,6 +61,7 @@ export async function createPost(work: ActorWork, draft: NewPost): Promise<PostD
   const { db, actor, now } = work;
   const { category, title, body, attachmentKeys, audience, floors, unitIds, urgent } = draft;
   await checkSelection(work, draft);
+  const copyGroup = draft.otherBuildingIds.length > 0 ? randomUUID() : null;
   const copies = (await seatsIn(work, draft.otherBuildingIds)).map(
     ({ buildingId, membershipId, timezone }) => {
       const times = timesOf(draft, timezone, now);
@@ -67,6 +69,7 @@ export async function createPost(work: ActorWork, draft: NewPost): Promise<PostD
         ...{ category, title, body, attachmentKeys, audience, floors, unitIds, urgent, ...times },
         buildingId,
         authorId: membershipId,
+        copyGroup,
         status: times.publishAt ? ('scheduled' as const) : ('published' as const),
         publishAt: times.publishAt ?? now,
       };
@@ -138,15 +141,34 @@ async function spreadEdit(work: ActorWork, post: Post, tellAgain: boolean): Prom
   await notifyReaders(work, [addressed]);
 }
 
-export async function withdrawPost(work: ActorWork, postId: string): Promise<PostDetail> {
-  const post = await lockPost(work, postId);
+async function withdraw(work: ActorWork, post: Post): Promise<void> {
   await work.db
     .updateTable('posts')
     .set({ status: 'withdrawn', pinnedUntil: null })
-    .where('id', '=', postId)
+    .where('id', '=', post.id)
     .execute();
-  await withdrawNotifications(work, { type: notificationType, id: postId });
+  await withdrawNotifications(work, { type: notificationType, id: post.id });
   await audit(work, 'post.withdrawn', post);
   announcePost(work, await withHomes(work, post));
+}
+
+export async function withdrawPost(work: ActorWork, postId: string): Promise<PostDetail> {
+  await withdraw(work, await lockPost(work, postId));
   return showPost(work, postId);
+}
+
+export async function withdrawEverywhere(work: ActorWork, postId: string): Promise<PostDetail> {
+  const { db, actor } = work;
+  // Locked together and in order, since another manager may start from another copy.
+  const copies = await db
+    .selectFrom('posts')
+    .selectAll()
+    .where('copyGroup', '=', db.selectFrom('posts').select('copyGroup').where('id', '=', postId))
+    .where('buildingId', 'in', buildingsOf(actor.userId))
+    .orderBy('id')
+    .forUpdate()
+    .execute();
+  const answer = await withdrawPost(work, postId);
+  for (const copy of copies) if (copy.id !== postId && canChange(copy)) await withdraw(work, copy);
+  return { ...answer, otherCopies: 0 };
 }

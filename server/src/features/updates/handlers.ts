@@ -4,7 +4,7 @@ import * as z from 'zod';
 import { calendarFile } from '../../core/calendar-file';
 import { readCursor, toPage } from '../../core/database/paging';
 import { type ActorWork, type Handler, quickRead, write } from '../../core/http/handler';
-import { createPost, editPost, showPost, withdrawPost } from './compose';
+import { createPost, editPost, showPost, withdrawEverywhere, withdrawPost } from './compose';
 import { reach } from './households';
 import { postFacts, postList } from './queries';
 
@@ -59,4 +59,5 @@ export const handlers: Handler[] = [
   write(updatesApi.create, (work, { body }) => createPost(work, body)),
   write(updatesApi.edit, (work, { params, body }) => editPost(work, params.postId, body)),
   write(updatesApi.withdraw, (work, { params }) => withdrawPost(work, params.postId)),
+  write(updatesApi.withdrawEverywhere, (work, { params }) => withdrawEverywhere(work, params.postId)),
 ];

@@ -16,6 +16,11 @@ export function livesThere(now: Expression<Date> | Date): RawBuilder<SqlBool> {
 /** Whether the membership `m` may post in its building. */
 export const mayPost = sql<SqlBool>`m.status = 'active' and m.role in (${sql.join(holdersOf('posts.write').map((role) => sql.lit(role)))})`;
 
+/** The buildings in which a person may post. */
+export function buildingsOf(userId: Expression<string> | string): RawBuilder<string> {
+  return sql`(select m."buildingId" from memberships m where m."userId" = ${userId} and ${mayPost})`;
+}
+
 export const reach = statement({ now: 'timestamptz' }, (eb, { now }): RawBuilder<Reach> =>
   jsonBuildObject({
     floors: jsonArrayFrom(

@@ -11,7 +11,6 @@ import type { Post } from './queries';
 export type Addressed = Post & { tenancyIds: string[] };
 
 export const notificationType = 'post';
-const previewLength = 180;
 
 export async function withHomes({ db }: Work, post: Post): Promise<Addressed> {
   const homes = await db.selectFrom('post_homes').select('tenancyId').where('postId', '=', post.id).execute();
@@ -52,14 +51,10 @@ function wordingOf(
   const { moment } = formatsFor(building, t);
   const named = post.editedAt ? t('updates.notification.changed', { title: post.title }) : post.title;
   const window = post.startsAt && post.endsAt && `${moment(post.startsAt)} – ${moment(post.endsAt)}`;
-  const letters = Array.from(post.body);
-  const isLong = letters.length > previewLength;
-  const preview = isLong ? `${letters.slice(0, previewLength).join('').trimEnd()}…` : post.body;
-  const rest = [isLong && post.body, post.urgent && t('updates.notification.confirm')].filter(Boolean);
   return {
     title: post.urgent ? t('updates.notification.urgent', { title: named }) : named,
-    body: window ? `${window}\n${preview}` : preview,
-    ...(rest.length > 0 && { mailOnly: rest.join('\n\n') }),
+    body: window ? `${window}\n${post.body}` : post.body,
+    ...(post.urgent && { mailOnly: t('updates.notification.confirm') }),
   };
 }
 

@@ -14,7 +14,7 @@ import { actorCan, type Scope, type Scoped, statement, variants } from '../../co
 import { iso } from '../../core/database/sql';
 import { filesByKey } from '../../core/files/attachments';
 import type { Tables } from '../../schema/tables';
-import { livesThere } from './households';
+import { buildingsOf, livesThere } from './households';
 
 export type Post = Selectable<Tables['posts']>;
 type Posts<Row> = SelectQueryBuilder<Scoped & { p: Post }, 'actor' | 'p', Row>;
@@ -96,6 +96,10 @@ export const postDetail = statement({ postId: 'uuid', now: 'timestamptz' }, (eb,
             exists (select from tenancies t where t."unitId" = u.id and ${livesThere(now)})
           ) order by u.floor, u."sortLabel"), '[]')
           from units u where ${isManager} and u.id = any(p."unitIds"))`.as('units'),
+        sql<number>`(
+          select count(*) from posts other
+          where other."copyGroup" = p."copyGroup" and other.id <> p.id and other.status <> 'withdrawn'
+            and other."buildingId" in ${buildingsOf(row.ref('actor.userId'))})`.as('otherCopies'),
       ])
       .where('p.id', '=', postId)
       .where(visiblePost),

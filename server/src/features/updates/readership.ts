@@ -39,8 +39,8 @@ async function homesOf({ actor, services, now, params }: Asking): Promise<RawBui
     post.audience === 'building'
       ? sql`t."buildingId" = ${actor.buildingId} and ${livesThere(now)}`
       : sql`t."movedOutOn" is null and t.id in (select "tenancyId" from post_homes where "postId" = ${post.id})`;
-  // An urgent post is emailed whatever the person has turned off.
-  const reachable = post.urgent ? sql`true` : isReachable(services, sql.ref('m.userId'), 'updates');
+  const member = { id: sql.ref<string>('m.id'), userId: sql.ref<string>('m.userId') };
+  const reachable = isReachable(services, member, { ...post, category: 'updates' });
   return sql`(
     select t.id, t."unitId", count(r."readAt") > 0 as read, count(r."acknowledgedAt") > 0 as acknowledged,
       count(${sql.ref(post.urgent ? 'r.acknowledgedAt' : 'r.readAt')}) > 0 as done,

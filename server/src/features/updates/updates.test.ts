@@ -164,6 +164,14 @@ test('an edit is quiet unless asked, and a withdrawal stops what is unsent', asy
   ]);
 });
 
+test('an email has the whole of a long post, once', async () => {
+  const { post, resident } = await setUp();
+  const body = `Dear neighbours, ${'the valve is old. '.repeat(50)}Thank you.`;
+  await post({ body });
+  const [{ text = '' } = {}] = await mailTo(resident);
+  expect([text.includes(body), text.match(/Dear neighbours/g)?.length]).toEqual([true, 1]);
+});
+
 test('the manager learns whose door to knock on, and an urgent post overrides preferences', async () => {
   const { building, manager, post, resident } = await setUp();
   const roommate = await building.roommate(resident);
@@ -231,4 +239,13 @@ test('each of several buildings gets its own copy, on its own clock, with the sh
   expect([await download(resident), await download(westerner)]).toEqual([200, 200]);
   await admin.call(api.edit, { params: { postId: east.id }, body: content });
   expect([await download(resident), await download(westerner)]).toEqual([404, 200]);
+
+  const params = { postId: east.id };
+  expect([east.otherCopies, (await manager.call(api.get, { params })).otherCopies]).toEqual([1, 0]);
+  await manager.call(api.withdrawEverywhere, { params });
+  expect([await titles(resident), await titles(westerner)]).toEqual([[], ['Water off']]);
+  const { id: postId } = await admin.call(api.create, { body: { ...body, title: 'Mistake' } });
+  await admin.call(api.withdrawEverywhere, { params: { postId } });
+  expect([await titles(resident), await titles(westerner)]).toEqual([[], ['Water off']]);
+  expect(await mailTo(westerner)).toHaveLength(1);
 });

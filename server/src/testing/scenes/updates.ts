@@ -108,6 +108,7 @@ export const updates: FeatureScenes = {
       },
     }),
     scene(api.withdraw, { allowed: managers, hints: involved, prepare: aPost }),
+    scene(api.withdrawEverywhere, { allowed: managers, hints: involved, prepare: aPost }),
     scene(api.reach, { allowed: [...managers, 'otherManager'] }),
     scene(api.readership, { allowed: managers, prepare: aPost }),
     scene(api.homes, { allowed: managers, prepare: aPost }),

@@ -31,6 +31,8 @@ export function ManagedPost({ postId }: { postId: string }): ReactNode {
   const navigation = useNavigation();
   const { moment } = useFormats();
   const params = { postId };
+  const confirm = { title: t('updates.staff.withdrawTitle'), hint: t('updates.staff.withdrawHint') };
+  const withdrawing = { kind: 'secondary', params, confirm } as const;
   return (
     <QueryView query={useRead(updatesApi.get, { params })}>
       {(post) => (
@@ -59,15 +61,17 @@ export function ManagedPost({ postId }: { postId: string }): ReactNode {
                     onPress={() => navigation.navigate('EditPost', params)}
                   />
                   <ActionButton
+                    {...withdrawing}
                     endpoint={updatesApi.withdraw}
-                    params={params}
-                    kind="secondary"
-                    label={t('updates.staff.withdraw')}
-                    confirm={{
-                      title: t('updates.staff.withdrawTitle'),
-                      hint: t('updates.staff.withdrawHint'),
-                    }}
+                    label={t(post.otherCopies > 0 ? 'updates.staff.withdrawHere' : 'updates.staff.withdraw')}
                   />
+                  {post.otherCopies > 0 && (
+                    <ActionButton
+                      {...withdrawing}
+                      endpoint={updatesApi.withdrawEverywhere}
+                      label={t('updates.staff.withdrawEverywhere', { total: post.otherCopies + 1 })}
+                    />
+                  )}
                 </Stack>
               </>
             )}
