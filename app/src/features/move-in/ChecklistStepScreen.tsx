@@ -7,10 +7,11 @@ import type { ScreenProps } from '../../core/navigation';
 import { QueryView } from '../../core/QueryView';
 import { useRead } from '../../core/reads';
 import { Banner } from '../../ui/Banner';
+import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
+import { LinkedText } from '../../ui/LinkedText';
 import { Notice } from '../../ui/Notice';
 import { Screen } from '../../ui/Screen';
-import { Text } from '../../ui/Text';
 import { t } from '../../ui/translate';
 import { Answer, StepHeading } from './Answer';
 import { AnswerForm } from './AnswerForm';
@@ -20,15 +21,23 @@ function Action({
   checklist,
   step,
   onDone,
+  onOpen,
 }: {
   checklist: Checklist;
   step: ChecklistStep;
   onDone: () => void;
+  onOpen: (stepId: string) => void;
 }): ReactNode {
   const now = useNow();
   const blocker = blockerOf(checklist, step);
-  if (blocker)
-    return <Banner tone="warning" icon={Lock} message={t('moveIn.blocked', { title: blocker.title })} />;
+  if (blocker) {
+    return (
+      <>
+        <Banner tone="warning" icon={Lock} message={t('moveIn.blocked', { title: blocker.title })} />
+        <Button kind="secondary" label={t('moveIn.openBlocker')} onPress={() => onOpen(blocker.id)} />
+      </>
+    );
+  }
   if (step.type === 'slot') return canPickSlot(step, now) && <SlotForm step={step} onDone={onDone} />;
   // New words need a new tick.
   const key = step.type === 'acknowledge' ? step.version : step.id;
@@ -48,10 +57,16 @@ export function ChecklistStepScreen({ route, navigation }: ScreenProps<'Checklis
             <>
               <Card>
                 <StepHeading step={step} />
-                {step.body !== '' && <Text>{step.body}</Text>}
+                {step.body !== '' && <LinkedText>{step.body}</LinkedText>}
                 <Answer step={step} />
               </Card>
-              <Action key={step.id} checklist={checklist} step={step} onDone={back} />
+              <Action
+                key={step.id}
+                checklist={checklist}
+                step={step}
+                onDone={back}
+                onOpen={(stepId) => navigation.setParams({ stepId })}
+              />
             </>
           );
         }}

@@ -91,7 +91,8 @@ export const moveInApi = {
   }),
   slots: endpoint({
     ...read,
-    summary: 'The times of a slot step that have not ended',
+    summary:
+      "The times of a slot step that have not ended. Residents get those from their tenancy's first day.",
     path: `${oneStep}/slots`,
     access: 'moveIn.read',
     output: z.object({ items: z.array(slot) }),

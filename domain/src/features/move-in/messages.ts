@@ -11,6 +11,7 @@ export const moveInMessages = {
   nothingHint: 'Your building has no move-in steps for you.',
   optional: 'Optional',
   blocked: 'First submit “{{title}}”',
+  openBlocker: 'Go to that step',
   status: {
     pending: 'To do',
     submitted: 'In review',
@@ -165,6 +166,7 @@ export const moveInMessages = {
     step_reworded: 'The office has just changed these words. Read them again before you agree.',
     wrong_step_type: 'That does not fit this kind of step.',
     already_reviewed: 'Someone has already reviewed this step.',
+    step_removed: 'This step is no longer on the list, so it cannot be sent back. Approve it to close it.',
     cannot_waive: 'This step has already been submitted or done.',
     slot_begun: 'Your time has begun, so it can no longer be changed. Contact the office.',
     too_many_steps: 'A building can have up to {{limit}} steps.',

@@ -19,6 +19,9 @@ const households = [
 test.each([
   ['4b', '4B', null],
   [' 4-B ', '4B', null],
+  ['Apt. #4B', '4B', null],
+  ['7d chen', '7D', 'Wei Chen'],
+  ['Maya Chen, Unit 4-B', '4B', 'Maya Chen'],
   ['maya', '4B', 'Maya Chen'],
   ['CHEN, MAYA', '4B', 'Maya Chen'],
   ['jose oneil', '4B', 'José O’Neil'],
@@ -34,6 +37,7 @@ test.each([
   ['chen', ['4B', '7D']],
   ['12', ['12A']],
   ['9z', []],
+  ['7d maya', []],
   [' - ', []],
 ])('"%s" leaves the choice to the desk', (typed, units) => {
   const { all, sure } = matchHouseholds(typed, households);

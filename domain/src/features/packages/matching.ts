@@ -13,9 +13,22 @@ export interface Matches {
   sure: Match | undefined;
 }
 
+const unitWords = new Set(['apt', 'apto', 'apartment', 'apartamento', 'unit', 'unidad', 'flat']);
+
+/** Without the "Apt" of "Apt 4B". */
 function wordsOf(text: string): string[] {
   const plain = text.normalize('NFD').replace(/[\u0300-\u036f'’]/g, '');
-  return plain.toLowerCase().match(/[\p{L}\p{N}]+/gu) ?? [];
+  const words: string[] = plain.toLowerCase().match(/[\p{L}\p{N}]+/gu) ?? [];
+  return words.length > 1 ? words.filter((word) => !unitWords.has(word)) : words;
+}
+
+/** What is left of "4B Chen" or "Chen, 4B" without that unit. */
+function besides(unit: string, words: string[]): string[] {
+  for (let length = 1; length < words.length; length++) {
+    if (words.slice(0, length).join('') === unit) return words.slice(length);
+    if (words.slice(-length).join('') === unit) return words.slice(0, -length);
+  }
+  return words;
 }
 
 function answersTo(name: string, typed: string[]): boolean {
@@ -23,7 +36,7 @@ function answersTo(name: string, typed: string[]): boolean {
   return typed.every((word) => parts.some((part) => part.startsWith(word)));
 }
 
-/** The households that a unit or a name on a label may mean. Part of a unit's label is never sure. */
+/** The households that a unit, a name or both on a label may mean. Part of a unit's label is never sure. */
 export function matchHouseholds(typed: string, households: readonly Recipient[]): Matches {
   const words = wordsOf(typed);
   if (words.length === 0) return { all: [], sure: undefined };
@@ -34,7 +47,8 @@ export function matchHouseholds(typed: string, households: readonly Recipient[])
 
   for (const household of households) {
     const unit = wordsOf(household.unitLabel).join('');
-    const [name, namesake] = household.names.filter((each) => answersTo(each, words));
+    const person = besides(unit, words);
+    const [name, namesake] = household.names.filter((each) => answersTo(each, person));
     if (unit === label) byUnit.push({ household, addressee: null });
     else if (name !== undefined) byName.push({ household, addressee: namesake === undefined ? name : null });
     else if (unit.startsWith(label)) byPartOfUnit.push({ household, addressee: null });

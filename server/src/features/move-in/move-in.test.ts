@@ -1,4 +1,4 @@
-import { DAY } from '@resident/domain/core/calendar';
+import { addDays, DAY, dateIn } from '@resident/domain/core/calendar';
 import { filesApi } from '@resident/domain/core/files';
 import { homeApi } from '@resident/domain/features/home/contract';
 import { moveInApi as api } from '@resident/domain/features/move-in/contract';
@@ -108,6 +108,16 @@ describe('the checklist', () => {
     expect((await (await building.resident('5A')).call(homeApi.get)).moveIn).toHaveLength(2);
   });
 
+  test('nobody is asked to redo a step that was removed', async () => {
+    const { manager, resident } = await arrange();
+    const step = await addStep(manager, 'info');
+    const params = await submitStep(resident, step);
+    await manager.call(api.removeStep, { params: step });
+    expect((await manager.refused(api.reject, { params, body: { reason: 'No' } })).code).toBe('step_removed');
+    await manager.call(api.approve, { params });
+    expect(await manager.call(api.counts)).toEqual({ review: 0 });
+  });
+
   test('those who already live there can be marked together, and the lists page by unit', async () => {
     const { building, manager, resident } = await arrange();
     await building.resident('10A');
@@ -163,6 +173,21 @@ describe('times', () => {
     expect(await stepOf(latecomer, params)).toMatchObject({ status: 'approved' });
     await addStep(manager, 'info');
     expect((await latecomer.call(homeApi.get)).moveIn).toEqual([]);
+  });
+
+  test('a household is offered no time before its tenancy begins', async () => {
+    const { building, manager } = await arrange();
+    const incoming = await building.resident('5A', {
+      startsOn: addDays(dateIn(building.timezone, world.now()), 5),
+    });
+    const params = await addStep(manager, 'slot');
+    const early = await addSlot(building, manager, params, { inDays: 4 });
+    const onTheDay = await addSlot(building, manager, params, { inDays: 5 });
+    expect((await incoming.call(api.slots, { params })).items).toMatchObject([{ id: onTheDay.slotId }]);
+    expect(await incoming.refused(api.pickSlot, { params, body: early })).toMatchObject({ status: 404 });
+    expect(await incoming.call(api.pickSlot, { params, body: onTheDay })).toMatchObject({
+      moveInComplete: true,
+    });
   });
 
   test('a withdrawn time is announced and can be replaced; one that has begun cannot', async () => {

@@ -19,6 +19,11 @@ export const stepList = statement({}, (eb) =>
   ),
 );
 
+/** When the actor's household may have the keys. Null for staff. */
+const tenancyBegins = sql`(
+  select t."startsOn"::timestamp at time zone house.timezone
+  from tenancies t join buildings house on house.id = t."buildingId" where t.id = actor."tenancyId")`;
+
 /** Null for a step that is not the building's. */
 export const slotList = statement(
   { stepId: 'uuid', now: 'timestamptz' },
@@ -30,7 +35,9 @@ export const slotList = statement(
           select u.label from move_in_bookings b
           join tenancies t on t.id = b."tenancyId" join units u on u.id = t."unitId"
           where b."slotId" = offered.id and ${actorCan('moveIn.manage')} order by u."sortLabel") as "unitLabels"
-      from move_in_slots offered where "stepId" = s.id and "endsAt" > ${now} order by offered."endsAt") slot))
+      from move_in_slots offered where "stepId" = s.id and "endsAt" > ${now}
+        and "startsAt" >= coalesce(${tenancyBegins}, '-infinity')
+      order by offered."endsAt") slot))
     from move_in_steps s where s.id = ${stepId} and s."buildingId" = actor."buildingId" and not s.removed)`,
 );
 

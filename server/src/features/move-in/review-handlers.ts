@@ -48,12 +48,15 @@ async function review(
 ): Promise<{ memberId: string; stepId: string; title: string }> {
   const { db, actor } = work;
   const row = await db
-    .selectFrom('move_in_submissions')
-    .select(['memberId', 'stepId', 'title', 'status'])
-    .where((eb) => eb.and({ id: submissionId, buildingId: actor.buildingId }))
+    .selectFrom('move_in_submissions as sub')
+    .innerJoin('move_in_steps as s', 's.id', 'sub.stepId')
+    .select(['sub.memberId', 'sub.stepId', 'sub.title', 'sub.status', 's.removed'])
+    .where((eb) => eb.and({ 'sub.id': submissionId, 'sub.buildingId': actor.buildingId }))
     .executeTakeFirst();
   const submission = found(row, 'submissionId');
   if (submission.status !== 'submitted') throw new Refusal(409, 'moveIn.errors.already_reviewed');
+  if (submission.removed && verdict.status === 'rejected')
+    throw new Refusal(409, 'moveIn.errors.step_removed');
   await db.updateTable('move_in_submissions').set(verdict).where('id', '=', submissionId).execute();
   await recordDecision(work, submission.memberId, verdict.status, submission.title);
   return submission;

@@ -16,6 +16,7 @@ import { Screen } from '../../../ui/Screen';
 import { Stack } from '../../../ui/Stack';
 import { Text } from '../../../ui/Text';
 import { t } from '../../../ui/translate';
+import { useLayout } from '../../../ui/useLayout';
 import { describeKind, typeIcons } from '../describe';
 
 const moves = [
@@ -24,6 +25,7 @@ const moves = [
 ] as const;
 
 export function MoveInStepsScreen({ navigation }: ScreenProps<'MoveInSteps'>): ReactNode {
+  const { wide } = useLayout();
   const add = { icon: Plus, label: t('moveIn.editor.add'), onPress: () => navigation.navigate('StepEditor') };
   return (
     <Screen title={t('moveIn.editor.title')} onBack={() => navigation.goBack()}>
@@ -47,7 +49,7 @@ export function MoveInStepsScreen({ navigation }: ScreenProps<'MoveInSteps'>): R
                   <Stack key={step.id} row gap={0}>
                     <Stack grow>
                       <Row
-                        icon={typeIcons[step.type]}
+                        icon={wide ? typeIcons[step.type] : undefined}
                         title={step.title}
                         subtitle={describeKind(step)}
                         onPress={() => navigation.navigate('StepEditor', { stepId: step.id })}
