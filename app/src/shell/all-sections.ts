@@ -44,7 +44,8 @@ export const allSections: Section[] = [
 
 /** Staff see the day's work first. */
 const staffOrder = new Set([
-  ...[maintenanceSections, packagesSections, portfolioSections, moveInSections, updatesSections].flat(),
+  ...maintenanceSections.filter(({ path }) => path === 'maintenance'),
+  ...[packagesSections, maintenanceSections, portfolioSections, moveInSections, updatesSections].flat(),
   ...[amenitiesSections, rentSections, officeSections].flat(),
   ...allSections,
 ]);

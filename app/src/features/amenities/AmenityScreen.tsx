@@ -13,9 +13,9 @@ import { useRead } from '../../core/reads';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { Detail } from '../../ui/Detail';
+import { LinkedText } from '../../ui/LinkedText';
 import { Screen } from '../../ui/Screen';
 import { Stack } from '../../ui/Stack';
-import { Text } from '../../ui/Text';
 import { space } from '../../ui/theme';
 import { t } from '../../ui/translate';
 import { DayPicker } from './DayPicker';
@@ -30,7 +30,7 @@ function Rules({ amenity }: { amenity: AmenityDetail }): ReactNode {
         <Detail icon={Users}>{placesOf(amenity)}</Detail>
         <Detail icon={House}>{t('amenities.limit', { count: amenity.maxActivePerUnit })}</Detail>
       </Stack>
-      {amenity.rules !== '' && <Text>{amenity.rules}</Text>}
+      {amenity.rules !== '' && <LinkedText>{amenity.rules}</LinkedText>}
     </Card>
   );
 }

@@ -18,14 +18,17 @@ import { Text } from '../../ui/Text';
 import { toast } from '../../ui/toast';
 import { t } from '../../ui/translate';
 
+const named = ['deliver-ios', 'deliver-android', 'deliver-web', 'deliver-email', 'send-mail'] as const;
+
 function Failure({ name, retrying, givenUp, since, lastError }: TroubledJob): ReactNode {
   const now = useNow();
+  const kind = named.find((each) => each === name);
   // Only spans of time are shown, which are the same in every zone.
   const formats = formatsFor({ timezone: 'UTC', locale: 'en' }, t);
   return (
     <Card>
       <Stack>
-        <Text variant="heading">{name}</Text>
+        <Text variant="heading">{kind ? t(`operations.kinds.${kind}`) : name}</Text>
         <Stack row wrap>
           {retrying > 0 && <Badge tone="warning" label={t('operations.retrying', { count: retrying })} />}
           {givenUp > 0 && <Badge tone="danger" label={t('operations.givenUp', { count: givenUp })} />}

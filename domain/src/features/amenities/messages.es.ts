@@ -101,6 +101,11 @@ export const amenitiesSpanish: typeof amenitiesMessages = {
     keep: 'Guardar y conservarlas',
     cancel: 'Guardar y cancelarlas',
   },
+  switchOff: {
+    title: '¿Desactivar los espacios comunes?',
+    hint: 'Se cancelan todas las próximas reservas de este edificio y se avisa a sus residentes. Volver a activarlos no recupera ninguna reserva.',
+    action: 'Guardar y cancelar las reservas',
+  },
   closures: {
     title: 'Cierres',
     add: 'Agregar cierre',

@@ -98,6 +98,11 @@ export const amenitiesMessages = {
     keep: 'Save and keep them',
     cancel: 'Save and cancel them',
   },
+  switchOff: {
+    title: 'Switch off amenities?',
+    hint: 'Every upcoming booking in this building is cancelled, and its resident is told. Switching them on again brings no booking back.',
+    action: 'Save and cancel the bookings',
+  },
   closures: {
     title: 'Closures',
     add: 'Add closure',

@@ -13,6 +13,7 @@ export const moveInSpanish: typeof moveInMessages = {
   nothingHint: 'Tu edificio no tiene pasos de mudanza para ti.',
   optional: 'Opcional',
   blocked: 'Primero envía “{{title}}”',
+  openBlocker: 'Ir a ese paso',
   status: {
     pending: 'Pendiente',
     submitted: 'En revisión',
@@ -170,6 +171,7 @@ export const moveInSpanish: typeof moveInMessages = {
     step_reworded: 'La oficina acaba de cambiar este texto. Vuelve a leerlo antes de aceptar.',
     wrong_step_type: 'Eso no corresponde a este tipo de paso.',
     already_reviewed: 'Alguien ya revisó este paso.',
+    step_removed: 'Este paso ya no está en la lista, así que no se puede devolver. Apruébalo para cerrarlo.',
     cannot_waive: 'Este paso ya se envió o se completó.',
     slot_begun: 'Tu horario ya empezó, así que no se puede cambiar. Comunícate con la oficina.',
     too_many_steps: 'Un edificio puede tener hasta {{limit}} pasos.',

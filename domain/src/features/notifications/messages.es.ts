@@ -25,7 +25,7 @@ export const notificationsSpanish: typeof notificationsMessages = {
     summary: 'Elige qué recibes por push y por correo',
     hint: 'El correo solo se envía si el push está desactivado o no te llega. Los avisos urgentes siempre van por ambos medios, y todo aparece en la app.',
     offline: 'Podrás cambiar esto cuando vuelvas a conectarte.',
-    nothing: 'Únete a una residencia para elegir qué notificaciones recibes.',
+    nothing: 'Todavía no se te envían notificaciones, así que no hay nada que elegir.',
   },
   device: {
     invitation: 'Entérate al momento de paquetes, reparaciones y avisos.',

@@ -38,6 +38,8 @@ export const updatesSpanish: typeof updatesMessages = {
     pinnedUntil: 'Fijado hasta: {{when}}',
     withdrawn: 'Retirado. Los residentes ya no lo ven.',
     withdraw: 'Retirar',
+    withdrawHere: 'Retirar aquí',
+    withdrawEverywhere: 'Retirar en los {{total}} edificios',
     withdrawTitle: '¿Retirar este aviso?',
     withdrawHint:
       'Sale para siempre de Avisos y de Notificaciones. Los push y correos ya enviados no se pueden retirar.',
@@ -56,7 +58,7 @@ export const updatesSpanish: typeof updatesMessages = {
     filter: { waiting: 'Aún no', unreachable: 'Sin forma de avisar', done: 'Listo' },
     state: { acknowledged: 'Confirmado', read: 'Leído', unread: 'Sin leer', unreachable: 'Ir a su puerta' },
     notOnApp: 'Aquí nadie se ha unido a la app',
-    muted: 'Notificaciones desactivadas',
+    muted: 'No le llegan notificaciones ni correos',
     none: 'No hay viviendas aquí',
   },
   form: {

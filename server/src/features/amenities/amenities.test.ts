@@ -2,13 +2,15 @@ import { DAY, timeIn } from '@resident/domain/core/calendar';
 import { accountsApi } from '@resident/domain/features/accounts/contract';
 import { amenitiesApi as api } from '@resident/domain/features/amenities/contract';
 import { homeApi } from '@resident/domain/features/home/contract';
+import { notificationsApi } from '@resident/domain/features/notifications/contract';
+import { adminApi } from '@resident/domain/features/portfolio/admin-contract';
 import { portfolioApi } from '@resident/domain/features/portfolio/contract';
 import { afterAll, beforeEach, describe, expect, test } from 'vitest';
 import { tellFeatures } from '../../core/lifecycle';
 import { inTransaction } from '../../core/work';
 import { addAmenity, rooftop } from '../../testing/amenities';
 import { addDevice, sentTo } from '../../testing/notifications';
-import { addBuilding } from '../../testing/people';
+import { addAdminPerson, addBuilding } from '../../testing/people';
 import { atOnce, tally } from '../../testing/races';
 import { startWorld } from '../../testing/world';
 import { remindOfBookings } from './jobs';
@@ -137,14 +139,27 @@ describe('booking', () => {
     expect(await pushes(maya)).toEqual(['Rooftop is booked for you: Wed, Nov 3, 9:00 AM']);
   });
 
-  test('is hidden and refused while the building has amenities off', async () => {
-    const { building, maya, slot } = await setUp();
-    await maya.call(api.book, slot('09:00'));
-    await world.db
-      .updateTable('buildings')
-      .set({ hasAmenities: false })
-      .where('id', '=', building.id)
-      .execute();
+  test('is hidden and refused while the building has amenities off, which cancels what was booked', async () => {
+    const { building, maya, omar, slot } = await setUp();
+    const { id: bookingId } = await maya.call(api.book, slot('09:00'));
+    const elsewhere = await setUp();
+    await elsewhere.maya.call(api.book, elsewhere.slot('09:00'));
+    const admin = await addAdminPerson(world);
+    const { id: buildingId, name, timezone } = building;
+    const switchOff = () =>
+      admin.call(adminApi.saveBuilding, {
+        params: { buildingId },
+        body: { name, timezone, hasAmenities: false },
+      });
+    await Promise.all([switchOff(), omar.send(api.book, slot('11:00'))]);
+    await switchOff();
+
+    expect(await maya.call(api.booking, { params: { bookingId } })).toMatchObject({ status: 'cancelled' });
+    expect([await upcoming(omar), await upcoming(elsewhere.maya)]).toEqual([[], [at('09:00')]]);
+    expect(await pushes(maya)).toEqual([
+      'Rooftop booking cancelled: Wed, Nov 3, 9:00 AM. Reason: This amenity can no longer be booked',
+    ]);
+    expect((await maya.call(notificationsApi.list)).items).toMatchObject([{ path: 'notifications' }]);
     expect((await maya.call(api.list)).items).toEqual([]);
     expect(await maya.refused(api.book, slot('10:00'))).toMatchObject({ code: 'switched_off' });
     expect(await maya.call(homeApi.get)).toMatchObject({ nextBooking: null });

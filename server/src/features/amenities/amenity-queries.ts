@@ -16,6 +16,11 @@ type Amenities<Row> = SelectQueryBuilder<
 const offered = sql<boolean>`(a.active and house."hasAmenities")`;
 const visible = sql<SqlBool>`(${offered} or ${actorCan('amenities.manage')})`;
 
+/** In a query: whether the building has an amenity that is open for booking. */
+export function hasActiveAmenity(buildingId: Expression<string>): RawBuilder<boolean> {
+  return sql`exists (select from amenities where "buildingId" = ${buildingId} and active)`;
+}
+
 function schedules(eb: Scope): Amenities<Omit<Schedule, 'timezone'>> {
   return eb
     .selectFrom('amenities as a')
@@ -86,7 +91,7 @@ export const lockedForBooking = statement(
       ),
       unitLabel: sql<string>`(
         select u.label from tenancies t join units u on u.id = t."unitId" where t.id = ${tenancyId})`,
-      amenity: jsonObjectFrom(locked(eb, amenityId).select('house.hasAmenities')),
+      amenity: jsonObjectFrom(locked(eb, amenityId)),
     }),
 );
 

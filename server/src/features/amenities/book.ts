@@ -30,14 +30,14 @@ export async function book(work: ActorWork, body: NewBooking): Promise<Booking> 
   const locks = await ask(lockedForBooking, { amenityId, ...holder });
   if (holder.residentId !== null) found(locks.resident, 'residentId');
   const amenity = found(locks.amenity?.active ? locks.amenity : null, 'amenityId');
-  if (!amenity.hasAmenities) throw new Refusal(409, 'amenities.errors.switched_off');
   const slot = slotStartingAt(amenity, new Date(body.startsAt).toISOString());
   if (!slot) throw new Refusal(409, 'amenities.errors.not_a_slot', { field: 'startsAt' });
 
   // A statement of its own, so that it sees whoever held the lock before us.
   const [startsAt, endsAt] = [new Date(slot.startsAt), new Date(slot.endsAt)];
   const given = { amenityId, ...holder, from: startsAt, until: endsAt, now };
-  const facts = found(await ask(situation, given), 'amenityId');
+  const facts = await ask(situation, given);
+  if (!facts?.offered) throw new Refusal(409, 'amenities.errors.switched_off');
   const closures = facts.closures.map((closure) => spanOfDays(amenity, closure));
   const { obstacle } = judgeSlot(slot, { ...facts, closures }, now);
   if (obstacle) throw bookingRefusal(obstacle, amenity.maxActivePerUnit);

@@ -3,6 +3,7 @@ import { isStaff } from '@resident/domain/core/roles';
 import type { Booking } from '@resident/domain/features/amenities/contract';
 import { canCancel, cancelHoursBefore } from '@resident/domain/features/amenities/rules';
 import { type Expression, sql, type SqlBool } from 'kysely';
+import { buildingTranslator } from '../../core/building-text';
 import { anyOf } from '../../core/database/sql';
 import type { ActorWork } from '../../core/http/handler';
 import type { Work } from '../../core/work';
@@ -38,7 +39,27 @@ export async function cancelAndTell(
   return released.length;
 }
 
-export async function cancelBooking(work: ActorWork, booking: Booking, reason: string | null): Promise<Booking> {
+/** For a building whose amenities are being switched off. A booking that is under way is left to finish. */
+export async function cancelAllBookings(work: Work, buildingId: string): Promise<void> {
+  const { db, now } = work;
+  // This waits for bookings that are being made, so the next statement sees them.
+  await db
+    .selectFrom('amenities')
+    .select('id')
+    .where('buildingId', '=', buildingId)
+    .orderBy('id')
+    .forNoKeyUpdate()
+    .execute();
+  const t = await buildingTranslator(db, buildingId);
+  const ahead = sql<SqlBool>`b."buildingId" = ${buildingId} and b."startsAt" > ${now}`;
+  await tellHolders(work, 'cancelled', await release(work, ahead, t('amenities.reasons.closed')));
+}
+
+export async function cancelBooking(
+  work: ActorWork,
+  booking: Booking,
+  reason: string | null,
+): Promise<Booking> {
   const { actor, now } = work;
   const byStaff = isStaff(actor.standing);
   if (byStaff && reason === null)

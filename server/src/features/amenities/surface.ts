@@ -4,6 +4,9 @@ import { jsonObjectFrom } from 'kysely/helpers/postgres';
 import type { Scope } from '../../core/access/statement';
 import { bookings, confirmed, endsAfter, inHousehold } from './booking-queries';
 
+export { hasActiveAmenity } from './amenity-queries';
+export { cancelAllBookings } from './cancel';
+
 export function nextBookingCard(eb: Scope, now: Expression<Date>): RawBuilder<Booking | null> {
   return jsonObjectFrom(
     bookings(eb)
@@ -14,11 +17,6 @@ export function nextBookingCard(eb: Scope, now: Expression<Date>): RawBuilder<Bo
       .orderBy('b.startsAt')
       .limit(sql.lit(1)),
   );
-}
-
-/** In a query: whether the building has an amenity that is open for booking. */
-export function hasActiveAmenity(buildingId: Expression<string>): RawBuilder<boolean> {
-  return sql`exists (select from amenities where "buildingId" = ${buildingId} and active)`;
 }
 
 /** In a query: how many of a household's bookings start after a moment. */

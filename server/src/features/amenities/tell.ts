@@ -4,6 +4,7 @@ import { sql } from 'kysely';
 import { anyOf } from '../../core/database/sql';
 import type { Work } from '../../core/work';
 import { type Notification, notifyAll } from '../notifications/surface';
+import { hasActiveAmenity } from './amenity-queries';
 import { amenityName } from './booking-queries';
 
 interface Facts {
@@ -38,8 +39,8 @@ export async function tellHolders(
     .innerJoin('buildings as house', 'house.id', 'b.buildingId')
     .select(['b.id', 'b.buildingId', 'b.tenancyId', 'b.residentId', 'b.startsAt', 'b.cancelReason'])
     .select([amenityName, 'house.timezone', 'house.locale'])
+    .select(sql<boolean>`house."hasAmenities" and ${hasActiveAmenity(sql.ref('house.id'))}`.as('hasSection'))
     .where('b.id', '=', anyOf(bookings.map(({ id }) => id)))
-    .where(sql<boolean>`house."hasAmenities"`)
     .execute();
   await notifyAll(
     work,
@@ -50,7 +51,7 @@ export async function tellHolders(
       category: 'bookings',
       type: 'booking',
       id: row.id,
-      path: `amenities/bookings/${row.id}`,
+      path: row.hasSection ? `amenities/bookings/${row.id}` : 'notifications',
       say: (t) =>
         wordings[news](t, {
           name: row.amenityName,
@@ -66,8 +67,12 @@ export function announceAmenities({ announce }: Work, buildingId: string): void 
 }
 
 /** Neighbours learn only that availability has changed. */
-export function announceBookings(work: Work, changed: readonly { buildingId: string; tenancyId: string }[]): void {
-  for (const tenancyId of new Set(changed.map((each) => each.tenancyId))) work.announce({ tenancyId }, 'bookings');
+export function announceBookings(
+  work: Work,
+  changed: readonly { buildingId: string; tenancyId: string }[],
+): void {
+  for (const tenancyId of new Set(changed.map((each) => each.tenancyId)))
+    work.announce({ tenancyId }, 'bookings');
   for (const buildingId of new Set(changed.map((each) => each.buildingId))) {
     work.announce({ staffOf: buildingId, permission: 'bookings.work' }, 'bookings');
     announceAmenities(work, buildingId);

@@ -7,6 +7,7 @@ import { readCursor, toPage } from '../../core/database/paging';
 import { inBatches } from '../../core/database/sql';
 import { checked, type Handler, write } from '../../core/http/handler';
 import type { Work } from '../../core/work';
+import { cancelAllBookings } from '../amenities/surface';
 import { guardCurrency } from '../rent/surface';
 import { announceUnits } from './access-changes';
 import { announceBuildings, lockPortfolio, seatAdmins } from './admins';
@@ -77,6 +78,7 @@ export const adminHandlers: Handler[] = [
       .returning(buildingColumns)
       .executeTakeFirst();
     const building = found(saved, 'buildingId');
+    if (body.hasAmenities === false) await cancelAllBookings(work, buildingId);
     await work.audit({
       by: work.actor,
       buildingId,

@@ -1,10 +1,14 @@
+import type { BodyOf } from '@resident/domain/core/endpoint';
 import { adminApi } from '@resident/domain/features/portfolio/admin-contract';
 import type { Building } from '@resident/domain/features/portfolio/contract';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
+import { ActionButton } from '../../../core/ActionButton';
 import { Submit } from '../../../core/Submit';
 import { useAction } from '../../../core/useAction';
 import { useForm } from '../../../core/useForm';
 import { Card } from '../../../ui/Card';
+import { Sheet } from '../../../ui/Sheet';
+import { Text } from '../../../ui/Text';
 import { t } from '../../../ui/translate';
 import { TextField } from '../../../ui/TextField';
 import { Toggle } from '../../../ui/Toggle';
@@ -28,6 +32,8 @@ export function BuildingForm({ building, onDone }: Props): ReactNode {
   const create = useAction(adminApi.createBuilding);
   const save = useAction(adminApi.saveBuilding);
   const schema = adminApi.createBuilding.body;
+  const params = { buildingId: building?.id };
+  const [unconfirmed, setUnconfirmed] = useState<BodyOf<typeof adminApi.createBuilding>>();
   const form = useForm({
     schema,
     initial: {
@@ -43,10 +49,10 @@ export function BuildingForm({ building, onDone }: Props): ReactNode {
       emergencyPhone: building?.emergencyPhone ?? '',
     },
     draft: `building-${building?.id ?? 'new'}`,
-    submit: (body) =>
-      (building ? save.run({ params: { buildingId: building.id }, body }) : create.run({ body })).then(
-        onDone,
-      ),
+    async submit(body) {
+      if (building?.hasAmenities && !body.hasAmenities) setUnconfirmed(body);
+      else onDone(await (building ? save.run({ params, body }) : create.run({ body })));
+    },
   });
 
   return (
@@ -78,6 +84,24 @@ export function BuildingForm({ building, onDone }: Props): ReactNode {
         />
       </Card>
       <Submit form={form} label={t(building ? 'common.save' : 'portfolio.admin.create')} />
+      <Sheet
+        open={unconfirmed !== undefined}
+        title={t('amenities.switchOff.title')}
+        onClose={() => setUnconfirmed(undefined)}
+      >
+        <Text>{t('amenities.switchOff.hint')}</Text>
+        <ActionButton
+          kind="danger"
+          label={t('amenities.switchOff.action')}
+          endpoint={adminApi.saveBuilding}
+          params={params}
+          body={unconfirmed}
+          onDone={(saved) => {
+            setUnconfirmed(undefined);
+            onDone(saved);
+          }}
+        />
+      </Sheet>
     </>
   );
 }
