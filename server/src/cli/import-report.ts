@@ -30,13 +30,14 @@ export function asJson({ rows, skipped, problems }: Lists): string {
 
 export function asText(outcome: Outcome, coinage: Coinage, t: Translate): string {
   const { rows, skipped, problems, adds, applied } = outcome;
+  const flags = new Set(rows.map(({ flag }) => flag));
+  const marks = new Map([...flags].map((flag) => [flag, flag && `[${t(`imports.flag.${flag}`)}]`]));
   const rowLines = rows.map((row) => {
     const cells =
       'dueDate' in row
         ? [row.description, row.dueDate, formatMoney(row.amountCents, coinage)]
         : [row.name, row.email, row.rentCents && formatMoney(row.rentCents, coinage)];
-    const flag = row.flag && `[${t(`imports.flag.${row.flag}`)}]`;
-    return `Line ${row.line}: ${[row.unit, ...cells, flag].filter(Boolean).join('  ')}`;
+    return `Line ${row.line}: ${[row.unit, ...cells, marks.get(row.flag)].filter(Boolean).join('  ')}`;
   });
   const tally = describeTally(adds, coinage, t);
   const summary = applied

@@ -17,6 +17,8 @@ export function looksLikeAmount(cell: Cell): boolean {
   return typeof cell === 'number' || /^[-(\p{Sc} ]*([A-Z]{3} ?)?\d[\d.,'’ ]*[)\p{Sc}]?$/u.test(textOf(cell));
 }
 
+const notAnAmount = (cell: Cell): Unreadable => new Unreadable('amount', { cell: quoted(cell) });
+
 function signsOf({ currency, locale }: Reading['building']): string[] {
   const signs = (['symbol', 'narrowSymbol'] as const).flatMap((currencyDisplay) =>
     [locale, 'en-US', 'en-CA'].map((each) =>
@@ -70,8 +72,7 @@ export function amountReader(
   return (cell, line) => {
     const signed = (cents: number | Unreadable, negative: boolean): number | Unreadable =>
       negative && typeof cents === 'number' ? -cents : cents;
-    const notAnAmount = new Unreadable('amount', { cell: quoted(cell) });
-    if (cell instanceof Date || cell.toString().length > 40) return notAnAmount;
+    if (cell instanceof Date || cell.toString().length > 40) return notAnAmount(cell);
     if (typeof cell === 'number' || /^\d(\.\d+)?e\+?\d\d?$/i.test(cell)) {
       // Six places keep a real fraction of a cent, and drop the dust that a formula leaves.
       const size = Math.min(Math.abs(Number(cell)), largestAmount + 1);
@@ -81,15 +82,15 @@ export function amountReader(
     if (/^\p{Sc}? ?[-–—] ?\p{Sc}?$/u.test(cell)) return 0;
 
     const [, before = '', digits, after = ''] = partsOf(cell);
-    if (digits === undefined) return notAnAmount;
+    if (digits === undefined) return notAnAmount(cell);
     const around = (before + after.replace(/^[-–]$/, /[.,]$/.test(digits) ? '' : '-')).toUpperCase();
     const sign = around.replace(/[-−–()+\s.]|CR$/g, '');
     if (!signs.includes(sign) && !signs.includes(sign.replace(currency, ''))) {
       const isMoney = /^(\p{L}{0,2}\p{Sc}|[A-Z]{3})$/u.test(sign);
-      return isMoney ? new Unreadable('currency', { cell: quoted(cell), currency }) : notAnAmount;
+      return isMoney ? new Unreadable('currency', { cell: quoted(cell), currency }) : notAnAmount(cell);
     }
     const mark = markOf(digits.trim(), cell, line);
-    if (!mark) return mark === null ? awaitingAnswer : notAnAmount;
+    if (!mark) return mark === null ? awaitingAnswer : notAnAmount(cell);
     return signed(centsIn(digits.trim(), mark, cell), /[-−–(]|CR$/.test(around));
   };
 }

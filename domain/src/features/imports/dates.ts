@@ -68,6 +68,8 @@ function monthIn(cell: Cell, locale: string): string | undefined {
   return numbers.length === 2 && year?.length === 4 ? dateOf(year, number, '1')?.slice(0, 7) : undefined;
 }
 
+const notADate = (cell: Cell): Unreadable => new Unreadable('date', { cell: quoted(cell) });
+
 function remembering<Result>(work: (text: string) => Result): (cell: Cell) => Result {
   const results = new Map<string, Result>();
   return (cell) => {
@@ -105,8 +107,7 @@ export function dateReader(table: Table, { building, findings, t }: Reading): Da
 
   const date: DateReader['date'] = (cell, line) => {
     const both = read(cell);
-    const notADate = new Unreadable('date', { cell: quoted(cell) });
-    if (both.mdy === both.dmy) return both.mdy ?? notADate;
+    if (both.mdy === both.dmy) return both.mdy ?? notADate(cell);
     const order =
       settled ??
       (findings.ask('dates', line, 'dates', { cell: quoted(cell) }, () =>
@@ -117,7 +118,7 @@ export function dateReader(table: Table, { building, findings, t }: Reading): Da
           return { value, label: t(`imports.choice.${value}`, { example }) };
         }),
       ) as Order | null);
-    return order === null ? awaitingAnswer : (both[order] ?? notADate);
+    return order === null ? awaitingAnswer : (both[order] ?? notADate(cell));
   };
 
   return {

@@ -19,6 +19,7 @@ export interface RosterPlan {
 
 interface Planning extends Reading {
   plan: RosterPlan;
+  rentName: string;
   newId: () => string;
   /** The tenancies whose rent is charged or scheduled already. */
   paying: Set<string>;
@@ -102,7 +103,7 @@ function newcomers(entries: Entry[], { findings }: Reading): Entry[] {
 }
 
 function planHome(entries: [Entry, ...Entry[]], planning: Planning): Unreadable | undefined {
-  const { plan, newId, paying, options, today, building } = planning;
+  const { plan, newId, paying, options, today } = planning;
   const [{ known, label, floor }] = entries;
   if (entries.length > mostInHousehold)
     return new Unreadable('crowded', { unit: label, limit: mostInHousehold });
@@ -132,7 +133,7 @@ function planHome(entries: [Entry, ...Entry[]], planning: Planning): Unreadable 
     while (firstDueDate < startsOn) firstDueDate = dueDateAfter(firstDueDate, options.due);
     plan.schedules.push({
       tenancyId,
-      description: translator(building.locale)('imports.rent'),
+      description: planning.rentName,
       amountCents: rentCents,
       firstDueDate,
     });
@@ -156,7 +157,7 @@ function planHome(entries: [Entry, ...Entry[]], planning: Planning): Unreadable 
 }
 
 /** What a roster adds. Those who share a unit are one household, and what is there already stays as it is. */
-export function planRoster(entries: Entry[], given: Omit<Planning, 'plan'>): RosterPlan {
+export function planRoster(entries: Entry[], given: Omit<Planning, 'plan' | 'rentName'>): RosterPlan {
   const plan: RosterPlan = { rows: [], units: [], tenancies: [], invites: [], schedules: [] };
   const homes = new Map<string, [Entry, ...Entry[]]>();
   for (const entry of entries) {
@@ -165,7 +166,7 @@ export function planRoster(entries: Entry[], given: Omit<Planning, 'plan'>): Ros
     else homes.set(key, [entry]);
   }
 
-  const planning = { ...given, plan };
+  const planning = { ...given, plan, rentName: translator(given.building.locale)('imports.rent') };
   for (const home of homes.values()) {
     const problem = planHome(home, planning);
     if (problem) given.findings.report(home[0].line, problem);

@@ -12,6 +12,7 @@ const patterns: [RowStatus, RegExp][] = [
 ];
 
 export function statusOf(cell: Cell): RowStatus | undefined {
+  if (cell === '') return undefined;
   const words = fold(cell);
   return patterns.find(([, pattern]) => pattern.test(words))?.[0];
 }
