@@ -3,7 +3,7 @@ import type { Topic } from '@resident/domain/core/live';
 import { standingOf } from '@resident/domain/core/roles';
 import type { Me, Membership } from '@resident/domain/features/accounts/contract';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
-import { type Query, QueryCache, QueryClient } from '@tanstack/react-query';
+import { type InfiniteData, type Query, QueryCache, QueryClient } from '@tanstack/react-query';
 import type { PersistQueryClientProviderProps } from '@tanstack/react-query-persist-client';
 import { savesStaffData, storage } from '../platform/storage';
 import type { ApiError } from './http';
@@ -54,6 +54,15 @@ function isSaved({ state, meta, queryKey }: Query): boolean {
   return savesStaffData || (state.data as Me).memberships.some(({ role }) => role === 'resident');
 }
 
+const savedPages = 5;
+
+/** Every page that is saved is written at each change, and fetched again at the next start. */
+function firstPagesOf(data: unknown): unknown {
+  if (!(data instanceof Object && 'pageParams' in data)) return data;
+  const { pages, pageParams } = data as InfiniteData<unknown>;
+  return { pages: pages.slice(0, savedPages), pageParams: pageParams.slice(0, savedPages) };
+}
+
 export const savedCache: PersistQueryClientProviderProps['persistOptions'] = {
   maxAge: keptFor,
   persister: createAsyncStoragePersister({
@@ -72,5 +81,5 @@ export const savedCache: PersistQueryClientProviderProps['persistOptions'] = {
         key === 'error' || key === 'fetchFailureReason' ? null : value,
       ),
   }),
-  dehydrateOptions: { shouldDehydrateQuery: isSaved },
+  dehydrateOptions: { shouldDehydrateQuery: isSaved, serializeData: firstPagesOf },
 };

@@ -1,6 +1,6 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import Building2 from 'lucide-react-native/icons/building';
-import type { ReactNode } from 'react';
+import { type ReactNode, useCallback } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useMembership } from '../core/membership';
 import { Row } from '../ui/Row';
@@ -22,19 +22,18 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
   const current = state.routes[state.index];
   const marked = more.some(({ path }) => path === current?.name) ? moreSection.path : current?.name;
 
-  function open(path: string): void {
-    const target = state.routes.find(({ name }) => name === path)?.key;
-    navigation.emit({ type: 'tabPress', target, canPreventDefault: true });
-    if (path !== current?.name) navigation.navigate(path);
-  }
+  const open = useCallback(
+    (path: string) => {
+      const { routes, index } = navigation.getState();
+      const target = routes.find(({ name }) => name === path)?.key;
+      navigation.emit({ type: 'tabPress', target, canPreventDefault: true });
+      if (path !== routes[index]?.name) navigation.navigate(path);
+    },
+    [navigation],
+  );
 
   const buttons = [...bar, moreSection].map((section) => (
-    <TabButton
-      key={section.path}
-      section={section}
-      selected={section.path === marked}
-      onPress={() => open(section.path)}
-    />
+    <TabButton key={section.path} section={section} selected={section.path === marked} onOpen={open} />
   ));
   const ground = { backgroundColor: colors.surface, borderColor: colors.line, paddingBottom: insets.bottom };
   return (

@@ -1,19 +1,22 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import type { Section } from '../core/sections';
 import { markCurrent } from '../platform/current';
 import { Pressable } from '../ui/Pressable';
 import { radius, space, useColors } from '../ui/theme';
-import { t } from '../ui/translate';
+import { t, useLanguage } from '../ui/translate';
 import { useLayout } from '../ui/useLayout';
 
 interface Props {
   section: Section;
   selected: boolean;
-  onPress: () => void;
+  onOpen: (path: string) => void;
 }
 
-export function TabButton({ section: { label, icon: Icon, useCount }, selected, onPress }: Props): ReactNode {
+// The bar is drawn twice on every navigation.
+export const TabButton = memo(function TabButton({ section, selected, onOpen }: Props): ReactNode {
+  const { path, label, icon: Icon, useCount } = section;
+  useLanguage();
   const colors = useColors();
   const { wide } = useLayout();
   const count = useCount?.();
@@ -25,7 +28,7 @@ export function TabButton({ section: { label, icon: Icon, useCount }, selected, 
 
   return (
     <Pressable
-      onPress={onPress}
+      onPress={() => onOpen(path)}
       {...markCurrent(selected)}
       style={[wide ? styles.item : styles.tab, chosen]}
       hoverStyle={chosen}
@@ -46,7 +49,7 @@ export function TabButton({ section: { label, icon: Icon, useCount }, selected, 
       ) : null}
     </Pressable>
   );
-}
+});
 
 const styles = StyleSheet.create({
   tab: { flex: 1, alignItems: 'center', gap: 2, paddingVertical: space.sm, outlineOffset: -3 },
