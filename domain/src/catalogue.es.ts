@@ -3,6 +3,7 @@ import { coreSpanish } from './core/messages.es';
 import { accountsSpanish } from './features/accounts/messages.es';
 import { amenitiesSpanish } from './features/amenities/messages.es';
 import { communitySpanish } from './features/community/messages.es';
+import { consoleSpanish } from './features/console/messages.es';
 import { documentsSpanish } from './features/documents/messages.es';
 import { homeSpanish } from './features/home/messages.es';
 import { importsSpanish } from './features/imports/messages.es';
@@ -22,6 +23,7 @@ export const spanish: typeof english = {
   ...coreSpanish,
   accounts: accountsSpanish,
   home: homeSpanish,
+  console: consoleSpanish,
   maintenance: maintenanceSpanish,
   documents: documentsSpanish,
   portfolio: portfolioSpanish,

@@ -2,6 +2,7 @@ import { coreMessages } from './core/messages';
 import { accountsMessages } from './features/accounts/messages';
 import { amenitiesMessages } from './features/amenities/messages';
 import { communityMessages } from './features/community/messages';
+import { consoleMessages } from './features/console/messages';
 import { documentsMessages } from './features/documents/messages';
 import { homeMessages } from './features/home/messages';
 import { importsMessages } from './features/imports/messages';
@@ -21,6 +22,7 @@ export const english = {
   ...coreMessages,
   accounts: accountsMessages,
   home: homeMessages,
+  console: consoleMessages,
   maintenance: maintenanceMessages,
   documents: documentsMessages,
   portfolio: portfolioMessages,

@@ -3,6 +3,7 @@ import { filesApi } from './core/files';
 import { accountsApi } from './features/accounts/contract';
 import { amenitiesApi } from './features/amenities/contract';
 import { communityApi } from './features/community/contract';
+import { consoleApi } from './features/console/contract';
 import { documentsApi } from './features/documents/contract';
 import { homeApi } from './features/home/contract';
 import { importsApi } from './features/imports/contract';
@@ -23,6 +24,7 @@ const groups: Record<string, Record<string, Endpoint>> = {
   admin: adminApi,
   files: filesApi,
   home: homeApi,
+  console: consoleApi,
   maintenance: maintenanceApi,
   documents: documentsApi,
   portfolio: portfolioApi,

@@ -150,5 +150,5 @@ create table audit_entries (
   details jsonb not null,
   at timestamptz not null
 );
-create index audit_entries_building on audit_entries ("buildingId", id);
+create index audit_entries_building on audit_entries ("buildingId", at, id);
 `;

@@ -10,6 +10,7 @@ import { imports } from './009-imports';
 import { community } from './010-community';
 import { stores } from './011-stores';
 import { documents } from './012-documents';
+import { staffConsole } from './013-console';
 
 /** Applied in the order of their names. A released migration never changes. */
 export const migrations: Record<string, string> = {
@@ -25,4 +26,5 @@ export const migrations: Record<string, string> = {
   '010-community': community,
   '011-stores': stores,
   '012-documents': documents,
+  '013-console': staffConsole,
 };

@@ -12,6 +12,7 @@ import type { Environment, Services } from './core/services';
 import { accounts } from './features/accounts/feature';
 import { amenities } from './features/amenities/feature';
 import { community } from './features/community/feature';
+import { staffConsole } from './features/console/feature';
 import { documents } from './features/documents/feature';
 import { home } from './features/home/feature';
 import { imports } from './features/imports/feature';
@@ -29,6 +30,7 @@ import { updates } from './features/updates/feature';
 const features: Feature[] = [
   accounts,
   home,
+  staffConsole,
   maintenance,
   portfolio,
   documents,

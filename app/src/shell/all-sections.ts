@@ -3,6 +3,7 @@ import type { ScreenEntry, Section } from '../core/sections';
 import { accountsScreens } from '../features/accounts/sections';
 import { amenitiesSections } from '../features/amenities/sections';
 import { communitySections } from '../features/community/sections';
+import { consoleSections, todaySection } from '../features/console/sections';
 import { documentsSections } from '../features/documents/sections';
 import { homeSections } from '../features/home/sections';
 import { importsSections } from '../features/imports/sections';
@@ -39,11 +40,13 @@ export const allSections: Section[] = [
   documentsSections,
   moveInSections,
   importsSections,
+  consoleSections,
   notificationsSections,
 ].flat();
 
 /** Staff see the day's work first. */
 const staffOrder = new Set([
+  todaySection,
   ...maintenanceSections.filter(({ path }) => path === 'maintenance'),
   ...[packagesSections, maintenanceSections, portfolioSections, moveInSections, updatesSections].flat(),
   ...[amenitiesSections, rentSections, officeSections].flat(),

@@ -1,6 +1,6 @@
 import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
-import type { ReactElement } from 'react';
+import type { ComponentProps, ReactElement } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { useInputStyle } from './field';
 import { IconButton } from './IconButton';
@@ -11,9 +11,10 @@ interface Props {
   label: string;
   value: string;
   onChange: (value: string) => void;
+  input?: ComponentProps<typeof TextInput>;
 }
 
-export function SearchField({ label, value, onChange }: Props): ReactElement {
+export function SearchField({ label, value, onChange, input }: Props): ReactElement {
   const colors = useColors();
   const look = useInputStyle();
   return (
@@ -29,6 +30,7 @@ export function SearchField({ label, value, onChange }: Props): ReactElement {
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"
+        {...input}
         style={{ ...look, paddingHorizontal: touchTarget }}
       />
       <View aria-hidden style={styles.icon}>

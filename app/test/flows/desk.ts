@@ -14,6 +14,7 @@ async function sendRepair(location: string) {
 test('the desk logs a repair for a home, then on a fresh form one for a common area', async () => {
   const { desk, asManager } = await addBuilding();
   await signIn(desk.email);
+  await press(/^Log a repair/);
 
   await sendRepair('Bathroom');
   await screen.findByText('This is required');

@@ -14,6 +14,9 @@ const permissions = {
   'files.use': roles,
   'home.read': ['resident'],
 
+  'console.use': staffRoles,
+  'audit.read': ['manager'],
+
   'units.find': staffRoles,
   'directory.read': ['manager', 'desk'],
   'tenancies.manage': ['manager'],

@@ -1,3 +1,6 @@
+import { limits } from '@resident/domain/core/limits';
+import type { Page } from '@resident/domain/core/page';
+import { Refusal } from '@resident/domain/core/refusal';
 import { stringify } from 'csv-stringify/sync';
 import type { FileAnswer } from './http/handler';
 
@@ -19,4 +22,12 @@ export function csvFile(name: string, headings: string[], rows: Cell[][]): FileA
     { bom: true, record_delimiter: 'windows', quoted_match: /[;\t\r\n]/ },
   );
   return { bytes, contentType: 'text/csv; charset=utf-8', name };
+}
+
+/** An export is its list's first page, made as long as the limit, so the two cannot differ. */
+export const whole = { limit: limits.exportRows };
+
+export function allOf<Item>({ items, nextCursor }: Page<Item>): Item[] {
+  if (nextCursor === null) return items;
+  throw new Refusal(400, 'console.list.tooLong');
 }

@@ -5,6 +5,7 @@ import { accounts } from './scenes/accounts';
 import { admin } from './scenes/admin';
 import { amenities } from './scenes/amenities';
 import { community } from './scenes/community';
+import { staffConsole } from './scenes/console';
 import { documents } from './scenes/documents';
 import { files } from './scenes/files';
 import { home } from './scenes/home';
@@ -27,6 +28,7 @@ const features = [
   admin,
   files,
   home,
+  staffConsole,
   maintenance,
   portfolio,
   documents,

@@ -8,6 +8,8 @@ import { t } from '../../ui/translate';
 import { categoryIcons, headline, isPressing, placeOf } from './describe';
 import { StatusBadge } from './StatusBadge';
 
+export { headline };
+
 export function RequestRow({
   request,
   onPress,

@@ -4,8 +4,8 @@ import type { Loaded } from '../../core/ConnectionBanner';
 import { useCan } from '../../core/membership';
 import { useList, useRead } from '../../core/reads';
 
-export function useParcels(status: PackageFilter, search = ''): UseInfiniteQueryResult<Parcel[]> {
-  return useList(packagesApi.list, { query: { status, search: search || undefined } });
+export function useParcels(status: PackageFilter): UseInfiniteQueryResult<Parcel[]> {
+  return useList(packagesApi.list, { query: { status } });
 }
 
 /** The saved list stands in when it is newer, so that a code shows offline though its package was never opened. */

@@ -1,6 +1,17 @@
 import * as z from 'zod';
 import { endpoint, M } from '../../core/endpoint';
-import { calendarDate, clockTime, done, id, instant, line, optional, paragraph, says } from '../../core/fields';
+import {
+  calendarDate,
+  clockTime,
+  done,
+  id,
+  instant,
+  line,
+  optional,
+  paragraph,
+  says,
+} from '../../core/fields';
+import { dateRange, searchWords } from '../../core/list';
 import { page, pageQuery } from '../../core/page';
 import { hoursOn, minutesOpen, weekdays } from './hours';
 import { misfits, obstacles } from './rules';
@@ -38,7 +49,11 @@ const slotFitsEveryDay = z.refine<AmenitySettings>(
       const hours = hoursOn(given, weekday);
       return !hours || minutesOpen(hours) >= given.slotMinutes;
     }),
-  { ...says('amenities.editor.slotTooLong'), path: ['slotMinutes'], when: ({ issues }) => issues.length === 0 },
+  {
+    ...says('amenities.editor.slotTooLong'),
+    path: ['slotMinutes'],
+    when: ({ issues }) => issues.length === 0,
+  },
 );
 
 const amenity = settings.extend({ id });
@@ -99,6 +114,14 @@ export type AffectedBooking = z.infer<typeof affected>['items'][number];
 export const bookingPeriods = ['upcoming', 'earlier'] as const;
 export type BookingPeriod = (typeof bookingPeriods)[number];
 
+export const bookingSorts = ['time', 'unit', 'amenity'] as const;
+export const bookingOptions = z.object({
+  period: z.enum(bookingPeriods).default('upcoming'),
+  sort: z.enum(bookingSorts).default('time'),
+  search: searchWords,
+  ...dateRange,
+});
+
 const newBooking = z.object({
   amenityId: id,
   startsAt: z.iso.datetime({ offset: true }).max(40),
@@ -152,7 +175,8 @@ export const amenitiesApi = {
   }),
   save: endpoint({
     ...manage,
-    summary: 'Replace the settings, and tell affected residents. Their bookings stand unless it is switched off.',
+    summary:
+      'Replace the settings, and tell affected residents. Their bookings stand unless it is switched off.',
     method: 'PUT',
     path: one,
     body: settings.extend({ cancelAffected: z.boolean().default(false) }).check(slotFitsEveryDay),
@@ -190,7 +214,7 @@ export const amenitiesApi = {
     ...look,
     summary: "The household's bookings, or for staff the building's. Earlier ones include the cancelled.",
     path: `${M}/bookings`,
-    query: pageQuery.extend({ period: z.enum(bookingPeriods).default('upcoming') }),
+    query: pageQuery.extend(bookingOptions.shape),
     output: page(booking),
     topics: ['bookings'],
   }),

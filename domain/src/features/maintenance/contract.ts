@@ -1,6 +1,7 @@
 import * as z from 'zod';
 import { endpoint, M } from '../../core/endpoint';
 import { calendarDate, clockTime, id, instant, line, optional, paragraph } from '../../core/fields';
+import { dateRange, searchWords } from '../../core/list';
 import { page, pageQuery } from '../../core/page';
 import { roles } from '../../core/roles';
 import { mostPhotos, requestCategories, requestStatuses } from './rules';
@@ -59,8 +60,17 @@ const requestDetail = requestSummary.extend({
 });
 export type RequestDetail = z.infer<typeof requestDetail>;
 
-export const requestFilters = ['all', 'open', ...requestStatuses, 'mine', 'unassigned'] as const;
+export const requestFilters = ['all', 'open', ...requestStatuses, 'mine', 'unassigned', 'urgent'] as const;
 export type RequestFilter = (typeof requestFilters)[number];
+
+export const requestSorts = ['priority', 'newest', 'oldest', 'unit', 'assignee'] as const;
+/** The dates are those of resolving for resolved requests, and otherwise of reporting. */
+export const requestOptions = z.object({
+  status: z.enum(requestFilters).default('all'),
+  sort: z.enum(requestSorts).default('priority'),
+  search: searchWords,
+  ...dateRange,
+});
 
 const newRequest = z.object({
   category: z.enum(requestCategories),
@@ -90,7 +100,7 @@ export const maintenanceApi = {
       "A household's requests, or the building's for staff: urgent, then open, then closed, newest first",
     path: requests,
     access: 'requests.read',
-    query: pageQuery.extend({ status: z.enum(requestFilters).default('all') }),
+    query: pageQuery.extend(requestOptions.shape),
     output: page(requestSummary),
   }),
   get: endpoint({

@@ -3,6 +3,7 @@ import { normaliseCode } from '../../core/codes';
 import { endpoint, M } from '../../core/endpoint';
 import { id, instant, line, optional } from '../../core/fields';
 import { limits } from '../../core/limits';
+import { dateRange } from '../../core/list';
 import { page, pageQuery } from '../../core/page';
 import { tenancyPhases } from '../portfolio/rules';
 import { packageStatuses } from './rules';
@@ -34,7 +35,7 @@ const forStaff = z.object({
   flag: z.enum(['stale', 'movedOut']).nullable(),
 });
 
-const deskParcel = facts.extend(forStaff.shape);
+export const deskParcel = facts.extend(forStaff.shape);
 export type DeskParcel = z.infer<typeof deskParcel>;
 
 /** Called a parcel in code, where `package` is a reserved word. Staff get its household, and residents its code. */
@@ -60,6 +61,15 @@ export type Recipient = z.infer<typeof recipient>;
 
 export const packageFilters = ['all', ...packageStatuses, 'flagged', 'closed'] as const;
 export type PackageFilter = (typeof packageFilters)[number];
+
+export const packageSorts = ['newest', 'oldest', 'unit', 'carrier'] as const;
+/** All but the status are for staff. The search is for a unit, a name or a tracking number; the dates are of arrival. */
+export const packageOptions = z.object({
+  status: z.enum(packageFilters).default('all'),
+  sort: z.enum(packageSorts).default('newest'),
+  search: line(0, longestTracking).optional(),
+  ...dateRange,
+});
 
 const address = z.object({
   unitId: id,
@@ -92,11 +102,7 @@ export const packagesApi = {
     summary: "A household's packages, or the building's for staff: those waiting first, latest first",
     path: packages,
     access: 'packages.read',
-    query: pageQuery.extend({
-      status: z.enum(packageFilters).default('all'),
-      /** For staff: a unit, a name or a whole tracking number. */
-      search: line(0, longestTracking).optional(),
-    }),
+    query: pageQuery.extend(packageOptions.shape),
     output: page(parcel),
   }),
   get: endpoint({ ...read, summary: 'One package', path: one, access: 'packages.read', output: parcel }),

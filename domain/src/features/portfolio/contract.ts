@@ -2,6 +2,7 @@ import * as z from 'zod';
 import { normaliseCode } from '../../core/codes';
 import { API, endpoint, M } from '../../core/endpoint';
 import { calendarDate, done, email, id, instant, line, optional } from '../../core/fields';
+import { searchWords } from '../../core/list';
 import { page, pageQuery } from '../../core/page';
 import { tenancyPhases } from './rules';
 import { setupApi } from './setup-contract';
@@ -38,6 +39,15 @@ const household = z.object({
 
 const unitSummary = unit.extend({ households: z.array(household) });
 export type UnitSummary = z.infer<typeof unitSummary>;
+
+export const unitFilters = ['all', 'occupied', 'vacant', 'notJoined', 'leaving'] as const;
+export const unitSorts = ['unit', 'name', 'leaseEnd'] as const;
+export const unitOptions = z.object({
+  show: z.enum(unitFilters).default('all'),
+  sort: z.enum(unitSorts).default('unit'),
+  search: searchWords,
+});
+export type UnitOptions = z.output<typeof unitOptions>;
 
 const member = z.object({ id, name: z.string(), email: z.string(), phone: z.string().nullable() });
 export type Member = z.infer<typeof member>;
@@ -116,7 +126,7 @@ export const portfolioApi = {
     method: 'GET',
     path: `${M}/units`,
     access: 'units.find',
-    query: pageQuery.extend({ search: line(0, 80).optional() }),
+    query: pageQuery.extend(unitOptions.shape),
     output: page(unitSummary),
     topics: ['units'],
   }),

@@ -1,6 +1,7 @@
 import * as z from 'zod';
 import { endpoint, M } from '../../core/endpoint';
 import { calendarDate, done, id, line, optional, says } from '../../core/fields';
+import { searchWords } from '../../core/list';
 import { amountCents } from '../../core/money';
 import { page, pageQuery } from '../../core/page';
 import { ages, entryKinds, longestDescription, officeMethods, paymentMethods } from './rules';
@@ -42,7 +43,16 @@ const byAge = z.record(z.enum(ages), z.int());
 const debtor = household.extend({ since: calendarDate, lateCents: z.int(), byAge });
 export type Debtor = z.infer<typeof debtor>;
 
-const collection = z.object({
+export const debtorSorts = ['oldest', 'amount', 'unit'] as const;
+export const debtorOptions = z.object({
+  /** The least age of a household's oldest debt. */
+  age: z.enum(ages).default('upTo30'),
+  sort: z.enum(debtorSorts).default('oldest'),
+  search: searchWords,
+});
+export type DebtorOptions = z.output<typeof debtorOptions>;
+
+export const collection = z.object({
   /** The period's charges, less credits and voids. It is the sum of the next three. */
   chargedCents: z.int(),
   collectedCents: z.int(),
@@ -162,7 +172,7 @@ export const booksApi = {
     ...read,
     summary: 'Households that are late, the oldest debt first',
     path: `${M}/arrears`,
-    query: pageQuery,
+    query: pageQuery.extend(debtorOptions.shape),
     output: page(debtor),
   }),
   collection: endpoint({
@@ -177,6 +187,13 @@ export const booksApi = {
     summary: "A month's charges or payments, or today's arrears, as CSV",
     path: `${M}/rent-export`,
     query: z.object({ kind: z.enum(exportKinds), period }),
+    output: 'file',
+  }),
+  exportArrears: endpoint({
+    ...read,
+    summary: "Today's arrears as CSV, filtered and sorted as on screen",
+    path: `${M}/exports/arrears`,
+    query: debtorOptions,
     output: 'file',
   }),
   exportLedger: endpoint({

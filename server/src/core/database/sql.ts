@@ -1,4 +1,4 @@
-import { type Expression, type RawBuilder, sql, type SqlBool } from 'kysely';
+import { type Expression, type RawBuilder, sql } from 'kysely';
 
 /** A timestamp as the API writes it. JSON built in the database would otherwise use another form. */
 export function iso<Moment extends Date | null>(
@@ -10,11 +10,6 @@ export function iso<Moment extends Date | null>(
 /** Like `in (…)`, but one prepared statement for lists of every length, the empty one too. */
 export function anyOf<Value>(values: readonly Value[]): RawBuilder<Value> {
   return sql`any(${values})`;
-}
-
-/** `%` and `_` in what a person typed are plain characters here. */
-export function contains(text: Expression<string | null>, typed: string): RawBuilder<SqlBool> {
-  return sql`strpos(lower(${text}), lower(${typed})) > 0`;
 }
 
 /** Splits rows so that one insert stays under PostgreSQL's limit on parameters. */

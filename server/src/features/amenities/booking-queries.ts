@@ -9,18 +9,20 @@ type Bookings<Row> = SelectQueryBuilder<Scoped & { b: Tables['bookings'] }, 'act
 
 export const confirmed = sql<SqlBool>`b.status = 'confirmed'`;
 export const inHousehold = sql<SqlBool>`b."tenancyId" = actor."tenancyId"`;
-const inBuilding = sql<SqlBool>`${actorCan('bookings.work')} and b."buildingId" = actor."buildingId"`;
-const visible = sql<SqlBool>`(${inHousehold} or ${inBuilding})`;
+export const inBuilding = sql<SqlBool>`${actorCan('bookings.work')} and b."buildingId" = actor."buildingId"`;
+export const visible = sql<SqlBool>`(${inHousehold} or ${inBuilding})`;
 
 /** No booking is longer than four hours, so the indexes on the start serve this too. */
 export function endsAfter(moment: Expression<Date>): RawBuilder<SqlBool> {
   return sql`(b."startsAt" > ${moment} - interval '4 hours' and b."endsAt" > ${moment})`;
 }
 
-export const amenityName = sql<string>`(select name from amenities where id = b."amenityId")`.as('amenityName');
-const unitLabel = sql<string>`(
+export const amenityName = sql<string>`(select name from amenities where id = b."amenityId")`.as(
+  'amenityName',
+);
+export const unitLabel = sql<string>`(
   select u.label from tenancies t join units u on u.id = t."unitId" where t.id = b."tenancyId")`;
-const residentName = sql<string | null>`(
+export const residentName = sql<string | null>`(
   select nullif(u.name, '') from memberships m join users u on u.id = m."userId" where m.id = b."residentId")`;
 
 export function bookings(eb: Scope): Bookings<Booking> {
@@ -37,9 +39,7 @@ export function bookings(eb: Scope): Bookings<Booking> {
 }
 
 export const bookingDetail = statement({ bookingId: 'uuid' }, (eb, { bookingId }) =>
-  jsonObjectFrom(
-    bookings(eb).where('b.id', '=', bookingId).where(visible),
-  ),
+  jsonObjectFrom(bookings(eb).where('b.id', '=', bookingId).where(visible)),
 );
 
 export const bookingEvent = statement({ bookingId: 'uuid' }, (eb, { bookingId }) =>
@@ -55,19 +55,21 @@ export const bookingEvent = statement({ bookingId: 'uuid' }, (eb, { bookingId })
   ),
 );
 
+export function inPeriod(period: BookingPeriod, now: Expression<Date>): RawBuilder<SqlBool> {
+  const upcoming = sql<SqlBool>`(${confirmed} and ${endsAfter(now)})`;
+  return period === 'upcoming' ? upcoming : sql`not ${upcoming}`;
+}
+
 /** Upcoming bookings run soonest first, and the others latest first. */
 export const bookingList = variants((period: BookingPeriod) =>
   statement({ now: 'timestamptz', at: 'text', id: 'uuid', rows: 'int8' }, (eb, { now, at, id, rows }) => {
-    const upcoming = sql<SqlBool>`(${confirmed} and ${endsAfter(now)})`;
-    const [direction, beyond, within] =
-      period === 'upcoming'
-        ? (['asc', sql`>`, upcoming] as const)
-        : (['desc', sql`<`, sql<SqlBool>`not ${upcoming}`] as const);
+    const [direction, beyond] =
+      period === 'upcoming' ? (['asc', sql`>`] as const) : (['desc', sql`<`] as const);
     const listOf = (whose: RawBuilder<SqlBool>): RawBuilder<Booking[]> =>
       jsonArrayFrom(
         bookings(eb)
           .where(whose)
-          .where(within)
+          .where(inPeriod(period, now))
           .where(sql<SqlBool>`(b."startsAt", b.id) ${beyond} (${at}::timestamptz, ${id})`)
           .orderBy('b.startsAt', direction)
           .orderBy('b.id', direction)
@@ -78,16 +80,18 @@ export const bookingList = variants((period: BookingPeriod) =>
   }),
 );
 
-export const bookingsStarting = statement({ from: 'timestamptz', until: 'timestamptz' }, (eb, { from, until }) =>
-  jsonArrayFrom(
-    bookings(eb)
-      .where(inBuilding)
-      .where(confirmed)
-      .where('b.startsAt', '>=', from)
-      .where('b.startsAt', '<', until)
-      .orderBy('b.startsAt')
-      .orderBy('b.createdAt'),
-  ),
+export const bookingsStarting = statement(
+  { from: 'timestamptz', until: 'timestamptz' },
+  (eb, { from, until }) =>
+    jsonArrayFrom(
+      bookings(eb)
+        .where(inBuilding)
+        .where(confirmed)
+        .where('b.startsAt', '>=', from)
+        .where('b.startsAt', '<', until)
+        .orderBy('b.startsAt')
+        .orderBy('b.createdAt'),
+    ),
 );
 
 /** An amenity's bookings that have not ended, in the order in which they were made. */

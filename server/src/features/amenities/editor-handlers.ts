@@ -6,6 +6,7 @@ import {
 } from '@resident/domain/features/amenities/contract';
 import type { Schedule } from '@resident/domain/features/amenities/hours';
 import { affectedBy, misfits, mostAmenities } from '@resident/domain/features/amenities/rules';
+import type { AuditAction } from '@resident/domain/features/console/audit';
 import { buildingTranslator } from '../../core/building-text';
 import { type ActorWork, type Handler, write } from '../../core/http/handler';
 import { amenityDetail, amenityList, lockedAmenity } from './amenity-queries';
@@ -28,7 +29,7 @@ async function affected(
 
 async function recordChange(
   work: ActorWork,
-  action: string,
+  action: AuditAction,
   { id, ...details }: AmenitySettings & { id: string },
 ): Promise<void> {
   const { buildingId } = work.actor;

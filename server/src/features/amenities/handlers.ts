@@ -1,5 +1,5 @@
 import { HOUR, later } from '@resident/domain/core/calendar';
-import { id, instant } from '@resident/domain/core/fields';
+
 import { found, Refusal } from '@resident/domain/core/refusal';
 import {
   amenitiesApi as api,
@@ -8,17 +8,13 @@ import {
 } from '@resident/domain/features/amenities/contract';
 import { openingDateOf, type Schedule, slotsOn, spanOfDays } from '@resident/domain/features/amenities/hours';
 import { judgeSlot } from '@resident/domain/features/amenities/rules';
-import * as z from 'zod';
 import { calendarFile } from '../../core/calendar-file';
-import { readCursor, toPage } from '../../core/database/paging';
 import { type Handler, quickRead, write } from '../../core/http/handler';
 import { amenityDetail, amenityList, amenitySchedules, situation } from './amenity-queries';
 import { book } from './book';
-import { bookingDetail, bookingEvent, bookingList, bookingsStarting } from './booking-queries';
+import { bookingPage } from './booking-list';
+import { bookingDetail, bookingEvent, bookingsStarting } from './booking-queries';
 import { cancelBooking } from './cancel';
-
-const position = z.tuple([instant.refine((moment) => moment > '1900'), id]);
-const anyId = '00000000-0000-0000-0000-000000000000';
 
 /** Wide enough for an opening date in any time zone, with the night that follows it. */
 function around(date: string): { from: Date; until: Date } {
@@ -56,17 +52,7 @@ export const handlers: Handler[] = [
     return { items };
   }),
 
-  quickRead(api.bookings, async ({ ask, query: { period, cursor, limit }, now }) => {
-    const [at, id] = readCursor(cursor, position) ?? [
-      period === 'upcoming' ? '-infinity' : 'infinity',
-      anyId,
-    ];
-    const rows = await ask(bookingList(period), { now, at, id, rows: limit + 1 });
-    return toPage(
-      rows.map((row) => Object.assign(row, { cursor: [row.startsAt, row.id] })),
-      limit,
-    );
-  }),
+  quickRead(api.bookings, ({ ask, now, query }) => bookingPage(ask, now, query)),
 
   quickRead(api.day, async ({ ask, query: { date } }) => {
     const wholeDay = { firstDay: date, lastDay: date, fromTime: null, untilTime: null };

@@ -2,6 +2,7 @@ import { DAY, later } from '@resident/domain/core/calendar';
 import { formatsFor } from '@resident/domain/core/format';
 import { found, Refusal } from '@resident/domain/core/refusal';
 import { communityApi as api } from '@resident/domain/features/community/contract';
+import type { AuditAction } from '@resident/domain/features/console/audit';
 import type { Selectable } from 'kysely';
 import * as z from 'zod';
 import { readCursor, toPage } from '../../core/database/paging';
@@ -24,7 +25,7 @@ type Closed = Selectable<Tables['reviews']> & { room: Room | undefined; messageI
 async function closeReview(
   work: ActorWork,
   id: string,
-  action: string,
+  action: AuditAction,
   details: object = {},
 ): Promise<Closed> {
   const { db, actor } = work;

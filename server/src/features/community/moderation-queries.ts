@@ -37,10 +37,8 @@ export const reviewList = statement({ after: 'int8', rows: 'int8' }, (eb, { afte
   ),
 );
 
-export const reviewCount = statement(
-  {},
-  () => sql<number>`(select count(*) from reviews where "buildingId" = actor."buildingId")`,
-);
+export const openReviews = sql<number>`(select count(*) from reviews where "buildingId" = actor."buildingId")`;
+export const reviewCount = statement({}, () => openReviews);
 
 /** Only a reply on the board has any: nothing more of a direct conversation is ever shown. */
 const context = sql<Quote[]>`(

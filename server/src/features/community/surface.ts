@@ -4,3 +4,5 @@ export { windowOf } from './handlers';
 export { eraseMessages, messagesBy } from './own-data';
 export { personDetail, privateSummaries } from './queries';
 export { appendMessage } from './store';
+
+export { openReviews } from './moderation-queries';

@@ -1,20 +1,13 @@
 import { Refusal } from '@resident/domain/core/refusal';
 import { maintenanceApi } from '@resident/domain/features/maintenance/contract';
 import { canRate, nextStatuses } from '@resident/domain/features/maintenance/rules';
-import * as z from 'zod';
-import { readCursor, toPage } from '../../core/database/paging';
 import { type Handler, quickRead, write } from '../../core/http/handler';
 import { createRequest } from './create';
-import { requestList } from './queries';
+import { requestPage } from './queue';
 import { changeRequest, changeStatus, lockRequest, showRequest } from './timeline';
 
-const position = z.int();
-
 export const handlers: Handler[] = [
-  quickRead(maintenanceApi.list, async ({ ask, query: { status, cursor, limit } }) => {
-    const before = readCursor(cursor, position) ?? Number.MAX_SAFE_INTEGER;
-    return toPage(await ask(requestList(status), { before, rows: limit + 1 }), limit);
-  }),
+  quickRead(maintenanceApi.list, ({ ask, query }) => requestPage(ask, query)),
 
   quickRead(maintenanceApi.get, ({ ask, params }) => showRequest({ ask }, params.requestId)),
 

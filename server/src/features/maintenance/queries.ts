@@ -8,7 +8,7 @@ import type { Tables } from '../../schema/tables';
 
 type Requests<Row> = SelectQueryBuilder<Scoped & { r: Tables['requests'] }, 'actor' | 'r', Row>;
 
-const inBuilding = sql<SqlBool>`${actorCan('requests.work')} and r."buildingId" = actor."buildingId"`;
+export const inBuilding = sql<SqlBool>`${actorCan('requests.work')} and r."buildingId" = actor."buildingId"`;
 export const inHousehold = sql<SqlBool>`r."tenancyId" = actor."tenancyId"`;
 /** Which requests, as `r`, the actor may see. */
 export const visibleRequest = sql<SqlBool>`(${inHousehold} or ${inBuilding})`;
@@ -26,10 +26,11 @@ export const filters: Record<RequestFilter, RawBuilder<SqlBool>> = {
   resolved: sql`not ${open} and r.status = 'resolved'`,
   cancelled: sql`r.status = 'cancelled'`,
   mine: sql`${open} and r."assigneeId" = actor."membershipId"`,
+  urgent: sql`r.position > 20000000000`,
   unassigned: sql`${open} and r."assigneeId" is null`,
 };
 
-const requestUnit = sql<string | null>`(select label from units where id = r."unitId")`;
+export const requestUnit = sql<string | null>`(select label from units where id = r."unitId")`;
 /** The same for a household's own requests, looked up once instead of for each row. */
 const householdUnit = sql<string | null>`(
   select u.label from tenancies t join units u on u.id = t."unitId" where t.id = actor."tenancyId")`;
@@ -46,7 +47,7 @@ export function summaries(eb: Scope, unitLabel = requestUnit): Requests<RequestS
     ]);
 }
 
-const assigneeName = sql<string | null>`(
+export const assigneeName = sql<string | null>`(
   select u.name from memberships m join users u on u.id = m."userId" where m.id = r."assigneeId")`.as(
   'assigneeName',
 );
@@ -129,7 +130,7 @@ export const lockedRequest = statement({ requestId: 'uuid' }, (eb, { requestId }
 export const requestCounts = statement({}, (eb) => {
   const count = (filter: RequestFilter): RawBuilder<number> =>
     sql`count(*) filter (where ${filters[filter]})`;
-  const counted = ['open', 'submitted', 'in_progress', 'on_hold', 'mine', 'unassigned'] as const;
+  const counted = ['open', 'submitted', 'in_progress', 'on_hold', 'mine', 'unassigned', 'urgent'] as const;
   return jsonObjectFrom(
     eb
       .selectFrom('requests as r')

@@ -34,13 +34,18 @@ function effectOf(step: Step, request: Request, cast: Cast, now: Date): [Partial
   }
 }
 
-/** Takes `request` through the repair's steps, spread over the first two days, and gives its timeline. */
-function playSteps(request: Request, { steps = [], hoursAgo }: Repair, cast: Cast, now: Date): Event[] {
+/** Takes `request` through the repair's steps, evenly spread, and gives its timeline. */
+function playSteps(
+  request: Request,
+  { steps = [], hoursAgo, takesHours = 47 }: Repair,
+  cast: Cast,
+  now: Date,
+): Event[] {
   const { id: requestId, createdBy, createdAt } = request;
   const events: Event[] = [
     { requestId, type: 'status', toStatus: 'submitted', authorId: createdBy, at: createdAt },
   ];
-  const gap = (Math.min(hoursAgo, 47) * HOUR) / (steps.length + 1);
+  const gap = (Math.min(hoursAgo, takesHours) * HOUR) / (steps.length + 1);
   for (const step of steps) {
     const at = later(createdAt, gap * events.length);
     const [change, entry] = effectOf(step, request, cast, now);
@@ -56,11 +61,15 @@ export async function sampleRequests(work: Work, cast: Cast): Promise<void> {
   const requests: Request[] = [];
   const events: Event[] = [];
 
+  const tenancies = await db.selectFrom('tenancies').select(['id', 'startsOn']).execute();
+
   for (const repair of repairs) {
     const actor = cast(repair.by);
     const { buildingId, unitId, tenancyId, membershipId } = actor;
     const [category, location, description] = repair.problem;
     const createdAt = later(now, -repair.hoursAgo * HOUR);
+    const movedIn = tenancies.find((tenancy) => tenancy.id === tenancyId)?.startsOn ?? '';
+    if (dateIn(actor.timezone, createdAt) < movedIn) continue;
     const number = (lastNumbers.get(buildingId) ?? 1000) + 1;
     lastNumbers.set(buildingId, number);
 

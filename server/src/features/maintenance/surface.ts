@@ -7,6 +7,16 @@ import type { Work } from '../../core/work';
 import { filters, inHousehold, summaries } from './queries';
 import { announceRequest } from './timeline';
 
+export {
+  findRequests,
+  repairRecord,
+  repairsSince,
+  requestFigures,
+  urgentRequests,
+  visitsOn,
+} from './figures';
+export { requestPage } from './queue';
+
 export function openRequestsCard(eb: Scope): RawBuilder<RequestSummary[]> {
   return jsonArrayFrom(
     summaries(eb).where(inHousehold).where(filters.open).orderBy('r.position', 'desc').limit(sql.lit(3)),

@@ -59,7 +59,8 @@ const inLine = sql`
     where "buildingId" = actor."buildingId" and status = 'submitted' group by 1) line
   join memberships m on m.id = line."memberId" and m.status = 'active'`;
 
-export const reviewCount = statement({}, () => sql<number>`(select count(*)::int from ${inLine})`);
+export const moveInsToReview = sql<number>`(select count(*)::int from ${inLine})`;
+export const reviewCount = statement({}, () => moveInsToReview);
 
 const others: Record<Exclude<MoveInFilter, 'review'>, RawBuilder<SqlBool>> = {
   open: sql`m.status = 'active' and not ${hasFinished(ofMember)}`,

@@ -20,7 +20,7 @@ import { moveInDetail, moveInList, reviewCount } from './queries';
 async function recordDecision(
   work: ActorWork,
   memberId: string,
-  action: string,
+  action: 'approved' | 'rejected' | 'waived' | 'marked',
   step?: string,
 ): Promise<void> {
   const { db, actor } = work;

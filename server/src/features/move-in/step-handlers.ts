@@ -14,7 +14,7 @@ import { appendSteps, starterList } from './steps';
 /** Finishes are recorded before a change, so that it reopens none, and after, since it may bring some. */
 async function changeSteps(
   work: ActorWork,
-  action: string,
+  action: 'step_added' | 'starter_added' | 'step_edited' | 'step_removed' | 'slot_withdrawn',
   subjectId: string,
   change: () => Promise<unknown>,
 ): Promise<{ ok: boolean }> {

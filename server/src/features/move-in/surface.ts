@@ -2,6 +2,8 @@ import type { MoveInCard } from '@resident/domain/features/move-in/contract';
 import { type Expression, type RawBuilder, sql } from 'kysely';
 import { hasFinished, ofActor, standings } from './checklists';
 
+export { moveInsToReview } from './queries';
+
 export function moveInCard(): RawBuilder<MoveInCard> {
   return sql`case when ${hasFinished(ofActor)} then '[]'::json else ${standings(ofActor)} end`;
 }

@@ -25,10 +25,8 @@ export const inbox = variants((filter: InboxFilter) =>
   }),
 );
 
-export const waitingCount = statement(
-  {},
-  () => sql<number>`(select count(*) from conversations where waiting and "buildingId" = actor."buildingId")`,
-);
+export const unanswered = sql<number>`(select count(*) from conversations where waiting and "buildingId" = actor."buildingId")`;
+export const waitingCount = statement({}, () => unanswered);
 
 export const residentsMatching = statement({ search: 'text' }, (eb, { search }) =>
   jsonArrayFrom(

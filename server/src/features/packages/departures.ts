@@ -1,4 +1,5 @@
 import { found, notFound, Refusal } from '@resident/domain/core/refusal';
+import type { AuditAction } from '@resident/domain/features/console/audit';
 import { sql } from 'kysely';
 import { anyOf } from '../../core/database/sql';
 import type { ActorWork } from '../../core/http/handler';
@@ -39,7 +40,7 @@ export async function lockWaiting(
   return { first, all };
 }
 
-async function close(work: ActorWork, parcels: Held[], outcome: Outcome, action: string): Promise<void> {
+async function close(work: ActorWork, parcels: Held[], outcome: Outcome, action: AuditAction): Promise<void> {
   const { db, actor } = work;
   await db
     .updateTable('packages')

@@ -2,32 +2,20 @@ import { dateIn } from '@resident/domain/core/calendar';
 import { found } from '@resident/domain/core/refusal';
 import { type DeskParcel, packagesApi } from '@resident/domain/features/packages/contract';
 import { staleSince } from '@resident/domain/features/packages/rules';
-import { tidyTracking } from '@resident/domain/features/packages/tracking';
 import { phaseOf } from '@resident/domain/features/portfolio/rules';
-import * as z from 'zod';
-import { readCursor, toPage } from '../../core/database/paging';
 import { type ActorWork, checked, type Handler, quickRead, write } from '../../core/http/handler';
 import { correctHousehold, logParcel } from './arrivals';
 import { limitingGuesses, wrongCode } from './codes';
 import { collect, markReturned, release } from './departures';
-import { parcelList, parcelSearch } from './lists';
+import { parcelPage } from './desk-list';
 import { deskDirectory, deskParcel, parcelCounts, parcelsForCode, visibleParcel } from './queries';
-
-const position = z.int();
 
 async function show({ ask, now }: ActorWork, packageId: string): Promise<DeskParcel> {
   return found(await ask(deskParcel, { packageId, staleSince: staleSince(now) }), 'packageId');
 }
 
 export const handlers: Handler[] = [
-  quickRead(packagesApi.list, async ({ ask, now, query: { status, search, cursor, limit } }) => {
-    const before = readCursor(cursor, position) ?? Number.MAX_SAFE_INTEGER;
-    const paging = { before, rows: limit + 1, staleSince: staleSince(now) };
-    const rows = search
-      ? await ask(parcelSearch(status), { ...paging, search, tidied: tidyTracking(search) })
-      : await ask(parcelList(status), paging);
-    return toPage(rows, limit);
-  }),
+  quickRead(packagesApi.list, ({ ask, now, query }) => parcelPage(ask, now, query)),
 
   quickRead(packagesApi.get, async ({ ask, now, params: { packageId } }) =>
     found(await ask(visibleParcel, { packageId, staleSince: staleSince(now) }), 'packageId'),

@@ -2,7 +2,7 @@ import type { PackageFilter, Parcel } from '@resident/domain/features/packages/c
 import { type Expression, type RawBuilder, sql, type SqlBool } from 'kysely';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
 import { statement, variants } from '../../core/access/statement';
-import { deskParcels, flagOf, householdParcels, namesIn, type Parcels, waiting, worksAtDesk } from './rows';
+import { deskParcels, flagOf, householdParcels, type Parcels, waiting, worksAtDesk } from './rows';
 
 const paging = { before: 'int8', rows: 'int8', staleSince: 'timestamptz' } as const;
 
@@ -48,19 +48,4 @@ export const parcelList = variants((filter: PackageFilter) =>
       .else(pageOf(householdParcels(eb), filter, slots))
       .end(),
   ),
-);
-
-/** Finds the households first, so that a search never walks the building's whole history. */
-export const parcelSearch = variants((filter: PackageFilter) =>
-  statement({ ...paging, search: 'text', tidied: 'text' }, (eb, { search, tidied, ...slots }) => {
-    const households = sql`array(
-      select t.id from units u join tenancies t on t."unitId" = u.id
-      where u."buildingId" = actor."buildingId" and (
-        upper(replace(u.label, ' ', '')) = ${tidied}
-        or strpos(lower(array_to_string(${namesIn(sql`t.id`)}, ', ')), lower(${search})) > 0))`;
-    const matching = sql<SqlBool>`p.id = any(array(
-      select id from packages where "tenancyId" = any(${households})
-      union all select id from packages where "trackingRef" = ${tidied}))`;
-    return pageOf(deskParcels(eb, slots.staleSince).where(matching), filter, slots);
-  }),
 );

@@ -1,5 +1,5 @@
 import { limits } from '@resident/domain/core/limits';
-import { sql, type SqlBool } from 'kysely';
+import { type Expression, type RawBuilder, sql, type SqlBool } from 'kysely';
 import { jsonArrayFrom, jsonBuildObject, jsonObjectFrom } from 'kysely/helpers/postgres';
 import { statement } from '../../core/access/statement';
 import type { FileOwner } from '../../core/files/attachments';
@@ -38,17 +38,16 @@ export const parcelsForCode = statement(
     ),
 );
 
-export const parcelCounts = statement({ staleSince: 'timestamptz' }, (eb, { staleSince }) =>
-  jsonObjectFrom(
-    eb
-      .selectFrom('packages as p')
-      .select([
-        sql<number>`count(*)`.as('waiting'),
-        sql<number>`count(*) filter (where ${filtered('flagged', staleSince)})`.as('flagged'),
-      ])
-      .where(inBuilding)
-      .where(waiting),
-  ).$notNull(),
+export function parcelFigures(
+  staleSince: Expression<Date>,
+): RawBuilder<{ waiting: number; flagged: number }> {
+  return sql`(
+    select json_build_object('waiting', count(*), 'flagged', count(*) filter (where ${filtered('flagged', staleSince)}))
+    from packages p where ${inBuilding} and ${waiting})`;
+}
+
+export const parcelCounts = statement({ staleSince: 'timestamptz' }, (_, { staleSince }) =>
+  parcelFigures(staleSince),
 );
 
 export const deskDirectory = statement({}, (eb) =>

@@ -4,6 +4,9 @@ import { jsonArrayFrom } from 'kysely/helpers/postgres';
 import type { Scope } from '../../core/access/statement';
 import { waiting } from './rows';
 
+export { findParcels, parcelPage } from './desk-list';
+export { parcelFigures } from './queries';
+
 export function waitingPackagesCard(eb: Scope): RawBuilder<WaitingParcel[]> {
   return waitingPackagesOf(eb, eb.ref('actor.tenancyId').$notNull());
 }

@@ -2,34 +2,35 @@ import { id, line } from '@resident/domain/core/fields';
 import type { Page, PageQuery } from '@resident/domain/core/page';
 import { found } from '@resident/domain/core/refusal';
 import { can } from '@resident/domain/core/roles';
-import type { Invite, UnitDetail, UnitSummary } from '@resident/domain/features/portfolio/contract';
+import type {
+  Invite,
+  UnitDetail,
+  UnitOptions,
+  UnitSummary,
+} from '@resident/domain/features/portfolio/contract';
 import { phaseOf } from '@resident/domain/features/portfolio/rules';
 import { type Selectable, sql } from 'kysely';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
 import * as z from 'zod';
 import type { Actor } from '../../core/access/actor';
 import type { Db } from '../../core/database/database';
-import { readCursor, toPage } from '../../core/database/paging';
-import { anyOf, contains } from '../../core/database/sql';
+import { inOrder } from '../../core/database/listing';
+import { toPage } from '../../core/database/paging';
+import { anyOf } from '../../core/database/sql';
 import type { Tables } from '../../schema/tables';
+import { unitFilters, unitHasWords, unitOrders } from './directory';
 
 export const unitCursor = z.tuple([z.int32(), line(1, 60), id]);
 
 export async function listUnits(
   db: Db,
   actor: Actor,
-  { search, cursor, limit }: PageQuery & { search?: string },
+  { show, sort, search, ...paging }: PageQuery & UnitOptions,
   today: string,
 ): Promise<Page<UnitSummary>> {
-  let query = db
+  const query = db
     .selectFrom('units as u')
-    .select([
-      'u.id',
-      'u.label',
-      'u.floor',
-      'u.isRetired',
-      sql`json_build_array(u.floor, u."sortLabel", u.id)`.as('cursor'),
-    ])
+    .select(['u.id', 'u.label', 'u.floor', 'u.isRetired'])
     .select((eb) =>
       jsonArrayFrom(
         eb
@@ -52,38 +53,10 @@ export async function listUnits(
       ).as('tenancies'),
     )
     .where('u.buildingId', '=', actor.buildingId)
-    .$if(!search, (all) => all.where('u.isRetired', '=', false));
+    .where(unitFilters[show])
+    .where(search ? unitHasWords(search) : sql<boolean>`not u."isRetired"`);
 
-  const after = readCursor(cursor, unitCursor);
-  if (after)
-    query = query.where(
-      sql<boolean>`(u.floor, u."sortLabel", u.id) > (${after[0]}, lpad(${after[1]}, 24), ${after[2]})`,
-    );
-  if (search) {
-    query = query.where((eb) =>
-      eb.or([
-        contains(eb.ref('u.label'), search.replaceAll(' ', '')),
-        contains(eb.ref('u.label'), search),
-        eb.exists(
-          eb
-            .selectFrom('tenancies as t')
-            .innerJoin('memberships as m', 'm.tenancyId', 't.id')
-            .leftJoin('users', 'users.id', 'm.userId')
-            .select('m.id')
-            .whereRef('t.unitId', '=', 'u.id')
-            .where('m.status', 'in', ['active', 'invited'])
-            .where((member) => contains(member.fn.coalesce('users.name', 'm.inviteName'), search)),
-        ),
-      ]),
-    );
-  }
-
-  const rows = await query
-    .orderBy('u.floor')
-    .orderBy('u.sortLabel')
-    .orderBy('u.id')
-    .limit(limit + 1)
-    .execute();
+  const rows = await inOrder(query, unitOrders[sort], paging).execute();
   const units = rows.map(({ tenancies, ...unit }) => ({
     ...unit,
     households: tenancies.map((tenancy) => ({
@@ -95,7 +68,7 @@ export async function listUnits(
       invited: tenancy.people.filter(({ status }) => status === 'invited').length,
     })),
   }));
-  return toPage(units, limit);
+  return toPage(units, paging.limit);
 }
 
 export function asInvite(row: Selectable<Tables['memberships']>, now: Date): Invite {

@@ -1,3 +1,4 @@
+import type { AuditAction } from '@resident/domain/features/console/audit';
 import { randomUUID } from 'node:crypto';
 import { addDays, dateIn } from '@resident/domain/core/calendar';
 import { canVoid, reminderDays, unpaidStatus } from '@resident/domain/features/rent/rules';
@@ -32,7 +33,7 @@ export interface NewCharge {
 export async function auditAll(
   { db, now }: Work,
   { buildingId, by }: Bookkeeper,
-  action: string,
+  action: AuditAction,
   subjectIds: string[],
   details: Record<string, unknown> = {},
 ): Promise<void> {

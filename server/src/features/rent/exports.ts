@@ -1,13 +1,17 @@
 import { dateIn } from '@resident/domain/core/calendar';
 import { plainMoney } from '@resident/domain/core/money';
 import type { Translate } from '@resident/domain/core/text';
-import type { exportKinds } from '@resident/domain/features/rent/books-contract';
+import {
+  debtorOptions,
+  type DebtorOptions,
+  type exportKinds,
+} from '@resident/domain/features/rent/books-contract';
 import type { rentMessages } from '@resident/domain/features/rent/messages';
 import { ages } from '@resident/domain/features/rent/rules';
 import { lineName } from '@resident/domain/features/rent/wording';
 import { sql } from 'kysely';
 import type { Actor } from '../../core/access/actor';
-import { type Cell, csvFile } from '../../core/csv';
+import { allOf, type Cell, csvFile, whole } from '../../core/csv';
 import type { Db } from '../../core/database/database';
 import type { FileAnswer } from '../../core/http/handler';
 import { arrears, households, ledgerLines, requireTenancy } from './reports';
@@ -121,8 +125,12 @@ async function payments({ db, actor, t }: Exporting, period: string): Promise<Sh
   };
 }
 
-async function debts({ db, actor }: Exporting, today: string): Promise<Sheet> {
-  const rows = await arrears(db, { ...actor, today });
+async function debts(
+  { db, actor }: Exporting,
+  today: string,
+  options = debtorOptions.parse({}),
+): Promise<Sheet> {
+  const rows = allOf(await arrears(db, { ...actor, today }, { ...options, ...whole }));
   return {
     columns: ['unit', 'household', 'since', ...ages, 'late'],
     rows: rows.map(({ unitLabel, names, since, byAge, lateCents }) => [
@@ -140,6 +148,11 @@ export async function exportBooks(
   const when = kind === 'arrears' ? dateIn(call.actor.timezone, call.now) : period;
   const sheet = await { charges, payments, arrears: debts }[kind](call, when);
   return download(call, `${call.t(`rent.exports.${kind}`)} ${when}`, sheet);
+}
+
+export async function exportArrears(call: Exporting, options: DebtorOptions): Promise<FileAnswer> {
+  const today = dateIn(call.actor.timezone, call.now);
+  return download(call, `${call.t('rent.exports.arrears')} ${today}`, await debts(call, today, options));
 }
 
 export async function exportLedger(call: Exporting, tenancyId: string): Promise<FileAnswer> {

@@ -1,13 +1,13 @@
 import { dateIn } from '@resident/domain/core/calendar';
-import { calendarDate, id, line } from '@resident/domain/core/fields';
+import { id, line } from '@resident/domain/core/fields';
 import { found } from '@resident/domain/core/refusal';
 import { rentApi } from '@resident/domain/features/rent/contract';
 import { sql } from 'kysely';
 import * as z from 'zod';
+import { hasWords } from '../../core/database/listing';
 import { readCursor, toPage } from '../../core/database/paging';
-import { contains } from '../../core/database/sql';
 import { checked, type Handler } from '../../core/http/handler';
-import { exportBooks, exportLedger } from './exports';
+import { exportArrears, exportBooks, exportLedger } from './exports';
 import { runningSchedules } from './queries';
 import {
   arrears,
@@ -20,7 +20,6 @@ import {
 } from './reports';
 
 const householdCursor = z.tuple([z.int32(), line(1, 60), id]);
-const debtorCursor = z.tuple([calendarDate, id]);
 
 export const reportHandlers: Handler[] = [
   checked(rentApi.ledgers, async ({ db, actor, query: { search, cursor, limit } }) => {
@@ -37,10 +36,7 @@ export const reportHandlers: Handler[] = [
       )
       .where((eb) =>
         search
-          ? eb.or([
-              contains(eb.ref('u.label'), search),
-              contains(sql`array_to_string(${namesOfTenancy}, ', ')`, search),
-            ])
+          ? hasWords(search, eb.ref('u.label'), sql`array_to_string(${namesOfTenancy}, ' ')`)
           : eb.or([eb('t.movedOutOn', 'is', null), eb(balanceOfTenancy, '<>', 0)]),
       )
       .orderBy('u.floor')
@@ -72,13 +68,9 @@ export const reportHandlers: Handler[] = [
     );
   }),
 
-  checked(rentApi.arrears, async ({ db, actor, now, query: { cursor, limit } }) => {
-    const books = { ...actor, today: dateIn(actor.timezone, now) };
-    return toPage(
-      await arrears(db, books, { after: readCursor(cursor, debtorCursor), rows: limit + 1 }),
-      limit,
-    );
-  }),
+  checked(rentApi.arrears, ({ db, actor, now, query }) =>
+    arrears(db, { ...actor, today: dateIn(actor.timezone, now) }, query),
+  ),
 
   checked(rentApi.collection, async ({ db, actor, now, query }) => {
     const figures = collectionOf(actor.buildingId, query.period, dateIn(actor.timezone, now));
@@ -86,5 +78,6 @@ export const reportHandlers: Handler[] = [
   }),
 
   checked(rentApi.exportBooks, (call) => exportBooks(call, call.query)),
+  checked(rentApi.exportArrears, (call) => exportArrears(call, call.query)),
   checked(rentApi.exportLedger, (call) => exportLedger(call, call.params.tenancyId)),
 ];

@@ -1,13 +1,19 @@
+import { addDays } from '@resident/domain/core/calendar';
+import type { Page, PageQuery } from '@resident/domain/core/page';
 import { found } from '@resident/domain/core/refusal';
 import type {
   Collection,
   Debtor,
+  DebtorOptions,
   Household,
   LedgerLine,
 } from '@resident/domain/features/rent/books-contract';
 import { ageLimits, ages } from '@resident/domain/features/rent/rules';
-import { type RawBuilder, type SelectQueryBuilder, sql, type SqlBool } from 'kysely';
+import { type Expression, type RawBuilder, type SelectQueryBuilder, sql, type SqlBool } from 'kysely';
 import type { Db } from '../../core/database/database';
+import { hasWords, inOrder, numeric, type Order } from '../../core/database/listing';
+import { toPage } from '../../core/database/paging';
+import { anyOf } from '../../core/database/sql';
 import type { Tables } from '../../schema/tables';
 
 type Households<Row> = SelectQueryBuilder<
@@ -15,6 +21,9 @@ type Households<Row> = SelectQueryBuilder<
   't' | 'u',
   Row
 >;
+
+/** A value, or in a statement, an expression for it. */
+type Given = string | Expression<string>;
 
 /** The people of the tenancy `t`. Once their accounts are gone, it is known by who paid. */
 export const namesOfTenancy = sql<string[]>`coalesce(
@@ -75,12 +84,12 @@ export async function ledgerLines(
 }
 
 /** Late charges, as `c`. An open page excuses nothing; a debit that began on time does. */
-function late(buildingId: string, today: string): RawBuilder<SqlBool> {
+function late(buildingId: Given, today: Given): RawBuilder<SqlBool> {
   return sql`c."buildingId" = ${buildingId} and c."openCents" > 0 and c."dueDate" < ${today}
     and c.pending is distinct from 'debit'`;
 }
 
-function sumByAge(today: string): RawBuilder<Debtor['byAge']> {
+function sumByAge(today: Given): RawBuilder<Debtor['byAge']> {
   const sums = ages.map((age, index) => {
     const [least, most] = [ageLimits[index - 1] ?? 0, ageLimits[index]];
     const days = sql`${today}::date - c."dueDate"`;
@@ -90,37 +99,55 @@ function sumByAge(today: string): RawBuilder<Debtor['byAge']> {
   return sql`json_build_object(${sql.join(sums)})`;
 }
 
-/** Households that are late, the oldest debt first, from the one after `after`. */
+const debtorOrders: Record<DebtorOptions['sort'], Order> = {
+  oldest: { by: [sql`to_char(since, 'YYYYMMDD')`, sql`t.id`] },
+  amount: { by: [numeric(sql`"lateCents"`), sql`t.id`], descending: true },
+  unit: { by: [numeric(sql`u.floor`), sql`u."sortLabel"`, sql`t.id`] },
+};
+
+/** Households that are late. */
 export async function arrears(
   db: Db,
   { buildingId, today }: { buildingId: string; today: string },
-  {
-    after = ['-infinity', null],
-    rows = null,
-  }: { after?: [string, string | null]; rows?: number | null } = {},
-): Promise<(Debtor & { cursor: unknown })[]> {
-  const { rows: debtors } = await sql<Debtor & { cursor: unknown }>`
-    select t.id, u.label as "unitLabel", ${namesOfTenancy} as names, t."movedOutOn" is not null as "movedOut",
-      since, "lateCents", "byAge", json_build_array(since, t.id) as cursor
-    from (
-      select c."tenancyId", min(c."dueDate") as since, sum(c."openCents")::bigint as "lateCents",
-        ${sumByAge(today)} as "byAge"
-      from charges c where ${late(buildingId, today)} group by c."tenancyId"
-      having (min(c."dueDate"), c."tenancyId") > (${after[0]}::date, ${after[1]}::uuid)
-      order by since, c."tenancyId" limit ${rows}
-    ) debt
-    join tenancies t on t.id = debt."tenancyId" join units u on u.id = t."unitId"
-    order by since, t.id`.execute(db);
-  return debtors;
+  { age, sort, search, ...paging }: PageQuery & DebtorOptions,
+): Promise<Page<Debtor>> {
+  const debts = sql<Pick<Debtor, 'since' | 'lateCents' | 'byAge'> & { tenancyId: string }>`(
+    select c."tenancyId", min(c."dueDate") as since, sum(c."openCents")::bigint as "lateCents", ${sumByAge(today)} as "byAge"
+    from charges c where ${late(buildingId, today)} group by c."tenancyId")`;
+  const debtors = households(db, buildingId)
+    .innerJoin(debts.as('debt'), (join) => join.onRef('debt.tenancyId', '=', 't.id'))
+    .select(['debt.since', 'debt.lateCents', 'debt.byAge'])
+    .where('debt.since', '<', addDays(today, -(ageLimits[ages.indexOf(age) - 1] ?? 0)))
+    .where(hasWords(search, sql`u.label`, sql`array_to_string(${namesOfTenancy}, ' ')`));
+  return toPage(await inOrder(debtors, debtorOrders[sort], paging).execute(), paging.limit);
+}
+
+const charged = sql<number>`coalesce(sum("amountCents" - "creditedCents"), 0)::bigint`;
+const collected = sql<number>`coalesce(sum("paidCents" - "excessCents"), 0)::bigint`;
+
+/** A period with no charges is left out. */
+export function collectedByPeriod(
+  db: Db,
+  buildingId: string,
+  periods: string[],
+): Promise<{ period: string; chargedCents: number; collectedCents: number }[]> {
+  return db
+    .selectFrom('charges')
+    .select(['period', charged.as('chargedCents'), collected.as('collectedCents')])
+    .where('buildingId', '=', buildingId)
+    .where('period', '=', anyOf(periods))
+    .where('status', '<>', 'void')
+    .groupBy('period')
+    .execute();
 }
 
 /** How much of a period's charges has come in, and what is late today. It is one value, to ride in any select. */
-export function collectionOf(buildingId: string, period: string, today: string): RawBuilder<Collection> {
+export function collectionOf(buildingId: Given, period: Given, today: Given): RawBuilder<Collection> {
   return sql`(select to_json(figures) from (
     select *, (select count(*) from charges where "buildingId" = ${buildingId} and "excessCents" > 0) as "overpaidCharges"
     from (
-      select coalesce(sum("amountCents" - "creditedCents"), 0) as "chargedCents",
-        coalesce(sum("paidCents" - "excessCents"), 0) as "collectedCents",
+      select ${charged} as "chargedCents",
+        ${collected} as "collectedCents",
         coalesce(sum("openCents") filter (where pending in ('debit', 'late_debit')), 0) as "debitingCents",
         coalesce(sum("openCents") filter (where pending is null or pending = 'page'), 0) as "unpaidCents"
       from charges where "buildingId" = ${buildingId} and period = ${period} and status <> 'void'

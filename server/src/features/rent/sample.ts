@@ -9,7 +9,7 @@ import { addEntry, lockCharge, restate } from './locked-charge';
 import { namesOfTenancy } from './reports';
 import { horizon, insertSchedules, issueCharges } from './schedules';
 
-const monthsOfHistory = 3;
+const monthsOfHistory = 6;
 const methods = ['bank_debit', 'card', 'bank_debit', 'cheque', 'bank_debit', 'transfer', 'card'] as const;
 /** How many of their latest months these units have left unpaid. */
 const monthsBehind: Record<string, number> = {
@@ -29,18 +29,18 @@ async function sampleBuilding(work: Work, { buildingId, timezone }: ReturnType<C
   const homes = await db
     .selectFrom('tenancies as t')
     .innerJoin('units as u', 'u.id', 't.unitId')
-    .select(['t.id as tenancyId', 'u.label', 'u.floor', namesOfTenancy.as('names')])
+    .select(['t.id as tenancyId', 'u.label', 'u.floor', 't.startsOn', namesOfTenancy.as('names')])
     .where('t.buildingId', '=', buildingId)
     .where('t.movedOutOn', 'is', null)
     .where('t.startsOn', '<', addDays(today, -95))
     .orderBy('u.sortLabel')
     .execute();
-  const firstDueDate = `${addMonths(periodOf(today), 1 - monthsOfHistory)}-01`;
-  const schedules = homes.map(({ tenancyId, label, floor }, index) => ({
+  const earliest = `${addMonths(periodOf(today), 1 - monthsOfHistory)}-01`;
+  const schedules = homes.map(({ tenancyId, label, floor, startsOn }, index) => ({
     tenancyId,
     description: 'Rent',
     amountCents: label === '4B' ? 150_000 : 135_000 + floor * 2500 + (index % 4) * 10_000,
-    firstDueDate,
+    firstDueDate: startsOn <= earliest ? earliest : `${addMonths(periodOf(startsOn), 1)}-01`,
   }));
   const ids = await insertSchedules(work, keeper, schedules);
   await issueCharges(work, keeper, ids, horizon(today));

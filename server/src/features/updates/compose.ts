@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { found, notFound, Refusal } from '@resident/domain/core/refusal';
+import type { AuditAction } from '@resident/domain/features/console/audit';
 import type { EditedPost, NewPost, PostDetail } from '@resident/domain/features/updates/contract';
 import { canChange, checkAudience, timesOf } from '@resident/domain/features/updates/rules';
 import { sql } from 'kysely';
@@ -53,7 +54,7 @@ async function seatsIn(
   return [actor, ...seats];
 }
 
-function audit(work: ActorWork, action: string, { id, buildingId, title }: Post): Promise<void> {
+function audit(work: ActorWork, action: AuditAction, { id, buildingId, title }: Post): Promise<void> {
   return work.audit({ by: work.actor, buildingId, action, subjectId: id, details: { title } });
 }
 

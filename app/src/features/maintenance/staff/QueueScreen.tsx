@@ -1,10 +1,19 @@
-import type { RequestFilter } from '@resident/domain/features/maintenance/contract';
+import { consoleApi } from '@resident/domain/features/console/contract';
+import {
+  maintenanceApi,
+  type RequestFilter,
+  requestOptions,
+  requestSorts,
+} from '@resident/domain/features/maintenance/contract';
 import Plus from 'lucide-react-native/icons/plus';
 import Wrench from 'lucide-react-native/icons/wrench';
 import type { ReactNode } from 'react';
+import { ListTools } from '../../../core/ListTools';
 import type { ScreenProps } from '../../../core/navigation';
 import { useOnline } from '../../../core/online';
 import { PagedList } from '../../../core/PagedList';
+import { useList } from '../../../core/reads';
+import { useListState } from '../../../core/useListState';
 import { Button } from '../../../ui/Button';
 import { Card } from '../../../ui/Card';
 import { Filters } from '../../../ui/Filters';
@@ -14,13 +23,14 @@ import { SplitView } from '../../../ui/SplitView';
 import { t } from '../../../ui/translate';
 import { space } from '../../../ui/theme';
 import { useLayout } from '../../../ui/useLayout';
-import { useRequestCounts, useRequests } from '../queries';
+import { useRequestCounts } from '../queries';
 import { RequestRow } from '../surface';
 import { QueueHeader, QueueRow } from './QueueTable';
 import { RequestPane } from './RequestPane';
 
 const filterLabels = {
   open: 'maintenance.filter.open',
+  urgent: 'maintenance.urgent',
   submitted: 'maintenance.status.submitted',
   in_progress: 'maintenance.status.in_progress',
   on_hold: 'maintenance.status.on_hold',
@@ -36,9 +46,9 @@ const filters = Object.keys(filterLabels) as RequestFilter[];
 export function QueueScreen({ route, navigation }: ScreenProps<'Queue'>): ReactNode {
   const { split } = useLayout();
   const online = useOnline();
-  const filter = filters.find((each) => each === route.params?.status) ?? 'open';
+  const state = useListState(requestOptions, { status: 'open' });
   const chosenId = route.params?.requestId;
-  const requests = useRequests(filter);
+  const requests = useList(maintenanceApi.list, { query: state.options });
   const counts = useRequestCounts();
 
   function open(requestId: string): void {
@@ -47,18 +57,27 @@ export function QueueScreen({ route, navigation }: ScreenProps<'Queue'>): ReactN
   }
 
   const list = (
-    <PagedList
-      query={requests}
-      empty={{ icon: Wrench, title: t('maintenance.queueEmpty'), hint: t('maintenance.queueEmptyHint') }}
-      header={split ? <QueueHeader /> : undefined}
-      renderItem={(request) =>
-        split ? (
-          <QueueRow request={request} selected={request.id === chosenId} onPress={() => open(request.id)} />
-        ) : (
-          <RequestRow request={request} onPress={() => open(request.id)} />
-        )
-      }
-    />
+    <>
+      <ListTools
+        list={state}
+        sorts={requestSorts}
+        onDates={state.set}
+        exportFrom={consoleApi.exportRequests}
+        title={t('maintenance.queue')}
+      />
+      <PagedList
+        query={requests}
+        empty={{ icon: Wrench, title: t('maintenance.queueEmpty'), hint: t('maintenance.queueEmptyHint') }}
+        header={split ? <QueueHeader /> : undefined}
+        renderItem={(request) =>
+          split ? (
+            <QueueRow request={request} selected={request.id === chosenId} onPress={() => open(request.id)} />
+          ) : (
+            <RequestRow request={request} onPress={() => open(request.id)} />
+          )
+        }
+      />
+    </>
   );
   const detail = (
     <Card style={{ flex: 1, marginBottom: space.lg }}>
@@ -87,8 +106,8 @@ export function QueueScreen({ route, navigation }: ScreenProps<'Queue'>): ReactN
         <Filters
           label={t('maintenance.filter.label')}
           options={filters.map((value) => ({ value, label: t(filterLabels[value]), count: counts[value] }))}
-          value={filter}
-          onChange={(status) => navigation.setParams({ status })}
+          value={state.options.status}
+          onChange={(status) => state.set({ status })}
         />
       }
     >

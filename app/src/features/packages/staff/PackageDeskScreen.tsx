@@ -1,20 +1,24 @@
+import { consoleApi } from '@resident/domain/features/console/contract';
+import { packageOptions, packagesApi, packageSorts } from '@resident/domain/features/packages/contract';
 import Package from 'lucide-react-native/icons/package';
 import Plus from 'lucide-react-native/icons/plus';
 import QrCode from 'lucide-react-native/icons/qr-code';
 import type { ReactNode } from 'react';
 import { ScrollView } from 'react-native';
+import { ListTools } from '../../../core/ListTools';
 import type { ScreenProps } from '../../../core/navigation';
 import { PagedList } from '../../../core/PagedList';
+import { useList } from '../../../core/reads';
+import { useListState } from '../../../core/useListState';
 import { Button } from '../../../ui/Button';
 import { Filters } from '../../../ui/Filters';
 import { Notice } from '../../../ui/Notice';
 import { Screen } from '../../../ui/Screen';
-import { SearchField } from '../../../ui/SearchField';
 import { SplitView } from '../../../ui/SplitView';
 import { space } from '../../../ui/theme';
 import { t } from '../../../ui/translate';
 import { useLayout } from '../../../ui/useLayout';
-import { usePackageCounts, useParcels } from '../queries';
+import { usePackageCounts } from '../queries';
 import { DeskParcel } from './DeskParcel';
 import { DeskHeader, DeskRow, NarrowDeskRow } from './DeskTable';
 
@@ -28,17 +32,20 @@ const filters = [
 
 export function PackageDeskScreen({ route, navigation }: ScreenProps<'PackageDesk'>): ReactNode {
   const { split } = useLayout();
-  const { status, search = '', packageId: chosenId } = route.params ?? {};
-  const [filter] = filters.find(([value]) => value === status) ?? filters[0];
-  const parcels = useParcels(filter, search);
+  const chosenId = route.params?.packageId;
+  const state = useListState(packageOptions, { status: 'waiting' });
+  const parcels = useList(packagesApi.list, { query: state.options });
   const counts = usePackageCounts();
 
   const list = (
     <>
-      <SearchField
-        label={t('packages.desk.search')}
-        value={search}
-        onChange={(typed) => navigation.setParams({ search: typed || undefined })}
+      <ListTools
+        list={state}
+        sorts={packageSorts}
+        onDates={state.set}
+        searchLabel={t('packages.desk.search')}
+        exportFrom={consoleApi.exportPackages}
+        title={t('packages.title')}
       />
       <PagedList
         query={parcels}
@@ -97,8 +104,8 @@ export function PackageDeskScreen({ route, navigation }: ScreenProps<'PackageDes
         <Filters
           label={t('packages.filter.label')}
           options={filters.map(([value, label]) => ({ value, label: t(label), count: counts[value] }))}
-          value={filter}
-          onChange={(value) => navigation.setParams({ status: value })}
+          value={state.options.status}
+          onChange={(status) => state.set({ status })}
         />
       }
     >

@@ -1,24 +1,34 @@
+import { consoleApi } from '@resident/domain/features/console/contract';
+import {
+  portfolioApi,
+  unitFilters,
+  unitOptions,
+  unitSorts,
+} from '@resident/domain/features/portfolio/contract';
 import DoorClosed from 'lucide-react-native/icons/door-closed';
 import Search from 'lucide-react-native/icons/search';
 import Users from 'lucide-react-native/icons/users';
 import type { ReactNode } from 'react';
 import { ScrollView } from 'react-native';
+import { ListTools } from '../../../core/ListTools';
 import { useCan } from '../../../core/membership';
 import type { ScreenProps } from '../../../core/navigation';
 import { PagedList } from '../../../core/PagedList';
 import { QueryView } from '../../../core/QueryView';
+import { useList } from '../../../core/reads';
+import { useListState } from '../../../core/useListState';
 import { Button } from '../../../ui/Button';
 import { Card } from '../../../ui/Card';
+import { Filters } from '../../../ui/Filters';
 import { Notice } from '../../../ui/Notice';
 import { Screen } from '../../../ui/Screen';
-import { SearchField } from '../../../ui/SearchField';
 import { SplitView } from '../../../ui/SplitView';
 import { Stack } from '../../../ui/Stack';
 import { Text } from '../../../ui/Text';
 import { t } from '../../../ui/translate';
 import { space } from '../../../ui/theme';
 import { useLayout } from '../../../ui/useLayout';
-import { useUnit, useUnits } from '../queries';
+import { useUnit } from '../queries';
 import { EditUnit } from './EditUnit';
 import { Tenancies } from './Tenancies';
 import { UnitRow } from './UnitRow';
@@ -48,9 +58,10 @@ function UnitPane({ unitId }: { unitId: string }): ReactNode {
 /** The search and the chosen unit are in the address, so a reload or a shared link keeps them. */
 export function ResidentsScreen({ route, navigation }: ScreenProps<'Residents'>): ReactNode {
   const { split } = useLayout();
-  const search = route.params?.search ?? '';
+  const state = useListState(unitOptions);
+  const { search, show } = state.options;
   const chosenId = route.params?.unitId;
-  const units = useUnits(search);
+  const units = useList(portfolioApi.listUnits, { query: state.options });
 
   function open(unitId: string): void {
     if (split) navigation.setParams({ unitId });
@@ -59,15 +70,17 @@ export function ResidentsScreen({ route, navigation }: ScreenProps<'Residents'>)
 
   const list = (
     <>
-      <SearchField
-        label={t('portfolio.search')}
-        value={search}
-        onChange={(typed) => navigation.setParams({ search: typed || undefined })}
+      <ListTools
+        list={state}
+        sorts={unitSorts}
+        searchLabel={t('portfolio.search')}
+        exportFrom={consoleApi.exportResidents}
+        title={t('portfolio.residents')}
       />
       <PagedList
         query={units}
         empty={
-          search
+          search !== undefined || show !== 'all'
             ? { icon: Search, title: t('portfolio.noMatches'), hint: t('portfolio.noMatchesHint') }
             : { icon: DoorClosed, title: t('portfolio.noUnits'), hint: t('portfolio.noUnitsHint') }
         }
@@ -100,6 +113,14 @@ export function ResidentsScreen({ route, navigation }: ScreenProps<'Residents'>)
       title={t('portfolio.residents')}
       width={split ? 'full' : 'reading'}
       scroll={false}
+      banner={
+        <Filters
+          label={t('console.audit.show')}
+          options={unitFilters.map((value) => ({ value, label: t(`console.list.units.${value}`) }))}
+          value={show}
+          onChange={(next) => state.set({ show: next })}
+        />
+      }
     >
       {split ? <SplitView list={list} detail={detail} /> : list}
     </Screen>

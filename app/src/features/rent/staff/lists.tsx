@@ -1,13 +1,16 @@
-import type { Debtor } from '@resident/domain/features/rent/books-contract';
+import { type Debtor, debtorOptions, debtorSorts } from '@resident/domain/features/rent/books-contract';
 import { rentApi } from '@resident/domain/features/rent/contract';
-import { ages } from '@resident/domain/features/rent/rules';
+import { ageLimits, ages } from '@resident/domain/features/rent/rules';
 import Receipt from 'lucide-react-native/icons/receipt';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { ListTools } from '../../../core/ListTools';
 import { useFormats } from '../../../core/membership';
 import { PagedList } from '../../../core/PagedList';
 import { useList } from '../../../core/reads';
+import { useListState } from '../../../core/useListState';
 import { markCurrent } from '../../../platform/current';
+import { Filters } from '../../../ui/Filters';
 import { Pressable } from '../../../ui/Pressable';
 import { Row } from '../../../ui/Row';
 import { Text } from '../../../ui/Text';
@@ -78,6 +81,7 @@ function DebtorColumns({ debtor, chosenId, onOpen }: Props & { debtor: Debtor })
 export function Arrears(props: Props): ReactNode {
   const { split } = useLayout();
   const { date } = useFormats();
+  const state = useListState(debtorOptions);
   const header = (
     <View aria-hidden style={styles.row}>
       {(['household', ...ages] as const).map((column) => (
@@ -92,23 +96,44 @@ export function Arrears(props: Props): ReactNode {
     </View>
   );
   return (
-    <PagedList
-      query={useList(rentApi.arrears)}
-      empty={{ icon: Receipt, title: t('rent.books.none.arrears') }}
-      header={split ? header : undefined}
-      renderItem={(debtor) =>
-        split ? (
-          <DebtorColumns debtor={debtor} {...props} />
-        ) : (
-          <Row
-            title={joined(debtor.unitLabel, householdName(debtor))}
-            subtitle={t('rent.books.since', { date: date(debtor.since) })}
-            trailing={<Money cents={debtor.lateCents} tone="danger" />}
-            onPress={() => props.onOpen(debtor.id)}
-          />
-        )
-      }
-    />
+    <>
+      <ListTools
+        list={state}
+        sorts={debtorSorts}
+        searchLabel={t('rent.books.search')}
+        exportFrom={rentApi.exportArrears}
+        title={t('rent.exports.arrears')}
+      />
+      <Filters
+        label={t('console.list.lateness.label')}
+        options={ages.map((value, index) => {
+          const days = ageLimits[index - 1];
+          return {
+            value,
+            label: days ? t('console.list.lateness.over', { days }) : t('console.list.lateness.any'),
+          };
+        })}
+        value={state.options.age}
+        onChange={(age) => state.set({ age })}
+      />
+      <PagedList
+        query={useList(rentApi.arrears, { query: state.options })}
+        empty={{ icon: Receipt, title: t('rent.books.none.arrears') }}
+        header={split ? header : undefined}
+        renderItem={(debtor) =>
+          split ? (
+            <DebtorColumns debtor={debtor} {...props} />
+          ) : (
+            <Row
+              title={joined(debtor.unitLabel, householdName(debtor))}
+              subtitle={t('rent.books.since', { date: date(debtor.since) })}
+              trailing={<Money cents={debtor.lateCents} tone="danger" />}
+              onPress={() => props.onOpen(debtor.id)}
+            />
+          )
+        }
+      />
+    </>
   );
 }
 

@@ -1,0 +1,63 @@
+import type { RepairRecord } from '@resident/domain/features/console/contract';
+import type { RequestSummary } from '@resident/domain/features/maintenance/contract';
+import { type Expression, type RawBuilder, sql, type SqlBool } from 'kysely';
+import { jsonArrayFrom } from 'kysely/helpers/postgres';
+import type { Scope } from '../../core/access/statement';
+import { onDays } from '../../core/database/listing';
+import { filters, inBuilding, summaries } from './queries';
+import { requestHasWords, resolvedAt } from './queue';
+
+const counted = ['open', 'urgent', 'unassigned', 'mine'] as const;
+
+export const requestFigures = sql<Record<(typeof counted)[number], number>>`(
+  select json_build_object(${sql.join(counted.map((name) => sql`${sql.lit(name)}, count(*) filter (where ${filters[name]})`))})
+  from requests r where ${inBuilding} and ${filters.open})`;
+
+/** The longest waiting first. */
+export function urgentRequests(eb: Scope): RawBuilder<RequestSummary[]> {
+  return jsonArrayFrom(
+    summaries(eb).where(inBuilding).where(filters.urgent).orderBy('r.position').limit(sql.lit(3)),
+  );
+}
+
+export function visitsOn(eb: Scope, date: Expression<string>): RawBuilder<RequestSummary[]> {
+  return jsonArrayFrom(
+    summaries(eb)
+      .where(inBuilding)
+      .where(filters.open)
+      .where(onDays(sql`r."visitAt"`, { from: date, until: date }))
+      .orderBy('r.visitAt'),
+  );
+}
+
+export function findRequests(eb: Scope, typed: string, most: number): RawBuilder<RequestSummary[]> {
+  return jsonArrayFrom(
+    summaries(eb)
+      .where(inBuilding)
+      .where(requestHasWords(typed))
+      .orderBy(
+        sql`r.number::text = ${typed} or r."unitId" in (
+        select id from units where "buildingId" = actor."buildingId" and lower(label) = lower(${typed})) is true`,
+        'desc',
+      )
+      .orderBy('r.position', 'desc')
+      .limit(sql.lit(most)),
+  );
+}
+
+/** The rows that `repairRecord` sums up. Resolving a request updates it, so older ones need no look at their events. */
+export function repairsSince(from: string | Expression<string>): RawBuilder<unknown> {
+  return sql`select ${resolvedAt} as "resolvedAt", r."createdAt", r.rating from requests r
+    where ${inBuilding} and ${filters.resolved} and ${onDays(sql`r."updatedAt"`, { from })}`;
+}
+
+/** Of a table `repairs`, made with `repairsSince`. */
+export function repairRecord(days: Parameters<typeof onDays>[1]): RawBuilder<RepairRecord> {
+  const within: Expression<SqlBool> = onDays(sql`"resolvedAt"`, days);
+  return sql`(select jsonb_build_object(
+      'resolved', count(*),
+      'medianHours', percentile_cont(0.5) within group (order by extract(epoch from "resolvedAt" - "createdAt") / 3600),
+      'rating', round(avg(rating), 1),
+      'ratings', count(rating))
+    from repairs where ${within})`;
+}

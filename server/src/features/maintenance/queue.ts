@@ -1,0 +1,56 @@
+import type { QueryOf } from '@resident/domain/core/endpoint';
+import type { Page } from '@resident/domain/core/page';
+import type { maintenanceApi, RequestSummary } from '@resident/domain/features/maintenance/contract';
+import { type RawBuilder, sql, type SqlBool } from 'kysely';
+import * as z from 'zod';
+import type { Ask } from '../../core/access/statement';
+import {
+  alphabetical,
+  askInOrder,
+  byUnit,
+  hasWords,
+  numeric,
+  onDays,
+  type Order,
+} from '../../core/database/listing';
+import { readCursor, toPage } from '../../core/database/paging';
+import { assigneeName, filters, requestList, requestUnit, summaries, visibleRequest } from './queries';
+
+type Asked = QueryOf<typeof maintenanceApi.list>;
+
+const position = z.int();
+const number = numeric(sql`r.number`);
+const orders: Record<Asked['sort'], Order> = {
+  priority: { by: [numeric(sql`r.position`)], descending: true },
+  newest: { by: [number], descending: true },
+  oldest: { by: [number] },
+  unit: { by: [byUnit(sql`r."unitId"`), number] },
+  assignee: { by: [alphabetical(assigneeName.expression), number] },
+};
+
+export const resolvedAt = sql<Date>`(
+  select max(at) from request_events where "requestId" = r.id and "toStatus" = 'resolved')`;
+
+export function requestHasWords(typed: string | undefined): RawBuilder<SqlBool> {
+  return hasWords(typed, sql`r.number`, requestUnit, sql`r.location`, sql`r.description`);
+}
+
+export async function requestPage(ask: Ask, asked: Asked): Promise<Page<RequestSummary>> {
+  const { status, sort, search, from, until, cursor, limit } = asked;
+  if (sort === 'priority' && !search && !from && !until) {
+    const before = readCursor(cursor, position) ?? Number.MAX_SAFE_INTEGER;
+    return toPage(await ask(requestList(status), { before, rows: limit + 1 }), limit);
+  }
+  return askInOrder(
+    ask,
+    (eb) =>
+      summaries(eb)
+        .select(assigneeName)
+        .where(visibleRequest)
+        .where(filters[status])
+        .where(requestHasWords(search))
+        .where(onDays(status === 'resolved' ? resolvedAt : sql`r."createdAt"`, asked)),
+    orders[sort],
+    asked,
+  );
+}

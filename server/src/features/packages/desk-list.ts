@@ -1,0 +1,85 @@
+import type { QueryOf } from '@resident/domain/core/endpoint';
+import type { Page } from '@resident/domain/core/page';
+import type { DeskParcel, packagesApi, Parcel } from '@resident/domain/features/packages/contract';
+import { staleSince } from '@resident/domain/features/packages/rules';
+import { tidyTracking } from '@resident/domain/features/packages/tracking';
+import { type RawBuilder, sql, type SqlBool } from 'kysely';
+import { jsonArrayFrom } from 'kysely/helpers/postgres';
+import * as z from 'zod';
+import type { Ask, Scope } from '../../core/access/statement';
+import {
+  alphabetical,
+  askInOrder,
+  byHome,
+  chronological,
+  hasWords,
+  numeric,
+  onDays,
+  type Order,
+} from '../../core/database/listing';
+import { readCursor, toPage } from '../../core/database/paging';
+import { filtered, parcelList } from './lists';
+import { deskParcels, namesIn } from './rows';
+
+type Asked = QueryOf<typeof packagesApi.list>;
+
+const position = z.int();
+const arrival = [chronological(sql`p."arrivedAt"`), numeric(sql`p.sequence`)];
+const orders: Record<Asked['sort'], Order> = {
+  newest: { by: [numeric(sql`p.position`)], descending: true },
+  oldest: { by: arrival },
+  unit: { by: [byHome(sql`p."tenancyId"`), ...arrival] },
+  carrier: { by: [alphabetical(sql`p.carrier`), ...arrival] },
+};
+
+/** A whole number is found in all history, and a part of one among the latest packages. */
+function tracked(typed: string): RawBuilder<unknown> {
+  const tidied = tidyTracking(typed);
+  return sql`select id from packages where "trackingRef" = ${tidied}
+    union all select id from (
+      select id, "trackingRef" from packages where "buildingId" = actor."buildingId" and length(${tidied}) >= 4
+      order by position desc limit 2000) latest
+    where strpos("trackingRef", ${tidied}) > 0`;
+}
+
+/** Finds the households first, so that a search never walks the building's whole history. */
+function matching(typed: string): RawBuilder<SqlBool> {
+  return sql`p.id = any(array(${tracked(typed)}
+    union all select id from packages where "tenancyId" = any(array(
+      select t.id from units u join tenancies t on t."unitId" = u.id
+      where u."buildingId" = actor."buildingId" and (
+        upper(replace(u.label, ' ', '')) = ${tidyTracking(typed)}
+        or ${hasWords(typed, sql`array_to_string(${namesIn(sql`t.id`)}, ' ')`)})))))`;
+}
+
+/** Only staff can search and sort. */
+export async function parcelPage(ask: Ask, now: Date, asked: Asked): Promise<Page<Parcel>> {
+  const { status, sort, search, from, until, cursor, limit } = asked;
+  if (sort === 'newest' && !search && !from && !until) {
+    const before = readCursor(cursor, position) ?? Number.MAX_SAFE_INTEGER;
+    return toPage(
+      await ask(parcelList(status), { before, rows: limit + 1, staleSince: staleSince(now) }),
+      limit,
+    );
+  }
+  const stale = sql.val(staleSince(now));
+  return askInOrder(
+    ask,
+    (eb) =>
+      deskParcels(eb, stale)
+        .where(filtered(status, stale))
+        .where(search ? matching(search) : sql<SqlBool>`true`)
+        .where(onDays(sql`p."arrivedAt"`, asked)),
+    orders[sort],
+    asked,
+  );
+}
+
+export function findParcels(eb: Scope, typed: string, now: Date, most: number): RawBuilder<DeskParcel[]> {
+  return jsonArrayFrom(
+    deskParcels(eb, sql.val(staleSince(now)))
+      .where(sql<SqlBool>`p.id = any(array(${tracked(typed)}))`)
+      .orderBy('p.position', 'desc')
+      .limit(sql.lit(most)),
+  );
+}

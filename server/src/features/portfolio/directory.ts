@@ -1,0 +1,95 @@
+import type { Figures, Matches } from '@resident/domain/features/console/contract';
+import { phoneDigits, withoutPrefix } from '@resident/domain/features/console/rules';
+import type { UnitOptions } from '@resident/domain/features/portfolio/contract';
+import { type RawBuilder, type Selectable, sql, type SqlBool } from 'kysely';
+import { actorCan } from '../../core/access/statement';
+import type { Db } from '../../core/database/database';
+import { alphabetical, hasWords, numeric, type Order } from '../../core/database/listing';
+import type { Tables } from '../../schema/tables';
+
+// Everything here is about a unit `u`.
+const stays = sql`tenancies t where t."unitId" = u.id and t."movedOutOn" is null`;
+const personName = sql`coalesce((select nullif(name, '') from users where id = m."userId"), m."inviteName")`;
+const names = sql<string[]>`array(
+  select name from tenancies t join memberships m on m."tenancyId" = t.id, lateral (select ${personName} as name) person
+  where t."unitId" = u.id and m.status in ('active', 'invited') and name <> '' order by t."startsOn", m."createdAt")`;
+
+export const unitFilters: Record<UnitOptions['show'], RawBuilder<SqlBool>> = {
+  all: sql`true`,
+  occupied: sql`exists (select from ${stays})`,
+  vacant: sql`not u."isRetired" and not exists (select from ${stays})`,
+  notJoined: sql`exists (select from ${stays}
+    and not exists (select from memberships where "tenancyId" = t.id and status = 'active'))`,
+  leaving: sql`exists (select from ${stays} and t."lastDay" is not null)`,
+};
+
+const place = [numeric(sql`u.floor`), sql`u."sortLabel"`, sql`u.id`];
+export const unitOrders: Record<UnitOptions['sort'], Order> = {
+  unit: { by: place },
+  name: { by: [alphabetical(sql`(${names})[1]`), ...place] },
+  leaseEnd: {
+    by: [sql`coalesce((select to_char(min(t."leaseEndsOn"), 'YYYYMMDD') from ${stays}), 'z')`, ...place],
+  },
+};
+
+function labelHas(typed: string): RawBuilder<SqlBool> {
+  return hasWords(withoutPrefix(typed).replace(/(?<=.)[ -]/g, ''), sql`translate(u.label, ' -', '')`);
+}
+
+export function unitHasWords(typed: string): RawBuilder<SqlBool> {
+  return sql`(${labelHas(typed)} or ${hasWords(typed, sql`u.label`, sql`array_to_string(${names}, ' ')`)})`;
+}
+
+export const homeFigures = sql<NonNullable<Figures['homes']>>`(
+  select json_build_object(${sql.join(
+    (['occupied', 'notJoined', 'vacant'] as const).map(
+      (name) => sql`${sql.lit(name)}, count(*) filter (where ${unitFilters[name]})`,
+    ),
+  )})
+  from units u where u."buildingId" = actor."buildingId")`;
+
+/** The shortest label first, so that 4B comes before 14B. */
+export function findUnits(typed: string, most: number): RawBuilder<Matches['units']> {
+  return sql`(select coalesce(json_agg(unit), '[]') from (
+    select u.id, u.label, ${names} as names from units u
+    where u."buildingId" = actor."buildingId" and ${labelHas(typed)}
+    order by length(u.label), u.floor, u."sortLabel" limit ${sql.lit(most)}) unit)`;
+}
+
+/** As on the unit page, only managers find former residents, and an invite by its address. */
+export function findPeople(typed: string, most: number): RawBuilder<Matches['people']> {
+  const manages = actorCan('tenancies.manage');
+  const name = sql`coalesce(nullif(p.name, ''), m."inviteName", '')`;
+  const email = sql`coalesce(p.email, case when ${manages} then m."inviteEmail" end)`;
+  const digits = phoneDigits(typed);
+  return sql`(select coalesce(json_agg(person), '[]') from (
+    select m.id, ${name} as name, p.phone, m.status, u.id as "unitId", u.label as "unitLabel"
+    from units u
+    join tenancies t on t."unitId" = u.id
+    join memberships m on m."tenancyId" = t.id
+    left join users p on p.id = m."userId"
+    where u."buildingId" = actor."buildingId"
+      and (m.status in ('active', 'invited') or (m.status = 'former' and ${manages}))
+      and (${hasWords(typed.replaceAll(',', ' '), name, sql`u.label`)}
+        or ${typed.includes('@') ? hasWords(typed, email) : sql`false`}
+        or ${digits === null ? sql`false` : sql`strpos(regexp_replace(p.phone, '\\D', '', 'g'), ${digits}) > 0`})
+    order by m.status = 'former', lower(u.label) <> lower(${typed}), folded(${name}), m.id
+    limit ${sql.lit(most)}) person)`;
+}
+
+export type HouseholdContacts = Pick<Selectable<Tables['tenancies']>, 'id' | 'startsOn' | 'leaseEndsOn'> & {
+  emails: string | null;
+  phones: string | null;
+};
+
+/** What an export adds to the list of units: the dates and contacts that each unit's page shows. */
+export async function householdContacts(db: Db, buildingId: string): Promise<HouseholdContacts[]> {
+  const { rows } = await sql<HouseholdContacts>`
+    select t.id, t."startsOn", t."leaseEndsOn", string_agg(p.email, ', ' order by m."createdAt") as emails,
+      string_agg(p.phone, ', ' order by m."createdAt") as phones
+    from tenancies t
+    left join memberships m on m."tenancyId" = t.id and m.status = 'active'
+    left join users p on p.id = m."userId"
+    where t."buildingId" = ${buildingId} and t."movedOutOn" is null group by t.id`.execute(db);
+  return rows;
+}
