@@ -1,20 +1,13 @@
 import type { Topic } from '@resident/domain/core/live';
-import { sql } from 'kysely';
+import { type RawBuilder, sql } from 'kysely';
+import { type AuditEntry, insertAuditEntries } from './audit';
 import type { Db } from './database/database';
+import { Deferrals, type Deferred } from './database/deferred';
 import type { Job } from './jobs/job';
 import type { Sweep } from './jobs/sweep';
 import { type Audience, type LiveEvent, liveChannel, type Revocation, roomsOf } from './live/events';
 import { toPayloads } from './live/payloads';
 import type { Services } from './services';
-
-interface AuditEntry {
-  /** Null for the system or the command line. */
-  by: { userId: string } | null;
-  buildingId: string | null;
-  action: string;
-  subjectId: string;
-  details?: Record<string, unknown>;
-}
 
 /** One transaction. Everything done through it happens together or not at all. */
 export interface Work {
@@ -31,6 +24,14 @@ export interface Work {
   /** After the commit, spares a sweep the wait for its next poll. */
   wake: (sweep: Sweep) => void;
   audit: (entry: AuditEntry) => Promise<void>;
+  /** Leaves a change to the transaction's last statement. Until then no query sees it. */
+  defer: <Row>(change: Deferred<Row>, rows: Row[]) => Promise<void>;
+  /** Makes the deferred changes now, for a query that must see them. */
+  flush: () => Promise<void>;
+}
+
+function broadcast(events: LiveEvent[]): RawBuilder<unknown> {
+  return sql`select pg_notify(${liveChannel}, payload) from unnest(${events.flatMap(toPayloads)}::text[]) payload`;
 }
 
 export async function inTransaction<Result>(
@@ -42,6 +43,7 @@ export async function inTransaction<Result>(
   const queues = new Set<string>();
 
   const result = await services.db.transaction().execute(async (db) => {
+    const deferrals = new Deferrals(db, now);
     const outcome = await run({
       db,
       now,
@@ -55,19 +57,11 @@ export async function inTransaction<Result>(
         queues.add(job.name);
       },
       wake: ({ name }) => queues.add(name),
-      async audit({ by, details = {}, ...entry }) {
-        await db
-          .insertInto('audit_entries')
-          .values({ ...entry, userId: by?.userId, details: JSON.stringify(details), at: now })
-          .execute();
-      },
+      audit: (entry) => deferrals.add(insertAuditEntries, [entry]),
+      defer: (change, rows) => deferrals.add(change, rows),
+      flush: () => deferrals.flush(),
     });
-    if (events.length > 0) {
-      const payloads = events.flatMap(toPayloads);
-      await sql`select pg_notify(${liveChannel}, payload) from unnest(${payloads}::text[]) payload`.execute(
-        db,
-      );
-    }
+    await deferrals.flush(events.length > 0 ? broadcast(events) : undefined);
     return outcome;
   });
 

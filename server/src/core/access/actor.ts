@@ -1,11 +1,11 @@
 import { Refusal } from '@resident/domain/core/refusal';
 import type { Standing } from '@resident/domain/core/roles';
+import { type RawBuilder, sql } from 'kysely';
 import { jsonBuildObject } from 'kysely/helpers/postgres';
-import { type Ask, type Claim, statement } from './statement';
+import { type Ask, type Claim, type Scope, statement } from './statement';
 import type { Caller } from './tokens';
 
-/** A person acting through one of their memberships. */
-export interface Actor extends Caller {
+interface Member {
   membershipId: string;
   buildingId: string;
   /** Null for staff. */
@@ -14,32 +14,36 @@ export interface Actor extends Caller {
   timezone: string;
 }
 
-const membership = statement({}, (eb) =>
-  jsonBuildObject({
+/** A person acting through one of their memberships. */
+export interface Actor extends Caller, Member {}
+
+type Identity = Member & { isAdmin: boolean | null };
+
+/** In a statement: what `actorOf` needs. Within a membership, being an admin adds nothing. */
+export function identity(eb: Scope): RawBuilder<Identity> {
+  return jsonBuildObject({
     membershipId: eb.ref('actor.membershipId'),
     buildingId: eb.ref('actor.buildingId'),
     tenancyId: eb.ref('actor.tenancyId'),
     standing: eb.ref('actor.standing'),
-    timezone: eb
-      .selectFrom('buildings')
-      .select('timezone')
-      .whereRef('id', '=', 'actor.buildingId')
-      .$asScalar(),
-  }),
-);
+    timezone: sql<string>`(select timezone from buildings where id = actor."buildingId")`,
+    isAdmin: sql<boolean | null>`case when actor."membershipId" is null
+      then (select "isAdmin" from users where id = actor."userId") end`,
+  });
+}
 
-const isAdmin = statement({}, (eb) =>
-  eb.selectFrom('users').select('isAdmin').whereRef('id', '=', 'actor.userId').$asScalar(),
-);
+export function actorOf({ isAdmin, ...member }: Identity, { caller, access }: Claim): Actor | Caller {
+  if (access === 'admin' && !isAdmin) throw new Refusal(403, 'errors.forbidden');
+  return access === 'user' || access === 'admin' ? caller : { ...caller, ...member };
+}
+
+const whoActs = statement({}, identity);
 
 export async function resolveMember(ask: Ask, caller: Caller): Promise<Actor> {
-  return { ...caller, ...(await ask(membership, {})) };
+  return { ...caller, ...(await ask(whoActs, {})) };
 }
 
 /** Checks the claim against live data, and says who is acting. */
-export async function resolveActor(ask: Ask, { caller, access }: Claim): Promise<Actor | Caller> {
-  if (access !== 'user' && access !== 'admin') return resolveMember(ask, caller);
-  const admin = await ask(isAdmin, {});
-  if (access === 'admin' && !admin) throw new Refusal(403, 'errors.forbidden');
-  return caller;
+export async function resolveActor(ask: Ask, claim: Claim): Promise<Actor | Caller> {
+  return actorOf(await ask(whoActs, {}), claim);
 }

@@ -11,6 +11,7 @@ import {
   sql,
 } from 'kysely';
 import type { Tables } from '../../schema/tables';
+import { fillSlots, Slot } from '../database/prepared';
 import { type Caller, signedOut } from './tokens';
 
 /** The `actor` row that a statement reads. Outside a membership only `userId` is set. */
@@ -37,10 +38,6 @@ interface SqlTypes {
 type Declared = Record<string, keyof SqlTypes>;
 export type Values<Names extends Declared> = { [Name in keyof Names]: SqlTypes[Names[Name]] | null };
 type Slots<Names extends Declared> = { [Name in keyof Names]: RawBuilder<SqlTypes[Names[Name]]> };
-
-class Slot {
-  constructor(readonly name: string) {}
-}
 
 export interface Statement<Given, Result> {
   compile: () => { sql: string; parameters: readonly unknown[] };
@@ -69,15 +66,19 @@ function guard(result: Expression<unknown>): RawBuilder<unknown> {
 /**
  * A read that carries the sign-in, membership and role check in its own SQL, so that it costs one round
  * trip. It is compiled once. `build` gives one value, usually JSON, and must scope it by the `actor` row.
+ * `ahead` gives a `with` clause. What that changes happens even for a caller who is refused, so it is for
+ * use in a transaction only.
  */
 export function statement<const Names extends Declared, Result>(
   names: Names,
   build: (eb: Scope, slots: Slots<Names>) => Expression<Result>,
+  ahead: (slots: Slots<Names>) => RawBuilder<unknown> = () => sql``,
 ): Statement<Values<Names>, Result> {
   let compiled: ReturnType<Statement<never, never>['compile']> | undefined;
   const compile = (): NonNullable<typeof compiled> => {
-    const slots = Object.fromEntries(Object.entries(names).map(([name, type]) => [name, slot(name, type)]));
-    const query = guard(build(expressionBuilder<Scoped, 'actor'>(), slots as Slots<Names>));
+    const entries = Object.entries(names).map(([name, type]) => [name, slot(name, type)]);
+    const slots = Object.fromEntries(entries) as Slots<Names>;
+    const query = sql`${ahead(slots)}${guard(build(expressionBuilder<Scoped, 'actor'>(), slots))}`;
     return new PostgresQueryCompiler().compileQuery(query.toOperationNode(), createQueryId());
   };
   return { compile: () => (compiled ??= compile()) };
@@ -116,10 +117,9 @@ export function asking(run: RunSql, { caller, membershipId, access }: Claim): As
 
   return async <Given, Result>(statement: Statement<Given, Result>, given: Given): Promise<Result> => {
     const compiled = statement.compile();
-    const values = compiled.parameters.map((value) =>
-      value instanceof Slot
-        ? (own[value.name] ?? (given as Record<string, unknown>)[value.name] ?? null)
-        : value,
+    const values = fillSlots(
+      compiled.parameters,
+      (name) => own[name] ?? (given as Record<string, unknown>)[name],
     );
     const { rows } = await run(compiled.sql, values);
     const row = rows[0] as { standing: Standing | null; result: Result } | undefined;

@@ -8,7 +8,7 @@ import type { Caller } from '../access/tokens';
 import { type Db, queryOnce } from '../database/database';
 import type { Services } from '../services';
 import { inTransaction, type Work } from '../work';
-import { idempotencyKeyOf, once } from './idempotency';
+import { admitOnce, idempotencyKeyOf } from './idempotency';
 
 /** A request whose token and input have been checked, but not yet its access. */
 export interface Call<E extends Endpoint = Endpoint> {
@@ -82,10 +82,10 @@ function writing<E extends Guarded>(
   claim: Claim,
   run: (work: Work & Acting<ActorOf<E>>) => Answer<E>,
 ): Answer<E> {
-  return inTransaction(call.services, async (work) => {
+  return inTransaction(call.services, (work) => {
     const ask = asking((text, values) => work.db.executeQuery(CompiledQuery.raw(text, values)), claim);
-    const actor = (await resolveActor(ask, claim)) as ActorOf<E>;
-    return once(work, actor, call, () => run({ ...work, actor, ask }));
+    const asker = { ...work, ask };
+    return admitOnce(asker, claim, call, (actor) => run({ ...asker, actor: actor as ActorOf<E> }));
   });
 }
 

@@ -1,12 +1,14 @@
+import { randomUUID } from 'node:crypto';
 import { notFound, Refusal } from '@resident/domain/core/refusal';
 import type { NewRequest, RequestDetail } from '@resident/domain/features/maintenance/contract';
 import { canFollowUp } from '@resident/domain/features/maintenance/rules';
 import { sql } from 'kysely';
+import { prepared, type Slots } from '../../core/database/prepared';
 import { attachFiles } from '../../core/files/attachments';
 import type { ActorWork } from '../../core/http/handler';
 import { findPlace, placeToday } from '../portfolio/surface';
 import { requestPhotos } from './photos';
-import { addEvent, lockRequest, showRequest } from './timeline';
+import { lockRequest, showRequest, tellOfEvent } from './timeline';
 
 const firstNumber = 1001;
 const commonArea = { unitId: null, tenancyId: null };
@@ -30,34 +32,42 @@ async function placeOf(
   return (await findPlace(db, actor, { unitId: body.unitId, tenancyId })) ?? commonArea;
 }
 
-export async function createRequest(work: ActorWork, body: NewRequest): Promise<RequestDetail> {
-  const { db, actor, now } = work;
-  const { buildingId } = actor;
-  const place = await placeOf(work, body);
+type Reported = NewRequest & { id: string; buildingId: string; createdBy: string; createdAt: Date };
 
-  const request = await db
+/** The request, its number and the first entry of its timeline. */
+const insertRequest = prepared((db, request: Slots<Reported>) =>
+  db
     .with('counter', (query) =>
       query
         .insertInto('request_numbers')
-        .values({ buildingId, last: firstNumber })
+        .values({ buildingId: request.buildingId, last: sql.lit(firstNumber) })
         .onConflict((conflict) =>
           conflict.column('buildingId').doUpdateSet({ last: sql`request_numbers.last + 1` }),
         )
         .returning('last'),
     )
+    .with('entry', (query) =>
+      query.insertInto('request_events').values({
+        requestId: request.id,
+        type: 'status',
+        toStatus: 'submitted',
+        authorId: request.createdBy,
+        at: request.createdAt,
+      }),
+    )
     .insertInto('requests')
     .values((eb) => ({
-      ...body,
-      ...place,
-      buildingId,
+      ...request,
       number: eb.selectFrom('counter').select('last'),
       status: 'submitted',
-      createdBy: actor.membershipId,
-      createdAt: now,
-      updatedAt: now,
-    }))
-    .returning(['id', 'number', 'buildingId', 'tenancyId', 'urgent', 'assigneeId'])
-    .executeTakeFirstOrThrow();
+      updatedAt: request.createdAt,
+    })),
+);
+
+export async function createRequest(work: ActorWork, body: NewRequest): Promise<RequestDetail> {
+  const { db, actor, now } = work;
+  const request = { ...body, ...(await placeOf(work, body)), id: randomUUID(), buildingId: actor.buildingId };
   await attachFiles(work, requestPhotos, request.id, { keys: body.photoKeys, field: 'photoKeys' });
-  return addEvent(work, request, { type: 'status', toStatus: 'submitted' }, true);
+  await insertRequest(db, { ...request, createdBy: actor.membershipId, createdAt: now });
+  return tellOfEvent(work, request, { type: 'status' }, true);
 }

@@ -1,7 +1,9 @@
+import { randomUUID } from 'node:crypto';
 import { found } from '@resident/domain/core/refusal';
 import type { RequestDetail } from '@resident/domain/features/maintenance/contract';
 import { isOpen, type RequestStatus } from '@resident/domain/features/maintenance/rules';
 import type { Insertable, Selectable, Updateable } from 'kysely';
+import { prepared, type Slots } from '../../core/database/prepared';
 import { attachFiles } from '../../core/files/attachments';
 import type { ActorWork } from '../../core/http/handler';
 import type { Work } from '../../core/work';
@@ -11,8 +13,9 @@ import { eventPhotos } from './photos';
 import { lockedRequest, requestDetail } from './queries';
 
 type RequestRow = Selectable<Tables['requests']>;
-type Subject = Pick<RequestRow, 'id' | 'number' | 'buildingId' | 'tenancyId' | 'urgent' | 'assigneeId'>;
-type Locked = Subject & Pick<RequestRow, 'unitId' | 'status' | 'rating'> & { visitAt: string | null };
+type Subject = Pick<RequestRow, 'id' | 'buildingId' | 'tenancyId'>;
+type Locked = Subject &
+  Pick<RequestRow, 'unitId' | 'status' | 'rating' | 'assigneeId'> & { visitAt: string | null };
 type NewEvent = Omit<Insertable<Tables['request_events']>, 'requestId' | 'authorId' | 'at'>;
 
 export async function lockRequest(
@@ -31,32 +34,35 @@ export async function showRequest(
   return found(await ask(requestDetail, { requestId, ownNew }), 'requestId');
 }
 
-export function announceRequest(
-  { announce }: Work,
-  { id, buildingId, tenancyId }: Pick<Subject, 'id' | 'buildingId' | 'tenancyId'>,
-): void {
+export function announceRequest({ announce }: Work, { id, buildingId, tenancyId }: Subject): void {
   announce({ staffOf: buildingId, permission: 'requests.work' }, 'requests', id);
   if (tenancyId !== null) announce({ tenancyId }, 'requests', id);
 }
 
-/** Adds a timeline entry, tells those who should know, and gives the request as it now stands. */
-export async function addEvent(
+/** Tells those who should know of a new timeline entry, and gives the request as it now stands. */
+export async function tellOfEvent(
   work: ActorWork,
   request: Subject,
   event: NewEvent,
   ownNew = false,
 ): Promise<RequestDetail> {
-  const { id } = await work.db
-    .insertInto('request_events')
-    .values({ ...event, requestId: request.id, authorId: work.actor.membershipId, at: work.now })
-    .returning('id')
-    .executeTakeFirstOrThrow();
-  await attachFiles(work, eventPhotos, id, { keys: event.photoKeys ?? [], field: 'photoKeys' });
   // For a note, the household must not learn even that something happened.
   announceRequest(work, event.type === 'note' ? { ...request, tenancyId: null } : request);
   const shown = await showRequest(work, request.id, ownNew);
   await notifyOfEvent(work, shown, request.tenancyId, event);
   return shown;
+}
+
+const insertEvent = prepared((db, event: Slots<Insertable<Tables['request_events']>>) =>
+  db.insertInto('request_events').values(event),
+);
+
+export async function addEvent(work: ActorWork, request: Subject, event: NewEvent): Promise<RequestDetail> {
+  const { db, actor, now } = work;
+  const id = randomUUID();
+  await insertEvent(db, { ...event, id, requestId: request.id, authorId: actor.membershipId, at: now });
+  await attachFiles(work, eventPhotos, id, { keys: event.photoKeys ?? [], field: 'photoKeys' });
+  return tellOfEvent(work, request, event);
 }
 
 /** The one way a request changes: with a timeline entry, and word to those who can see it. */
@@ -71,7 +77,7 @@ export async function changeRequest(
     .set({ ...change, updatedAt: work.now })
     .where('id', '=', request.id)
     .execute();
-  return addEvent(work, { ...request, ...change }, event);
+  return addEvent(work, request, event);
 }
 
 export async function changeStatus(

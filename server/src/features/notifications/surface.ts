@@ -2,6 +2,7 @@ import { holdersOf, isStaff, type Permission } from '@resident/domain/core/roles
 import { type Language, languages, type Translate, translator } from '@resident/domain/core/text';
 import type { Category } from '@resident/domain/features/notifications/rules';
 import { type Expression, type RawBuilder, sql } from 'kysely';
+import { type Deferred, recordsOf } from '../../core/database/deferred';
 import { anyOf } from '../../core/database/sql';
 import type { Services } from '../../core/services';
 import type { Work } from '../../core/work';
@@ -49,24 +50,21 @@ function rowOf(notification: Notification): object {
   return { ...audienceOf(notification), buildingId, except, category, type, id, path, texts, urgent, once };
 }
 
-// Text that was cut short may end in half a character, which PostgreSQL's JSON refuses.
-function wellFormed(_key: string, value: unknown): unknown {
-  return typeof value === 'string' ? value.toWellFormed() : value;
-}
+const insertNotifications: Deferred<object> = (rows, now) => sql`
+  insert into notifications ("buildingId", "tenancyIds", "membershipIds", "staffRoles", "allResidents",
+    "reachesFormer", "exceptUserId", category, type, "subjectId", path, texts, urgent, once, "createdAt")
+  select "buildingId", "tenancyIds", "membershipIds", "staffRoles", "allResidents" is true,
+    "reachesFormer" is true, "except", category, type, id, path, texts, urgent is true, once, ${now}
+  from ${recordsOf(rows)} as given (
+    "buildingId" uuid, "tenancyIds" uuid[], "membershipIds" uuid[], "staffRoles" text[],
+    "allResidents" boolean, "reachesFormer" boolean, "except" uuid, category text, type text, id text,
+    path text, texts jsonb, urgent boolean, once text)
+  on conflict do nothing`;
 
-/** One statement, however many notifications and recipients. Jobs do the rest once the caller commits. */
+/** No statement of its own, however many notifications and recipients. Jobs do the rest once the caller commits. */
 export async function notifyAll(work: Work, notifications: Notification[]): Promise<void> {
   if (notifications.length === 0) return;
-  await sql`
-    insert into notifications ("buildingId", "tenancyIds", "membershipIds", "staffRoles", "allResidents",
-      "reachesFormer", "exceptUserId", category, type, "subjectId", path, texts, urgent, once, "createdAt")
-    select "buildingId", "tenancyIds", "membershipIds", "staffRoles", "allResidents" is true,
-      "reachesFormer" is true, "except", category, type, id, path, texts, urgent is true, once, ${work.now}
-    from jsonb_to_recordset(${JSON.stringify(notifications.map(rowOf), wellFormed)}::jsonb) as given (
-      "buildingId" uuid, "tenancyIds" uuid[], "membershipIds" uuid[], "staffRoles" text[],
-      "allResidents" boolean, "reachesFormer" boolean, "except" uuid, category text, type text, id text,
-      path text, texts jsonb, urgent boolean, once text)
-    on conflict do nothing`.execute(work.db);
+  await work.defer(insertNotifications, notifications.map(rowOf));
   work.wake(handOut);
 }
 
@@ -76,6 +74,7 @@ export function notify(work: Work, notification: Notification): Promise<void> {
 
 /** Removes an item's inbox entries and unsent deliveries. Its `once` keys stay spent. */
 export async function withdrawNotifications(work: Work, item: { type: string; id: string }): Promise<void> {
+  await work.flush();
   // This waits for a hand-out that is under way, so the next statement sees its entries.
   const withdrawn = await work.db
     .updateTable('notifications')
