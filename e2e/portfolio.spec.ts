@@ -1,11 +1,7 @@
-import { expect, type Locator, type Page } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 import { addAdminPerson } from '@resident/server/testing/people';
 import { test } from './support/fixtures';
-import { button, field, goTo, text } from './support/steps';
-
-function inSheet(page: Page, name: string): Locator {
-  return page.getByRole('dialog').getByRole('button', { name, exact: true });
-}
+import { button, field, goTo, inSheet, text } from './support/steps';
 
 async function confirm(page: Page, name: string): Promise<void> {
   await button(page, name).click();

@@ -1,5 +1,4 @@
 import { expect, type Locator, type Page } from '@playwright/test';
-import type { World } from '@resident/server/testing/world';
 
 /** Screens further back in a stack stay in the page, hidden. */
 export function text(page: Page, words: string | RegExp): Locator {
@@ -14,6 +13,16 @@ export function field(page: Page, name: string): Locator {
   return page.getByRole('textbox', { name });
 }
 
+export function inSheet(page: Page, name: string): Locator {
+  return page.getByRole('dialog').getByRole('button', { name, exact: true });
+}
+
+/** Presses a button that asks for a file. */
+export async function attach(page: Page, label: string, name: string, buffer: Buffer): Promise<void> {
+  const [chooser] = await Promise.all([page.waitForEvent('filechooser'), button(page, label).click()]);
+  await chooser.setFiles({ name, mimeType: '', buffer });
+}
+
 /** Follows the sidebar at a desk; on a phone, a tab or a line under More. */
 export async function goTo(page: Page, name: string): Promise<void> {
   const tab = (label: string): Locator => page.getByRole('navigation').getByText(label, { exact: true });
@@ -24,7 +33,11 @@ export async function goTo(page: Page, name: string): Promise<void> {
 }
 
 /** From the sign-in screen, with the code that the server mails. */
-export async function signIn(page: Page, world: World, email: string): Promise<void> {
+export async function signIn(
+  page: Page,
+  world: { outbox: { mail: { to: string; text: string }[] } },
+  email: string,
+): Promise<void> {
   const codes = (): string[] =>
     world.outbox.mail
       .filter(({ to }) => to === email)

@@ -4,6 +4,8 @@ import type { Work } from './work';
 interface Changes {
   /** The household's stay has ended, or was called off before it began. It comes again if the date is corrected. */
   movedOut: { buildingId: string; tenancyId: string; lastDay: string };
+  /** The household goes on living here until this day or, with none, for good. */
+  lastDayChanged: { buildingId: string; tenancyId: string; lastDay: string | null };
   /** A move-out that had happened was taken back. */
   movedBackIn: { buildingId: string; tenancyId: string };
   /** The same people have started this tenancy in another unit. Their old one has a move-out of its own. */

@@ -1,3 +1,4 @@
+import { dateIn } from '@resident/domain/core/calendar';
 import { filesApi } from '@resident/domain/core/files';
 import { documentsApi, type ShelvedDocument } from '@resident/domain/features/documents/contract';
 import FileText from 'lucide-react-native/icons/file-text';
@@ -7,7 +8,7 @@ import { ActivityIndicator } from 'react-native';
 import { ActionButton } from '../../core/ActionButton';
 import { describeDocument, isDocument } from '../../core/files/Attachments';
 import { useDownload } from '../../core/files/useDownload';
-import { useCan, useFormats, useNow } from '../../core/membership';
+import { useCan, useFormats, useMembership } from '../../core/membership';
 import { Card } from '../../ui/Card';
 import { Row } from '../../ui/Row';
 import { Stack } from '../../ui/Stack';
@@ -16,7 +17,8 @@ import { t } from '../../ui/translate';
 
 function DocumentRow({ id, title, file, createdAt }: ShelvedDocument): ReactNode {
   const { start, busy } = useDownload(filesApi.download, 'open');
-  const added = t('documents.added', { when: useFormats().day(createdAt, useNow()) });
+  const addedOn = dateIn(useMembership().building.timezone, new Date(createdAt));
+  const added = t('documents.added', { when: useFormats().date(addedOn) });
   const manages = useCan('documents.manage');
   return (
     <Stack row gap={0} style={manages && { paddingEnd: space.lg }}>

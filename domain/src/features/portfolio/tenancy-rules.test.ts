@@ -3,6 +3,7 @@ import { expect, test } from 'vitest';
 import { addDays } from '../../core/calendar';
 import { Refusal } from '../../core/refusal';
 import { checkNewTenancy, phaseOf } from './rules';
+import { canMoveBackIn } from './turnover-rules';
 
 fc.configureGlobal({ seed: 1, numRuns: 500 });
 
@@ -52,6 +53,23 @@ test('past households never stand in the way of a new one', () => {
     fc.property(unit, date, (stays, startsOn) => {
       const past = stays.map((stay) => ({ ...stay, movedOutOn: '2028-01-01' }));
       expect(() => checkNewTenancy({ startsOn, leaseEndsOn: startsOn }, past)).not.toThrow();
+    }),
+  );
+});
+
+test('a household that moves back in never displaces one that came after it, nor overfills the unit', () => {
+  fc.assert(
+    fc.property(unit, date, (stays, today) => {
+      for (const stay of stays.filter(({ movedOutOn }) => movedOutOn !== null)) {
+        const others = stays.filter((other) => other !== stay);
+        if (!canMoveBackIn(stay, others, today)) continue;
+        const after = [...others, { ...stay, movedOutOn: null }];
+        const starts = after.filter(({ movedOutOn }) => movedOutOn === null).map(({ startsOn }) => startsOn);
+        expect(starts.length).toBeLessThanOrEqual(2);
+        expect(new Set(starts).size).toBe(starts.length);
+        for (const later of others.filter(({ startsOn }) => startsOn > stay.startsOn))
+          expect(phaseOf(later, after, today)).toBe(phaseOf(later, others, today));
+      }
     }),
   );
 });

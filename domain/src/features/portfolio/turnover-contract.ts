@@ -17,6 +17,7 @@ const moveOutPreview = z.object({
   schedules: z.int(),
   /** Unpaid rent that was issued for after the last day. */
   voidedCharges: z.int(),
+  /** Without those. */
   balanceCents: z.int(),
   /** When the unit's next household is due. */
   nextStartsOn: calendarDate.nullable(),

@@ -144,3 +144,51 @@ test('of a revocation and a redemption at once, one wins', async () => {
     expect((await person.call(accountsApi.me)).memberships).toHaveLength(answers[0].ok ? 1 : 0);
   }
 });
+
+test('nobody is emailed until the manager says so; then all at once, and not twice in a day', async () => {
+  const own = await addBuilding(world);
+  const [dana, { tenancyId }] = [await own.staff('manager'), await own.resident('1A')];
+  const [slow, prompt] = [newEmail(), await addPerson(world)];
+  const add = (email?: string) => dana.call(api.invite, { params: { tenancyId }, body: { email } });
+  const [first, second] = [await add(slow), await add(prompt.email), await add()];
+  expect(await mailTo(slow)).toEqual([]);
+  expect(await dana.call(api.countInvites)).toEqual({ open: 3, emailable: 2, expired: 0, noEmail: 1 });
+
+  const presses = await atOnce(3, () => dana.call(api.emailInvites));
+  expect(presses.map(({ count }) => count).sort()).toEqual([0, 0, 2]);
+  await world.runJobs();
+  await redeem(prompt, second);
+  world.travel(15 * DAY);
+  expect(await dana.call(api.emailInvites)).toEqual({ count: 1 });
+  const { items } = await dana.call(api.listInvites);
+  const renewed = items.find(({ id }) => id === first.id)!;
+  expect(items).toHaveLength(2);
+  expect(renewed.inviteCode).not.toBe(first.inviteCode);
+  expect(await mailTo(slow)).toMatchObject([
+    {
+      subject: `Your invite to ${own.name}`,
+      text: expect.stringContaining(`/join?code=${first.inviteCode}`),
+    },
+    { subject: `Reminder: your invite to ${own.name}`, text: expect.stringContaining(renewed.inviteCode) },
+  ]);
+  expect(await mailTo(prompt.email)).toHaveLength(1);
+});
+
+test('letters go to those with no address, keep names as text and leave out what has expired', async () => {
+  const own = await addBuilding(world);
+  const [dana, { tenancyId }] = [await own.staff('manager'), await own.resident('1A')];
+  const add = (body: object) => dana.call(api.invite, { params: { tenancyId }, body });
+  const [paper, emailed] = [await add({ name: '<b>Ida</b>' }), await add({ email: newEmail() })];
+  const letters = async (who?: 'everyone') => (await dana.send(api.inviteLetters, { query: { who } })).text();
+  const page = await letters();
+  expect(page).toContain(paper.inviteCode);
+  expect(page).toContain('&#60;b&#62;Ida');
+  expect(page).not.toContain(emailed.inviteCode);
+  expect(await letters('everyone')).toContain(emailed.inviteCode);
+
+  world.travel(15 * DAY);
+  expect(await letters('everyone')).not.toContain('Ida');
+  expect(await dana.call(api.renewInvites)).toEqual({ count: 2 });
+  expect(await letters()).toContain('Ida');
+  expect(await mailTo(emailed.email!)).toEqual([]);
+});

@@ -53,6 +53,7 @@ export async function stayUntil(work: ActorWork, held: HeldTenancy, lastDay: str
     subjectId: tenancyId,
     details: { lastDay },
   });
+  await tellFeatures(work, 'lastDayChanged', { buildingId, tenancyId, lastDay });
   announceUnits(work, buildingId);
   if (movedOutOn === null) return;
 

@@ -86,3 +86,26 @@ test('an assignment made during a removal does not stay with the person removed'
     ).toEqual([]);
   }
 });
+
+test('of two admins who remove each other at once one stays, and the last cannot be removed', async () => {
+  const email = newEmail();
+  await admin.call(api.addAdmin, { body: { email } });
+  const second = await signIn(world, email);
+  const { items } = await second.call(api.listAdmins);
+  expect(items).toHaveLength(2);
+  const pair = [
+    { client: admin, userId: admin.userId },
+    { client: second, userId: items.find((each) => each.email === email)!.id },
+  ];
+  const answers = await Promise.all(
+    pair.map(({ client }, index) =>
+      client.send(api.removeAdmin, { params: { userId: pair[1 - index]!.userId } }),
+    ),
+  );
+  expect(answers.filter(({ ok }) => ok)).toHaveLength(1);
+  const [kept, gone] = answers[0]!.ok ? pair : pair.toReversed();
+  expect(await gone.client.call(accountsApi.me)).toMatchObject({ isAdmin: false, memberships: [] });
+  expect((await kept.client.refused(api.removeAdmin, { params: { userId: kept.userId } })).code).toBe(
+    'last_admin',
+  );
+});

@@ -33,7 +33,7 @@ function countMembers(status: 'active' | 'invited'): RawBuilder<number> {
 export const moveOutPreview = statement(
   { tenancyId: 'uuid', lastDay: 'date', endsAt: 'timestamptz' },
   (eb, { tenancyId, lastDay, endsAt }) => {
-    const { schedules, voidedCharges } = rentAfter(tenancyId, lastDay);
+    const { schedules, voidedCharges, voidedCents } = rentAfter(tenancyId, lastDay);
     return jsonObjectFrom(
       eb
         .selectFrom('tenancies as t')
@@ -44,7 +44,7 @@ export const moveOutPreview = statement(
           sql<number>`json_array_length(${waitingPackagesOf(eb, tenancyId)})`.as('parcels'),
           schedules.as('schedules'),
           voidedCharges.as('voidedCharges'),
-          balanceOfTenancy.as('balanceCents'),
+          sql<number>`${balanceOfTenancy} - ${voidedCents}`.as('balanceCents'),
           sql<string | null>`(select min("startsOn") from tenancies
             where "unitId" = t."unitId" and "movedOutOn" is null and "startsOn" > t."startsOn")`.as(
             'nextStartsOn',

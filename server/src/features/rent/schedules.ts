@@ -78,6 +78,11 @@ export async function issueCharges(
   const schedules = await db
     .selectFrom('rent_schedules as s')
     .select(['id', 'tenancyId', 'description', 'firstDueDate', 'nextDueDate', lastDayOfStay.as('lastDay')])
+    // A schedule that a move-out rewound passes over the months that were paid ahead.
+    .select(
+      sql<string[]>`array(select period from charges
+      where "scheduleId" = s.id and period >= to_char(s."nextDueDate", 'YYYY-MM'))`.as('issued'),
+    )
     .select((eb) =>
       jsonArrayFrom(
         eb
@@ -93,13 +98,14 @@ export async function issueCharges(
 
   const charges: NewCharge[] = [];
   const advanced = schedules.map(
-    ({ id, tenancyId, description, firstDueDate, nextDueDate, amounts, lastDay }) => {
+    ({ id, tenancyId, description, firstDueDate, nextDueDate, amounts, lastDay, issued }) => {
       let dueDate = nextDueDate;
       for (
         ;
         dueDate <= until && dueDate <= (lastDay ?? until);
         dueDate = dueDateAfter(dueDate, firstDueDate)
       ) {
+        if (issued.includes(periodOf(dueDate))) continue;
         const amountCents = amountOn(dueDate, amounts);
         charges.push({
           scheduleId: id,

@@ -5,6 +5,7 @@ import { anyOf, inBatches } from '../../core/database/sql';
 import type { Work } from '../../core/work';
 import { announceBooks, type Bookkeeper, insertCharges, type NewCharge, voidUnpaid } from './charges';
 import { insertSchedules, type NewSchedule, stopSchedules, voidIssued } from './schedules';
+import { sweepRent } from './sweep';
 
 export type { NewCharge, NewSchedule };
 export { rentCard } from './queries';
@@ -19,7 +20,7 @@ export async function addCharges(work: Work, keeper: Bookkeeper, charges: NewCha
   announceBooks(work, keeper.buildingId);
 }
 
-/** Starts monthly schedules, which the daily job then issues. Gives how many: a household that left gets none. */
+/** Starts monthly schedules, whose charges a job then issues. Gives how many: a household that left gets none. */
 export async function startSchedules(
   work: Work,
   keeper: Bookkeeper,
@@ -28,6 +29,7 @@ export async function startSchedules(
   let started = 0;
   for (const batch of inBatches(schedules, batchSize))
     started += (await insertSchedules(work, keeper, batch)).length;
+  await work.enqueue(sweepRent, {});
   announceBooks(work, keeper.buildingId);
   return started;
 }
@@ -113,15 +115,16 @@ export async function guardCurrency(db: Db, buildingId: string, currency: string
   }
 }
 
-/** In a query: how many schedules a move-out with this last day would stop, and how many charges it would void. */
+/** In a query: how many schedules a move-out with this last day would stop, and which charges it would void. */
 export function rentAfter(
   tenancyId: Expression<string>,
   lastDay: Expression<string>,
-): Record<'schedules' | 'voidedCharges', RawBuilder<number>> {
+): Record<'schedules' | 'voidedCharges' | 'voidedCents', RawBuilder<number>> {
+  const voided = sql`charges where "tenancyId" = ${tenancyId} and "scheduleId" is not null and "dueDate" > ${lastDay}
+    and status <> 'void' and "paidCents" = 0 and coalesce(pending, 'page') = 'page'`;
   return {
     schedules: sql`(select count(*) from rent_schedules where "tenancyId" = ${tenancyId} and "nextDueDate" is not null)`,
-    voidedCharges: sql`(select count(*) from charges
-      where "tenancyId" = ${tenancyId} and "scheduleId" is not null and "dueDate" > ${lastDay}
-        and status <> 'void' and "paidCents" = 0 and coalesce(pending, 'page') = 'page')`,
+    voidedCharges: sql`(select count(*) from ${voided})`,
+    voidedCents: sql`(select coalesce(sum("openCents"), 0) from ${voided})`,
   };
 }

@@ -137,7 +137,8 @@ export const portfolio: FeatureScenes = {
     scene(api.resendInvite, { ...managing, prepare: openInvite }),
     scene(api.revokeInvite, { ...managing, prepare: openInvite }),
     scene(api.removeMember, {
-      ...managing,
+      allowed: managers,
+      hints: [...staff, 'resident'],
       prepare: async ({ building, cast }) => ({
         params: { memberId: (await building.roommate(cast.resident)).membershipId },
       }),

@@ -53,12 +53,9 @@ function Actions({ counts }: { counts: InviteCounts }): ReactNode {
   );
 }
 
-function Reach({ invite: { email, emailedAt, expired } }: { invite: Invite }): ReactNode {
-  const { ago } = useFormats();
-  const now = useNow();
+function Flag({ invite: { email, emailedAt, expired } }: { invite: Invite }): ReactNode {
   if (expired) return <Badge tone="danger" label={t('portfolio.invite.expired')} />;
-  if (emailedAt)
-    return <Badge tone="neutral" label={t('portfolio.invites.emailedAgo', { ago: ago(emailedAt, now) })} />;
+  if (emailedAt) return null;
   return (
     <Badge tone="warning" label={t(email ? 'portfolio.invites.notEmailed' : 'portfolio.invites.noEmail')} />
   );
@@ -67,6 +64,8 @@ function Reach({ invite: { email, emailedAt, expired } }: { invite: Invite }): R
 export function InvitesScreen({ navigation }: ScreenProps<'Invites'>): ReactNode {
   const invites = useList(portfolioApi.listInvites);
   const counts = useRead(portfolioApi.countInvites).data;
+  const { ago } = useFormats();
+  const now = useNow();
   return (
     <Screen title={t('portfolio.invites.title')} onBack={() => navigation.goBack()} scroll={false}>
       {counts && counts.open > 0 && <Actions counts={counts} />}
@@ -76,8 +75,13 @@ export function InvitesScreen({ navigation }: ScreenProps<'Invites'>): ReactNode
         renderItem={(invite) => (
           <Row
             title={`${invite.unitLabel} · ${invite.name ?? t('portfolio.unnamed')}`}
-            subtitle={invite.email}
-            trailing={<Reach invite={invite} />}
+            subtitle={[
+              invite.email,
+              invite.emailedAt && t('portfolio.invites.emailedAgo', { ago: ago(invite.emailedAt, now) }),
+            ]
+              .filter(Boolean)
+              .join('\n')}
+            trailing={<Flag invite={invite} />}
             onPress={() => navigation.navigate('Unit', { unitId: invite.unitId })}
           />
         )}

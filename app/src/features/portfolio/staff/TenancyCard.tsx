@@ -52,7 +52,9 @@ export function TenancyCard({ tenancy, unitLabel }: { tenancy: Tenancy; unitLabe
   const dates = [
     t('portfolio.tenancy.since', { date: date(startsOn) }),
     movedOutOn
-      ? t('portfolio.tenancy.movedOut', { date: date(movedOutOn) })
+      ? t(movedOutOn < startsOn ? 'portfolio.tenancy.calledOff' : 'portfolio.tenancy.movedOut', {
+          date: date(movedOutOn),
+        })
       : leaseEndsOn && t('portfolio.tenancy.leaseEnds', { date: date(leaseEndsOn) }),
   ];
 

@@ -17,14 +17,17 @@ interface Props {
   blocked?: string;
   /** Shown above the dates. */
   children?: ReactNode;
+  /** Shown below them, once the start is a date. */
+  effects?: (startsOn: string) => ReactNode;
 }
 
-export function TenancyForm({ initial, label, submit, blocked, children }: Props): ReactNode {
+export function TenancyForm({ initial, label, submit, blocked, children, effects }: Props): ReactNode {
   const form = useForm({
     schema: tenancyDates,
     initial: { startsOn: initial.startsOn, leaseEndsOn: initial.leaseEndsOn ?? '' },
     submit,
   });
+  const startsOn = tenancyDates.shape.startsOn.safeParse(form.values.startsOn).data;
   return (
     <Stack gap={space.lg}>
       {children}
@@ -34,6 +37,7 @@ export function TenancyForm({ initial, label, submit, blocked, children }: Props
         hint={t('portfolio.tenancy.leaseEndsHint')}
         {...form.field('leaseEndsOn')}
       />
+      {startsOn !== undefined && effects?.(startsOn)}
       <Submit form={form} label={label} blocked={blocked} />
     </Stack>
   );
