@@ -1,8 +1,10 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import Building2 from 'lucide-react-native/icons/building';
-import { type ReactNode, useCallback } from 'react';
+import { type ReactNode, useCallback, useEffect } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { useMembership } from '../core/membership';
+import { useCan, useMembership } from '../core/membership';
+import { SearchButton } from '../features/console/SearchButton';
+import { onSearchKeys } from '../platform/shortcut';
 import { Row } from '../ui/Row';
 import { space, useColors } from '../ui/theme';
 import { t, useLanguage } from '../ui/translate';
@@ -32,6 +34,12 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
     [navigation],
   );
 
+  const searches = useCan('console.use');
+  useEffect(
+    () => (searches ? onSearchKeys(() => navigation.navigate('search')) : undefined),
+    [searches, navigation],
+  );
+
   const buttons = [...bar, moreSection].map((section) => (
     <TabButton key={section.path} section={section} selected={section.path === marked} onOpen={open} />
   ));
@@ -50,6 +58,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
           onPress={() => navigation.navigate('Picker')}
         />
       )}
+      {wide && searches && <SearchButton onPress={() => open('search')} />}
       {wide ? <ScrollView contentContainerStyle={styles.list}>{buttons}</ScrollView> : buttons}
     </View>
   );

@@ -1,3 +1,4 @@
+import type { AuditAction } from '@resident/domain/features/console/audit';
 import { sql } from 'kysely';
 import { type Deferred, recordsOf } from './database/deferred';
 
@@ -5,7 +6,7 @@ export interface AuditEntry {
   /** Null for the system or the command line. */
   by: { userId: string } | null;
   buildingId: string | null;
-  action: string;
+  action: AuditAction;
   subjectId: string;
   details?: Record<string, unknown>;
 }

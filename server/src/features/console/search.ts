@@ -6,7 +6,7 @@ import { jsonBuildObject } from 'kysely/helpers/postgres';
 import { actorCan, type Ask, statement } from '../../core/access/statement';
 import { findRequests } from '../maintenance/surface';
 import { findParcels } from '../packages/surface';
-import { findPeople, findUnits } from '../portfolio/directory';
+import { findPeople, findUnits } from '../portfolio/surface';
 
 function onlyFor<Match>(permission: Permission, found: Expression<Match[]>): RawBuilder<Match[]> {
   return sql`case when ${actorCan(permission)} then ${found} else '[]' end`;

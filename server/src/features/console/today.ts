@@ -16,7 +16,7 @@ import { unanswered } from '../office/surface';
 import { parcelFigures } from '../packages/surface';
 import { movesOn } from '../portfolio/surface';
 import { homeFigures } from '../portfolio/directory';
-import { collectionOf } from '../rent/reports';
+import { collectionOf } from '../rent/surface';
 
 function onlyFor<Value>(permission: Permission, value: Expression<Value>): RawBuilder<Value | null> {
   return sql`case when ${actorCan(permission)} then ${value} end`;

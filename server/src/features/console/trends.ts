@@ -6,7 +6,7 @@ import { sql } from 'kysely';
 import { statement } from '../../core/access/statement';
 import { checked, type Handler } from '../../core/http/handler';
 import { repairRecord, repairsSince } from '../maintenance/surface';
-import { collectedByPeriod } from '../rent/reports';
+import { collectedByPeriod } from '../rent/surface';
 
 const repairTrend = statement(
   { periods: 'text', from: 'date', until: 'date' },

@@ -10,6 +10,8 @@ import { refuseEnded } from './tenancies';
 
 export { addHomes } from './add-homes';
 export { announceBuildings, lockPortfolio, seatAdmins } from './admins';
+export { findPeople, findUnits, homeFigures, householdContacts } from './directory';
+export { listUnits } from './queries';
 
 export interface Place {
   unitId: string;

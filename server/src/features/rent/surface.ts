@@ -10,6 +10,7 @@ import { sweepRent } from './sweep';
 export type { NewCharge, NewSchedule };
 export { rentCard } from './queries';
 export { balanceOfTenancy } from './reports';
+export { collectedByPeriod, collectionOf } from './reports';
 
 /** Rows to a statement, so that none comes near the database's time limit. */
 const batchSize = 5000;
