@@ -6,6 +6,7 @@ import { MembershipContext } from '../core/membership';
 import type { ScreenProps } from '../core/navigation';
 import { useMe } from '../core/reads';
 import type { ScreenEntry } from '../core/sections';
+import { ReadMarker } from '../features/notifications/ReadMarker';
 import { useLayout } from '../ui/useLayout';
 import { sectionsFor } from './all-sections';
 import { moreSection } from './MoreScreen';
@@ -50,6 +51,7 @@ export function PlaceNavigator({ route }: ScreenProps<'Place'>): ReactNode {
   return (
     <MembershipContext key={`${membership.id} ${membership.status}`} value={membership}>
       <Sections membership={membership} />
+      <ReadMarker />
     </MembershipContext>
   );
 }

@@ -3,6 +3,7 @@ import { languages, translator } from '@resident/domain/core/text';
 import { sql } from 'kysely';
 import type { Work } from '../../core/work';
 import type { Cast, SampleMember } from '../../demo/cast';
+import type { Notification } from './surface';
 
 /** Its sign-in exists only to own the device: nobody holds a token for it. */
 async function addPhone({ db, now }: Work, { membershipId }: SampleMember): Promise<void> {
@@ -23,9 +24,10 @@ async function addPhone({ db, now }: Work, { membershipId }: SampleMember): Prom
     .execute();
 }
 
-/** What the sample repairs would have told these people: a household its progress, and staff the new ones. */
-async function fillInbox({ db, now }: Work, members: [SampleMember, ...SampleMember[]]): Promise<void> {
-  const [{ buildingId, tenancyId }] = members;
+type Told = Pick<Notification, 'category' | 'type' | 'id' | 'path' | 'say'> & { at: Date };
+
+/** A household hears of its repairs' progress, and staff of the new ones. */
+async function ofRepairs({ db }: Work, { buildingId, tenancyId }: SampleMember): Promise<Told[]> {
   const events = await db
     .selectFrom('request_events as e')
     .innerJoin('requests as r', 'r.id', 'e.requestId')
@@ -41,31 +43,73 @@ async function fillInbox({ db, now }: Work, members: [SampleMember, ...SampleMem
     .orderBy('e.at', 'desc')
     .limit(8)
     .execute();
+  return events.map(({ id, number, description, text, at, toStatus }) => ({
+    category: 'requests',
+    type: 'request',
+    id,
+    at,
+    path: `${tenancyId ? 'requests' : 'maintenance'}/${id}`,
+    say: (t) => ({
+      title: t('maintenance.notice.title', {
+        number,
+        what: t(`maintenance.status.${toStatus ?? 'submitted'}`),
+      }),
+      body: text ?? description,
+    }),
+  }));
+}
 
-  const rows = events.toReversed().map(({ id, number, description, text, at, toStatus }) => {
-    const texts = languages.map((language) => {
-      const t = translator(language);
-      const what = t(`maintenance.status.${toStatus ?? 'submitted'}`);
-      return [
-        language,
-        { title: t('maintenance.notice.title', { number, what }), body: text ?? description },
-      ] as const;
-    });
-    return {
-      buildingId,
+async function ofPosts({ db }: Work, { buildingId }: SampleMember): Promise<Told[]> {
+  const posts = await db
+    .selectFrom('posts')
+    .select(['id', 'title', 'body', 'publishAt as at'])
+    .where((eb) => eb.and({ buildingId, status: 'published', audience: 'building', urgent: false }))
+    .execute();
+  return posts.map(({ id, at, ...wording }) => ({
+    category: 'updates',
+    type: 'post',
+    id,
+    at,
+    path: `updates/${id}`,
+    say: () => wording,
+  }));
+}
+
+async function ofPackages({ db }: Work, { tenancyId }: SampleMember): Promise<Told[]> {
+  const parcels = await db
+    .selectFrom('packages')
+    .select(['id', 'location', 'arrivedAt as at'])
+    .where('tenancyId', '=', tenancyId)
+    .execute();
+  return parcels.map(({ id, at, location }) => ({
+    category: 'packages',
+    type: 'package',
+    id,
+    at,
+    path: `packages/${id}`,
+    say: (t) => ({ title: t('packages.notice.arrived'), body: t('packages.notice.pickupAt', { location }) }),
+  }));
+}
+
+async function fillInbox(
+  { db, now }: Work,
+  members: [SampleMember, ...SampleMember[]],
+  told: Told[],
+): Promise<void> {
+  const rows = told
+    .toSorted((one, other) => +one.at - +other.at)
+    .map(({ id, at, say, ...item }) => ({
+      ...item,
+      buildingId: members[0].buildingId,
       membershipIds: members.map(({ membershipId }) => membershipId),
       allResidents: false,
       reachesFormer: false,
-      category: 'requests' as const,
-      type: 'request',
       subjectId: id,
-      path: `${tenancyId ? 'requests' : 'maintenance'}/${id}`,
-      texts: JSON.stringify(Object.fromEntries(texts)),
+      texts: JSON.stringify(Object.fromEntries(languages.map((each) => [each, say(translator(each), each)]))),
       urgent: false,
       pending: false,
       createdAt: at,
-    };
-  });
+    }));
   await db
     .with('told', (query) => query.insertInto('notifications').values(rows).returningAll())
     .insertInto('inbox_entries')
@@ -74,8 +118,12 @@ async function fillInbox({ db, now }: Work, members: [SampleMember, ...SampleMem
     .execute();
 }
 
+/** What the sample repairs, posts and packages would have told these people. */
 export async function sampleNotifications(work: Work, cast: Cast): Promise<void> {
-  await addPhone(work, cast('4b'));
-  await fillInbox(work, [cast('4b'), cast('4b-roommate')]);
-  await fillInbox(work, [cast('manager'), cast('maintenance')]);
+  const [maya, manager] = [cast('4b'), cast('manager')];
+  await addPhone(work, maya);
+  const told: Told[] = [];
+  for (const read of [ofRepairs, ofPosts, ofPackages]) told.push(...(await read(work, maya)));
+  await fillInbox(work, [maya, cast('4b-roommate')], told);
+  await fillInbox(work, [manager, cast('maintenance')], await ofRepairs(work, manager));
 }
