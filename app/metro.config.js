@@ -5,6 +5,10 @@ const { getDefaultConfig, mergeConfig } = require('@react-native/metro-config');
 const unused = [
   // zod's error messages in fifty languages.
   /[\\/]zod[\\/]v4[\\/]locales[\\/]index\.c?js$/,
+  // zod's compiler, and its ways to store a schema or read one from JSON.
+  /[\\/]zod[\\/]v4[\\/]\w+[\\/](compile|serialize|deserialize|from-json-schema)\.c?js$/,
+  // Reanimated's ready-made ways to enter, leave and move.
+  /[\\/]layoutReanimation[\\/]default(Animations|Transitions)[\\/]index\.\w+$/,
   // A whole CSS parser, with which the QR library would draw a logo.
   /[\\/]react-native-svg[\\/](.+[\\/])?css[\\/]index\.\w+$/,
 ];

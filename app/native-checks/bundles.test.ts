@@ -14,6 +14,10 @@ const hermesc = join(
 );
 const browserOnly =
   /\.web\.[jt]sx?$|node_modules\/(react-dom|react-native-web|barcode-detector|zxing-wasm|workbox-[\w-]+|@firebase\/[\w-]+)\//;
+// What metro.config.js leaves out would be undefined on a phone.
+const leftOut =
+  /\b(Bounce|Fade|Flip|LightSpeed|Pinwheel|Roll|Rotate|Slide|Stretch|Zoom)(In|Out)|\b(Curved|EntryExit|Fading|Jumping|Linear|Sequenced)Transition|\bz\.(compile|serialize|deserialize|fromJSONSchema|locales)\b/;
+const onlyListsThem = /(react-native-reanimated\/src\/index\.ts|\/zod\/.*)$/;
 
 test.each(['ios', 'android'])(
   'the %s release bundle compiles to at most 5 MB of bytecode, with nothing of the browser',
@@ -46,7 +50,12 @@ test.each(['ios', 'android'])(
       script,
     ]);
 
-    const sources = JSON.parse(readFileSync(map, 'utf8')).sections.flatMap((section) => section.map.sources);
+    const modules = JSON.parse(readFileSync(map, 'utf8')).sections.map((section) => section.map);
+    const sources = modules.flatMap((module) => module.sources);
+    const needingMore = modules.filter(({ sourcesContent }) => leftOut.test(sourcesContent?.[0]));
+    expect(
+      needingMore.flatMap((module) => module.sources).filter((path) => !onlyListsThem.test(path)),
+    ).toEqual([]);
     expect(sources.some((path) => path.endsWith('platform/token-store.ts'))).toBe(true);
     expect(sources.filter((path) => browserOnly.test(path))).toEqual([]);
     console.log(`${platform}: ${statSync(bytecode).size} bytes of bytecode`);

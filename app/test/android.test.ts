@@ -71,7 +71,8 @@ test('Back closes a sheet, then leaves the screen, then the tab', async () => {
   await press('New request');
   await press('Add photo');
   // A native modal takes the key for itself.
-  await fireEvent(await screen.findByText('Take a photo'), 'requestClose');
+  await screen.findByText('Take a photo');
+  await fireEvent(screen.container.queryAll(({ type }) => type === 'Modal')[0], 'requestClose');
   await waitFor(() => expect(screen.queryByText('Take a photo')).toBeNull());
   DeviceEventEmitter.emit('hardwareBackPress');
   await waitFor(() => expect(screen.queryByLabelText('What is wrong?')).toBeNull());
