@@ -119,7 +119,7 @@ export function AuditScreen(): ReactNode {
 }
 
 const columns = StyleSheet.create({
-  when: { width: 148 },
+  when: { width: 164 },
   who: { flex: 2 },
   what: { flex: 3 },
   unit: { width: 52 },

@@ -56,8 +56,8 @@ export function Tiles({
     homes && {
       path: `residents?show=${homes.notJoined > 0 ? 'notJoined' : 'occupied'}`,
       label: t('console.figure.homes'),
-      value: t('console.figure.partOf', { part: homes.occupied - homes.notJoined, whole: homes.occupied }),
-      note: t('console.figure.vacant', { number: homes.vacant }),
+      value: String(homes.occupied - homes.notJoined),
+      note: t('console.figure.ofOccupied', { number: homes.occupied }),
     },
   ];
 

@@ -15,7 +15,7 @@ export const consoleSpanish: typeof consoleMessages = {
     flagged: 'Con alerta: {{number}}',
     homes: 'Hogares en la app',
     partOf: '{{part}} de {{whole}}',
-    vacant: 'Desocupadas: {{number}}',
+    ofOccupied: 'de {{number}} ocupados',
   },
   needs: {
     title: 'Necesita tu atención',

@@ -13,7 +13,7 @@ export const consoleMessages = {
     flagged: 'Flagged: {{number}}',
     homes: 'Homes on the app',
     partOf: '{{part}} of {{whole}}',
-    vacant: 'Vacant: {{number}}',
+    ofOccupied: 'of {{number}} occupied',
   },
   needs: {
     title: 'Needs you',

@@ -12,8 +12,7 @@ import { checked, type FileAnswer, type Handler } from '../../core/http/handler'
 import { bookingPage } from '../amenities/surface';
 import { requestPage } from '../maintenance/surface';
 import { parcelPage } from '../packages/surface';
-import { householdContacts } from '../portfolio/directory';
-import { listUnits } from '../portfolio/queries';
+import { householdContacts, listUnits } from '../portfolio/surface';
 import { auditPage } from './audit';
 
 type Column = keyof (typeof consoleMessages)['column'];

@@ -11,8 +11,7 @@ export async function sampleAudit({ db }: Work, cast: Cast): Promise<void> {
       select ${buildingId}::uuid, (select "userId" from memberships where id = doer), action, id, details, at from (
         select ${membershipId}::uuid as doer, 'ledger.payment' as action, "chargeId" as id, "createdAt" as at,
           jsonb_build_object('entryId', id, 'amountCents', "amountCents", 'method', method) as details
-        from ledger_entries e where "buildingId" = ${buildingId} and method = 'cheque'
-          and not exists (select from audit_entries where "subjectId" = e."chargeId" and action = 'ledger.payment')
+        from ledger_entries e where "buildingId" = ${buildingId} and method = 'cheque' and note is null
         union all
         select "closedBy", 'package.released', id, "collectedAt", jsonb_build_object('releasedTo', "releasedTo", 'reason', reason)
         from packages where "buildingId" = ${buildingId} and "releasedTo" is not null
