@@ -1,8 +1,9 @@
 import { filesApi } from '@resident/domain/core/files';
+import { pino } from 'pino';
 import { afterEach, beforeAll, expect, onTestFinished, test } from 'vitest';
 import { s3Store } from '@resident/server/core/files/s3-store';
 import { formWith } from '@resident/server/testing/client';
-import { cleanUpCommands, resident } from '@resident/server/testing/command';
+import { built, cleanUpCommands, resident } from '@resident/server/testing/command';
 import { jpeg } from '@resident/server/testing/images';
 import { addBuilding } from '@resident/server/testing/people';
 import { startS3 } from '@resident/server/testing/s3-server';
@@ -28,7 +29,7 @@ test('bytes come back as they went in, stay private, and can be removed twice', 
 });
 
 test('an upload is served from the bucket; while the bucket refuses, nothing is recorded', async () => {
-  const world = await startWorld({ fileStore: s3Store(s3.bucket) });
+  const world = await startWorld({ fileStore: s3Store(s3.bucket), log: pino({ level: 'silent' }) });
   onTestFinished(world.close);
   const maya = await (await addBuilding(world)).resident('4B');
   const { key, size } = await maya.upload(await jpeg());
@@ -46,7 +47,7 @@ test('the doctor tells a working bucket from a wrong key', async () => {
   const { url, accessKeyId, secretAccessKey } = s3.bucket;
   const settings = { ...(await serveSettings()), S3_URL: url, S3_ACCESS_KEY_ID: accessKeyId };
   const examine = async (S3_SECRET_ACCESS_KEY) =>
-    (await resident(['doctor'], { ...settings, S3_SECRET_ACCESS_KEY }).ended).stdout;
+    (await resident(['doctor'], { ...settings, S3_SECRET_ACCESS_KEY }, built).ended).stdout;
   expect(await examine(secretAccessKey)).toMatch(/^ok +Files/m);
   expect(await examine('wrong')).toMatch(/^FAILED +Files.+403 SignatureDoesNotMatch/m);
 });

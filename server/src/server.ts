@@ -47,11 +47,17 @@ const features: Feature[] = [
   stores,
 ];
 
+export const jobs = [
+  sendMail,
+  dropUnusedUploads,
+  eraseFile,
+  ...features.flatMap((feature) => feature.jobs ?? []),
+];
+
 /** What requests, jobs and commands work with. The database must be migrated. */
 export async function openServices(environment: Environment): Promise<Services> {
   const { database, secret, log } = environment;
   await Promise.all(languages.map(loadLanguage));
-  const jobs = [sendMail, dropUnusedUploads, eraseFile, ...features.flatMap((feature) => feature.jobs ?? [])];
   return {
     ...environment,
     db: kyselyOn(database.pool),

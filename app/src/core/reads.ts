@@ -18,6 +18,8 @@ import { MembershipContext } from './membership';
 
 interface Options {
   enabled?: boolean;
+  /** In milliseconds, for what no hint announces. */
+  refetchInterval?: number;
 }
 type ItemOf<E extends Endpoint> = OutputOf<E> extends Page<infer Item> ? Item : never;
 

@@ -5,16 +5,43 @@ import { type Database, DatabaseUnavailable, queryOnce } from '../core/database/
 import { lockFolder } from '../core/database/folder-lock';
 import { openPostgres } from '../core/database/postgres';
 import { OperatorError } from '../core/operator-error';
+import { reasonOf } from '../core/reason';
+
+const oldestPostgres = 15;
+
+async function refuseUnfit({ patientPool }: Database): Promise<void> {
+  const { rows } = await queryOnce(
+    patientPool,
+    `select current_setting('server_version_num')::int / 10000 as version, getdatabaseencoding() as encoding,
+      has_database_privilege(current_database(), 'create') and has_schema_privilege('public', 'create') as "mayCreate"`,
+  );
+  const { version, encoding, mayCreate } = rows[0] as {
+    version: number;
+    encoding: string;
+    mayCreate: boolean;
+  };
+  if (version < oldestPostgres)
+    throw new OperatorError(
+      `DATABASE_URL is PostgreSQL ${version}. Resident needs ${oldestPostgres} or later.`,
+    );
+  if (encoding !== 'UTF8')
+    throw new OperatorError(
+      `The database in DATABASE_URL is in ${encoding}. Create it with the encoding UTF8.`,
+    );
+  if (!mayCreate)
+    throw new OperatorError(
+      'The user in DATABASE_URL may not create tables. Make it the owner of its database.',
+    );
+}
 
 export async function connectPostgres(url: string, log: Logger): Promise<Database> {
   const database = openPostgres(url, log);
   try {
-    await queryOnce(database.patientPool, 'select 1');
+    await refuseUnfit(database);
   } catch (error) {
+    await database.close();
     if (!(error instanceof DatabaseUnavailable)) throw error;
-    // A name with several addresses fails with a code and no message.
-    const { message, code = 'no answer' } = error.cause as NodeJS.ErrnoException;
-    throw new OperatorError(`Cannot reach the database in DATABASE_URL: ${message || code}.`);
+    throw new OperatorError(`Cannot reach the database in DATABASE_URL: ${reasonOf(error.cause)}.`);
   }
   return database;
 }

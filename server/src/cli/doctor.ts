@@ -1,10 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { pino } from 'pino';
 import { readSettings, type ServeSettings, serveSettings } from '../core/config';
-import { queryOnce } from '../core/database/database';
 import { pendingMigrations } from '../core/database/migrate';
 import { verifySmtp } from '../core/mail/smtp';
 import { pushSenderFor } from '../core/push/settings';
+import { reasonOf } from '../core/reason';
 import { connectPostgres } from './databases';
 import { refuseOtherMode } from './installation';
 import { fileStoreOf, paymentsOf } from './production';
@@ -12,24 +12,12 @@ import { fileStoreOf, paymentsOf } from './production';
 /** Says what it found, gives null for a service that is not set up, or throws. It changes nothing that lasts. */
 type Check = (settings: ServeSettings) => Promise<string | null>;
 
-const oldestPostgres = 15;
-
 const database: Check = async ({ DATABASE_URL }) => {
   const opened = await connectPostgres(DATABASE_URL, pino({ level: 'silent' }));
   try {
-    const { rows } = await queryOnce(
-      opened.patientPool,
-      `select current_setting('server_version_num')::int / 10000 as version,
-        has_database_privilege(current_database(), 'create') and has_schema_privilege('public', 'create') as "mayCreate"`,
-    );
-    const { version, mayCreate } = rows[0] as { version: number; mayCreate: boolean };
-    if (version < oldestPostgres)
-      throw new Error(`This is PostgreSQL ${version}. Resident needs ${oldestPostgres} or later.`);
-    if (!mayCreate)
-      throw new Error('The user in DATABASE_URL may not create tables. Make it the owner of its database.');
     await refuseOtherMode(opened, 'serve');
     const { length } = await pendingMigrations(opened);
-    return `PostgreSQL ${version}, ${length === 0 ? 'up to date' : 'which the next start will migrate'}`;
+    return length === 0 ? 'Up to date' : 'Ready, and the next start will migrate it';
   } finally {
     await opened.close();
   }
@@ -37,7 +25,8 @@ const database: Check = async ({ DATABASE_URL }) => {
 
 const files: Check = async (settings) => {
   const store = fileStoreOf(settings);
-  const name = randomUUID();
+  // No upload's name starts like this, so a run as root leaves no folder that the server needs and cannot write.
+  const name = `doctor-${randomUUID()}`;
   await store.put(name, Buffer.from(name));
   const read = await store.get(name);
   const isPublic = settings.S3_URL !== undefined && (await fetch(`${settings.S3_URL}/${name}`)).ok;
@@ -91,12 +80,6 @@ const checks: Record<string, Check> = {
   'Web Push': webPush,
   Payments: payments,
 };
-
-function reasonOf(error: unknown): string {
-  if (!(error instanceof Error)) return String(error);
-  const own = error.message || ((error as NodeJS.ErrnoException).code ?? error.name);
-  return error.cause === undefined ? own : `${own}: ${reasonOf(error.cause)}`;
-}
 
 export async function doctor(): Promise<void> {
   const settings = readSettings(serveSettings);

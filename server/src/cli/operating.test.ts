@@ -1,6 +1,8 @@
 import { accountsApi } from '@resident/domain/features/accounts/contract';
 import { adminApi } from '@resident/domain/features/portfolio/admin-contract';
+import { pino } from 'pino';
 import { afterEach, describe, expect, onTestFinished, test, vi } from 'vitest';
+import { Client } from '../testing/client';
 import { cleanUpCommands, resident, signInAt } from '../testing/command';
 import { startMailServer } from '../testing/mail-server';
 import { freePort } from '../testing/ports';
@@ -8,6 +10,7 @@ import { startApnsServer } from '../testing/push/apns-server';
 import { startFcmServer } from '../testing/push/fcm-server';
 import { rowsOf, serveSettings } from '../testing/serving';
 import { startStripe } from '../testing/stripe-server';
+import { connectPostgres } from './databases';
 
 vi.setConfig({ testTimeout: 180_000 });
 afterEach(cleanUpCommands);
@@ -58,11 +61,47 @@ describe.runIf(process.env.TEST_CLUSTER_URL)('on PostgreSQL', () => {
     expect(stdout).not.toMatch(new RegExp(`\\b${code}\\b(?!,"hostname)`));
   });
 
+  test('a request that is under way at SIGTERM is answered, and new ones are not taken', async () => {
+    const settings = await serveSettings();
+    const held = [];
+    const mail = await startMailServer(Number(new URL(settings.SMTP_URL).port), {
+      onRcptTo: (_address, _session, accept) => held.push(accept),
+    });
+    onTestFinished(mail.close);
+    const server = resident(['serve'], settings);
+    const url = await server.ready();
+    const asking = new Client(url).send(accountsApi.requestCode, { body: { email: 'dana@example.com' } });
+    await expect.poll(() => held, { timeout: 30_000 }).toHaveLength(1);
+
+    const stopped = server.stop();
+    const isReady = () =>
+      fetch(`${url}/healthz`).then(
+        ({ ok }) => ok,
+        () => false,
+      );
+    await expect.poll(isReady, { timeout: 30_000 }).toBe(false);
+    held[0]();
+    expect((await asking).status).toBe(200);
+    expect((await stopped).code).toBe(0);
+  });
+
+  test('a database in another encoding, or of another owner, is refused with what to do', async () => {
+    const settings = await serveSettings();
+    const silent = pino({ level: 'silent' });
+    const url = new URL(settings.DATABASE_URL);
+    await rowsOf(settings, 'create role lodger login');
+    await expect(
+      connectPostgres(Object.assign(new URL(url), { username: 'lodger' }).href, silent),
+    ).rejects.toThrow('Make it the owner of its database');
+    await rowsOf(settings, "create database ascii template template0 encoding 'SQL_ASCII' locale 'C'");
+    await expect(connectPostgres(new URL('ascii', url).href, silent)).rejects.toThrow('is in SQL_ASCII');
+  });
+
   test('the doctor names what is wrong and changes nothing; a newer database is refused', async () => {
     const settings = await serveSettings();
     const ill = await resident(['doctor'], settings).ended;
     expect(ill.code).toBe(1);
-    expect(ill.stdout).toMatch(/^ok +Database +PostgreSQL \d+, which the next start will migrate\nok +Files/);
+    expect(ill.stdout).toMatch(/^ok +Database +Ready, and the next start will migrate it\nok +Files/);
     expect(ill.stdout).toMatch(/^FAILED +Mail +.*ECONNREFUSED/m);
     expect(await rowsOf(settings, "select from pg_tables where schemaname = 'public'")).toEqual([]);
 

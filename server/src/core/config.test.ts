@@ -19,6 +19,13 @@ test('by default the server is local and believes no proxy', () => {
   expect(settings.TRUST_PROXY).toBeUndefined();
 });
 
+test('a line end that came with a pasted value is dropped', () => {
+  expect(readSettings(demoSettings, { PORT: '8080\r', LOG_LEVEL: ' warn\n' })).toMatchObject({
+    PORT: 8080,
+    LOG_LEVEL: 'warn',
+  });
+});
+
 test("the demo needs no setting, and ignores serve's", () => {
   expect(Object.keys(readSettings(demoSettings, { SECRET: 'short' }))).toEqual([
     'DATA_DIR',

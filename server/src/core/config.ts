@@ -138,9 +138,11 @@ export const demoSettings = settings
 
 export const commandSettings = settings.pick({ DATABASE_URL: true, DATA_DIR: true, LOG_LEVEL: true });
 
-/** Reports every problem at once. A blank variable counts as not set. */
+/** Reports every problem at once. Spaces and line ends around a value are dropped, and a blank one is not set. */
 export function readSettings<Settings>(definition: z.ZodType<Settings>, env = process.env): Settings {
-  const given = Object.entries(env).filter(([, value]) => value?.trim());
+  const given = Object.entries(env)
+    .map(([name, value = '']) => [name, value.trim()])
+    .filter(([, value]) => value);
   const result = definition.safeParse(Object.fromEntries(given));
   if (result.success) return result.data;
   throw new OperatorError(

@@ -19,3 +19,10 @@ test('an error is logged without the row or recipients that a library hung on it
   });
   expect(lines[0]).not.toMatch(/door code|maya/);
 });
+
+test('a job that failed in several places logs each reason', () => {
+  const lines = [];
+  const err = new AggregateError([new Error('One'), new Error('Two')], 'Failed');
+  pino(logOptions, { write: (line) => lines.push(line) }).warn({ err }, 'Oh');
+  expect(JSON.parse(lines[0]).err.errors).toMatchObject([{ message: 'One' }, { message: 'Two' }]);
+});

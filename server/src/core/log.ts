@@ -6,6 +6,7 @@ interface LoggedError {
   code?: unknown;
   stack?: string;
   cause?: LoggedError;
+  errors?: LoggedError[];
 }
 
 /** Libraries hang the rows, recipients and requests that failed on their errors. None of that is logged. */
@@ -18,6 +19,7 @@ function describeError(error: unknown): LoggedError {
     code,
     stack,
     cause: cause === undefined ? undefined : describeError(cause),
+    errors: error instanceof AggregateError ? error.errors.map(describeError) : undefined,
   };
 }
 

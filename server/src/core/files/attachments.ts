@@ -7,6 +7,7 @@ import type { Statement } from '../access/statement';
 import { anyOf } from '../database/sql';
 import type { Work } from '../work';
 import type { CleanFile } from './clean';
+import type { FileStore } from './store';
 
 /** A kind of row that files hang on. Whoever may see the row may see its files. */
 export interface FileOwner {
@@ -41,21 +42,39 @@ function nameFor(given: string, contentType: FileType): string {
   return fits ? given : `${given || 'file'}${fitting[0]}`;
 }
 
-/** Keeps a file, which only its uploader can see until it is attached. */
-export async function storeFile(
-  { db, now, services }: Work,
-  uploaderId: string,
-  name: string,
-  { contentType, bytes, thumbnail }: CleanFile,
+export async function putBytes(
+  store: FileStore,
+  key: string,
+  { bytes, thumbnail }: CleanFile,
+): Promise<void> {
+  await store.put(key, bytes);
+  if (thumbnail) await store.put(thumbnailName(key), thumbnail);
+}
+
+/** Records a file whose bytes are in the store. Only its uploader can see it until it is attached. */
+export async function recordFile(
+  { db, now }: Work,
+  { key, uploaderId, name }: { key: string; uploaderId: string; name: string },
+  { contentType, bytes }: CleanFile,
 ): Promise<StoredFile> {
-  const file = { key: randomUUID(), name: nameFor(name, contentType), contentType, size: bytes.length };
+  const file = { key, name: nameFor(name, contentType), contentType, size: bytes.length };
   await db
     .insertInto('files')
     .values({ ...file, uploaderId, createdAt: now })
     .execute();
-  await services.fileStore.put(file.key, bytes);
-  if (thumbnail) await services.fileStore.put(thumbnailName(file.key), thumbnail);
   return file;
+}
+
+/** Both steps inside a transaction, for a file that the server made itself. */
+export async function storeFile(
+  work: Work,
+  uploaderId: string,
+  name: string,
+  file: CleanFile,
+): Promise<StoredFile> {
+  const key = randomUUID();
+  await putBytes(work.services.fileStore, key, file);
+  return recordFile(work, { key, uploaderId, name }, file);
 }
 
 /** Hands the actor's own unattached uploads to a row, or refuses, naming `field`. */

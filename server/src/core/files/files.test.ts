@@ -3,7 +3,7 @@ import { DAY } from '@resident/domain/core/calendar';
 import { filesApi as api } from '@resident/domain/core/files';
 import { maintenanceApi } from '@resident/domain/features/maintenance/contract';
 import sharp from 'sharp';
-import { afterAll, expect, test } from 'vitest';
+import { afterAll, expect, test, vi } from 'vitest';
 import { formWith } from '../../testing/client';
 import { jpeg, pdf } from '../../testing/images';
 import { addBuilding } from '../../testing/people';
@@ -128,7 +128,7 @@ test.each([
   });
 });
 
-test('an upload that nothing has used for 30 days is dropped, bytes and all', async () => {
+test('an upload that nothing has used for 30 days is dropped, bytes and all, even if the store is down at first', async () => {
   const [used, unused] = [await maya.upload(photo), await maya.upload(photo)];
   await maya.call(maintenanceApi.create, {
     body: {
@@ -141,9 +141,36 @@ test('an upload that nothing has used for 30 days is dropped, bytes and all', as
   });
   world.travel(31 * DAY);
   const recent = await maya.upload(photo);
+  vi.spyOn(world.services.fileStore, 'remove').mockRejectedValueOnce(new Error('Down'));
   await dropUnusedUploads.run(world.services, {});
+  await world.runJobs();
+  await world.runJobs();
 
   const answers = await Promise.all([used, unused, recent].map(({ key }) => download(key)));
   expect(answers.map(({ status }) => status)).toEqual([200, 404, 200]);
   await expect(world.services.fileStore.get(unused.key)).rejects.toMatchObject({ cause: { code: 'ENOENT' } });
+});
+
+test('a store that hangs on more uploads than there are connections holds up nothing else', async () => {
+  const waiting = [];
+  const put = vi.spyOn(world.services.fileStore, 'put');
+  put.mockImplementation(() => new Promise((resolve) => waiting.push(resolve)));
+  const uploads = Array.from({ length: 12 }, () => maya.upload(pdf));
+  await expect.poll(() => waiting, { timeout: 20_000 }).toHaveLength(12);
+  await maya.call(maintenanceApi.list);
+  put.mockRestore();
+  for (const finish of waiting) finish();
+  await Promise.all(uploads);
+});
+
+test('the bytes of a repeated upload are not kept twice', async () => {
+  const put = vi.spyOn(world.services.fileStore, 'put');
+  const send = () => maya.call(api.upload, { body: formWith(pdf), headers: { 'idempotency-key': 'again' } });
+  const { key } = await send();
+  await send();
+  await world.runJobs();
+  const [spare] = put.mock.calls[1];
+  put.mockRestore();
+  await expect(world.services.fileStore.get(spare)).rejects.toMatchObject({ cause: { code: 'ENOENT' } });
+  expect((await download(key)).status).toBe(200);
 });

@@ -21,7 +21,8 @@ test("an outside service's 4xx is our fault: logged, hidden from the caller and 
   expect(refusal).toMatchObject({ status: 500, code: 'internal' });
   expect(refusal.message).not.toContain('Bucket');
   expect(logged.join()).toContain('Bucket denied');
-  expect(await everythingStored(world)).toEqual(before);
+  // The job that is left erases any bytes that got through.
+  expect(await everythingStored(world)).toEqual({ ...before, 'pgboss.job': expect.any(String) as string });
 });
 
 test('text with nothing to see counts as missing', async () => {

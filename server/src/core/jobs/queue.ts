@@ -2,6 +2,7 @@ import { sql } from 'kysely';
 import { fromKysely, type JobResult, PgBoss, type Job as Queued } from 'pg-boss';
 import type { Logger } from 'pino';
 import { type Database, type Db, queryOnce } from '../database/database';
+import { reasonOf } from '../reason';
 import type { Services } from '../services';
 import { FinalFailure, type Job } from './job';
 import { startSweeper, type Sweeper, sweepsOf } from './sweep';
@@ -37,7 +38,7 @@ function runAll(services: Services, job: Job<never>, batch: Queued<unknown>[]): 
       } catch (error) {
         services.log.warn({ err: error, job: job.name, jobId: id }, 'A job failed');
         const status = error instanceof FinalFailure ? 'deadletter' : 'failed';
-        return { id, status, output: { message: String(error) } };
+        return { id, status, output: { message: reasonOf(error) } };
       }
     }),
   );

@@ -1,13 +1,17 @@
 import { accountsApi } from '@resident/domain/features/accounts/contract';
 import { operationsApi } from '@resident/domain/features/operations/contract';
+import { operationsMessages } from '@resident/domain/features/operations/messages';
 import { portfolioApi } from '@resident/domain/features/portfolio/contract';
+import { sql } from 'kysely';
 import { pino } from 'pino';
 import { afterAll, expect, onTestFinished, test } from 'vitest';
+import { jobs } from '../../server';
 import { startMailServer } from '../../testing/mail-server';
 import { addAdminPerson, addBuilding } from '../../testing/people';
 import { freePort } from '../../testing/ports';
 import { newEmail } from '../../testing/sign-in';
 import { startWorld } from '../../testing/world';
+import { sweepsOf } from '../jobs/sweep';
 import { smtpMailer } from './smtp';
 
 const port = await freePort();
@@ -68,6 +72,36 @@ test('invites made during an outage go out once each when it ends', async () => 
   await world.runJobs();
   await world.runJobs();
   expect(server.received.flatMap(({ recipients }) => recipients).sort()).toEqual(emails.sort());
+});
+
+test('an admin sees why mail is waiting, and a retry sends it at once', async () => {
+  const admin = await addAdminPerson(world);
+  const email = newEmail();
+  await invite(email);
+  await world.runJobs();
+  const { items } = await admin.call(operationsApi.listFailures);
+  expect(items).toMatchObject([{ name: 'send-mail', retrying: 1, givenUp: 0 }]);
+  expect(items[0].lastError).toContain('ECONNREFUSED');
+  expect(JSON.stringify(items)).not.toContain(email);
+
+  await sql`update pgboss.job set start_after = now() + interval '1 hour'`.execute(world.db);
+  expect(await admin.call(operationsApi.retry, { body: { name: 'erase-file' } })).toEqual({ retried: 0 });
+  expect(await admin.call(operationsApi.retry, { body: { name: 'send-mail' } })).toEqual({ retried: 1 });
+  const due = await sql`select data ->> 'to' as email from pgboss.job where start_after <= now()`.execute(
+    world.db,
+  );
+  expect(due.rows).toEqual([{ email }]);
+  const server = await mailComesUp();
+  await world.runJobs();
+  expect(server.received).toMatchObject([{ recipients: [email] }]);
+  expect((await admin.call(operationsApi.listFailures)).items).toEqual([]);
+});
+
+test('the list of failures has words for every kind of job', () => {
+  const names = [...jobs, ...sweepsOf(world.services).filter(({ backlog }) => backlog)].map(
+    ({ name }) => name,
+  );
+  expect(Object.keys(operationsMessages.kinds).sort()).toEqual(names.sort());
 });
 
 test('a rejected address is not tried again, and sign-in does not give the rejection away', async () => {

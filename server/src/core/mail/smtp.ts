@@ -39,7 +39,7 @@ export function smtpMailer(url: string, from: string): Mailer {
         // A refused login or STARTTLS is permanent too, but it is the operator's to mend, so the mail waits.
         const { permanent, command, response = '', responseCode } = error as NodemailerError;
         if (permanent && responseCode !== loginRequired && (command === 'RCPT TO' || command === 'DATA')) {
-          throw new MailRejected(`The mail server rejected it: ${response}`, { cause: error });
+          throw new MailRejected(`The mail server rejected it: ${response}`);
         }
         throw error;
       }

@@ -2,6 +2,7 @@ import { type PushPlatform, pushPlatforms } from '@resident/domain/core/push';
 import type { Sweep } from '../../core/jobs/sweep';
 import { MailRejected } from '../../core/mail/mailer';
 import type { PushOutcome } from '../../core/push/sender';
+import { reasonOf } from '../../core/reason';
 import type { Services } from '../../core/services';
 import { inTransaction } from '../../core/work';
 import { backlogOf } from './backlog';
@@ -38,7 +39,7 @@ async function attempt(services: Services, send: Send, delivery: Delivery): Prom
     return { delivery, outcome: { result: 'refused', reason: delivery.finalError } };
   const outcome = await send(services, delivery).catch((error: unknown): PushOutcome => ({
     result: error instanceof MailRejected ? 'refused' : 'retry',
-    reason: String(error),
+    reason: reasonOf(error),
   }));
   return { delivery, outcome };
 }
