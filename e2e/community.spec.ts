@@ -81,13 +81,25 @@ test('two residents talk live, one blocks the other, three reports hide a reply 
   await expect(text(office, 'Nothing to review')).toBeVisible();
   await expect(log(his)).toContainText('Removed by a manager: No name-calling.');
 
+  await goTo(office, 'Inbox');
+  await button(office, 'Hours and contacts').click();
+  await field(office, 'Office hours').fill('Daily, 8 to 8');
+  await button(office, 'Save').click();
   await goTo(his, 'Office and contacts');
+  await expect(text(his, 'Daily, 8 to 8')).toBeVisible();
   await button(his, 'Message the office').click();
   await send(his, 'I am sorry.');
-  await goTo(office, 'Inbox');
   await button(office, /Omar Aziz.*Needs a reply/).click();
   await send(office, 'Thank you, Omar.');
   await expect(log(his)).toContainText('Thank you, Omar.');
+
+  await goTo(office, 'Community');
+  await text(office, 'Bikes on the stairs').click();
+  await button(office, /Options for the message from Maya Chen/).click();
+  await button(office, 'Remove thread').click();
+  await field(office, 'Reason').fill('Settled.');
+  await inSheet(office, 'Remove').click();
+  await expect(text(office, 'No threads yet')).toBeVisible();
 
   await openProfile(hers);
   await button(hers, 'Unblock').click();

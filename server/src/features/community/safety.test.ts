@@ -1,6 +1,7 @@
 import { DAY } from '@resident/domain/core/calendar';
 import { communityApi as api } from '@resident/domain/features/community/contract';
 import { officeApi } from '@resident/domain/features/office/contract';
+import { sql } from 'kysely';
 import { afterAll, describe, expect, test } from 'vitest';
 import { tellFeatures } from '../../core/lifecycle';
 import { inTransaction } from '../../core/work';
@@ -19,7 +20,10 @@ import { tally } from '../../testing/races';
 import { tablesHolding } from '../../testing/stored';
 import { startWorld } from '../../testing/world';
 import { office } from '../office/feature';
+import { lockRooms } from './conversations';
 import { community } from './feature';
+import { tellAbsent } from './notices';
+import { changeMessages } from './states';
 
 const world = await startWorld();
 afterAll(world.close);
@@ -194,6 +198,25 @@ test('no copy of a deleted message or title is left, and repeating its call does
   expect((await omar.refused(api.send, send)).code).toBe('already_done');
   expect(await messagesOf(maya, dm)).toMatchObject([{ state: 'deleted' }]);
 });
+
+test.runIf(world.databaseUrl)(
+  'a notification that waited for a deletion does not quote the message',
+  async () => {
+    const { maya, omar } = await house();
+    const dm = await startDm(omar, maya);
+    const { id: messageId } = await say(omar, dm, 'Too late');
+    const waiters = sql`select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'`;
+    const { telling } = await inTransaction(world.services, async (work) => {
+      const [room] = await lockRooms(work.db, [dm.id]);
+      await changeMessages(work, room, [messageId], { state: 'deleted' });
+      const telling = tellAbsent.run(world.services, { messageId });
+      await expect.poll(async () => (await waiters.execute(world.db)).rows).toHaveLength(1);
+      return { telling };
+    });
+    await telling;
+    expect((await sentTo(world, maya)).push).toEqual([]);
+  },
+);
 
 test('house rules come before a first post', async () => {
   const { building, manager } = await house();

@@ -36,11 +36,7 @@ export function OfficeInboxScreen({ route, navigation }: ScreenProps<'OfficeInbo
     else navigation.navigate('Conversation', { conversationId });
   }
 
-  const contacts = {
-    icon: Clock,
-    label: t('office.editContacts'),
-    onPress: () => navigation.navigate('OfficeContacts'),
-  };
+  const Action = split ? Button : IconButton;
   const list = (
     <PagedList
       query={useList(officeApi.list, { query: { filter } })}
@@ -73,8 +69,14 @@ export function OfficeInboxScreen({ route, navigation }: ScreenProps<'OfficeInbo
       scroll={false}
       actions={
         <>
-          {split ? <Button kind="secondary" {...contacts} /> : <IconButton kind="secondary" {...contacts} />}
-          <Button
+          <Action
+            kind="secondary"
+            icon={Clock}
+            label={t('office.editContacts')}
+            onPress={() => navigation.navigate('OfficeContacts')}
+          />
+          <Action
+            kind="primary"
             icon={Plus}
             label={t('office.newMessage')}
             disabled={!online}
