@@ -1,7 +1,9 @@
 import type { UseInfiniteQueryResult } from '@tanstack/react-query';
-import { type ComponentProps, type ReactElement, type ReactNode, useState } from 'react';
+import { type ComponentProps, type ReactElement, type ReactNode, use, useState } from 'react';
 import { ActivityIndicator, FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Button } from '../ui/Button';
 import { Notice } from '../ui/Notice';
+import { ScrollsWhole } from '../ui/Screen';
 import { t } from '../ui/translate';
 import { radius, space, useColors } from '../ui/theme';
 import { QueryView } from './QueryView';
@@ -16,7 +18,7 @@ interface Props<Item> {
 
 const typicalRowHeight = 100;
 
-/** One card of rows that loads more as it is scrolled. It needs a screen that does not scroll itself. */
+/** One card of rows that loads more as it is scrolled. In a screen that scrolls as a whole, a button does. */
 export function PagedList<Item extends { id: string }>({
   query,
   renderItem,
@@ -26,23 +28,40 @@ export function PagedList<Item extends { id: string }>({
   const colors = useColors();
   const { height } = useWindowDimensions();
   const [pulled, setPulled] = useState(false);
+  const scrollsWhole = use(ScrollsWhole);
   const line = { borderColor: colors.line };
+  const card = [styles.card, line, { backgroundColor: colors.surface }];
+  const loadMore = (): void => void query.fetchNextPage({ cancelRefetch: false });
+  const row = (item: Item, index: number): ReactElement => (
+    <View key={item.id} style={[line, (index > 0 || header !== undefined) && styles.divided]}>
+      {renderItem(item)}
+    </View>
+  );
 
   return (
     <QueryView query={query}>
       {(items) =>
         items.length === 0 ? (
           <Notice {...empty} />
+        ) : scrollsWhole ? (
+          <View style={card}>
+            {header}
+            {items.map(row)}
+            {query.hasNextPage && (
+              <Button
+                kind="quiet"
+                label={t('common.showMore')}
+                busy={query.isFetchingNextPage}
+                onPress={loadMore}
+              />
+            )}
+          </View>
         ) : (
           <FlatList
             data={items}
             keyExtractor={({ id }) => id}
-            renderItem={({ item, index }) => (
-              <View style={[line, (index > 0 || header !== undefined) && styles.divided]}>
-                {renderItem(item)}
-              </View>
-            )}
-            contentContainerStyle={[styles.card, line, { backgroundColor: colors.surface }]}
+            renderItem={({ item, index }) => row(item, index)}
+            contentContainerStyle={card}
             ListHeaderComponent={header}
             ListFooterComponent={
               query.isFetchingNextPage ? (
@@ -54,7 +73,7 @@ export function PagedList<Item extends { id: string }>({
             windowSize={7}
             keyboardShouldPersistTaps="handled"
             onEndReached={() => {
-              if (query.hasNextPage && !query.isError) void query.fetchNextPage({ cancelRefetch: false });
+              if (query.hasNextPage && !query.isError) loadMore();
             }}
             refreshing={pulled}
             onRefresh={() => {

@@ -21,7 +21,7 @@ function SectionRow({ section: { path, label, icon, useCount } }: { section: Sec
 
 function MoreScreen(): ReactNode {
   const membership = useMembership();
-  const { more } = menuFor(membership, useLayout().wide);
+  const { more } = menuFor(membership, useLayout());
   return (
     <Screen title={t('navigation.more')} eyebrow={placeName(membership)}>
       {more.length > 0 && (

@@ -17,10 +17,11 @@ import { TabButton } from './TabButton';
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
   useLanguage();
   const colors = useColors();
-  const { wide } = useLayout();
+  const layout = useLayout();
+  const { wide } = layout;
   const membership = useMembership();
   const { building, unit, role } = membership;
-  const { bar, more } = menuFor(membership, wide);
+  const { bar, more } = menuFor(membership, layout);
   const current = state.routes[state.index];
   const marked = more.some(({ path }) => path === current?.name) ? moreSection.path : current?.name;
 

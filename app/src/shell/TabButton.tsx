@@ -35,7 +35,8 @@ export const TabButton = memo(function TabButton({ section, selected, onOpen }: 
     >
       <Icon size={wide ? 18 : 22} color={color} aria-hidden />
       <Text
-        maxFontSizeMultiplier={1.4}
+        maxFontSizeMultiplier={wide ? 1.2 : 1.4}
+        numberOfLines={wide ? undefined : 1}
         style={[wide ? styles.itemLabel : styles.tabLabel, { color }, selected && styles.selected]}
       >
         {t(label)}
@@ -52,8 +53,18 @@ export const TabButton = memo(function TabButton({ section, selected, onOpen }: 
 });
 
 const styles = StyleSheet.create({
-  tab: { flex: 1, alignItems: 'center', gap: 2, paddingVertical: space.sm, outlineOffset: -3 },
-  tabLabel: { fontSize: 12 },
+  // A long name takes room from the short ones.
+  tab: {
+    flexGrow: 1,
+    flexShrink: 1,
+    minWidth: 56,
+    paddingHorizontal: 2,
+    alignItems: 'center',
+    gap: 2,
+    paddingVertical: space.sm,
+    outlineOffset: -3,
+  },
+  tabLabel: { fontSize: 12, maxWidth: '100%' },
   item: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -17,6 +17,7 @@ import { portfolioScreens, portfolioSections } from '../features/portfolio/secti
 import { rentSections } from '../features/rent/sections';
 import { storesScreens } from '../features/stores/sections';
 import { updatesSections } from '../features/updates/sections';
+import type { Layout } from '../ui/useLayout';
 
 export const screensOutsidePlaces: ScreenEntry[] = [
   ...accountsScreens,
@@ -58,9 +59,12 @@ export function sectionsFor(membership: Membership): Section[] {
   return ordered.filter(({ isFor }) => isFor(membership));
 }
 
-/** A phone's tab bar holds four sections and More, which lists the rest. A sidebar holds them all. */
-export function menuFor(membership: Membership, wide: boolean): { bar: Section[]; more: Section[] } {
+/** A phone's tab bar holds three or four sections and More, which lists the rest. A sidebar holds them all. */
+export function menuFor(
+  membership: Membership,
+  { wide, tight }: Layout,
+): { bar: Section[]; more: Section[] } {
   const listed = sectionsFor(membership).filter(({ unlisted }) => !unlisted);
-  const room = wide ? listed.length : 4;
+  const room = wide ? listed.length : tight ? 3 : 4;
   return { bar: listed.slice(0, room), more: listed.slice(room) };
 }

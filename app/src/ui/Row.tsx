@@ -3,10 +3,12 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { markCurrent } from '../platform/current';
+import { Column } from './Column';
 import { IconTile } from './IconTile';
 import { Pressable } from './Pressable';
 import { Text } from './Text';
 import { space, type Tone, useColors } from './theme';
+import { useLayout } from './useLayout';
 
 interface Props {
   title: string;
@@ -32,20 +34,20 @@ export function Row({
   onPress,
 }: Props): ReactElement {
   const colors = useColors();
+  const { tight } = useLayout();
   const content = (
     <>
-      {icon && <IconTile icon={icon} tone={tone} />}
-      <View style={styles.words}>
-        <Text variant="strong" style={muted && { color: colors.muted }}>
-          {title}
-        </Text>
-        {subtitle ? <Text variant="muted">{subtitle}</Text> : null}
+      {icon && !tight && <IconTile icon={icon} tone={tone} />}
+      <View style={styles.line}>
+        <Column>
+          <Text variant="strong" style={muted && { color: colors.muted }}>
+            {title}
+          </Text>
+          {subtitle ? <Text variant="muted">{subtitle}</Text> : null}
+        </Column>
+        {trailing ? <View style={styles.trailing}>{trailing}</View> : null}
       </View>
-      {trailing ? (
-        <View style={styles.trailing}>{trailing}</View>
-      ) : (
-        onPress && <ChevronRight size={18} color={colors.muted} aria-hidden />
-      )}
+      {!trailing && onPress && <ChevronRight size={18} color={colors.muted} aria-hidden />}
     </>
   );
   if (!onPress) return <View style={styles.row}>{content}</View>;
@@ -69,6 +71,13 @@ const styles = StyleSheet.create({
     // The card around a row would clip an outline drawn outside it.
     outlineOffset: -3,
   },
-  words: { flex: 1 },
-  trailing: { maxWidth: '50%', alignItems: 'flex-end' },
+  line: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: space.md,
+    rowGap: space.xs,
+  },
+  trailing: { maxWidth: '100%', marginStart: 'auto', alignItems: 'flex-end' },
 });

@@ -1,5 +1,5 @@
 import { TabBarLayoutContext } from '@react-navigation/bottom-tabs';
-import { type ReactElement, type ReactNode, useContext, useState } from 'react';
+import { createContext, type ReactElement, type ReactNode, useContext, useState } from 'react';
 import { RefreshControl, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { KeyboardAvoiding } from '../platform/KeyboardAvoiding';
@@ -14,12 +14,15 @@ interface Props extends ScreenHeaderProps {
   banner?: ReactNode;
   /** Stays in view, above the keyboard. */
   footer?: ReactNode;
-  /** Off for content that scrolls by itself. */
-  scroll?: boolean;
+  /** Off for a list, which scrolls by itself while there is room for that. A chat always does: 'never'. */
+  scroll?: boolean | 'never';
   width?: keyof typeof widths;
   onRefresh?: () => unknown;
   children?: ReactNode;
 }
+
+/** Whether the screen scrolls as a whole, so that a list in it must not. */
+export const ScrollsWhole = createContext(false);
 
 export function Screen({
   banner,
@@ -32,7 +35,9 @@ export function Screen({
 }: Props): ReactElement {
   const colors = useColors();
   const insets = useSafeAreaInsets();
-  const { wide } = useLayout();
+  const { wide, short } = useLayout();
+  const scrolls = scroll === true || (scroll === false && short);
+  const headingScrolls = scrolls && short;
   const aboveTabBar = useContext(TabBarLayoutContext) !== undefined && !wide;
   const [refreshing, setRefreshing] = useState(false);
 
@@ -51,14 +56,18 @@ export function Screen({
     paddingLeft: insets.left,
     paddingRight: insets.right,
   };
+  const heading = (
+    <>
+      <ScreenHeader {...header} pinned={!headingScrolls} />
+      {banner}
+    </>
+  );
+
   return (
     <View role="main" style={[styles.fill, frame]}>
-      <KeyboardAvoiding enabled={Boolean(footer) || !scroll}>
-        <View style={[column, styles.top]}>
-          <ScreenHeader {...header} />
-          {banner}
-        </View>
-        {scroll ? (
+      <KeyboardAvoiding enabled={Boolean(footer) || !scrolls}>
+        {!headingScrolls && <View style={[column, styles.top]}>{heading}</View>}
+        {scrolls ? (
           <KeyboardScrollView
             enabled={!footer}
             contentContainerStyle={[column, styles.scrolled]}
@@ -72,7 +81,8 @@ export function Screen({
               )
             }
           >
-            {children}
+            {headingScrolls && heading}
+            <ScrollsWhole value>{children}</ScrollsWhole>
           </KeyboardScrollView>
         ) : (
           <View style={[column, styles.fill, styles.fixed]}>{children}</View>

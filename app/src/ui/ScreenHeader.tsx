@@ -6,6 +6,7 @@ import { Stack } from './Stack';
 import { Text } from './Text';
 import { t } from './translate';
 import { space, touchTarget } from './theme';
+import { useLayout } from './useLayout';
 
 export interface ScreenHeaderProps {
   title: string;
@@ -14,18 +15,33 @@ export interface ScreenHeaderProps {
   actions?: ReactNode;
 }
 
-export function ScreenHeader({ title, eyebrow, onBack, actions }: ScreenHeaderProps): ReactElement {
+/** A heading that stays in view must leave room under it. */
+const mostWhenPinned = 1.3;
+
+export function ScreenHeader({
+  title,
+  eyebrow,
+  onBack,
+  actions,
+  pinned,
+}: ScreenHeaderProps & { pinned: boolean }): ReactElement {
+  const { tight, short } = useLayout();
+  const size = pinned && short ? { maxFontSizeMultiplier: mostWhenPinned } : undefined;
   return (
     <Stack row wrap gap={space.sm} style={!onBack && styles.large}>
-      <Stack row gap={0} style={styles.lead}>
+      <Stack row gap={0} style={[styles.lead, tight && styles.tightLead]}>
         {onBack && (
           <View style={styles.back}>
             <IconButton icon={ChevronLeft} label={t('common.back')} onPress={onBack} />
           </View>
         )}
         <View style={styles.words}>
-          {eyebrow ? <Text variant="muted">{eyebrow}</Text> : null}
-          <Text variant={onBack ? 'heading' : 'title'} {...{ 'aria-level': 1 }}>
+          {eyebrow ? (
+            <Text variant="muted" {...size}>
+              {eyebrow}
+            </Text>
+          ) : null}
+          <Text variant={onBack ? 'heading' : 'title'} {...size} {...{ 'aria-level': 1 }}>
             {title}
           </Text>
         </View>
@@ -43,6 +59,7 @@ const styles = StyleSheet.create({
   large: { paddingTop: space.sm },
   // The actions move under the title when less than the basis would be left for it.
   lead: { flexGrow: 1, flexShrink: 1, flexBasis: 160, minHeight: touchTarget },
+  tightLead: { flexBasis: 230 },
   back: { marginStart: -space.md },
   words: { flex: 1 },
   actions: { maxWidth: '100%' },

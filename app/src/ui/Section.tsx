@@ -13,7 +13,7 @@ interface Props {
 export function Section({ title, action, children }: Props): ReactElement {
   return (
     <Stack gap={action ? 0 : space.sm}>
-      <Stack row justify="space-between" style={!action && { paddingTop: space.sm }}>
+      <Stack row wrap gap={0} justify="space-between" style={!action && { paddingTop: space.sm }}>
         <Text variant="heading">{title}</Text>
         {action && (isValidElement(action) ? action : <Button kind="quiet" {...action} />)}
       </Stack>

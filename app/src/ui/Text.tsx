@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps } from 'react-native';
+import { useEnlarged } from '../platform/text-size';
 import { type Tone, useColors } from './theme';
 
 interface Props extends TextProps {
@@ -15,11 +16,15 @@ const headings = {
 export function Text({ variant = 'body', tone, style, ...rest }: Props): ReactElement {
   const colors = useColors();
   const color = colors[tone ?? (variant === 'muted' ? 'muted' : 'text')];
+  const look = [styles.text, variants[variant], { color }, style];
+  // A title starts large, so like a phone's own it grows less than the text under it.
+  const most = rest.maxFontSizeMultiplier ?? (variant === 'title' ? 1.3 : undefined);
   return (
     <NativeText
       {...((variant === 'title' || variant === 'heading') && headings[variant])}
       {...rest}
-      style={[styles.text, variants[variant], { color }, style]}
+      maxFontSizeMultiplier={most}
+      style={[look, useEnlarged(look, rest.allowFontScaling === false ? 1 : most)]}
     />
   );
 }

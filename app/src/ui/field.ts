@@ -1,5 +1,6 @@
 import { useId } from 'react';
 import type { TextStyle } from 'react-native';
+import { useEnlarged } from '../platform/text-size';
 import { radius, space, touchTarget, useColors } from './theme';
 
 export interface FieldProps<Value> {
@@ -43,6 +44,8 @@ export function useFieldLinks({ label, error, hint }: FieldWords): FieldLinks {
 
 export function useInputStyle(error?: string): TextStyle {
   const colors = useColors();
+  // Safari on a phone zooms the page into any smaller input.
+  const type = { fontSize: 16 };
   return {
     minHeight: touchTarget,
     paddingHorizontal: space.md,
@@ -53,7 +56,6 @@ export function useInputStyle(error?: string): TextStyle {
     outlineColor: error ? colors.danger : colors.accent,
     backgroundColor: colors.surface,
     color: colors.text,
-    // Safari on a phone zooms the page into any smaller input.
-    fontSize: 16,
+    fontSize: (useEnlarged(type) ?? type).fontSize,
   };
 }

@@ -13,6 +13,7 @@ import { useRead } from '../../core/reads';
 import { Badge } from '../../ui/Badge';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
+import { Column } from '../../ui/Column';
 import { Detail } from '../../ui/Detail';
 import { Screen } from '../../ui/Screen';
 import { Stack } from '../../ui/Stack';
@@ -63,8 +64,10 @@ export function BookingScreen({ route, navigation }: ScreenProps<'Booking'>): Re
           return (
             <>
               <Card>
-                <Stack row justify="space-between">
-                  <Text variant="heading">{booking.amenityName}</Text>
+                <Stack row wrap justify="space-between">
+                  <Column>
+                    <Text variant="heading">{booking.amenityName}</Text>
+                  </Column>
                   <Badge
                     label={t(`amenities.bookings.${state}`)}
                     tone={state === 'confirmed' ? 'accent' : 'neutral'}

@@ -10,6 +10,7 @@ import { Stack } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
 import { radius, space, useColors } from '../../ui/theme';
 import { t } from '../../ui/translate';
+import { useLayout } from '../../ui/useLayout';
 import { longDate, plainly } from './describe';
 
 interface Props {
@@ -23,6 +24,7 @@ interface Props {
 export function DayPicker({ first, last, value, onChange }: Props): ReactNode {
   const colors = useColors();
   const locale = useLocale();
+  const place = useLayout().tight ? styles.quarter : styles.seventh;
   const start = addDays(first, Math.floor((Date.parse(value) - Date.parse(first)) / DAY / 7) * 7);
   const [before, after] = [addDays(start, -7), addDays(start, 7)];
 
@@ -48,7 +50,7 @@ export function DayPicker({ first, last, value, onChange }: Props): ReactNode {
       </Stack>
       <Stack row wrap gap={space.xs} role="radiogroup" aria-label={t('amenities.day')}>
         {Array.from({ length: 7 }, (_, index) => addDays(start, index)).map((date) => {
-          if (date > last) return <View key={date} style={styles.place} />;
+          if (date > last) return <View key={date} style={place} />;
           const checked = date === value;
           const ink = checked && { color: colors.onAccent };
           const ground = checked
@@ -61,7 +63,7 @@ export function DayPicker({ first, last, value, onChange }: Props): ReactNode {
               aria-checked={checked}
               aria-label={longDate(locale, date)}
               onPress={() => onChange(date)}
-              style={[styles.place, styles.day, ground]}
+              style={[place, styles.day, ground]}
               hoverStyle={{ borderColor: colors.accent }}
             >
               <Text variant="muted" style={ink}>
@@ -79,6 +81,7 @@ export function DayPicker({ first, last, value, onChange }: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  place: { flexGrow: 1, flexBasis: 44 },
+  seventh: { flexGrow: 1, flexBasis: 44 },
+  quarter: { width: '23.5%' },
   day: { alignItems: 'center', paddingVertical: space.sm, borderWidth: 1, borderRadius: radius.control },
 });

@@ -5,13 +5,14 @@ import { Badge } from '../../ui/Badge';
 import { Stack } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
 import { space } from '../../ui/theme';
+import { useLayout } from '../../ui/useLayout';
 import { Avatar } from './Avatar';
 import { nameOf, placeOf } from './describe';
 
 /** A long name gives way, so it cannot push a resident's floor out of sight. */
 export function Byline({ person }: { person: Person }): ReactNode {
   return (
-    <Stack row gap={space.sm} style={styles.byline}>
+    <Stack row wrap={useLayout().tight} gap={space.sm} style={styles.byline}>
       <Avatar person={person} size={28} />
       <Text variant="muted" tone="neutral" numberOfLines={1} style={styles.name}>
         {nameOf(person)}

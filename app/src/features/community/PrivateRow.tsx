@@ -9,6 +9,7 @@ import { Stack } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
 import { space, useColors } from '../../ui/theme';
 import { t } from '../../ui/translate';
+import { useLayout } from '../../ui/useLayout';
 import { Avatar } from './Avatar';
 import { nameOf, placeOf } from './describe';
 
@@ -31,12 +32,13 @@ export function PrivateRow({
 }: Props): ReactNode {
   const colors = useColors();
   const ago = useFormats().ago(activeAt, useNow());
+  const { tight } = useLayout();
   const chosen = selected ? { backgroundColor: colors.accentSoft } : undefined;
   return (
     <Pressable onPress={onPress} {...markCurrent(selected)} style={[styles.row, chosen]} hoverStyle={chosen}>
-      <Avatar person={person} />
+      {!tight && <Avatar person={person} />}
       <Stack grow gap={2}>
-        <Stack row gap={space.sm}>
+        <Stack row wrap={tight} gap={space.sm}>
           <Text variant="strong" numberOfLines={1}>
             {nameOf(person)}
           </Text>
@@ -47,7 +49,7 @@ export function PrivateRow({
             {ago}
           </Text>
         </Stack>
-        <Stack row justify="space-between">
+        <Stack row wrap={tight} justify="space-between">
           <Text tone={unread > 0 ? undefined : 'neutral'} numberOfLines={1}>
             {preview}
           </Text>

@@ -21,7 +21,7 @@ export function ThreadRow({ thread, onPress }: { thread: ThreadSummary; onPress:
   ];
   return (
     <Pressable onPress={onPress} style={styles.row}>
-      <Stack row justify="space-between">
+      <Stack row wrap gap={space.xs} justify="space-between">
         <Byline person={authorOf(thread)} />
         {unread > 0 && <Badge tone="info" label={t('community.chat.unread', { count: unread })} />}
         {state !== 'visible' && <Badge tone="warning" label={t(`community.state.${state}`)} />}

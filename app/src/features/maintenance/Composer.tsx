@@ -91,4 +91,4 @@ export function Composer({ request, onSent }: Props): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ input: { flex: 1, lineHeight: 22 } });
+const styles = StyleSheet.create({ input: { flex: 1, minWidth: 0 } });

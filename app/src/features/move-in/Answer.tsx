@@ -10,6 +10,7 @@ import { usePhoto } from '../../core/files/usePhoto';
 import { useFormats, useNow } from '../../core/membership';
 import { Badge } from '../../ui/Badge';
 import { Banner } from '../../ui/Banner';
+import { Column } from '../../ui/Column';
 import { Detail } from '../../ui/Detail';
 import { Pressable } from '../../ui/Pressable';
 import { Stack } from '../../ui/Stack';
@@ -20,8 +21,10 @@ import { describeSlot, statusLook } from './describe';
 
 export function StepHeading({ step }: { step: ChecklistStep }): ReactNode {
   return (
-    <Stack row justify="space-between">
-      <Text variant="heading">{step.title}</Text>
+    <Stack row wrap justify="space-between">
+      <Column>
+        <Text variant="heading">{step.title}</Text>
+      </Column>
       <Badge {...statusLook(step.status)} />
     </Stack>
   );

@@ -3,6 +3,7 @@ import { progressOf } from '@resident/domain/features/move-in/rules';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Card } from '../../ui/Card';
+import { Column } from '../../ui/Column';
 import { Stack } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
 import { radius, useColors } from '../../ui/theme';
@@ -14,8 +15,10 @@ export function ProgressCard({ steps }: { steps: MoveInCard }): ReactNode {
   const redo = next?.status === 'rejected';
   return (
     <Card>
-      <Stack row justify="space-between">
-        <Text variant="strong">{t('moveIn.card')}</Text>
+      <Stack row wrap justify="space-between">
+        <Column>
+          <Text variant="strong">{t('moveIn.card')}</Text>
+        </Column>
         <Text variant="muted">{t('moveIn.progress', { done, total })}</Text>
       </Stack>
       <View aria-hidden style={[styles.bar, { backgroundColor: colors.line }]}>

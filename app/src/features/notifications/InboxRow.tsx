@@ -5,12 +5,13 @@ import { useFormats, useNow } from '../../core/membership';
 import { useOpenPath } from '../../core/navigation';
 import { useAction } from '../../core/useAction';
 import { Badge } from '../../ui/Badge';
+import { Column } from '../../ui/Column';
 import { IconTile } from '../../ui/IconTile';
 import { Pressable } from '../../ui/Pressable';
-import { Stack } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
 import { space } from '../../ui/theme';
 import { t } from '../../ui/translate';
+import { useLayout } from '../../ui/useLayout';
 import { categoryIcons } from './icons';
 
 export function InboxRow({ item }: { item: InboxItem }): ReactNode {
@@ -19,6 +20,7 @@ export function InboxRow({ item }: { item: InboxItem }): ReactNode {
   const now = useNow();
   const openPath = useOpenPath();
   const markRead = useAction(notificationsApi.markRead);
+  const { tight } = useLayout();
   const tone = urgent ? 'danger' : 'accent';
 
   function open(): void {
@@ -29,8 +31,8 @@ export function InboxRow({ item }: { item: InboxItem }): ReactNode {
 
   return (
     <Pressable onPress={open} style={styles.row}>
-      <IconTile icon={categoryIcons[category]} tone={read ? 'neutral' : tone} />
-      <Stack grow gap={2}>
+      {!tight && <IconTile icon={categoryIcons[category]} tone={read ? 'neutral' : tone} />}
+      <Column gap={2}>
         <Text variant={read ? 'body' : 'strong'}>{title}</Text>
         {body ? (
           <Text variant="muted" numberOfLines={2}>
@@ -38,7 +40,7 @@ export function InboxRow({ item }: { item: InboxItem }): ReactNode {
           </Text>
         ) : null}
         <Text variant="muted">{formats.dayAndTime(createdAt, now)}</Text>
-      </Stack>
+      </Column>
       {!read && <Badge tone={tone} label={t(urgent ? 'notifications.urgent' : 'notifications.new')} />}
     </Pressable>
   );
@@ -47,6 +49,7 @@ export function InboxRow({ item }: { item: InboxItem }): ReactNode {
 const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'flex-start',
     gap: space.md,
     paddingHorizontal: space.lg,

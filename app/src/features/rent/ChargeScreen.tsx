@@ -12,6 +12,7 @@ import { useRead } from '../../core/reads';
 import { Banner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
+import { Column } from '../../ui/Column';
 import { Screen } from '../../ui/Screen';
 import { Section } from '../../ui/Section';
 import { Stack } from '../../ui/Stack';
@@ -74,11 +75,11 @@ function Overview({ charge, staff }: { charge: ChargeDetail; staff: boolean }): 
   return (
     <Card>
       <Stack>
-        <Stack row justify="space-between" align="flex-start">
-          <Stack grow gap={space.xs}>
+        <Stack row wrap justify="space-between" align="flex-start">
+          <Column gap={space.xs}>
             <Text variant="heading">{joined(staff && charge.unitLabel, charge.description)}</Text>
             <Text variant="muted">{joined(periodName(charge.period, locale), due)}</Text>
-          </Stack>
+          </Column>
           <StatusBadge status={charge.status} />
         </Stack>
         <Stack row wrap gap={space.sm} align="baseline">

@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 import { useCan, useFormats, useNow } from '../../core/membership';
 import { markCurrent } from '../../platform/current';
 import { Badge } from '../../ui/Badge';
+import { Column } from '../../ui/Column';
 import { Pressable } from '../../ui/Pressable';
 import { Stack } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
@@ -38,8 +39,10 @@ export function PostRow({ post, preview, selected, onPress }: Props): ReactNode 
 
   return (
     <Pressable onPress={onPress} {...markCurrent(selected)} style={[styles.row, chosen]} hoverStyle={chosen}>
-      <Stack row align="flex-start" justify="space-between">
-        <Text variant="strong">{post.title}</Text>
+      <Stack row wrap align="flex-start" justify="space-between">
+        <Column>
+          <Text variant="strong">{post.title}</Text>
+        </Column>
         <Badge tone={categoryTones[post.category]} label={t(`updates.category.${post.category}`)} />
       </Stack>
       {preview && <Text numberOfLines={2}>{post.body.slice(0, 300).replace(/\s+/g, ' ')}</Text>}

@@ -61,4 +61,4 @@ export function Composer({
   );
 }
 
-const styles = StyleSheet.create({ input: { flex: 1, lineHeight: 22, maxHeight: 132 } });
+const styles = StyleSheet.create({ input: { flex: 1, minWidth: 0, maxHeight: 132 } });

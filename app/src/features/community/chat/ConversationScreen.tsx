@@ -20,7 +20,7 @@ export function ConversationScreen({ route, navigation }: ScreenProps<'Conversat
   return (
     <Screen
       {...(shown ? headingOf(shown, membershipId) : { title: t('community.chat.title') })}
-      scroll={false}
+      scroll="never"
       onBack={back}
       actions={shown && <ConversationActions conversation={shown} />}
     >

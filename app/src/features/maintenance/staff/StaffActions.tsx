@@ -4,6 +4,7 @@ import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import UserRound from 'lucide-react-native/icons/user-round';
 import { type ReactNode, useState } from 'react';
 import { Button } from '../../../ui/Button';
+import { Column } from '../../../ui/Column';
 import { Sheet } from '../../../ui/Sheet';
 import { Stack } from '../../../ui/Stack';
 import { t } from '../../../ui/translate';
@@ -20,23 +21,23 @@ export function StaffActions({ request }: { request: RequestDetail }): ReactNode
   return (
     <Stack gap={space.sm}>
       <StatusActions request={request} />
-      <Stack row gap={space.sm}>
-        <Stack grow>
+      <Stack row wrap gap={space.sm}>
+        <Column least={140}>
           <Button
             kind="secondary"
             icon={UserRound}
             label={t(request.assigneeId ? 'maintenance.work.reassign' : 'maintenance.work.assign')}
             onPress={() => setSheet('assign')}
           />
-        </Stack>
-        <Stack grow>
+        </Column>
+        <Column least={140}>
           <Button
             kind="secondary"
             icon={CalendarClock}
             label={t(request.visitAt ? 'maintenance.work.changeVisit' : 'maintenance.work.setVisit')}
             onPress={() => setSheet('visit')}
           />
-        </Stack>
+        </Column>
       </Stack>
       <Sheet open={sheet === 'assign'} title={t('maintenance.work.assignQuestion')} onClose={close}>
         <AssignForm request={request} onDone={close} />

@@ -7,6 +7,7 @@ import { Submit } from '../../../core/Submit';
 import { useAction } from '../../../core/useAction';
 import { useForm } from '../../../core/useForm';
 import { Button } from '../../../ui/Button';
+import { Column } from '../../../ui/Column';
 import { Sheet } from '../../../ui/Sheet';
 import { Stack } from '../../../ui/Stack';
 import { Text } from '../../../ui/Text';
@@ -22,9 +23,9 @@ export function StatusActions({ request }: { request: RequestDetail }): ReactNod
   if (steps.length === 0 && !asking) return null;
 
   return (
-    <Stack row gap={space.sm}>
+    <Stack row wrap gap={space.sm}>
       {steps.map((status, index) => (
-        <Stack key={status} grow>
+        <Column key={status} least={100}>
           {status === 'in_progress' ? (
             <ActionButton
               label={t(
@@ -41,7 +42,7 @@ export function StatusActions({ request }: { request: RequestDetail }): ReactNod
               onPress={() => setAsking(status)}
             />
           )}
-        </Stack>
+        </Column>
       ))}
       {asking && (
         <Sheet open title={t(`maintenance.work.${asking}`)} onClose={close}>

@@ -10,6 +10,7 @@ import { QueryView } from '../../../core/QueryView';
 import { useRead } from '../../../core/reads';
 import { Button } from '../../../ui/Button';
 import { Card } from '../../../ui/Card';
+import { Column } from '../../../ui/Column';
 import { Notice } from '../../../ui/Notice';
 import { Row } from '../../../ui/Row';
 import { Screen } from '../../../ui/Screen';
@@ -46,15 +47,15 @@ export function MoveInStepsScreen({ navigation }: ScreenProps<'MoveInSteps'>): R
               <Text variant="muted">{t('moveIn.editor.hint')}</Text>
               <Card padded={false}>
                 {items.map((step, index) => (
-                  <Stack key={step.id} row gap={0}>
-                    <Stack grow>
+                  <Stack key={step.id} row wrap gap={0} justify="flex-end">
+                    <Column least={180}>
                       <Row
                         icon={wide ? typeIcons[step.type] : undefined}
                         title={step.title}
                         subtitle={describeKind(step)}
                         onPress={() => navigation.navigate('StepEditor', { stepId: step.id })}
                       />
-                    </Stack>
+                    </Column>
                     {moves.map(({ direction, icon, by }) => (
                       <ActionButton
                         key={direction}

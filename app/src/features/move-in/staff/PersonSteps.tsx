@@ -8,6 +8,7 @@ import { useRead } from '../../../core/reads';
 import { Badge } from '../../../ui/Badge';
 import { Banner } from '../../../ui/Banner';
 import { Card } from '../../../ui/Card';
+import { Column } from '../../../ui/Column';
 import { Stack } from '../../../ui/Stack';
 import { Text } from '../../../ui/Text';
 import { t } from '../../../ui/translate';
@@ -26,8 +27,10 @@ function StepCard({ person, step }: { person: MoveIn; step: ChecklistStep }): Re
         <ReviewActions submissionId={submissionId} />
       )}
       {!person.hasLeft && awaitsResident(status) && (
-        <Stack row justify="space-between">
-          <Text variant="muted">{describeKind(step)}</Text>
+        <Stack row wrap justify="space-between">
+          <Column>
+            <Text variant="muted">{describeKind(step)}</Text>
+          </Column>
           <ActionButton
             kind="quiet"
             label={t('moveIn.queue.waive')}
@@ -55,11 +58,11 @@ export function PersonSteps({ memberId }: { memberId: string }): ReactNode {
         const toReview = steps.filter(({ status }) => status === 'submitted');
         return (
           <>
-            <Stack row justify="space-between">
-              <Stack gap={0} grow>
+            <Stack row wrap justify="space-between">
+              <Column>
                 <Text variant="heading">{t('moveIn.queue.person', { unit: unitLabel, name })}</Text>
                 <Text variant="muted">{t('moveIn.queue.starts', { date: formats.date(startsOn) })}</Text>
-              </Stack>
+              </Column>
               {moveInComplete && !hasLeft && (
                 <Badge tone="accent" label={t('moveIn.queue.filter.finished')} />
               )}

@@ -5,6 +5,7 @@ import { Submit } from '../../../core/Submit';
 import { useAction } from '../../../core/useAction';
 import { useForm } from '../../../core/useForm';
 import { Button } from '../../../ui/Button';
+import { Column } from '../../../ui/Column';
 import { Sheet } from '../../../ui/Sheet';
 import { Stack } from '../../../ui/Stack';
 import { TextField } from '../../../ui/TextField';
@@ -22,11 +23,11 @@ export function ReviewActions({ submissionId }: { submissionId: string }): React
     submit: (body) => reject.run({ params, body }).then(close),
   });
   return (
-    <Stack row gap={space.sm}>
-      <Stack grow>
+    <Stack row wrap gap={space.sm}>
+      <Column least={110}>
         <ActionButton label={t('moveIn.queue.approve')} endpoint={moveInApi.approve} params={params} />
-      </Stack>
-      <Stack grow>
+      </Column>
+      <Column least={110}>
         <Button kind="secondary" label={t('moveIn.queue.reject')} onPress={() => setRejecting(true)} />
         <Sheet open={rejecting} title={t('moveIn.queue.rejectTitle')} onClose={close}>
           <TextField
@@ -37,7 +38,7 @@ export function ReviewActions({ submissionId }: { submissionId: string }): React
           />
           <Submit form={form} label={t('moveIn.queue.sendBack')} />
         </Sheet>
-      </Stack>
+      </Column>
     </Stack>
   );
 }

@@ -4,6 +4,7 @@ import { useOnline } from '../../../core/online';
 import { QueryView } from '../../../core/QueryView';
 import { useRead } from '../../../core/reads';
 import { Button } from '../../../ui/Button';
+import { Column } from '../../../ui/Column';
 import { Sheet } from '../../../ui/Sheet';
 import { Stack } from '../../../ui/Stack';
 import { Text } from '../../../ui/Text';
@@ -29,11 +30,11 @@ export function DeskParcel({ packageId }: { packageId: string }): ReactNode {
     <QueryView query={useRead(packagesApi.get, { params: { packageId } })}>
       {(parcel) => (
         <>
-          <Stack row justify="space-between">
-            <Stack grow gap={0}>
+          <Stack row wrap justify="space-between">
+            <Column>
               <Text variant="heading">{t('portfolio.unit', { label: parcel.unitLabel ?? '' })}</Text>
               <Text variant="muted">{parcel.names?.join(', ')}</Text>
-            </Stack>
+            </Column>
             <ParcelBadge parcel={parcel} />
           </Stack>
           <ParcelFacts parcel={parcel} />

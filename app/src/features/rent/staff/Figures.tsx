@@ -7,6 +7,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { useLocale } from '../../../core/membership';
 import { Card } from '../../../ui/Card';
+import { Column } from '../../../ui/Column';
 import { IconButton } from '../../../ui/IconButton';
 import { Stack } from '../../../ui/Stack';
 import { Text } from '../../../ui/Text';
@@ -32,13 +33,13 @@ function Figure({
   note?: string;
 }): ReactNode {
   return (
-    <Stack grow gap={0}>
+    <Column>
       <Text variant="muted">{label}</Text>
       <Text variant="title" {...noHeading} style={{ fontVariant: ['tabular-nums'] }}>
         {value}
       </Text>
       <Text variant="muted">{note}</Text>
-    </Stack>
+    </Column>
   );
 }
 
@@ -68,7 +69,7 @@ export function Figures({ period, figures, onPeriod }: Props): ReactNode {
   return (
     <Stack row align="stretch">
       <Card style={{ flex: 3 }}>
-        <Stack row gap={space.xs}>
+        <Stack row wrap gap={space.xs}>
           <Figure label={t('rent.books.collected', { month: periodName(period, locale) })} {...month} />
           <IconButton
             icon={ChevronLeft}

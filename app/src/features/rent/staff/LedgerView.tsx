@@ -11,6 +11,7 @@ import { useList, useRead } from '../../../core/reads';
 import { useAction } from '../../../core/useAction';
 import { Banner } from '../../../ui/Banner';
 import { Card } from '../../../ui/Card';
+import { Column } from '../../../ui/Column';
 import { Row } from '../../../ui/Row';
 import { Section } from '../../../ui/Section';
 import { Sheet } from '../../../ui/Sheet';
@@ -32,10 +33,10 @@ function Summary({ ledger }: { ledger: Ledger }): ReactNode {
     <Card>
       <Stack>
         <Stack row wrap justify="space-between" align="flex-start">
-          <Stack grow gap={space.xs}>
+          <Column gap={space.xs}>
             <Text variant="heading">{t('portfolio.unit', { label: ledger.unitLabel })}</Text>
             <Text variant="muted">{householdName(ledger)}</Text>
-          </Stack>
+          </Column>
           <Stack gap={0} align="flex-end">
             <Money variant="title" cents={Math.abs(balanceCents)} />
             <Text variant="muted">
