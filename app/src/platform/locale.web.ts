@@ -1,4 +1,4 @@
-export const deviceLocales: readonly string[] = navigator.languages;
+export const deviceLocales = navigator.languages;
 
 /** Tells screen readers how to pronounce the page. */
 export function declareLanguage(language: string): void {
