@@ -7,10 +7,11 @@ export async function everythingStored({ db, filesFolder, outbox }: World): Prom
   const { rows: tables } = await sql<{ name: string }>`
     select schemaname || '.' || tablename as name from pg_tables
     where schemaname = 'public' and tablename <> 'attempts'`.execute(db);
+  // A row that is written gets a new place in its table, which is far cheaper to digest than its contents.
   const digests = [...tables.map(({ name }) => name), 'pgboss.job'].map(
     (name) => sql`
-      select ${sql.lit(name)} as name, md5(string_agg(t::text, '' order by t::text)) as digest
-      from ${sql.table(name)} t`,
+      select ${sql.lit(name)} as name, count(*) || ' ' || sum(hashtid(ctid)) as digest
+      from ${sql.table(name)}`,
   );
   const { rows } = await sql<{ name: string; digest: string | null }>`
     ${sql.join(digests, sql` union all `)}`.execute(db);
