@@ -92,6 +92,7 @@ describe('a move-out', () => {
     expect(await months()).toEqual(['03', '04']);
     await leave('2027-03-22');
     expect(await months()).toEqual(['03']);
+    expect((await maya.call(rentApi.account)).schedules).toEqual([]);
     expect((await sentTo(world, maya)).mail.map(({ subject }) => subject).join()).toContain(
       'Your last day in this home is Mar 22, 2027',
     );

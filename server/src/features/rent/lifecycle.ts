@@ -4,6 +4,7 @@ import { sql } from 'kysely';
 import { anyOf } from '../../core/database/sql';
 import type { Reactions } from '../../core/lifecycle';
 import type { Work } from '../../core/work';
+import { auditAll } from './charges';
 import { announceLedger } from './locked-charge';
 import { horizon, issueCharges, stopSchedules, voidIssued } from './schedules';
 
@@ -46,6 +47,18 @@ async function fitRentToStay(work: Work, { buildingId, tenancyId, lastDay }: Sta
 
 export const reactions: Reactions = {
   async lastDayChanged(work, stay) {
+    const stopped = await work.db
+      .selectFrom('rent_schedules')
+      .select('id')
+      .where('tenancyId', '=', stay.tenancyId)
+      .where('resumesOn', 'is not', null)
+      .execute();
+    await auditAll(
+      work,
+      { buildingId: stay.buildingId, by: null },
+      'schedule.resumed',
+      stopped.map(({ id }) => id),
+    );
     await fitRentToStay(work, stay);
   },
 

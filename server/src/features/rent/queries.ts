@@ -21,6 +21,7 @@ import {
 import { iso } from '../../core/database/sql';
 import type { Services } from '../../core/services';
 import type { Tables } from '../../schema/tables';
+import { hasNextCharge } from './schedules';
 
 type Charges<Row> = SelectQueryBuilder<Scoped & { c: Tables['charges'] }, 'actor' | 'c', Row>;
 type Entries = SelectQueryBuilder<Scoped & { e: Tables['ledger_entries'] }, 'actor' | 'e', Entry>;
@@ -65,7 +66,7 @@ export function runningSchedules(tenancyId: string): RawBuilder<Schedule[]> {
       select coalesce(json_agg(json_build_object('startsOn', "startsOn", 'amountCents', "amountCents")
         order by "startsOn"), '[]')
       from rent_amounts where "scheduleId" = s.id and "startsOn" > s."nextDueDate") as changes
-    from rent_schedules s where s."tenancyId" = ${sql.ref(tenancyId)} and s."nextDueDate" is not null
+    from rent_schedules s where s."tenancyId" = ${sql.ref(tenancyId)} and ${hasNextCharge}
     order by s."nextDueDate", "amountCents" desc) running)`;
 }
 
@@ -152,7 +153,7 @@ export function rentCard(eb: Scope, takesPayments: Expression<boolean>): RawBuil
     openCount: sql<number>`(select count(*) from charges c where ${inHousehold} and ${chargeFilters.open})`,
     upcoming: sql<RentCard['upcoming']>`(select to_json(next) from (
       select s.description, s."nextDueDate" as "dueDate", ${nextAmount} as "amountCents" from rent_schedules s
-      where s."tenancyId" = actor."tenancyId" and s."nextDueDate" is not null
+      where s."tenancyId" = actor."tenancyId" and ${hasNextCharge}
       order by "dueDate", "amountCents" desc limit 1) next)`,
     online: onlineFor('actor.tenancyId', takesPayments),
   });

@@ -57,6 +57,9 @@ export function horizon(today: string): string {
 /** The last day of the household of a schedule `s`. Nothing is issued for after it. */
 export const lastDayOfStay = sql<string | null>`(select "lastDay" from tenancies where id = s."tenancyId")`;
 
+/** Whether a schedule `s` has another charge to come. */
+export const hasNextCharge = sql<boolean>`s."nextDueDate" <= coalesce(${lastDayOfStay}, 'infinity')`;
+
 /** Issues every charge of these schedules that is due by `until`, months that were missed too. */
 export async function issueCharges(
   work: Work,

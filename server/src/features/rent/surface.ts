@@ -4,7 +4,7 @@ import type { Db } from '../../core/database/database';
 import { anyOf, inBatches } from '../../core/database/sql';
 import type { Work } from '../../core/work';
 import { announceBooks, type Bookkeeper, insertCharges, type NewCharge, voidUnpaid } from './charges';
-import { insertSchedules, type NewSchedule, stopSchedules, voidIssued } from './schedules';
+import { insertSchedules, lastDayOfStay, type NewSchedule, stopSchedules, voidIssued } from './schedules';
 import { sweepRent } from './sweep';
 
 export type { NewCharge, NewSchedule };
@@ -96,7 +96,8 @@ export async function billedIn(db: Db, buildingId: string, periods: string[]): P
       where "scheduleId" = s.id and to_char("startsOn", 'YYYY-MM') <= period order by "startsOn" desc limit 1)
     from rent_schedules s, unnest(${periods}::text[]) period
     where s."buildingId" = ${buildingId} and s."nextDueDate" is not null
-      and to_char(s."nextDueDate", 'YYYY-MM') <= period`.execute(db);
+      and to_char(s."nextDueDate", 'YYYY-MM') <= period
+      and period <= coalesce(to_char(${lastDayOfStay}, 'YYYY-MM'), period)`.execute(db);
   return [...charged, ...planned];
 }
 

@@ -7,7 +7,7 @@ import { inTransaction, type Work } from '../../core/work';
 import { notifyAll } from '../notifications/surface';
 import { announceBooks } from './charges';
 import { householdNotice } from './notices';
-import { horizon, issueCharges, lastDayOfStay } from './schedules';
+import { hasNextCharge, horizon, issueCharges } from './schedules';
 
 interface Day {
   buildingId: string;
@@ -33,7 +33,7 @@ const issue: Step = async (work, { buildingId, today }) => {
     .select('id')
     .where('buildingId', '=', buildingId)
     .where('nextDueDate', '<=', horizon(today))
-    .where(sql<SqlBool>`s."nextDueDate" <= coalesce(${lastDayOfStay}, 'infinity')`)
+    .where(hasNextCharge)
     .limit(batchSize)
     .execute();
   if (ready.length === 0) return 0;
