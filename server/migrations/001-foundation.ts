@@ -16,6 +16,8 @@ create table users (
   "isAdmin" boolean not null default false,
   "createdAt" timestamptz not null
 );
+-- Lists look up many names, and an index that includes them spares each a visit to the table.
+create index users_names on users (id) include (name);
 create index users_admins on users (id) where "isAdmin";
 
 create table sign_in_codes (
@@ -93,10 +95,10 @@ create table tenancies (
   "lastDay" date,
   "movedOutOn" date,
   foreign key ("unitId", "buildingId") references units (id, "buildingId"),
-  unique (id, "buildingId"),
+  unique ("buildingId", id),
   unique (id, "unitId")
 );
-create index tenancies_unit on tenancies ("unitId");
+create index tenancies_unit on tenancies ("unitId") include (id, "startsOn", "movedOutOn");
 create index tenancies_building on tenancies ("buildingId") where "movedOutOn" is null;
 create index tenancies_leaving on tenancies ("buildingId", "lastDay") where "lastDay" is not null;
 create unique index tenancies_start on tenancies ("unitId", "startsOn") where "movedOutOn" is null;
@@ -122,7 +124,8 @@ create table memberships (
   check (status in ('invited', 'ended') or "userId" is not null)
 );
 create index memberships_user on memberships ("userId");
-create index memberships_tenancy on memberships ("tenancyId");
+create index memberships_building on memberships ("buildingId");
+create index memberships_tenancy on memberships ("tenancyId") include (id, status, "userId", "inviteName", "createdAt");
 create index memberships_invited on memberships ("buildingId") where status = 'invited';
 create unique index memberships_resident on memberships ("tenancyId", "userId") where status = 'active';
 create unique index memberships_staff on memberships ("buildingId", role, "userId")
@@ -139,6 +142,7 @@ create table files (
   "createdAt" timestamptz not null,
   check (("ownerKind" is null) = ("ownerId" is null))
 );
+create index files_uploader on files ("uploaderId");
 create index files_owner on files ("ownerId");
 
 create table audit_entries (

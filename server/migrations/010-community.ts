@@ -84,6 +84,7 @@ create table community_members (
   primary key ("buildingId", "userId"),
   check (("suspendedUntil" is null) = ("suspensionReason" is null))
 );
+create index community_members_user on community_members ("userId");
 
 create table community_settings (
   "buildingId" uuid primary key references buildings,

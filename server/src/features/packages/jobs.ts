@@ -1,3 +1,4 @@
+import { sql } from 'kysely';
 import type { Job } from '../../core/jobs/job';
 import { inTransaction, type Work } from '../../core/work';
 import { notifyAll } from '../notifications/surface';
@@ -15,7 +16,8 @@ async function remindSome(work: Work): Promise<number> {
           .selectFrom('packages')
           .select('id')
           .where('remindAt', '<=', work.now)
-          .orderBy('tenancyId')
+          // As text, or the households' index would be walked from end to end.
+          .orderBy(sql`"tenancyId"::text`)
           .limit(batchSize)
           .forNoKeyUpdate()
           .skipLocked(),

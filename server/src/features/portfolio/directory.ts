@@ -11,7 +11,7 @@ import type { Tables } from '../../schema/tables';
 const stays = sql`tenancies t where t."unitId" = u.id and t."movedOutOn" is null`;
 const personName = sql`coalesce((select nullif(name, '') from users where id = m."userId"), m."inviteName")`;
 const names = sql<string[]>`array(
-  select name from tenancies t join memberships m on m."tenancyId" = t.id, lateral (select ${personName} as name) person
+  select name from tenancies t join memberships m on m."tenancyId" = t.id, ${personName} name
   where t."unitId" = u.id and m.status in ('active', 'invited') and name <> '' order by t."startsOn", m."createdAt")`;
 
 export const unitFilters: Record<UnitOptions['show'], RawBuilder<SqlBool>> = {

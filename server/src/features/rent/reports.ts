@@ -43,7 +43,8 @@ export function households(db: Db, buildingId: string): Households<Household> {
     .innerJoin('units as u', 'u.id', 't.unitId')
     .select(['t.id', 'u.label as unitLabel', namesOfTenancy.as('names')])
     .select(sql<boolean>`t."movedOutOn" is not null`.as('movedOut'))
-    .where('u.buildingId', '=', buildingId);
+    .where('u.buildingId', '=', buildingId)
+    .whereRef('t.buildingId', '=', 'u.buildingId');
 }
 
 /** A tenancy of the building, whether or not it has ended. */
