@@ -3,6 +3,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { Pressable } from './Pressable';
 import { Text } from './Text';
 import { radius, space, useColors } from './theme';
+import { useLayout } from './useLayout';
 
 interface Props<Value> {
   label: string;
@@ -18,13 +19,15 @@ export function Filters<Value extends string>({
   onChange,
 }: Props<Value>): ReactElement {
   const colors = useColors();
+  // A mouse cannot scroll sideways, so at a desk they wrap.
+  const { wide } = useLayout();
   return (
     <View role="radiogroup" aria-label={label}>
       <ScrollView
-        horizontal
+        horizontal={!wide}
         showsHorizontalScrollIndicator={false}
         keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.filters}
+        contentContainerStyle={wide ? styles.wrapped : styles.filters}
       >
         {options.map((option) => {
           const checked = option.value === value;
@@ -55,6 +58,7 @@ export function Filters<Value extends string>({
 
 const styles = StyleSheet.create({
   filters: { gap: space.sm },
+  wrapped: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.sm },
   target: { justifyContent: 'center', borderRadius: radius.pill, outlineOffset: -2 },
   hovered: { opacity: 0.9 },
   pill: { paddingHorizontal: space.md, paddingVertical: 6, borderRadius: radius.pill },

@@ -52,8 +52,8 @@ export function groupsOf(
     group(
       'people',
       'residents?',
-      people.map(({ id, name, unitId, unitLabel, phone, status }) => ({
-        key: id,
+      people.map(({ name, unitId, unitLabel, phone, status }, index) => ({
+        key: `${unitId} ${index}`,
         icon: User,
         title: name || t('roles.resident'),
         subtitle: joined(unitLabel, phone, status !== 'active' && t(`console.search.${status}`)),

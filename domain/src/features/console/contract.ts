@@ -72,7 +72,6 @@ const matches = z.object({
   units: z.array(z.object({ id, label: z.string(), names: z.array(z.string()) })),
   people: z.array(
     z.object({
-      id,
       name: z.string(),
       phone: z.string().nullable(),
       status: z.enum(['active', 'invited', 'former']),

@@ -14,8 +14,7 @@ import { repairRecord, repairsSince, requestFigures, urgentRequests, visitsOn } 
 import { moveInsToReview } from '../move-in/surface';
 import { unanswered } from '../office/surface';
 import { parcelFigures } from '../packages/surface';
-import { movesOn } from '../portfolio/surface';
-import { homeFigures } from '../portfolio/directory';
+import { homeFigures, movesOn } from '../portfolio/surface';
 import { collectionOf } from '../rent/surface';
 
 function onlyFor<Value>(permission: Permission, value: Expression<Value>): RawBuilder<Value | null> {

@@ -30,17 +30,21 @@ export function visitsOn(eb: Scope, date: Expression<string>): RawBuilder<Reques
   );
 }
 
+/** The request with that number, then those of the unit with that label, then the rest in the queue's order. */
 export function findRequests(eb: Scope, typed: string, most: number): RawBuilder<RequestSummary[]> {
+  const first = (which: RawBuilder<SqlBool>): RawBuilder<string[]> =>
+    sql`array(select id from requests r where ${inBuilding} and ${which} order by position desc limit ${sql.lit(most)})`;
+  const number = /^\d{1,9}$/.test(typed) ? Number(typed) : null;
+  const best = sql<string[]>`${first(sql`r.number = ${number}`)}
+    || coalesce((select ${first(sql`r."unitId" = named.id`)} from units named
+      where named."buildingId" = actor."buildingId" and lower(named.label) = lower(${typed})), '{}')
+    || ${first(requestHasWords(typed))}`;
+  const ranked = sql<{ id: string; rank: number }>`(
+    select id, min(rank) as rank from unnest(${best}) with ordinality found (id, rank) group by id)`;
   return jsonArrayFrom(
     summaries(eb)
-      .where(inBuilding)
-      .where(requestHasWords(typed))
-      .orderBy(
-        sql`r.number::text = ${typed} or r."unitId" in (
-        select id from units where "buildingId" = actor."buildingId" and lower(label) = lower(${typed})) is true`,
-        'desc',
-      )
-      .orderBy('r.position', 'desc')
+      .innerJoin(ranked.as('best'), (join) => join.onRef('best.id', '=', 'r.id'))
+      .orderBy('best.rank')
       .limit(sql.lit(most)),
   );
 }

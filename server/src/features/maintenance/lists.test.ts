@@ -62,6 +62,7 @@ test('the counts match the filters', async () => {
     on_hold: 1,
     mine: 2,
     unassigned: 3,
+    urgent: 2,
   });
 });
 

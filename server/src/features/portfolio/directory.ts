@@ -63,7 +63,7 @@ export function findPeople(typed: string, most: number): RawBuilder<Matches['peo
   const email = sql`coalesce(p.email, case when ${manages} then m."inviteEmail" end)`;
   const digits = phoneDigits(typed);
   return sql`(select coalesce(json_agg(person), '[]') from (
-    select m.id, ${name} as name, p.phone, m.status, u.id as "unitId", u.label as "unitLabel"
+    select ${name} as name, p.phone, m.status, u.id as "unitId", u.label as "unitLabel"
     from units u
     join tenancies t on t."unitId" = u.id
     join memberships m on m."tenancyId" = t.id

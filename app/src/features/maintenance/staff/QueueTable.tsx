@@ -59,9 +59,9 @@ export function QueueRow({ request, selected, onPress }: Props): ReactNode {
 const columns = StyleSheet.create({
   unit: { width: 60 },
   problem: { flex: 1 },
-  status: { width: 92 },
-  assignee: { width: 64 },
-  age: { width: 52, textAlign: 'right', fontVariant: ['tabular-nums'] },
+  status: { width: 100 },
+  assignee: { width: 72 },
+  age: { width: 56, textAlign: 'right', fontVariant: ['tabular-nums'] },
 });
 
 const styles = StyleSheet.create({
