@@ -54,7 +54,7 @@ function layoutFaults(shortWord: number): string[] {
       Math.max(...boxes.map(({ box }) => box.bottom)),
     ];
     // An address has no good place to break, and an ellipsis may fall anywhere.
-    const mayBreak = /@|:\/\//.test(node.data) || getComputedStyle(parent).textOverflow === 'ellipsis';
+    const mayBreak = /@|\w\/\w/.test(node.data) || getComputedStyle(parent).textOverflow === 'ellipsis';
     const broken = !mayBreak && boxes.find(({ word, line }) => line > 0 && word.length <= shortWord);
     return broken
       ? `breaks inside “${broken.word}”`

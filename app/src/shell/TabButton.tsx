@@ -1,8 +1,9 @@
 import { memo, type ReactNode } from 'react';
-import { StyleSheet, Text, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { Section } from '../core/sections';
 import { markCurrent } from '../platform/current';
 import { Pressable } from '../ui/Pressable';
+import { Text } from '../ui/Text';
 import { radius, space, useColors } from '../ui/theme';
 import { t, useLanguage } from '../ui/translate';
 import { useLayout } from '../ui/useLayout';
@@ -64,7 +65,7 @@ const styles = StyleSheet.create({
     paddingVertical: space.sm,
     outlineOffset: -3,
   },
-  tabLabel: { fontSize: 12, maxWidth: '100%' },
+  tabLabel: { fontSize: 12, lineHeight: 15, maxWidth: '100%' },
   item: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -10,6 +10,7 @@ import { useLocale } from '../../core/membership';
 import type { ScreenProps } from '../../core/navigation';
 import { PagedList } from '../../core/PagedList';
 import { useList } from '../../core/reads';
+import { useTextScale } from '../../platform/text-size';
 import { Pressable } from '../../ui/Pressable';
 import { Row } from '../../ui/Row';
 import { Screen } from '../../ui/Screen';
@@ -50,6 +51,7 @@ function cellsOf(building: ComparedBuilding, locale: string): Cell[] {
 function BuildingFigures({ building }: { building: ComparedBuilding }): ReactNode {
   const linkTo = useLinkTo();
   const { wide } = useLayout();
+  const minWidth = 112 * useTextScale();
   const open = (path: string): void => linkTo(`/m/${building.id}/${path}`);
   return (
     <>
@@ -63,7 +65,7 @@ function BuildingFigures({ building }: { building: ComparedBuilding }): ReactNod
                 key={name}
                 aria-label={joined(building.name, t(`console.compare.${name}`), String(value))}
                 onPress={() => open(path)}
-                style={[styles.cell, { width: wide ? '16.66%' : '33.33%' }]}
+                style={[styles.cell, { minWidth, width: wide ? '16.66%' : '33.33%' }]}
               >
                 <Figure label={t(`console.compare.${name}`)} value={String(value)} />
               </Pressable>
@@ -80,7 +82,7 @@ export function CompareScreen({ navigation }: ScreenProps<'Compare'>): ReactNode
   useRefetchWithClock(buildings.refetch, 1);
   return (
     <Screen title={t('console.compare.title')} width="full" scroll={false} onBack={() => navigation.goBack()}>
-      <Text variant="muted">{t('console.compare.hint', { days: comparedDays })}</Text>
+      <Text variant="muted" style={styles.hint}>{t('console.compare.hint', { days: comparedDays })}</Text>
       <PagedList
         query={buildings}
         empty={{ icon: Building2, title: t('console.compare.empty') }}
@@ -91,6 +93,7 @@ export function CompareScreen({ navigation }: ScreenProps<'Compare'>): ReactNode
 }
 
 const styles = StyleSheet.create({
+  hint: { flexShrink: 0 },
   cells: { paddingHorizontal: space.sm, paddingBottom: space.sm },
   cell: {
     justifyContent: 'space-between',

@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useLocale, useMembership } from '../../core/membership';
 import { useOpenPath } from '../../core/navigation';
+import { useTextScale } from '../../platform/text-size';
 import { Pressable } from '../../ui/Pressable';
 import { Stack } from '../../ui/Stack';
 import { radius, space, useColors } from '../../ui/theme';
@@ -18,6 +19,7 @@ export function Tiles({
 }): ReactNode {
   const open = useOpenPath();
   const colors = useColors();
+  const flexBasis = 136 * useTextScale();
   const locale = useLocale();
   const { building, role } = useMembership();
 
@@ -69,7 +71,7 @@ export function Tiles({
             <Pressable
               key={tile.label}
               onPress={() => open(tile.path)}
-              style={[styles.tile, { backgroundColor: colors.surface, borderColor: colors.line }]}
+              style={[styles.tile, { flexBasis, backgroundColor: colors.surface, borderColor: colors.line }]}
               hoverStyle={{ borderColor: colors.accent }}
             >
               <Figure large {...tile} />
@@ -81,5 +83,5 @@ export function Tiles({
 }
 
 const styles = StyleSheet.create({
-  tile: { flexGrow: 1, flexBasis: 136, padding: space.lg, borderWidth: 1, borderRadius: radius.card },
+  tile: { flexGrow: 1, flexShrink: 1, padding: space.lg, borderWidth: 1, borderRadius: radius.card },
 });

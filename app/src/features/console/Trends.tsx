@@ -163,4 +163,4 @@ export function RentTrend(): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ figure: { flexGrow: 1 } });
+const styles = StyleSheet.create({ figure: { flexGrow: 1, flexShrink: 1 } });

@@ -90,9 +90,9 @@ export const maintenanceSpanish: typeof maintenanceMessages = {
     rating: 'Reparación calificada',
     changed: 'Solicitud actualizada',
     someone: 'Alguien',
-    addComment: 'Agrega un comentario',
-    reply: 'Responde al residente',
-    addNote: 'Agrega una nota interna',
+    addComment: 'Tu comentario',
+    reply: 'Tu respuesta',
+    addNote: 'Tu nota interna',
     audience: 'Quién lo ve',
   },
   composer: {
