@@ -67,6 +67,6 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
 
 const styles = StyleSheet.create({
   bar: { flexDirection: 'row', borderTopWidth: 1 },
-  sidebar: { width: 232, borderRightWidth: 1 },
+  sidebar: { width: 248, borderRightWidth: 1 },
   list: { paddingVertical: space.xs },
 });

@@ -19,44 +19,50 @@ export function Filters<Value extends string>({
   onChange,
 }: Props<Value>): ReactElement {
   const colors = useColors();
+  // A mouse cannot drag a strip sideways.
+  const { wide } = useLayout();
+  const pills = options.map((option) => {
+    const checked = option.value === value;
+    return (
+      <Pressable
+        key={option.value}
+        role="radio"
+        aria-checked={checked}
+        onPress={() => onChange(option.value)}
+        style={styles.target}
+        hoverStyle={styles.hovered}
+      >
+        <View style={[styles.pill, { backgroundColor: checked ? colors.accent : colors.neutralSoft }]}>
+          <Text variant="muted" style={[styles.label, { color: checked ? colors.onAccent : colors.neutral }]}>
+            {option.count === undefined ? option.label : `${option.label} ${option.count}`}
+          </Text>
+        </View>
+      </Pressable>
+    );
+  });
+
   // A mouse cannot scroll sideways, so at a desk they wrap.
   const { wide } = useLayout();
   return (
     <View role="radiogroup" aria-label={label}>
-      <ScrollView
-        horizontal={!wide}
-        showsHorizontalScrollIndicator={false}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={wide ? styles.wrapped : styles.filters}
-      >
-        {options.map((option) => {
-          const checked = option.value === value;
-          return (
-            <Pressable
-              key={option.value}
-              role="radio"
-              aria-checked={checked}
-              onPress={() => onChange(option.value)}
-              style={styles.target}
-              hoverStyle={styles.hovered}
-            >
-              <View style={[styles.pill, { backgroundColor: checked ? colors.accent : colors.neutralSoft }]}>
-                <Text
-                  variant="muted"
-                  style={[styles.label, { color: checked ? colors.onAccent : colors.neutral }]}
-                >
-                  {option.count === undefined ? option.label : `${option.label} ${option.count}`}
-                </Text>
-              </View>
-            </Pressable>
-          );
-        })}
-      </ScrollView>
+      {wide ? (
+        <View style={styles.wrapped}>{pills}</View>
+      ) : (
+        <ScrollView
+          horizontal
+          showsHorizontalScrollIndicator={false}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.filters}
+        >
+          {pills}
+        </ScrollView>
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
+  wrapped: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.sm },
   filters: { gap: space.sm },
   wrapped: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.sm },
   target: { justifyContent: 'center', borderRadius: radius.pill, outlineOffset: -2 },

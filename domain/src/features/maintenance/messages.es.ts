@@ -37,7 +37,7 @@ export const maintenanceSpanish: typeof maintenanceMessages = {
     hvac: 'Calefacción y aire',
     other: 'Otro',
   },
-  column: { unit: 'Unidad', problem: 'Problema', status: 'Estado', assignee: 'Responsable', age: 'Hace' },
+  column: { unit: 'Unidad', problem: 'Problema', status: 'Estado', assignee: 'A cargo', age: 'Hace' },
   form: {
     for: '¿Para quién es?',
     place: { home: 'Una vivienda', commonArea: 'Área común' },

@@ -17,7 +17,7 @@ export const packagesSpanish: typeof packagesMessages = {
   status: { waiting: 'Por recoger', collected: 'Entregado', returned: 'Devuelto' },
   flag: { stale: 'Más de {{days}} días', movedOut: 'Ya no vive aquí' },
   filter: { label: 'Mostrar', flagged: 'Con alerta', all: 'Todos' },
-  column: { unit: 'Unidad', for: 'Para', carrier: 'Transportista', location: 'Ubicación', age: 'Hace' },
+  column: { unit: 'Unidad', for: 'Para', carrier: 'Empresa', location: 'Ubicación', age: 'Hace' },
   code: {
     label: 'Código de entrega',
     spoken: 'Código de entrega {{letters}}',

@@ -69,7 +69,7 @@ export function NarrowDeskRow({ parcel, onPress }: Props): ReactNode {
 }
 
 const columns = StyleSheet.create({
-  unit: { width: 48 },
+  unit: { width: 56 },
   for: { flex: 4 },
   carrier: { width: 68 },
   location: { flex: 3 },

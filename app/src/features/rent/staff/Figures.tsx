@@ -33,13 +33,13 @@ function Figure({
   note?: string;
 }): ReactNode {
   return (
-    <Column>
+    <Stack gap={0}>
       <Text variant="muted">{label}</Text>
       <Text variant="title" {...noHeading} style={{ fontVariant: ['tabular-nums'] }}>
         {value}
       </Text>
       <Text variant="muted">{note}</Text>
-    </Column>
+    </Stack>
   );
 }
 
@@ -70,7 +70,9 @@ export function Figures({ period, figures, onPeriod }: Props): ReactNode {
     <Stack row align="stretch">
       <Card style={{ flex: 3 }}>
         <Stack row wrap gap={space.xs}>
-          <Figure label={t('rent.books.collected', { month: periodName(period, locale) })} {...month} />
+          <Column>
+            <Figure label={t('rent.books.collected', { month: periodName(period, locale) })} {...month} />
+          </Column>
           <IconButton
             icon={ChevronLeft}
             label={t('rent.books.earlier')}
