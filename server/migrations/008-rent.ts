@@ -55,7 +55,7 @@ create table charges (
   check ((status in ('paid', 'void')) = ("openCents" = 0)),
   check ((status = 'processing') = (pending is not null))
 );
-create index charges_household on charges ("tenancyId", "dueDate", id);
+create index charges_household on charges ("tenancyId", "dueDate", id) include (description);
 create index charges_building on charges ("buildingId", "dueDate", id);
 create index charges_open on charges ("buildingId", "dueDate") where "openCents" > 0;
 create index charges_household_open on charges ("tenancyId", "dueDate") where "openCents" > 0;

@@ -159,12 +159,15 @@ export function rentCard(eb: Scope, takesPayments: Expression<boolean>): RawBuil
   });
 }
 
+/** By charge. One stretch of the household's index holds them all, while the charges lie all over their table. */
+const descriptions = sql`(select jsonb_object_agg(c.id, c.description) from charges c where ${inHousehold})`;
+
 export const history = statement({ on: 'date', number: 'int8', rows: 'int8' }, (eb, { on, number, rows }) =>
   jsonArrayFrom(
     entries(eb)
       .select([
         'e.chargeId',
-        sql<string>`(select description from charges where id = e."chargeId")`.as('description'),
+        sql<string>`${descriptions} ->> e."chargeId"::text`.as('description'),
         sql`json_build_array(e."on", e.number)`.as('cursor'),
       ])
       .whereRef('e.tenancyId', '=', 'actor.tenancyId')
