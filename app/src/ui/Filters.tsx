@@ -41,8 +41,6 @@ export function Filters<Value extends string>({
     );
   });
 
-  // A mouse cannot scroll sideways, so at a desk they wrap.
-  const { wide } = useLayout();
   return (
     <View role="radiogroup" aria-label={label}>
       {wide ? (
