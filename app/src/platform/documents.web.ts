@@ -20,4 +20,4 @@ export async function openFile(content: Blob, name: string): Promise<void> {
 
 /** A browser shares a file from its downloads. */
 export const canShareFiles = false;
-export const shareFile = saveFile;
+export const shareFile: typeof saveFile = (...file) => saveFile(...file);

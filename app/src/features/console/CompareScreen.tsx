@@ -82,7 +82,9 @@ export function CompareScreen({ navigation }: ScreenProps<'Compare'>): ReactNode
   useRefetchWithClock(buildings.refetch, 1);
   return (
     <Screen title={t('console.compare.title')} width="full" scroll={false} onBack={() => navigation.goBack()}>
-      <Text variant="muted" style={styles.hint}>{t('console.compare.hint', { days: comparedDays })}</Text>
+      <Text variant="muted" style={styles.hint}>
+        {t('console.compare.hint', { days: comparedDays })}
+      </Text>
       <PagedList
         query={buildings}
         empty={{ icon: Building2, title: t('console.compare.empty') }}

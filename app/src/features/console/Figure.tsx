@@ -17,7 +17,11 @@ export function Figure({
   return (
     <>
       <Text variant="muted">{label}</Text>
-      <Text variant="strong" maxFontSizeMultiplier={large ? 1.3 : 1.6} style={[styles.value, large && styles.large]}>
+      <Text
+        variant="strong"
+        maxFontSizeMultiplier={large ? 1.3 : 1.6}
+        style={[styles.value, large && styles.large]}
+      >
         {value}
       </Text>
       {note ? <Text variant="muted">{note}</Text> : null}

@@ -10,7 +10,7 @@ import { t } from '../../ui/translate';
 import { headline } from '../maintenance/surface';
 import { joined } from './describe';
 
-export interface Match {
+interface Match {
   key: string;
   icon: LucideIcon;
   title: string;

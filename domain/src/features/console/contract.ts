@@ -48,7 +48,6 @@ export type RepairRecord = z.infer<typeof repairRecord>;
 
 const period = z.object({ from: calendarDate, until: calendarDate });
 const rentMonth = period.extend({ chargedCents: z.int(), collectedCents: z.int() });
-export type RentMonth = z.infer<typeof rentMonth>;
 
 const periods = z.object({
   count: z.coerce.number<number>().int().min(1).max(24).default(8),

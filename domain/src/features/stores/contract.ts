@@ -13,7 +13,6 @@ const phoneBuilds = z.object({
   /** Where each platform gets the app. */
   storeUrls: z.object({ ios: z.string().nullable(), android: z.string().nullable() }),
 });
-export type PhoneBuilds = z.output<typeof phoneBuilds>;
 
 export const storesApi = {
   phoneBuilds: endpoint({

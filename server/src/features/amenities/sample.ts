@@ -31,7 +31,12 @@ const samples: SampleAmenity[] = [
     rules: 'Seats 20, with a kitchen and a screen. Leave it as you found it.',
     openTime: '09:00',
     closeTime: '21:00',
-    weekdayHours: [5, 6].map((weekday) => ({ weekday, closed: false, openTime: '09:00', closeTime: '00:00' })),
+    weekdayHours: [5, 6].map((weekday) => ({
+      weekday,
+      closed: false,
+      openTime: '09:00',
+      closeTime: '00:00',
+    })),
     slotMinutes: 180,
     capacity: 1,
     maxActivePerUnit: 2,
