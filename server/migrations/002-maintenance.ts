@@ -37,6 +37,8 @@ create table requests (
 create index requests_household on requests ("tenancyId", position);
 create index requests_queue on requests ("buildingId", position);
 create index requests_cancelled on requests ("buildingId", position) where status = 'cancelled';
+create index requests_resolved on requests ("buildingId", "updatedAt") include (id, "createdAt", rating, position)
+  where status = 'resolved';
 create unique index requests_follow_up on requests ("followsId")
   where "followsId" is not null and status <> 'cancelled';
 
@@ -54,4 +56,5 @@ create table request_events (
   at timestamptz not null
 );
 create index request_events_timeline on request_events ("requestId", sequence);
+create index request_events_resolved on request_events ("requestId", at) where "toStatus" = 'resolved';
 `;

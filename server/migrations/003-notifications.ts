@@ -45,7 +45,7 @@ create table inbox_entries (
   "membershipId" uuid references memberships,
   "notificationId" bigint references notifications on delete cascade,
   read boolean not null default false,
-  primary key ("membershipId", "notificationId")
+  primary key ("membershipId", "notificationId") include (read)
 );
 create index inbox_entries_unread on inbox_entries ("membershipId", "notificationId") where not read;
 create index inbox_entries_notification on inbox_entries ("notificationId");
