@@ -35,7 +35,7 @@ export function InboxRow({ item }: { item: InboxItem }): ReactNode {
       <Column gap={2}>
         <Text variant={read ? 'body' : 'strong'}>{title}</Text>
         {body ? (
-          <Text variant="muted" numberOfLines={2}>
+          <Text variant="muted" numberOfLines={3}>
             {body}
           </Text>
         ) : null}

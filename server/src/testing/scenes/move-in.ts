@@ -33,9 +33,10 @@ async function freshStep(stage: Stage, type: StepType): Promise<{ stepId: string
   return params;
 }
 
+/** Late enough for the next tenant too. */
 async function freshSlot(stage: Stage): Promise<{ stepId: string; slotId: string }> {
   const step = await freshStep(stage, 'slot');
-  return { ...step, ...(await addSlot(stage.building, stage.cast.manager, step)) };
+  return { ...step, ...(await addSlot(stage.building, stage.cast.manager, step, { inDays: 31 })) };
 }
 
 async function submitted(stage: Stage): Promise<{ submissionId: string }> {
