@@ -74,11 +74,17 @@ export async function demoOutbox(url: string): Promise<Outbox> {
   return (await (await fetch(`${url}/local/outbox`)).json()) as Outbox;
 }
 
+/** The demo's workers send other mail meanwhile. */
+async function demoCodeMail(url: string, email: string): Promise<string | undefined> {
+  const { mail } = await demoOutbox(url);
+  return mail.findLast(({ to, subject }) => to === email && subject.includes('sign-in code'))?.text;
+}
+
 /** Signs in with the code in the last mail, and acts through the person's first membership. */
 export async function signInAt(
   url: string,
   email: string,
-  lastMail = async (): Promise<string | undefined> => (await demoOutbox(url)).mail.at(-1)?.text,
+  lastMail = (): Promise<string | undefined> => demoCodeMail(url, email),
 ): Promise<Client> {
   const client = new Client(url);
   await client.call(accountsApi.requestCode, { body: { email } });

@@ -31,7 +31,7 @@ export const operationsSpanish: typeof operationsMessages = {
   retrying_other: '{{count}} se están reintentando',
   givenUp_one: '1 agotó sus intentos',
   givenUp_other: '{{count}} agotaron sus intentos',
-  since: 'Lo más antiguo es de {{ago}}',
+  since: 'Empezó {{ago}}',
   reason: 'Último motivo: {{reason}}',
   retry: 'Reintentar ahora',
   retried_one: '1 se está intentando de nuevo',

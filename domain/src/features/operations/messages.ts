@@ -28,7 +28,7 @@ export const operationsMessages = {
   retrying_other: '{{count}} are being retried',
   givenUp_one: '1 has given up',
   givenUp_other: '{{count}} have given up',
-  since: 'Oldest from {{ago}}',
+  since: 'Began {{ago}}',
   reason: 'Latest reason: {{reason}}',
   retry: 'Retry now',
   retried_one: '1 is being tried again',
