@@ -1,7 +1,7 @@
 import { expect } from '@playwright/test';
 import { portfolioApi } from '@resident/domain/features/portfolio/contract';
 import { test } from './support/fixtures';
-import { button, field, goTo, signIn, text } from './support/steps';
+import { button, field, goTo, openProfile, signIn, text } from './support/steps';
 
 test('a link survives a sign-in that has lapsed', async ({ world, building, openAs }) => {
   const resident = await building.resident('4B');
@@ -32,4 +32,41 @@ test('moving out shows at once, and leaves a way to other residences', async ({ 
   await expect(text(page, /You have moved out/)).toBeVisible();
   await button(page, 'Switch residence or role').click();
   await expect(text(page, 'Choose where to go')).toBeVisible();
+});
+
+test('unsaved changes are not lost to Back or Escape without a question @phone', async ({
+  building,
+  openAs,
+}) => {
+  const page = await openAs(await building.resident('4B', { name: 'Maya Chen' }));
+  const question = page.getByRole('dialog', { name: 'Discard your changes?' });
+  await openProfile(page);
+  await field(page, 'Phone (optional)').fill('212 555 0142');
+  await page.goBack();
+  await question.getByRole('button', { name: 'Keep editing' }).click();
+  await expect(field(page, 'Phone (optional)')).toHaveValue('212 555 0142');
+  await expect(page).toHaveURL(/profile$/);
+  await button(page, 'Back').click();
+  await question.getByRole('button', { name: 'Discard' }).click();
+
+  await openProfile(page);
+  await expect(field(page, 'Phone (optional)')).toHaveValue('');
+  await field(page, 'Phone (optional)').fill('212 555 0142');
+  await button(page, 'Save').click();
+  await expect(text(page, 'Saved')).toBeVisible();
+  await button(page, 'Back').click();
+  await expect(page).toHaveURL(/more$/);
+
+  const office = await openAs(await building.staff('manager'));
+  await goTo(office, 'Residents');
+  await button(office, /^Unit 4B/).click();
+  await button(office, 'Edit unit').click();
+  const label = office.getByRole('dialog').getByRole('textbox').first();
+  await label.fill('4B East');
+  await office.keyboard.press('Escape');
+  await button(office, 'Keep editing').click();
+  await expect(label).toHaveValue('4B East');
+  await button(office, 'Close').click();
+  await button(office, 'Discard').click();
+  await expect(office.getByRole('dialog')).toBeHidden();
 });

@@ -41,7 +41,7 @@ export function PagedList<Item extends { id: string }>({
   return (
     <QueryView query={query}>
       {(items) =>
-        items.length === 0 ? (
+        scrollsWhole && items.length === 0 ? (
           <Notice {...empty} />
         ) : scrollsWhole ? (
           <View style={card}>
@@ -61,8 +61,9 @@ export function PagedList<Item extends { id: string }>({
             data={items}
             keyExtractor={({ id }) => id}
             renderItem={({ item, index }) => row(item, index)}
-            contentContainerStyle={card}
-            ListHeaderComponent={header}
+            contentContainerStyle={items.length > 0 ? card : styles.empty}
+            ListHeaderComponent={items.length > 0 ? header : undefined}
+            ListEmptyComponent={<Notice {...empty} />}
             ListFooterComponent={
               query.isFetchingNextPage ? (
                 <ActivityIndicator aria-label={t('common.loading')} style={styles.more} />
@@ -89,6 +90,7 @@ export function PagedList<Item extends { id: string }>({
 
 const styles = StyleSheet.create({
   card: { borderWidth: 1, borderRadius: radius.card, overflow: 'hidden' },
+  empty: { flexGrow: 1 },
   divided: { borderTopWidth: 1 },
   more: { padding: space.lg },
 });

@@ -31,7 +31,11 @@ export async function catchUp(filters: QueryFilters): Promise<void> {
     await queryClient.invalidateQueries({ predicate: (query) => loading.includes(query) });
 }
 
-function catchUpOnAll(): void {
+/** When the session's reads began. Once a socket is lost, no quiet is long enough: reads may have failed too. */
+let readingSince = -Infinity;
+
+function catchUpOnAll(quietMs: number): void {
+  if (quietMs > Date.now() - readingSince) return;
   void catchUp({ predicate: ({ meta }) => meta?.topics !== undefined });
 }
 
@@ -56,6 +60,7 @@ function takeHintWithin(topic: Topic, withinMs: number | undefined): void {
 
 /** Keeps the socket open, reconnecting as needed, until the returned function is called. */
 export function connectLive(): () => void {
+  readingSince = Date.now();
   let failures = 0;
   let refusedToken: string | undefined;
   let hangUp = (): void => undefined;
@@ -80,6 +85,7 @@ export function connectLive(): () => void {
 
   // Spread out, so that a restarted server is not met by every phone at once.
   function backOff(): void {
+    readingSince = -Infinity;
     useLive.setState({ reconnecting: true });
     reopen(Math.min(longestWaitMs, 500 * 2 ** failures++) * (0.5 + Math.random() / 2));
   }
@@ -112,7 +118,7 @@ export function connectLive(): () => void {
         failures = 0;
         useLive.setState({ reconnecting: false });
         joinThrough(send);
-        if (!isFollowing()) catchUpOnAll();
+        if (!isFollowing()) catchUpOnAll(frame.quietMs);
       }
       if (frame.type === 'hint') takeHintWithin(frame.topic, frame.withinMs);
       else tellFollowers(frame);
@@ -123,6 +129,7 @@ export function connectLive(): () => void {
       backOff();
     };
     hangUp = () => {
+      readingSince = -Infinity;
       clearInterval(heartbeat);
       clearTimeout(deadline);
       joinThrough(undefined);

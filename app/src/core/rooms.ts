@@ -4,8 +4,8 @@ import type { ClientFrame, ServerFrame } from '@resident/domain/core/live';
 export interface Follower {
   membershipId: string;
   room?: string;
-  /** Whatever happened before this was not heard, and has to be fetched. */
-  onJoined: () => void;
+  /** Whatever happened before this was not heard, and has to be fetched. Nothing happened in the last `quietMs`. */
+  onJoined: (quietMs: number) => void;
   onRefused: () => void;
   onMessage?: (message: object) => void;
 }
@@ -44,7 +44,9 @@ export function joinThrough(sender: typeof send): void {
 export function tellFollowers(frame: ServerFrame): void {
   if (frame.type === 'message') {
     for (const { room, onMessage } of followers) if (room === frame.room) onMessage?.(frame.message);
-  } else if (frame.type === 'joined' || frame.type === 'refused') {
-    for (const follower of followersOf(frame)) follower[frame.type === 'joined' ? 'onJoined' : 'onRefused']();
+  } else if (frame.type === 'joined') {
+    for (const { onJoined } of followersOf(frame)) onJoined(frame.quietMs);
+  } else if (frame.type === 'refused') {
+    for (const { onRefused } of followersOf(frame)) onRefused();
   }
 }

@@ -1,6 +1,7 @@
 import { validate } from '@resident/domain/core/validation';
 import { use, useRef, useState } from 'react';
 import type * as z from 'zod';
+import { useReportUnsaved } from '../ui/unsaved';
 import { queryClient } from './cache';
 import { type ApiError, asApiError } from './http';
 import { MembershipContext } from './membership';
@@ -27,7 +28,7 @@ interface Options<Schema extends z.ZodType, Values> {
   schema: Schema;
   initial: Values;
   submit: (valid: z.output<Schema>) => Promise<unknown>;
-  /** Keeps what was typed under this name while the app runs, if the form is left unsent. */
+  /** Keeps what was typed under this name while the app runs, if the form is left unsent. Without one, leaving asks first. */
   draft?: string;
 }
 
@@ -43,6 +44,9 @@ export function useForm<Schema extends z.ZodType, Values extends object>(
   const [failure, setFailure] = useState<{ error: ApiError; values: Values }>();
   const [busy, setBusy] = useState(false);
   const sending = useRef(false);
+  const [edited, setEdited] = useState(false);
+  // Not while it is being sent, since most forms leave as soon as that succeeds.
+  useReportUnsaved(!draft && edited && !busy && JSON.stringify(values) !== JSON.stringify(initial));
 
   const dropDraft = (): void => queryClient.removeQueries({ queryKey: draftKey, exact: true });
 
@@ -54,6 +58,7 @@ export function useForm<Schema extends z.ZodType, Values extends object>(
     try {
       await options.submit(validate(schema, values));
       dropDraft();
+      setEdited(false);
     } catch (error) {
       setFailure({ error: asApiError(error), values });
     }
@@ -87,6 +92,7 @@ export function useForm<Schema extends z.ZodType, Values extends object>(
       value: values[name],
       error: errorOf(name),
       onChange(value) {
+        setEdited(true);
         setValues((before) => ({ ...before, [name]: value }));
         if (draft)
           queryClient.setQueryData<Values>(draftKey, (kept = values) => ({ ...kept, [name]: value }));

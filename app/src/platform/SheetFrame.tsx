@@ -7,7 +7,15 @@ import { KeyboardAvoiding } from './KeyboardAvoiding';
 import type { SheetFrameProps } from './props';
 
 /** Sits in a native modal, because the library's own portal would cut the content off from the screen's contexts. */
-export function SheetFrame({ open, title, onClose, colors, children }: SheetFrameProps): ReactElement | null {
+export function SheetFrame({
+  open,
+  title,
+  onClose,
+  swipesAway,
+  colors,
+  above,
+  children,
+}: SheetFrameProps): ReactElement | null {
   const insets = useSafeAreaInsets();
   if (!open) return null;
   return (
@@ -26,7 +34,7 @@ export function SheetFrame({ open, title, onClose, colors, children }: SheetFram
             <BottomSheet
               // Otherwise a screen reader takes the whole sheet for one control.
               accessible={false}
-              enablePanDownToClose
+              enablePanDownToClose={swipesAway}
               onClose={onClose}
               topInset={insets.top}
               backgroundStyle={{ backgroundColor: colors.surface }}
@@ -39,6 +47,7 @@ export function SheetFrame({ open, title, onClose, colors, children }: SheetFram
                 {children}
               </BottomSheetScrollView>
             </BottomSheet>
+            {above}
           </View>
         </KeyboardAvoiding>
       </GestureHandlerRootView>

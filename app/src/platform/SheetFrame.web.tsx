@@ -9,6 +9,7 @@ export function SheetFrame({
   onClose,
   colors,
   centred,
+  above,
   children,
 }: SheetFrameProps): ReactElement | null {
   if (!open) return null;
@@ -19,6 +20,7 @@ export function SheetFrame({
         <View style={[styles.panel, centred && styles.centredPanel, { backgroundColor: colors.surface }]}>
           <ScrollView keyboardShouldPersistTaps="handled">{children}</ScrollView>
         </View>
+        {above}
       </View>
     </Modal>
   );

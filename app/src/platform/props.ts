@@ -20,9 +20,13 @@ export interface SheetFrameProps {
   open: boolean;
   title: string;
   onClose: () => void;
+  /** Off while closing has to ask first, because a swipe cannot be taken back. */
+  swipesAway: boolean;
   colors: { surface: string; line: string; scrim: string };
   /** In a browser, a dialog in the middle of the window instead of a sheet at its foot. */
   centred: boolean;
+  /** Drawn over the sheet. */
+  above: ReactNode;
   children: ReactNode;
 }
 

@@ -3,6 +3,7 @@ import type { ComponentType, ReactElement, ReactNode } from 'react';
 import type { Routes } from '../core/navigation';
 import type { ScreenEntry } from '../core/sections';
 import { useLanguage } from '../ui/translate';
+import { LeaveGuard } from './LeaveGuard';
 
 export const Stack = createNativeStackNavigator<Routes>();
 
@@ -16,7 +17,11 @@ function followingLanguage(Screen: ComponentType<object>): ComponentType<object>
     followers.get(Screen) ??
     function Follower(props: object): ReactNode {
       useLanguage();
-      return <Screen {...props} />;
+      return (
+        <LeaveGuard>
+          <Screen {...props} />
+        </LeaveGuard>
+      );
     };
   followers.set(Screen, follower);
   return follower;

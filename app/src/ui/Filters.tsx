@@ -60,7 +60,6 @@ export function Filters<Value extends string>({
 }
 
 const styles = StyleSheet.create({
-  wrapped: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.sm },
   filters: { gap: space.sm },
   wrapped: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.sm },
   target: { justifyContent: 'center', borderRadius: radius.pill, outlineOffset: -2 },

@@ -1,5 +1,5 @@
 import X from 'lucide-react-native/icons/x';
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SheetFrame } from '../platform/SheetFrame';
 import { IconButton } from './IconButton';
@@ -7,6 +7,8 @@ import { Stack } from './Stack';
 import { Text } from './Text';
 import { t } from './translate';
 import { space, useColors } from './theme';
+import { ToastLayer } from './ToastHost';
+import { DiscardChoice, UnsavedContext, useReportUnsaved, useUnsavedInside } from './unsaved';
 import { useLayout } from './useLayout';
 
 interface Props {
@@ -20,16 +22,34 @@ interface Props {
 export function Sheet({ open, title, onClose, children }: Props): ReactElement {
   const colors = useColors();
   const { wide } = useLayout();
+  const { unsaved, count } = useUnsavedInside();
+  // A browser's Back leaves the screen under the sheet.
+  useReportUnsaved(unsaved);
+  const [asking, setAsking] = useState(false);
+  if (asking && !unsaved) setAsking(false);
+  const close = unsaved ? () => setAsking(!asking) : onClose;
+  const heading = asking ? t('unsaved.title') : title;
   return (
-    <SheetFrame open={open} title={title} onClose={onClose} colors={colors} centred={wide}>
+    <SheetFrame
+      open={open}
+      title={heading}
+      onClose={close}
+      swipesAway={!unsaved}
+      colors={colors}
+      centred={wide}
+      above={<ToastLayer />}
+    >
       <Stack style={styles.content}>
         <Stack row justify="space-between">
-          <Text variant="heading">{title}</Text>
+          <Text variant="heading">{heading}</Text>
           <View style={styles.close}>
-            <IconButton icon={X} label={t('common.close')} onPress={onClose} />
+            <IconButton icon={X} label={t('common.close')} onPress={close} />
           </View>
         </Stack>
-        {children}
+        {asking && <DiscardChoice onDiscard={onClose} onKeep={close} />}
+        <Stack style={asking && styles.hidden}>
+          <UnsavedContext value={count}>{children}</UnsavedContext>
+        </Stack>
       </Stack>
     </SheetFrame>
   );
@@ -37,5 +57,6 @@ export function Sheet({ open, title, onClose, children }: Props): ReactElement {
 
 const styles = StyleSheet.create({
   content: { paddingHorizontal: 20, paddingTop: space.sm, paddingBottom: space.xl },
+  hidden: { display: 'none' },
   close: { marginEnd: -space.md },
 });

@@ -1,4 +1,4 @@
-import { type ReactElement, useEffect } from 'react';
+import { type ReactElement, useEffect, useId } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Text } from './Text';
@@ -9,17 +9,17 @@ import { useAnnouncement } from './useAnnouncement';
 const shownForMs = 5000;
 const clearOfTabBar = 76;
 
-export function ToastHost(): ReactElement {
+/** A modal covers the whole app, so each has one of these. */
+export function ToastLayer(): ReactElement {
   const colors = useColors();
   const insets = useSafeAreaInsets();
-  const shown = useToast((state) => state.shown);
-  useAnnouncement(shown?.message);
+  const id = useId();
+  const shown = useToast((state) => (state.layers.at(-1) === id ? state.shown : null));
 
   useEffect(() => {
-    if (!shown) return;
-    const timer = setTimeout(() => useToast.setState({ shown: null }), shownForMs);
-    return () => clearTimeout(timer);
-  }, [shown]);
+    useToast.setState(({ layers }) => ({ layers: [...layers, id] }));
+    return () => useToast.setState(({ layers }) => ({ layers: layers.filter((each) => each !== id) }));
+  }, [id]);
 
   return (
     <View role="status" style={[styles.host, { bottom: insets.bottom + clearOfTabBar }]}>
@@ -32,6 +32,19 @@ export function ToastHost(): ReactElement {
       )}
     </View>
   );
+}
+
+export function ToastHost(): ReactElement {
+  const shown = useToast((state) => state.shown);
+  useAnnouncement(shown?.message);
+
+  useEffect(() => {
+    if (!shown) return;
+    const timer = setTimeout(() => useToast.setState({ shown: null }), shownForMs);
+    return () => clearTimeout(timer);
+  }, [shown]);
+
+  return <ToastLayer />;
 }
 
 const styles = StyleSheet.create({

@@ -1,7 +1,13 @@
 import { create } from 'zustand';
 
-/** A new object for every toast, so that the same words twice restart the timer. */
-export const useToast = create<{ shown: { message: string } | null }>(() => ({ shown: null }));
+interface Toasts {
+  /** A new object for every toast, so that the same words twice restart the timer. */
+  shown: { message: string } | null;
+  /** The places that can show it. The last is in front. */
+  layers: string[];
+}
+
+export const useToast = create<Toasts>(() => ({ shown: null, layers: [] }));
 
 export function toast(message: string): void {
   useToast.setState({ shown: { message } });

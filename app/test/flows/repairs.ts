@@ -6,6 +6,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import ImagePicker from 'react-native-image-crop-picker';
 import Share from 'react-native-share';
+import { t } from '../../src/ui/translate';
 import { addBuilding } from '../support/backstage';
 import { press, signIn } from '../support/phone';
 import { temporaryPhoto } from '../support/photos';
@@ -35,6 +36,12 @@ test('a denied camera offers the settings and a file instead, and the photo can 
   await waitFor(() => expect(Share.open).toHaveBeenCalled());
   const { url, type } = jest.mocked(Share.open).mock.lastCall[0];
   expect([type, readFileSync(fileURLToPath(url)).toString('hex', 0, 2)]).toEqual(['image/jpeg', 'ffd8']);
+
+  jest.mocked(Share.open).mockRejectedValueOnce(new Error('No app can take it'));
+  await press('Share Photo 1.jpg');
+  let around = await screen.findByText(t('files.shareFailed'));
+  while (around && around.type !== 'Modal') around = around.parent;
+  expect(around?.props['aria-label']).toBe('Photo 1 of 1');
 });
 
 test('a photo that fails holds the request back until it is retried or removed', async () => {

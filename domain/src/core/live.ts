@@ -37,8 +37,11 @@ export const clientFrame = z.discriminatedUnion('type', [
 export type ClientFrame = z.infer<typeof clientFrame>;
 
 export type ServerFrame =
-  | { type: 'ready' | 'pong' }
-  | { type: 'joined' | 'refused'; membershipId: string; room?: string }
+  | { type: 'pong' }
+  /** Listening any time in the last `quietMs`, this socket would have heard nothing. */
+  | { type: 'ready'; quietMs: number }
+  | { type: 'joined'; membershipId: string; room?: string; quietMs: number }
+  | { type: 'refused'; membershipId: string; room?: string }
   /** With `withinMs`, many got this hint: refetch at a random moment in that time. */
   | { type: 'hint'; topic: Topic; id?: string; withinMs?: number }
   /** A room's message, new or changed. */

@@ -24,6 +24,12 @@ export const coreSpanish: typeof coreMessages = {
     stars_other: '{{count}} estrellas',
     showMore: 'Mostrar más',
   },
+  unsaved: {
+    title: '¿Descartar los cambios?',
+    hint: 'No se han guardado.',
+    discard: 'Descartar',
+    keep: 'Seguir editando',
+  },
   navigation: {
     label: 'Principal',
     more: 'Más',

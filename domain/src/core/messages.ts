@@ -22,6 +22,12 @@ export const coreMessages = {
     stars_other: '{{count}} stars',
     showMore: 'Show more',
   },
+  unsaved: {
+    title: 'Discard your changes?',
+    hint: 'They have not been saved.',
+    discard: 'Discard',
+    keep: 'Keep editing',
+  },
   navigation: {
     label: 'Main',
     more: 'More',

@@ -11,6 +11,7 @@ import { canShareFiles } from '../../platform/documents';
 import { IconButton } from '../../ui/IconButton';
 import { Stack } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
+import { ToastLayer } from '../../ui/ToastHost';
 import { t } from '../../ui/translate';
 import { space, useColors } from '../../ui/theme';
 import { QueryView } from '../QueryView';
@@ -80,6 +81,7 @@ export function PhotoViewer({ keys, index, onShow }: Props): ReactNode {
           </Stack>
         )}
       </Stack>
+      <ToastLayer />
     </Modal>
   );
 }

@@ -19,3 +19,25 @@ test('a crowd gets every message, but a repeated hint once now and once after th
   vi.runAllTimers();
   expect(heard[20].slice(4)).toEqual(['hint']);
 });
+
+test('a client is told how long its own rooms have been quiet, and never for longer than the hub has listened', async () => {
+  vi.useFakeTimers();
+  onTestFinished(() => void vi.useRealTimers());
+  const hub = new Hub();
+  async function quietOnJoining() {
+    const client = hub.add({ send() {}, close() {} }, { userId: 'u', sessionId: 's' });
+    for (const room of ['own', 'home']) await hub.join({ client }, () => Promise.resolve([room]));
+    return hub.quietFor(client);
+  }
+  const hintThenWait = (room, ms) => {
+    hub.deliver({ rooms: [room], frame: { type: 'hint', topic: 'posts' } });
+    vi.advanceTimersByTime(ms);
+  };
+  hintThenWait('next door', 500);
+  expect(await quietOnJoining()).toBe(500);
+  hintThenWait('own', 30);
+  hintThenWait('next door', 10);
+  expect(await quietOnJoining()).toBe(40);
+  hub.resync();
+  expect(await quietOnJoining()).toBe(0);
+});

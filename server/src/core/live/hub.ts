@@ -17,6 +17,7 @@ export interface Client extends Caller {
 }
 
 const mostUnreadBytes = 256 * 1024;
+const mostRoomsRemembered = 20_000;
 
 /** A client that stops reading must not grow our memory. It will reconnect and refetch. */
 export function dropIfStalled(socket: WebSocket): boolean {
@@ -44,6 +45,9 @@ export class Hub {
   readonly #rooms = new Map<string, Set<Subscription>>();
   /** Hints that a crowd has just had, and whether each has come again since. */
   readonly #resting = new Map<string, boolean>();
+  /** When each room last had an event, for those that had one since `#rememberedSince`. */
+  readonly #lastEvents = new Map<string, number>();
+  #rememberedSince = performance.now();
 
   add(socket: WebSocket, caller: Caller): Client {
     const client = { ...caller, socket, subscriptions: new Set<Subscription>() };
@@ -82,11 +86,26 @@ export class Hub {
     }
   }
 
+  /** For how many milliseconds there has been nothing for this client to hear. */
+  quietFor({ subscriptions }: Client): number {
+    const times = [...subscriptions].flatMap(({ rooms }) =>
+      rooms.map((room) => this.#lastEvents.get(room) ?? 0),
+    );
+    return Math.floor(performance.now() - Math.max(this.#rememberedSince, ...times));
+  }
+
+  #forgetEvents(): void {
+    this.#lastEvents.clear();
+    this.#rememberedSince = performance.now();
+  }
+
   deliver(event: LiveEvent): void {
     if ('revoke' in event) {
       this.#revoke(event.revoke);
       return;
     }
+    if (this.#lastEvents.size > mostRoomsRemembered) this.#forgetEvents();
+    for (const room of event.rooms) this.#lastEvents.set(room, performance.now());
     const key = event.frame.type === 'hint' ? JSON.stringify(event) : undefined;
     if (key !== undefined && this.#resting.has(key)) {
       this.#resting.set(key, true);
@@ -111,6 +130,7 @@ export class Hub {
 
   /** Revocations may have been missed too, so every client must be admitted afresh. */
   resync(): void {
+    this.#forgetEvents();
     for (const client of this.#clients) this.#close(client, closeCodes.resync);
   }
 

@@ -44,7 +44,7 @@ function serve(socket: WebSocket, hub: Hub, services: Services, guards: Map<stri
       return roomsOf({ userId });
     });
     clearTimeout(authTimer);
-    send(socket, { type: 'ready' });
+    send(socket, { type: 'ready', quietMs: hub.quietFor(client) });
   }
 
   async function admit(caller: Client, membershipId: string, room: string | undefined): Promise<string[]> {
@@ -82,7 +82,8 @@ function serve(socket: WebSocket, hub: Hub, services: Services, guards: Map<stri
       const joined =
         member.subscriptions.size < mostSubscriptions &&
         (await hub.join({ client: member, membershipId, room }, () => admit(member, membershipId, room)));
-      send(socket, { type: joined ? 'joined' : 'refused', membershipId, room });
+      if (joined) send(socket, { type: 'joined', membershipId, room, quietMs: hub.quietFor(member) });
+      else send(socket, { type: 'refused', membershipId, room });
     }
   }
 
