@@ -1,4 +1,4 @@
-export const foundation = `
+export const foundation = String.raw`
 create table installation (
   "only" boolean primary key default true check ("only"),
   mode text not null check (mode in ('demo', 'serve')),
@@ -21,7 +21,8 @@ create index users_names on users (id) include (name);
 create index users_admins on users (id) where "isAdmin";
 
 create table sign_in_codes (
-  email text primary key,
+  -- An email address, with what the code is for unless that is signing in.
+  subject text primary key,
   hash text not null,
   guesses int not null,
   "expiresAt" timestamptz not null
@@ -143,7 +144,7 @@ create table files (
   check (("ownerKind" is null) = ("ownerId" is null))
 );
 create index files_uploader on files ("uploaderId");
-create index files_owner on files ("ownerId");
+create index files_unattached on files ("createdAt") where "ownerId" is null;
 
 create table audit_entries (
   id bigint primary key generated always as identity,
@@ -155,4 +156,15 @@ create table audit_entries (
   at timestamptz not null
 );
 create index audit_entries_building on audit_entries ("buildingId", at, id);
+
+-- Text as a search compares it: without case, accents or apostrophes. Plain ASCII takes the short way.
+-- PL/pgSQL keeps its plan, where an SQL function would be planned anew in every query.
+create function folded(text) returns text language plpgsql immutable strict parallel safe as $$ begin return
+  replace(case when octet_length($1) = length($1) then lower($1 collate "C") collate "default" else
+    replace(replace(replace(
+      translate(lower(regexp_replace(normalize($1, nfkd), '[\u0300-\u036f\u200b-\u200f\u202a-\u202e]', '', 'g')),
+        'øØłŁđĐðÐıÆŒ’ʼ', 'oollddddiæœ'),
+      'ß', 'ss'), 'æ', 'ae'), 'œ', 'oe')
+  end, '''', '');
+end $$;
 `;

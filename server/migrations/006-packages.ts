@@ -15,7 +15,6 @@ create table packages (
   "remindAt" timestamptz check ("remindAt" is null or status = 'waiting'),
   "collectedAt" timestamptz check (("collectedAt" is not null) = (status = 'collected')),
   "returnedAt" timestamptz check (("returnedAt" is not null) = (status = 'returned')),
-  "closedBy" uuid references memberships check (("closedBy" is null) = (status = 'waiting')),
   "releasedTo" text check ("releasedTo" is null or (status = 'collected' and reason is not null)),
   reason text,
   -- Drawn again when the package leaves the desk.

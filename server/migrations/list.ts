@@ -5,12 +5,11 @@ import { updates } from './004-updates';
 import { moveIn } from './005-move-in';
 import { packages } from './006-packages';
 import { amenities } from './007-amenities';
-import { rent } from './008-rent';
-import { imports } from './009-imports';
+import { imports } from './008-imports';
+import { rent } from './009-rent';
 import { community } from './010-community';
 import { stores } from './011-stores';
 import { documents } from './012-documents';
-import { staffConsole } from './013-console';
 
 /** Applied in the order of their names. A released migration never changes. */
 export const migrations: Record<string, string> = {
@@ -21,10 +20,9 @@ export const migrations: Record<string, string> = {
   '005-move-in': moveIn,
   '006-packages': packages,
   '007-amenities': amenities,
-  '008-rent': rent,
-  '009-imports': imports,
+  '008-imports': imports,
+  '009-rent': rent,
   '010-community': community,
   '011-stores': stores,
   '012-documents': documents,
-  '013-console': staffConsole,
 };

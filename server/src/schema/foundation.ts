@@ -20,7 +20,7 @@ export interface FoundationTables {
     isAdmin: Generated<boolean>;
     createdAt: Date;
   };
-  sign_in_codes: { email: string; hash: string; guesses: number; expiresAt: Date };
+  sign_in_codes: { subject: string; hash: string; guesses: number; expiresAt: Date };
   sessions: {
     id: Generated<string>;
     userId: string;

@@ -18,7 +18,6 @@ export interface PackagesTables {
     remindAt: Date | null;
     collectedAt: Date | null;
     returnedAt: Date | null;
-    closedBy: string | null;
     releasedTo: string | null;
     reason: string | null;
     sequence: Generated<number>;

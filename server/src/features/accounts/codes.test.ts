@@ -36,7 +36,7 @@ test('addresses ignore case and stray spaces, and codes the spaces of a paste', 
 test('only a keyed hash of the code is stored', async () => {
   const email = newEmail();
   const code = await mailedCode(world, email);
-  const row = await world.db.selectFrom('sign_in_codes').selectAll().where('email', '=', email).execute();
+  const row = await world.db.selectFrom('sign_in_codes').selectAll().where('subject', '=', email).execute();
   const hash = keyedHash(world.services.secret, 'sign-in-code', `${email} ${code}`);
   expect(row).toEqual([{ email, hash, guesses: 0, expiresAt: expect.any(Date) }]);
 });

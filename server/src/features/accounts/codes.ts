@@ -47,8 +47,8 @@ export async function issueCode(services: Services, errand: Errand, now: Date, c
   };
   await services.db
     .insertInto('sign_in_codes')
-    .values({ email: subjectOf(errand), ...fresh })
-    .onConflict((conflict) => conflict.column('email').doUpdateSet(fresh))
+    .values({ subject: subjectOf(errand), ...fresh })
+    .onConflict((conflict) => conflict.column('subject').doUpdateSet(fresh))
     .execute();
 }
 
@@ -96,7 +96,7 @@ export async function spendGuess({ db }: Services, errand: Errand, code: string,
   await db
     .updateTable('sign_in_codes')
     .set((eb) => ({ guesses: eb('guesses', '+', 1) }))
-    .where('email', '=', subject)
+    .where('subject', '=', subject)
     .execute();
 }
 
@@ -104,11 +104,11 @@ export async function consumeCode({ db, now, services }: Work, errand: Errand, c
   const subject = subjectOf(errand);
   const used = await db
     .deleteFrom('sign_in_codes')
-    .where('email', '=', subject)
+    .where('subject', '=', subject)
     .where('hash', '=', hashOf(services, errand, code))
     .$if(code.length !== codeDigits.long, (query) => query.where('guesses', '<=', guessesPerEmail.most))
     .where('expiresAt', '>', now)
-    .returning('email')
+    .returning('subject')
     .executeTakeFirst();
   // To someone who is signed in, a 401 would mean that their sign-in has ended.
   if (!used)

@@ -13,7 +13,7 @@ export async function sampleAudit({ db }: Work, cast: Cast): Promise<void> {
           jsonb_build_object('entryId', id, 'amountCents', "amountCents", 'method', method) as details
         from ledger_entries e where "buildingId" = ${buildingId} and method = 'cheque' and note is null
         union all
-        select "closedBy", 'package.released', id, "collectedAt", jsonb_build_object('releasedTo', "releasedTo", 'reason', reason)
+        select "loggedBy", 'package.released', id, "collectedAt", jsonb_build_object('releasedTo', "releasedTo", 'reason', reason)
         from packages where "buildingId" = ${buildingId} and "releasedTo" is not null
         union all
         select id, 'invite.redeemed', id, "createdAt", '{}' from memberships

@@ -44,13 +44,7 @@ async function close(work: ActorWork, parcels: Held[], outcome: Outcome, action:
   const { db, actor } = work;
   await db
     .updateTable('packages')
-    .set({
-      ...outcome,
-      pickupCode: null,
-      remindAt: null,
-      closedBy: actor.membershipId,
-      sequence: sql`default`,
-    })
+    .set({ ...outcome, pickupCode: null, remindAt: null, sequence: sql`default` })
     .where('id', '=', anyOf(parcels.map(({ id }) => id)))
     .execute();
   for (const parcel of parcels) {

@@ -51,7 +51,7 @@ export async function samplePackages({ db, now }: Work, cast: Cast): Promise<voi
     );
     const arrivedAt = round < now ? round : later(now, (index - deliveries.length) * MINUTE);
     const leftAt = later(arrivedAt, (360 + ((index * 37) % 120)) * MINUTE);
-    const collected = { status: 'collected', collectedAt: leftAt, closedBy: desk } as const;
+    const collected = { status: 'collected', collectedAt: leftAt } as const;
     const endings = {
       waiting: {
         status: 'waiting',
@@ -63,7 +63,6 @@ export async function samplePackages({ db, now }: Work, cast: Cast): Promise<voi
       returned: {
         status: 'returned',
         returnedAt: leftAt,
-        closedBy: desk,
         reason: 'Refused: box was crushed',
       },
     } as const;

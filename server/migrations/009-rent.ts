@@ -9,7 +9,7 @@ create table rent_schedules (
   "nextDueDate" date check ("nextDueDate" >= "firstDueDate"),
   -- Where it goes on if the move-out that stopped it is corrected.
   "resumesOn" date,
-  "importId" uuid,
+  "importId" uuid references imports,
   "createdAt" timestamptz not null,
   foreign key ("tenancyId", "buildingId") references tenancies (id, "buildingId")
 );
@@ -34,7 +34,7 @@ create table charges (
   "amountCents" bigint not null check ("amountCents" > 0),
   currency text not null,
   "scheduleId" uuid references rent_schedules,
-  "importId" uuid,
+  "importId" uuid references imports,
   "voidReason" text,
   "createdAt" timestamptz not null,
   -- The rest sums up the charge's entries and attempts, and is rewritten under the row's lock.

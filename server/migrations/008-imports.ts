@@ -22,7 +22,4 @@ create table imports (
   "undoneAt" timestamptz check ("undoneAt" is null or kind = 'charges')
 );
 create index imports_building on imports ("buildingId", number);
-
-alter table charges add foreign key ("importId") references imports;
-alter table rent_schedules add foreign key ("importId") references imports;
 `;
