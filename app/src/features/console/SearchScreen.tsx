@@ -3,7 +3,7 @@ import { consoleApi } from '@resident/domain/features/console/contract';
 import Search from 'lucide-react-native/icons/search';
 import { type ComponentRef, type ReactNode, useCallback, useRef, useState } from 'react';
 import type { TextInput } from 'react-native';
-import { useFormats, useMembership, useNow } from '../../core/membership';
+import { useCan, useFormats, useMembership, useNow } from '../../core/membership';
 import { type ScreenProps, useOpenPath } from '../../core/navigation';
 import { QueryView } from '../../core/QueryView';
 import { onSearchKeys, searchKeys } from '../../platform/shortcut';
@@ -23,6 +23,7 @@ export function SearchScreen({ route, navigation }: ScreenProps<'Search'>): Reac
   const open = useOpenPath();
   const [formats, now] = [useFormats(), useNow()];
   const { role } = useMembership();
+  const repairs = useCan('requests.work');
   const field = useRef<ComponentRef<typeof TextInput>>(null);
   const [place, setPlace] = useState(0);
   const typed = route.params?.search ?? '';
@@ -89,7 +90,19 @@ export function SearchScreen({ route, navigation }: ScreenProps<'Search'>): Reac
         <QueryView query={found}>
           {() =>
             groups.length === 0 ? (
-              <Notice icon={Search} title={t('console.search.nothing')} hint={hint} />
+              <Notice
+                icon={Search}
+                title={t('console.search.nothing')}
+                hint={hint}
+                action={
+                  repairs
+                    ? {
+                        label: t('console.search.older'),
+                        onPress: () => open(`maintenance?status=all&search=${encodeURIComponent(search)}`),
+                      }
+                    : undefined
+                }
+              />
             ) : (
               groups.map((group) => (
                 <Section

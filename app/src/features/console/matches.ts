@@ -21,7 +21,7 @@ interface Match {
 interface Group {
   name: keyof Matches;
   matches: Match[];
-  /** The list that holds the rest, when there may be more. */
+  /** The list that holds the rest, when there may be more: older requests are found only there. */
   rest: string | false;
 }
 
@@ -35,7 +35,7 @@ export function groupsOf(
   const group = (name: keyof Matches, list: string, matches: Match[]): Group => ({
     name,
     matches,
-    rest: matches.length === mostMatches && list + search,
+    rest: (matches.length === mostMatches || name === 'requests') && list + search,
   });
   return [
     group(

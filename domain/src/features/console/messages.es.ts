@@ -92,6 +92,7 @@ export const consoleSpanish: typeof consoleMessages = {
       maintenance: 'Una unidad, el número de una solicitud o palabras de ella.',
     },
     nothing: 'No hay coincidencias',
+    older: 'Buscar en solicitudes antiguas',
     units: 'Unidades',
     people: 'Personas',
     requests: 'Solicitudes',

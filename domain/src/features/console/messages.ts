@@ -90,6 +90,7 @@ export const consoleMessages = {
       maintenance: 'A unit, a request number or words from a request.',
     },
     nothing: 'Nothing matches that',
+    older: 'Search older requests',
     units: 'Units',
     people: 'People',
     requests: 'Requests',

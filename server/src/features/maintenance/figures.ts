@@ -32,13 +32,18 @@ export function visitsOn(eb: Scope, date: Expression<string>): RawBuilder<Reques
 
 /** The request with that number, then those of the unit with that label, then the rest in the queue's order. */
 export function findRequests(eb: Scope, typed: string, most: number): RawBuilder<RequestSummary[]> {
-  const first = (which: RawBuilder<SqlBool>): RawBuilder<string[]> =>
-    sql`array(select id from requests r where ${inBuilding} and ${which} order by position desc limit ${sql.lit(most)})`;
+  const first = (
+    which: RawBuilder<SqlBool>,
+    among: RawBuilder<unknown> = sql`requests`,
+  ): RawBuilder<string[]> =>
+    sql`array(select id from ${among} r where ${inBuilding} and ${which} order by position desc limit ${sql.lit(most)})`;
+  // Reading years of descriptions is too slow for each keystroke. The queue's own search reads them all.
+  const latest = sql`(select * from requests r where ${inBuilding} order by position desc limit 1000)`;
   const number = /^\d{1,9}$/.test(typed) ? Number(typed) : null;
   const best = sql<string[]>`${first(sql`r.number = ${number}`)}
     || coalesce((select ${first(sql`r."unitId" = named.id`)} from units named
       where named."buildingId" = actor."buildingId" and lower(named.label) = lower(${typed})), '{}')
-    || ${first(requestHasWords(typed))}`;
+    || ${first(requestHasWords(typed), latest)}`;
   const ranked = sql<{ id: string; rank: number }>`(
     select id, min(rank) as rank from unnest(${best}) with ordinality found (id, rank) group by id)`;
   return jsonArrayFrom(
