@@ -38,7 +38,7 @@ test('only a keyed hash of the code is stored', async () => {
   const code = await mailedCode(world, email);
   const row = await world.db.selectFrom('sign_in_codes').selectAll().where('subject', '=', email).execute();
   const hash = keyedHash(world.services.secret, 'sign-in-code', `${email} ${code}`);
-  expect(row).toEqual([{ email, hash, guesses: 0, expiresAt: expect.any(Date) }]);
+  expect(row).toEqual([{ subject: email, hash, guesses: 0, expiresAt: expect.any(Date) }]);
 });
 
 test('a code works once, and only for its address', async () => {
