@@ -86,7 +86,7 @@ export async function openQueue(database: Database, jobs: Job<never>[], log: Log
           perJobResults: true,
         } as const;
         workers.set(job.name, await boss.work(job.name, options, (batch) => runAll(services, job, batch)));
-        if (job.cron) await boss.schedule(job.name, job.cron);
+        if (job.cron) await boss.schedule(job.name, job.cron, null, { missed: 'once' });
       }
     },
     async drain(services) {

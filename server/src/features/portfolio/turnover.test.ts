@@ -8,6 +8,7 @@ import { packagesApi } from '@resident/domain/features/packages/contract';
 import { adminApi } from '@resident/domain/features/portfolio/admin-contract';
 import { portfolioApi as api } from '@resident/domain/features/portfolio/contract';
 import { rentApi } from '@resident/domain/features/rent/contract';
+import { updatesApi } from '@resident/domain/features/updates/contract';
 import { afterAll, beforeEach, describe, expect, test } from 'vitest';
 import { addAmenity, timeAhead } from '../../testing/amenities';
 import { pdf } from '../../testing/images';
@@ -137,6 +138,20 @@ describe('a move-out', () => {
     await atOnce(3, () => passTo('2027-08-15T20:00:00Z'));
     expect(await months()).toEqual(['03', '04', '05']);
     expect(await audited()).toEqual(['move_out.scheduled by manager', 'tenancy.ended by null']);
+  });
+
+  test('that has not run yet lets nothing meant for the next household reach the leaver', async () => {
+    const { building, manager, maya, leave } = await home();
+    const next = await building.resident('4B', { startsOn: '2027-03-23' });
+    await leave('2027-03-22');
+    world.travel('2027-03-23T18:00:00Z');
+
+    const notice = { category: 'notice', title: 'Your new door code', body: '4821' } as const;
+    await manager.call(updatesApi.create, { body: { ...notice, audience: 'units', unitIds: [maya.unitId] } });
+    expect((await maya.call(updatesApi.list)).items).toEqual([]);
+    expect((await next.call(updatesApi.list)).items).toMatchObject([{ title: notice.title }]);
+    const parcel = { unitId: maya.unitId, carrier: 'UPS', location: 'Shelf 1' };
+    expect((await manager.refused(packagesApi.log, { body: parcel })).code).toBe('household_unclear');
   });
 
   test('can be corrected either way or taken back, and each month is then charged once', async () => {

@@ -4,13 +4,17 @@ import { jsonArrayFrom, jsonBuildObject } from 'kysely/helpers/postgres';
 import { holdersOf } from '@resident/domain/core/roles';
 import { statement } from '../../core/access/statement';
 
-/** Whether the tenancy `t` is its unit's present one. It is `phaseOf`'s `current`, for a whole building at once. */
+/**
+ * Whether the tenancy `t` is its unit's present one. It is `phaseOf`'s `current`, for a whole building at once,
+ * except that a household is gone when its last day is over, even if the job that moves it out is late.
+ */
 export function livesThere(now: Expression<Date> | Date): RawBuilder<SqlBool> {
-  return sql`t."movedOutOn" is null
-    and t."startsOn" <= (${now}::timestamptz at time zone (select timezone from buildings where id = t."buildingId"))::date
+  const today = sql`(${now}::timestamptz at time zone (select timezone from buildings where id = t."buildingId"))::date`;
+  return sql`t."movedOutOn" is null and t."startsOn" <= ${today} and (t."lastDay" is null or t."lastDay" >= ${today})
     and not exists (
       select from tenancies earlier
-      where earlier."unitId" = t."unitId" and earlier."movedOutOn" is null and earlier."startsOn" < t."startsOn")`;
+      where earlier."unitId" = t."unitId" and earlier."movedOutOn" is null and earlier."startsOn" < t."startsOn"
+        and (earlier."lastDay" is null or earlier."lastDay" >= ${today}))`;
 }
 
 /** Whether the membership `m` may post in its building. */
