@@ -133,9 +133,12 @@ export async function startLoad(site, { building, manager, residents, amenity, t
   const lives = Promise.all(residents.map(live));
   // A failure is reported by `stop`.
   lives.catch(() => undefined);
-  return async function stop() {
-    stopping = true;
-    await lives;
-    return { acknowledged, trouble };
+  return {
+    refusals: () => trouble.busy,
+    async stop() {
+      stopping = true;
+      await lives;
+      return { acknowledged, trouble };
+    },
   };
 }

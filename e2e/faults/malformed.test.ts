@@ -1,5 +1,6 @@
 import { clientFrame, closeCodes } from '@resident/domain/core/live';
 import { endpoints } from '@resident/domain/endpoints';
+import { webhookPath } from '@resident/server/core/payments';
 import { scenesOf, setStage } from '@resident/server/testing/all-scenes';
 import { inputsOf, withValue } from '@resident/server/testing/samples';
 import { perform } from '@resident/server/testing/scene';
@@ -86,6 +87,25 @@ test.each([...endpoints])('%s never answers malformed input with a 500', async (
       // A call that succeeds may use up what it acted on.
       if (response.ok && endpoint.method !== 'GET') [client, sample] = await fresh();
     }
+  }
+});
+
+test('the routes outside the API never answer malformed input with a 500', async () => {
+  const segment = fc.oneof(fc.uuid(), fc.webSegment(), fc.constantFrom('rent', '%00', '%ED%A0%80', '..%2f'));
+  const call = fc.record({
+    path: fc.oneof(
+      fc.constantFrom(webhookPath, '/privacy', '/.well-known/assetlinks.json'),
+      fc.tuple(fc.constant('/unsubscribe'), segment, segment, segment).map((parts) => parts.join('/')),
+      fc.webPath(),
+    ),
+    body: fc.option(fc.oneof(fc.json(), fc.string({ unit: 'binary' })), { freq: 3 }),
+    type: fc.constantFrom('application/json', 'multipart/form-data', 'text/plain', 'x'),
+    signature: fc.string(),
+  });
+  for (const { path, body, type, signature } of fc.sample(call, { seed, numRuns: numRuns * 50 })) {
+    const headers = { 'content-type': type, 'stripe-signature': signature };
+    const response = await fetch(world.url + path, { method: body === null ? 'GET' : 'POST', body, headers });
+    expect.soft(response.status, `${path}: ${await response.text()}`).toBeLessThan(500);
   }
 });
 

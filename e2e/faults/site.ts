@@ -12,6 +12,7 @@ import { rowsOf, serveSettings } from '@resident/server/testing/serving';
 import { startStripe } from '@resident/server/testing/stripe-server';
 import { startWorld } from '@resident/server/testing/world';
 import { pino } from 'pino';
+import { expect, vi } from 'vitest';
 
 const outageMs = 3000;
 const beyondPatienceMs = 7000;
@@ -65,11 +66,28 @@ export async function startSite() {
   const backstage = await startWorld({ database, secret: required.SECRET, log: pino({ level: 'silent' }) });
   const rows = (text) => rowsOf(required, text);
 
+  /** An outage lasts until it has been felt. */
+  async function untilMore(count) {
+    const before = await count();
+    await sleep(outageMs);
+    await vi.waitFor(async () => expect(await count()).toBeGreaterThan(before), {
+      timeout: 120_000,
+      interval: 250,
+    });
+  }
+  const latestFailure = (channel) => async () =>
+    (
+      await rows(
+        `select coalesce(max(id), 0)::int as id from deliveries where channel = '${channel}' and "lastError" is not null`,
+      )
+    )[0].id;
+
+  /** Each is given the count of calls that have been answered with a 503. */
   const faults = {
     'the database crashes': () => cluster.crash(),
-    async 'the database stalls'() {
+    async 'the database stalls'(refusals) {
       proxy.freeze();
-      await sleep(beyondPatienceMs);
+      await Promise.all([sleep(beyondPatienceMs), untilMore(refusals)]);
       proxy.thaw();
     },
     async 'the listeners are cut'() {
@@ -77,27 +95,27 @@ export async function startSite() {
       while ((await rows(`select ${listeners}`)).length < servers.length + 1) await sleep(100);
       await rows(`select pg_terminate_backend(pid) ${listeners}`);
     },
-    async 'the file store refuses'() {
+    async 'the file store refuses'(refusals) {
       // Permissions would not stop a test that runs as root.
       renameSync(files, `${files}.aside`);
       writeFileSync(files, '');
-      await sleep(outageMs);
+      await untilMore(refusals);
       rmSync(files);
       renameSync(`${files}.aside`, files);
     },
     async 'mail is down'() {
       await mailServers.at(-1).close();
-      await sleep(outageMs);
+      await untilMore(latestFailure('email'));
       mailServers.push(await startMailServer(mailPort, { hideSTARTTLS: true }));
     },
     async 'push is down'() {
       await push.close();
-      await sleep(outageMs);
+      await untilMore(latestFailure('android'));
       await push.resume();
     },
-    async 'payments are down'() {
+    async 'payments are down'(refusals) {
       stripe.down = true;
-      await sleep(outageMs);
+      await untilMore(refusals);
       stripe.down = false;
     },
   };

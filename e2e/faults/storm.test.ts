@@ -1,10 +1,10 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { chromium } from '@playwright/test';
 import { filesApi } from '@resident/domain/core/files';
+import { findChromium } from '@resident/server/testing/chromium';
 import { Client } from '@resident/server/testing/client';
 import { report } from '@resident/server/testing/repairs';
 import { afterAll, beforeAll, expect, test, vi } from 'vitest';
-import { findChromium } from '@resident/server/testing/chromium';
 import { signIn, text } from '../support/steps';
 import { picker, seed, short } from './chance';
 import { capacity, gatherPeople, startLoad } from './load';
@@ -22,10 +22,10 @@ async function weatherStorm() {
   const pick = picker(0);
   const kills = Array.from({ length: short ? 4 : 20 }, () => () => pick(site.servers).crash());
   const left = [...kills, ...Object.values(site.faults)];
-  const stop = await startLoad(site, people);
+  const { stop, refusals } = await startLoad(site, people);
   while (left.length > 0) {
     await sleep(pick([500, 1000, 1500]));
-    await left.splice(pick([...left.keys()]), 1)[0]();
+    await left.splice(pick([...left.keys()]), 1)[0](refusals);
   }
   ({ acknowledged, trouble } = await stop());
 
