@@ -20,13 +20,8 @@ export function signedOut(): Refusal {
 export function accessTokens(secret: string): AccessTokens {
   const key = keyedHash(secret, 'access-token', '');
   const sign = createSigner({ key, algorithm: 'HS256' });
-  // Expiry is judged below, by the injected clock. The cache only saves checking the signature again.
-  const verify = createVerifier({
-    key,
-    algorithms: ['HS256'],
-    ignoreExpiration: true,
-    cache: 20_000,
-  });
+  // Expiry is judged below, by the injected clock.
+  const verify = createVerifier({ key, algorithms: ['HS256'], ignoreExpiration: true });
   const seconds = (moment: Date): number => Math.floor(moment.getTime() / 1000);
 
   return {
