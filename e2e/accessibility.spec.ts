@@ -147,7 +147,7 @@ test('a repair is reported and cancelled with the keyboard alone @desk', async (
   await expect(button(page, 'Cancel request')).toBeFocused();
   await keyboard.press('Enter');
   await press(page.getByRole('dialog').getByRole('button', { name: 'Cancel request' }));
-  await expect(text(page, /^Cancelled$/)).toBeVisible();
+  await expect(text(page, /^Canceled$/)).toBeVisible();
 });
 
 test('a chosen language shows at once, lasts offline and ends with the sign-in @phone @installed', async ({

@@ -41,7 +41,7 @@ test('10. Booking race: one is confirmed and the other sees "Slot just filled"',
   expect(await readFile(await download.path(), 'utf8')).toContain('SUMMARY:Rooftop');
   await button(winner, 'Cancel booking').click();
   await inSheet(winner, 'Cancel booking').click();
-  await expect(text(winner, /^Cancelled$/)).toBeVisible();
+  await expect(text(winner, /^Canceled$/)).toBeVisible();
   await expect(button(loser, /Open$/)).toBeEnabled();
 });
 

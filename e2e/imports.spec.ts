@@ -36,7 +36,7 @@ test('a manager imports residents, then their charges, and undoes those', async 
   const march = 'Unit;Betrag fällig;Due\n4B;1.500,00;01.03.2099\n5A;1.024,10;01.03.2099';
   await radio(/^Charges/).click();
   await choose(page, 'Choose a file', 'march.csv', march.replace('5A', '41B'));
-  await expect(text(page, 'No column was recognised as Amount')).toBeVisible();
+  await expect(text(page, 'No column was recognized as Amount')).toBeVisible();
   await button(page, 'Columns').click();
   await button(page, /^Amount/).click();
   await radio(/Betrag fällig/).click();

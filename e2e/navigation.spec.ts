@@ -70,3 +70,16 @@ test('unsaved changes are not lost to Back or Escape without a question @phone',
   await button(office, 'Discard').click();
   await expect(office.getByRole('dialog')).toBeHidden();
 });
+
+test('a section with no tab of its own has a way back @phone', async ({ building, openAs }) => {
+  const page = await openAs(await building.resident('4B'));
+  await goTo(page, 'Packages');
+  await expect(text(page, 'No packages waiting')).toBeVisible();
+  const address = page.url();
+  await button(page, 'Back').click();
+  await expect(page).toHaveURL(/more$/);
+  await page.goto(address);
+  await button(page, 'Back').click();
+  await expect(page).toHaveURL(/more$/);
+  await expect(button(page, 'Back')).toBeHidden();
+});

@@ -82,7 +82,7 @@ test('a manager keeps a ledger: a part payment, its reversal, a schedule, a hold
   await text(page, 'Arrears').click();
   await button(page, /4B.*Maya Chen.*Over 90 days \$1,500\.00/).click();
   await button(page, /^Rent.*Mar 1, 2020/).click();
-  await fillIn('Record payment', { Amount: '500', 'Cheque number': '204' });
+  await fillIn('Record payment', { Amount: '500', 'Check number': '204' });
   await expect(text(page, 'left of $1,500.00')).toBeVisible();
   await fillIn('Reverse', { Reason: 'Bounced' });
   await expect(text(page, 'Payment reversed')).toBeVisible();

@@ -141,7 +141,7 @@ test('from an empty server to the next tenant, who sees nothing of the last @des
     await button(office, /^Balance \$1,475\.00/).click();
     await button(office, /^Rent(?!.*Next due).*\$1,475\.00/).click();
     await button(office, 'Record payment').click();
-    await field(office, 'Cheque number').fill('204');
+    await field(office, 'Check number').fill('204');
     await inSheet(office, 'Record payment').click();
     await expect(button(page, /^Rent.*Paid/)).toBeVisible();
     await goTo(page, 'Notifications');

@@ -1,5 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import { type ReactNode, useMemo } from 'react';
+import { type NavigationProp, type ParamListBase, useNavigation } from '@react-navigation/native';
+import { type ReactNode, useCallback, useMemo } from 'react';
 import type { Membership } from '@resident/domain/features/accounts/contract';
 import { useLiveMembership } from '../core/live';
 import { MembershipContext } from '../core/membership';
@@ -7,8 +8,9 @@ import type { ScreenProps } from '../core/navigation';
 import { useMe } from '../core/reads';
 import type { ScreenEntry } from '../core/sections';
 import { ReadMarker } from '../features/notifications/ReadMarker';
+import { LeaveSection } from '../ui/ScreenHeader';
 import { useLayout } from '../ui/useLayout';
-import { sectionsFor } from './all-sections';
+import { menuFor, sectionsFor } from './all-sections';
 import { moreSection } from './MoreScreen';
 import { Redirect } from './Redirect';
 import { Stack, stackOptions, stackScreens } from './stack';
@@ -17,13 +19,26 @@ import { usePreload } from './usePreload';
 
 const Tab = createBottomTabNavigator();
 
-function SectionStack({ screens }: { screens: ScreenEntry[] }): ReactNode {
+function SectionStack({ screens, underMore }: { screens: ScreenEntry[]; underMore: boolean }): ReactNode {
   usePreload(screens);
-  return <Stack.Navigator {...stackOptions}>{stackScreens(screens)}</Stack.Navigator>;
+  const tabs = useNavigation<NavigationProp<ParamListBase>>();
+  const leave = useCallback(() => {
+    const { history = [] } = tabs.getState();
+    // A link opens a section with nothing behind it.
+    if (history.length > 1) tabs.goBack();
+    else tabs.navigate(moreSection.path);
+  }, [tabs]);
+  return (
+    <LeaveSection value={underMore ? leave : undefined}>
+      <Stack.Navigator {...stackOptions}>{stackScreens(screens)}</Stack.Navigator>
+    </LeaveSection>
+  );
 }
 
 function Sections({ membership }: { membership: Membership }): ReactNode {
-  const { wide } = useLayout();
+  const layout = useLayout();
+  const { wide } = layout;
+  const underMore = menuFor(membership, layout).more.map(({ path }) => path);
   const sections = useMemo(() => [...sectionsFor(membership), moreSection], [membership]);
   usePreload(useMemo(() => sections.map(({ screens }) => screens[0]), [sections]));
 
@@ -35,7 +50,7 @@ function Sections({ membership }: { membership: Membership }): ReactNode {
     >
       {sections.map(({ path, screens }) => (
         <Tab.Screen key={path} name={path}>
-          {() => <SectionStack screens={screens} />}
+          {() => <SectionStack screens={screens} underMore={underMore.includes(path)} />}
         </Tab.Screen>
       ))}
     </Tab.Navigator>

@@ -1,5 +1,5 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import type { ReactElement, ReactNode } from 'react';
+import { createContext, type ReactElement, type ReactNode, use } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { IconButton } from './IconButton';
 import { Stack } from './Stack';
@@ -15,17 +15,22 @@ export interface ScreenHeaderProps {
   actions?: ReactNode;
 }
 
+/** The way back from a section that has no tab of its own. */
+export const LeaveSection = createContext<(() => void) | undefined>(undefined);
+
 /** A heading that stays in view must leave room under it. */
 const mostWhenPinned = 1.3;
 
 export function ScreenHeader({
   title,
   eyebrow,
-  onBack,
+  onBack: ownBack,
   actions,
   pinned,
 }: ScreenHeaderProps & { pinned: boolean }): ReactElement {
   const { tight, short } = useLayout();
+  const leaveSection = use(LeaveSection);
+  const onBack = ownBack ?? leaveSection;
   const size = pinned && short ? { maxFontSizeMultiplier: mostWhenPinned } : undefined;
   return (
     <Stack row wrap gap={space.sm} style={!onBack && styles.large}>

@@ -5,7 +5,19 @@ import { portfolioApi } from '@resident/domain/features/portfolio/contract';
 import { addStep, submitStep } from '@resident/server/testing/move-in';
 import { screen, waitFor } from '@testing-library/react-native';
 import { addBuilding } from '../support/backstage';
-import { closeApp, press, signIn, type } from '../support/phone';
+import { radio } from '../support/network';
+import { closeApp, press, signIn, startApp, type } from '../support/phone';
+
+test('sign-in says when the server cannot be reached, and works once it can', async () => {
+  const { resident } = await addBuilding();
+  await startApp();
+  await type('Email', resident.email);
+  radio.on = false;
+  await press('Email me a code');
+  await screen.findByText("Can't sign in right now, try again").finally(() => (radio.on = true));
+  await press('Email me a code');
+  await screen.findByText('Check your email');
+});
 
 test('1. Invite code: it opens Home for that unit, and only once', async () => {
   const { name, asManager, resident } = await addBuilding();

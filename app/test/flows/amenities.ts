@@ -39,6 +39,6 @@ test('a resident books a slot, adds it to the calendar, meets the limit and canc
   await press('Cancel booking');
   await screen.findByText('Cancel this booking?');
   await fireEvent.press(screen.getAllByRole('button', { name: 'Cancel booking' }).at(-1));
-  await screen.findByText('Cancelled');
+  await screen.findByText('Canceled');
   expect((await asManager(amenitiesApi.bookings)).items).toEqual([]);
 });

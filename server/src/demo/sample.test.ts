@@ -1,3 +1,4 @@
+import { timeIn } from '@resident/domain/core/calendar';
 import { filesApi } from '@resident/domain/core/files';
 import { accountsApi } from '@resident/domain/features/accounts/contract';
 import { maintenanceApi } from '@resident/domain/features/maintenance/contract';
@@ -43,8 +44,15 @@ test('the queue starts with the urgent request, and every request in it opens', 
   for (const { id } of items) await manager.call(maintenanceApi.get, { params: { requestId: id } });
 });
 
-test('its history lies in the past and keeps to the transitions', async () => {
-  for (const event of await world.db.selectFrom('request_events').selectAll().execute()) {
+test('its history lies in the past, by day, and keeps to the transitions', async () => {
+  const events = await world.db
+    .selectFrom('request_events as e')
+    .innerJoin('requests as r', 'r.id', 'e.requestId')
+    .innerJoin('buildings as b', 'b.id', 'r.buildingId')
+    .select(['e.at', 'e.fromStatus', 'e.toStatus', 'b.timezone'])
+    .execute();
+  for (const event of events) {
+    expect(timeIn(event.timezone, event.at)).toMatch(/^(0[89]|1\d):/);
     expect(event.at.getTime()).toBeLessThan(world.now().getTime());
     if (event.fromStatus) expect(nextStatuses(event.fromStatus, 'manager')).toContain(event.toStatus);
   }

@@ -1,14 +1,32 @@
+import Phone from 'lucide-react-native/icons/phone';
 import type { ReactNode } from 'react';
 import { placeName, useMembership } from '../../core/membership';
+import { Card } from '../../ui/Card';
+import { dial } from '../../ui/dial';
+import { Row } from '../../ui/Row';
 import { Screen } from '../../ui/Screen';
 import { Text } from '../../ui/Text';
 import { t } from '../../ui/translate';
+import { StillOwed } from '../rent/surface';
 import { AccountLinks } from './AccountLinks';
 
 export function MovedOutScreen(): ReactNode {
+  const membership = useMembership();
+  const { officePhone } = membership.building;
   return (
-    <Screen title={t('portfolio.movedOut', { place: placeName(useMembership()) })} width="narrow">
+    <Screen title={t('portfolio.movedOut', { place: placeName(membership) })} width="narrow">
       <Text>{t('portfolio.movedOutHint')}</Text>
+      <StillOwed />
+      {officePhone !== null && (
+        <Card padded={false}>
+          <Row
+            icon={Phone}
+            title={t('home.office')}
+            subtitle={officePhone}
+            onPress={() => dial(officePhone)}
+          />
+        </Card>
+      )}
       <AccountLinks />
     </Screen>
   );

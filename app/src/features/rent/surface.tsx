@@ -1,6 +1,7 @@
-import type { RentCard } from '@resident/domain/features/rent/contract';
+import { rentApi, type RentCard } from '@resident/domain/features/rent/contract';
 import type { ReactNode } from 'react';
 import { useOpenPath } from '../../core/navigation';
+import { useRead } from '../../core/reads';
 import { t } from '../../ui/translate';
 import { DueCard } from './DueCard';
 import { PayButton } from './PayButton';
@@ -29,4 +30,12 @@ export function NextRentCard({
       onPress={onPress}
     />
   );
+}
+
+/** The oldest open charge, for a screen that has not loaded Home. */
+export function StillOwed(): ReactNode {
+  const { data } = useRead(rentApi.account);
+  const charge = data?.open[0];
+  if (!data || !charge) return null;
+  return <NextRentCard rent={{ charge, openCount: data.open.length, upcoming: null, online: data.online }} />;
 }

@@ -6,7 +6,7 @@ export const communityMessages = {
     all: 'All',
     offline: "You're offline. You can post once you reconnect.",
     empty: 'No threads yet',
-    emptyHint: 'Ask a question, offer something or say hello to your neighbours.',
+    emptyHint: 'Ask a question, offer something or say hello to your neighbors.',
     noMatches: 'No threads match',
     noMatchesHint: 'Try other words or another topic.',
     replies_one: '1 reply',
@@ -15,7 +15,7 @@ export const communityMessages = {
   topic: {
     question: 'Question',
     feedback: 'Feedback',
-    neighbourhood: 'Neighbourhood',
+    neighbourhood: 'Neighborhood',
     for_sale: 'For sale',
     general: 'General',
   },
@@ -23,13 +23,13 @@ export const communityMessages = {
     topic: 'Topic',
     title: 'Title',
     body: 'Message',
-    hint: 'Neighbours see your name and floor, never your unit.',
+    hint: 'Neighbors see your name and floor, never your unit.',
     post: 'Post',
   },
   dms: {
     title: 'Direct messages',
     empty: 'No direct messages',
-    emptyHint: 'To write to a neighbour, choose their name in a thread.',
+    emptyHint: 'To write to a neighbor, choose their name in a thread.',
   },
   person: {
     floor: 'Floor {{floor}}',
@@ -74,7 +74,7 @@ export const communityMessages = {
   },
   ownState: {
     held: 'Held for review because it has a word on the building’s list. Only you see it for now.',
-    hidden: 'Neighbours reported this, so it is hidden until a manager reviews it.',
+    hidden: 'Neighbors reported this, so it is hidden until a manager reviews it.',
     removed: 'Removed by a manager: {{reason}}',
   },
   rules: {

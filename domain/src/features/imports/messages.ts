@@ -106,8 +106,8 @@ export const importsMessages = {
   },
   problems: {
     noRows: 'There are no rows to import under the headings.',
-    noColumn: 'No column was recognised as {{field}}. Choose one of: {{headings}}.',
-    noDueColumn: 'No column was recognised as {{field}}. Give a due date for all rows, or choose a column.',
+    noColumn: 'No column was recognized as {{field}}. Choose one of: {{headings}}.',
+    noDueColumn: 'No column was recognized as {{field}}. Give a due date for all rows, or choose a column.',
     noSuchColumn: 'There is no column “{{column}}”. The file has: {{headings}}.',
     twoColumns: 'Columns {{first}} and {{second}} could both be {{field}}. Choose one.',
     manyBuildings: 'The column “{{column}}” names several buildings, and none is {{building}}.',

@@ -19,7 +19,7 @@ export const maintenanceMessages = {
     in_progress: 'In progress',
     on_hold: 'On hold',
     resolved: 'Resolved',
-    cancelled: 'Cancelled',
+    cancelled: 'Canceled',
   },
   filter: { label: 'Show', all: 'All', open: 'Open', mine: 'Assigned to me', unassigned: 'Unassigned' },
   category: {
@@ -121,7 +121,7 @@ export const maintenanceMessages = {
   },
   errors: {
     status_not_allowed: "This request's status has changed, so that step is no longer possible.",
-    too_late_to_cancel: 'Only a request that is still submitted can be cancelled. Add a comment instead.',
+    too_late_to_cancel: 'Only a request that is still submitted can be canceled. Add a comment instead.',
     cannot_rate: 'A request can be rated once, after it is resolved.',
     cannot_follow_up: 'Only a resolved request that has no follow-up can be reported as not fixed.',
     request_closed: 'This request is closed.',

@@ -123,18 +123,18 @@ export const moveInMessages = {
     requiredHint: 'Later steps wait for it, and so does the end of the move-in.',
     remove: 'Remove step',
     removeTitle: 'Remove this step?',
-    removeHint: 'What residents already submitted stays on record. Times booked for it are cancelled.',
+    removeHint: 'What residents already submitted stays on record. Times booked for it are canceled.',
   },
   starter: {
     rules: {
       title: 'Read the building rules',
-      body: 'Keep noise down between 10 PM and 8 AM. Do not smoke indoors. Keep halls, stairs and fire exits clear. Put rubbish and recycling in their own bins. Report leaks and damage as soon as you see them.',
+      body: 'Keep noise down between 10 PM and 8 AM. Do not smoke indoors. Keep halls, stairs and fire exits clear. Put trash and recycling in their own bins. Report leaks and damage as soon as you see them.',
     },
     contact: {
       title: 'Add an emergency contact',
       body: 'Give the name and phone number of someone we can call if we cannot reach you.',
     },
-    identity: { title: 'Upload a photo ID', body: "A driver's licence, passport or other government ID." },
+    identity: { title: 'Upload a photo ID', body: "A driver's license, passport or other government ID." },
     insurance: {
       title: "Upload your renter's insurance",
       body: 'The page that shows your name, this address and the dates of cover.',
@@ -157,7 +157,7 @@ export const moveInMessages = {
     waived: 'You can skip a move-in step',
     completeBody: 'Every step is done. Welcome home.',
     booked: 'Time booked for {{unit}}',
-    cancelled: 'Your booked time was cancelled',
+    cancelled: 'Your booked time was canceled',
     slotBody: '{{title}}: {{when}}',
   },
   errors: {

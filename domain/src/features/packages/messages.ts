@@ -75,7 +75,7 @@ export const packagesMessages = {
     hint: 'This is recorded, and the household is told who took it.',
     name: 'Who is taking it?',
     reason: 'Reason',
-    reasonExample: 'Phone is flat, showed ID',
+    reasonExample: 'Phone is dead, showed ID',
     others_one: "Also the household's other package",
     others_other: "Also the household's {{count}} other packages",
     submit: 'Release',

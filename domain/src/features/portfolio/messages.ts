@@ -72,8 +72,8 @@ export const portfolioMessages = {
     people_other: '{{count}} people lose access to this home, and keep only their rent record.',
     invites_one: '1 unused invite stops working.',
     invites_other: '{{count}} unused invites stop working.',
-    bookings_one: '1 later booking is cancelled.',
-    bookings_other: '{{count}} later bookings are cancelled.',
+    bookings_one: '1 later booking is canceled.',
+    bookings_other: '{{count}} later bookings are canceled.',
     parcels_one: '1 package is flagged at the desk, if it is still waiting.',
     parcels_other: '{{count}} packages are flagged at the desk, if they are still waiting.',
     schedules_one: '1 monthly charge stops. The last month is charged in full.',
@@ -139,7 +139,7 @@ export const portfolioMessages = {
   notice: {
     scheduled: 'Your last day in this home is {{date}}',
     scheduledBody: 'After that you keep only its rent record, so save any documents that you need.',
-    cancelled: 'Your move-out is cancelled',
+    cancelled: 'Your move-out is canceled',
     cancelledBody: 'You keep your access to this home.',
   },
   invite: {

@@ -23,10 +23,10 @@ export const storesMessages = {
   sample: {
     building: 'Sample House (app review)',
     reviewer: 'App Reviewer',
-    neighbour: 'Sample Neighbour',
+    neighbour: 'Sample Neighbor',
     manager: 'Sample Manager',
     postTitle: 'Welcome to Sample House',
-    postBody: 'Nobody lives here. Try anything: report a repair, book the lounge or reply to a neighbour.',
+    postBody: 'Nobody lives here. Try anything: report a repair, book the lounge or reply to a neighbor.',
     threadTitle: 'Where does glass go?',
     threadBody: 'I cannot find the recycling bin. Does anyone know?',
     amenity: 'Lounge',

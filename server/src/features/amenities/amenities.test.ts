@@ -157,7 +157,7 @@ describe('booking', () => {
     expect(await maya.call(api.booking, { params: { bookingId } })).toMatchObject({ status: 'cancelled' });
     expect([await upcoming(omar), await upcoming(elsewhere.maya)]).toEqual([[], [at('09:00')]]);
     expect(await pushes(maya)).toEqual([
-      'Rooftop booking cancelled: Wed, Nov 3, 9:00 AM. Reason: This amenity can no longer be booked',
+      'Rooftop booking canceled: Wed, Nov 3, 9:00 AM. Reason: This amenity can no longer be booked',
     ]);
     expect((await maya.call(notificationsApi.list)).items).toMatchObject([{ path: 'notifications' }]);
     expect((await maya.call(api.list)).items).toEqual([]);
@@ -214,7 +214,7 @@ describe('cancelling', () => {
     expect((await manager.refused(api.cancel, cancel(soon, ' '))).fields).toHaveProperty('reason');
     await manager.call(api.cancel, cancel(soon, 'High wind'));
     expect(await obstacles(omar)).toEqual([null, null, null]);
-    expect(await pushes(maya)).toEqual(['Rooftop booking cancelled: Wed, Nov 3, 9:00 AM. Reason: High wind']);
+    expect(await pushes(maya)).toEqual(['Rooftop booking canceled: Wed, Nov 3, 9:00 AM. Reason: High wind']);
   });
 
   test('follows a removal, a deleted account and a move-out, for future bookings alone', async () => {

@@ -1,8 +1,8 @@
-import { later, MINUTE } from '@resident/domain/core/calendar';
 import type { Message } from '@resident/domain/features/community/shapes';
 import { sql } from 'kysely';
 import type { Work } from '../../core/work';
 import type { Cast, SampleMember } from '../../demo/cast';
+import { daytimeAgo } from '../../demo/daytime';
 import { directChats, type Line, threads } from '../../demo/conversations';
 import type { Author } from '../../schema/community';
 import { openPrivate } from './conversations';
@@ -29,7 +29,7 @@ export async function sampleMessages(
   const messages: Message[] = [];
   for (const [account, minutesAgo, body] of lines) {
     const author = { ...(await sampleAuthor(work, cast(account))), authorName: cast(account).name };
-    const then = { db: work.db, now: later(work.now, -minutesAgo * MINUTE) };
+    const then = { db: work.db, now: daytimeAgo(cast(account).timezone, work.now, minutesAgo / 60) };
     const draft = { title: messages.length === 0 ? title : undefined, body, clientKey: null, held: false };
     messages.push(await appendMessage(then, conversationId, author, draft));
   }

@@ -1,9 +1,10 @@
 import { randomUUID } from 'node:crypto';
-import { addDays, dateIn, HOUR, later, momentAt } from '@resident/domain/core/calendar';
+import { addDays, dateIn, momentAt } from '@resident/domain/core/calendar';
 import type { Insertable } from 'kysely';
 import { attachFiles, storeFile } from '../../core/files/attachments';
 import type { Work } from '../../core/work';
 import type { Cast } from '../../demo/cast';
+import { daytimeAgo } from '../../demo/daytime';
 import { drawPicture } from '../../demo/pictures';
 import { type Repair, repairs, type Step } from '../../demo/repairs';
 import type { Tables } from '../../schema/tables';
@@ -45,9 +46,9 @@ function playSteps(
   const events: Event[] = [
     { requestId, type: 'status', toStatus: 'submitted', authorId: createdBy, at: createdAt },
   ];
-  const gap = (Math.min(hoursAgo, takesHours) * HOUR) / (steps.length + 1);
+  const gap = Math.min(hoursAgo, takesHours) / (steps.length + 1);
   for (const step of steps) {
-    const at = later(createdAt, gap * events.length);
+    const at = daytimeAgo(cast(step.by).timezone, now, hoursAgo - gap * events.length);
     const [change, entry] = effectOf(step, request, cast, now);
     Object.assign(request, change, step.type !== 'note' && { updatedAt: at });
     events.push({ ...entry, requestId, type: step.type, authorId: cast(step.by).membershipId, at });
@@ -67,7 +68,7 @@ export async function sampleRequests(work: Work, cast: Cast): Promise<void> {
     const actor = cast(repair.by);
     const { buildingId, unitId, tenancyId, membershipId } = actor;
     const [category, location, description] = repair.problem;
-    const createdAt = later(now, -repair.hoursAgo * HOUR);
+    const createdAt = daytimeAgo(actor.timezone, now, repair.hoursAgo);
     const movedIn = tenancies.find((tenancy) => tenancy.id === tenancyId)?.startsOn ?? '';
     if (dateIn(actor.timezone, createdAt) < movedIn) continue;
     const number = (lastNumbers.get(buildingId) ?? 1000) + 1;

@@ -202,7 +202,7 @@ describe('times', () => {
     await resident.call(api.pickSlot, { params, body: slots[0] });
     await manager.call(api.removeSlot, { params: slots[0] });
     expect(await pushes(resident)).toContainEqual(
-      expect.stringMatching(/^Your booked time was cancelled.*9:00/),
+      expect.stringMatching(/^Your booked time was canceled.*9:00/),
     );
     await resident.call(api.pickSlot, { params, body: slots[1] });
     world.travel(5 * DAY);

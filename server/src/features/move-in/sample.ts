@@ -5,6 +5,7 @@ import { sql } from 'kysely';
 import { attachFiles, storeFile } from '../../core/files/attachments';
 import type { Work } from '../../core/work';
 import type { Cast, SampleMember } from '../../demo/cast';
+import { daytimeAgo } from '../../demo/daytime';
 import { drawDocument } from '../../demo/documents';
 import { documents } from './queries';
 import { appendSteps, starterList } from './steps';
@@ -89,7 +90,7 @@ export async function sampleMoveIn(work: Work, cast: Cast): Promise<void> {
           memberId: member.membershipId,
           title: step.title,
           body: step.body,
-          submittedAt: later(now, (index * 11 - 40) * HOUR),
+          submittedAt: daytimeAgo(cast('manager').timezone, now, 50 - index * 9),
         })
         .execute();
     }

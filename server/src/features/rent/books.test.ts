@@ -107,7 +107,7 @@ describe('The ledger', () => {
     await world.db.updateTable('users').set({ name: '' }).where('id', '=', resident.userId).execute();
     const page = await (await manager.send(api.receipt, target)).text();
     expect(page).toMatch(
-      /4B.*Maya Chen.*&#60;b&#62;204.*Paid by cheque, Jan 15, 2027.*\$500\.00.*Payment reversed.*-\$500\.00/s,
+      /4B.*Maya Chen.*&#60;b&#62;204.*Paid by check, Jan 15, 2027.*\$500\.00.*Payment reversed.*-\$500\.00/s,
     );
     expect((await manager.call(api.ledger, { params: household })).names).toEqual(['Maya Chen']);
   });
@@ -252,7 +252,7 @@ test("arrears by age, the month's collection and the exports agree", async () =>
     { Amount: '0.07' },
   ]);
   expect(await exported('payments')).toMatchObject([
-    { Date: '2027-01-15', Entry: 'Paid by cheque', Amount: '500.00' },
+    { Date: '2027-01-15', Entry: 'Paid by check', Amount: '500.00' },
   ]);
   expect(await exported('arrears')).toMatchObject([
     { Household: "'=Lee", 'Over 90 days': '9.00' },

@@ -3,6 +3,7 @@ import { type Insertable, sql } from 'kysely';
 import { storeFile } from '../../core/files/attachments';
 import type { Work } from '../../core/work';
 import type { Cast, SampleMember } from '../../demo/cast';
+import { daytimeAgo } from '../../demo/daytime';
 import { drawPicture } from '../../demo/pictures';
 import type { Tables } from '../../schema/tables';
 import { postAttachments } from './attachments';
@@ -27,7 +28,7 @@ async function add(
   author: SampleMember,
   { hoursAgo, percentRead, ...fields }: SamplePost,
 ): Promise<void> {
-  const publishAt = later(work.now, -hoursAgo * HOUR);
+  const publishAt = daytimeAgo(author.timezone, work.now, hoursAgo);
   const post = await work.db
     .insertInto('posts')
     .values({
