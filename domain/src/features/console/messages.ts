@@ -139,7 +139,7 @@ export const consoleMessages = {
   },
   bookingStatus: {
     confirmed: 'Confirmed',
-    cancelled: 'Cancelled',
+    cancelled: 'Canceled',
   },
   column: {
     number: 'Number',
@@ -306,7 +306,7 @@ export const consoleMessages = {
       },
       booking: {
         made: 'Made a booking',
-        cancelled: 'Cancelled a booking',
+        cancelled: 'Canceled a booking',
       },
       amenity: {
         created: 'Added an amenity',

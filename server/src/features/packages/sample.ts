@@ -4,6 +4,7 @@ import { reminderDue } from '@resident/domain/features/packages/rules';
 import type { InsertObject } from 'kysely';
 import type { Work } from '../../core/work';
 import type { Cast } from '../../demo/cast';
+import { daytimeAgo } from '../../demo/daytime';
 import type { Tables } from '../../schema/tables';
 import { freshCode } from './codes';
 
@@ -49,7 +50,7 @@ export async function samplePackages({ db, now }: Work, cast: Cast): Promise<voi
       momentAt(timezone, addDays(dateIn(timezone, now), -daysAgo), '10:30'),
       index * MINUTE,
     );
-    const arrivedAt = round < now ? round : later(now, (index - deliveries.length) * MINUTE);
+    const arrivedAt = round < now ? round : daytimeAgo(timezone, now, (deliveries.length - index) / 30);
     const leftAt = later(arrivedAt, (360 + ((index * 37) % 120)) * MINUTE);
     const collected = { status: 'collected', collectedAt: leftAt } as const;
     const endings = {
@@ -59,7 +60,7 @@ export async function samplePackages({ db, now }: Work, cast: Cast): Promise<voi
         remindAt: reminderDue(arrivedAt) > now ? reminderDue(arrivedAt) : null,
       },
       collected,
-      released: { ...collected, releasedTo: name, reason: 'Phone was flat, showed ID' },
+      released: { ...collected, releasedTo: name, reason: 'Phone was dead, showed ID' },
       returned: {
         status: 'returned',
         returnedAt: leftAt,
