@@ -59,6 +59,7 @@ export function PagedList<Item extends { id: string }>({
         ) : (
           <FlatList
             data={items}
+            style={styles.list}
             keyExtractor={({ id }) => id}
             renderItem={({ item, index }) => row(item, index)}
             contentContainerStyle={items.length > 0 ? card : styles.empty}
@@ -90,6 +91,8 @@ export function PagedList<Item extends { id: string }>({
 
 const styles = StyleSheet.create({
   card: { borderWidth: 1, borderRadius: radius.card, overflow: 'hidden' },
+  // Text shrinks too, so the list has to give way first, or it would squeeze the lines above it.
+  list: { flexShrink: 10_000 },
   empty: { flexGrow: 1 },
   divided: { borderTopWidth: 1 },
   more: { padding: space.lg },

@@ -17,7 +17,7 @@ export function QueryView<Data>({ query, children }: Props<Data>): ReactNode {
   const online = useOnline();
   const { data, error } = query;
 
-  if (error?.refused) return <Notice icon={CircleAlert} title={error.message} />;
+  if (error?.refused) return <Notice icon={CircleAlert} tone="neutral" title={error.message} />;
   if (data !== undefined && (online || !query.isPlaceholderData)) {
     return (
       <>
@@ -28,9 +28,22 @@ export function QueryView<Data>({ query, children }: Props<Data>): ReactNode {
   }
   if (!online)
     return (
-      <Notice icon={CloudOff} title={t('connection.offlineEmpty')} hint={t('connection.offlineEmptyHint')} />
+      <Notice
+        icon={CloudOff}
+        tone="warning"
+        title={t('connection.offlineEmpty')}
+        hint={t('connection.offlineEmptyHint')}
+      />
     );
   if (!error) return <Loading />;
   const action = { label: t('common.retry'), onPress: () => void query.refetch() };
-  return <Notice icon={CircleAlert} title={t('connection.failed')} hint={error.message} action={action} />;
+  return (
+    <Notice
+      icon={CircleAlert}
+      tone="danger"
+      title={t('connection.failed')}
+      hint={error.message}
+      action={action}
+    />
+  );
 }

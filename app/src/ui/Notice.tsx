@@ -5,20 +5,21 @@ import { Button, type ButtonProps } from './Button';
 import { IconTile } from './IconTile';
 import { Stack } from './Stack';
 import { Text } from './Text';
-import { space } from './theme';
+import { space, type Tone } from './theme';
 
 export interface NoticeProps {
   icon?: LucideIcon;
+  tone?: Tone;
   title: string;
   hint?: string;
   action?: ButtonProps;
 }
 
 /** Stands where content is missing, and says what to do next. */
-export function Notice({ icon, title, hint, action }: NoticeProps): ReactElement {
+export function Notice({ icon, tone, title, hint, action }: NoticeProps): ReactElement {
   return (
     <Stack align="center" gap={space.lg} style={styles.notice}>
-      {icon && <IconTile icon={icon} size={56} />}
+      {icon && <IconTile icon={icon} tone={tone} size={56} />}
       <Stack gap={space.xs} style={styles.words}>
         <Text variant="heading" style={styles.centred}>
           {title}

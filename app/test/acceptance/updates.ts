@@ -44,5 +44,11 @@ test('12. Offline: saved posts show, also after a restart, and New request is di
   expect(await screen.findByRole('button', { name: 'New request' })).toBeDisabled();
 
   setFlightMode(false);
-  await screen.findByRole('button', { name: 'New request', disabled: false });
+  await press('New request');
+  await screen.findByLabelText('What is wrong?');
+  setFlightMode(true);
+  await screen.findByText('You can send a new request once you reconnect.');
+  expect(screen.getByRole('button', { name: 'Send request' })).toBeDisabled();
+  setFlightMode(false);
+  await screen.findByRole('button', { name: 'Send request', disabled: false });
 });

@@ -18,6 +18,7 @@ import { space } from '../../ui/theme';
 import { Toggle } from '../../ui/Toggle';
 import { HouseholdPicker, type Place } from '../portfolio/surface';
 import { EmergencyLine } from './EmergencyLine';
+import { OfflineHelp } from './OfflineHelp';
 
 const places = ['home', 'commonArea'] as const;
 
@@ -60,6 +61,7 @@ export function RequestForm({ follows, onSent }: Props): ReactNode {
 
   return (
     <Stack gap={space.lg}>
+      <OfflineHelp />
       {follows && <Banner tone="info" message={t('maintenance.form.follows', { number: follows.number })} />}
       {asksWhose && (
         <Choice

@@ -6,9 +6,8 @@ import { useOnline } from '../../core/online';
 import { PagedList } from '../../core/PagedList';
 import { Button } from '../../ui/Button';
 import { Screen } from '../../ui/Screen';
-import { Text } from '../../ui/Text';
 import { t } from '../../ui/translate';
-import { EmergencyLine } from './EmergencyLine';
+import { OfflineHelp } from './OfflineHelp';
 import { useRequests } from './queries';
 import { RequestRow } from './surface';
 
@@ -28,12 +27,7 @@ export function RequestsScreen({ navigation }: ScreenProps<'Requests'>): ReactNo
         />
       }
     >
-      {!online && (
-        <>
-          <Text variant="muted">{t('maintenance.offline')}</Text>
-          <EmergencyLine />
-        </>
-      )}
+      <OfflineHelp />
       <PagedList
         query={requests}
         empty={{ icon: Wrench, title: t('maintenance.empty'), hint: t('maintenance.emptyHint') }}
