@@ -51,7 +51,7 @@ function cellsOf(building: ComparedBuilding, locale: string): Cell[] {
 function BuildingFigures({ building }: { building: ComparedBuilding }): ReactNode {
   const linkTo = useLinkTo();
   const { wide } = useLayout();
-  const minWidth = 112 * useTextScale();
+  const minWidth = 128 * useTextScale();
   const open = (path: string): void => linkTo(`/m/${building.id}/${path}`);
   return (
     <>
@@ -98,6 +98,7 @@ const styles = StyleSheet.create({
   hint: { flexShrink: 0 },
   cells: { paddingHorizontal: space.sm, paddingBottom: space.sm },
   cell: {
+    flexGrow: 1,
     justifyContent: 'space-between',
     padding: space.sm,
     borderRadius: radius.control,
