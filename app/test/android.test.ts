@@ -61,7 +61,7 @@ test('push that was refused is explained on Packages', async () => {
   await signIn((await addBuilding()).resident.email);
   await press('Turn on');
   await press(/^More/);
-  await press(/^Packages/);
+  await press(/^Packages(?! waiting)/);
   await screen.findByText(/only in the app/);
 });
 
@@ -93,7 +93,7 @@ test('saved data outlasts a screen that Android ends and makes again', async () 
 test("the scanner asks for Android's camera permission", async () => {
   const request = jest.spyOn(PermissionsAndroid, 'request').mockResolvedValue('never_ask_again');
   await signIn((await addBuilding()).desk.email);
-  await press(/^Packages/);
+  await press(/^Packages(?! waiting)/);
   await press('Log packages');
   await press('Scan with the camera');
   await screen.findByRole('button', { name: 'Open settings' });

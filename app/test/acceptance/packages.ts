@@ -19,7 +19,7 @@ test('9. Package flow: the resident is told, and only the code on their screen c
 
   await closeApp();
   await signIn(desk.email);
-  await press(/^Packages/);
+  await press(/^Packages(?! waiting)/);
   await press('Hand over');
   await type('Pickup code', '000000');
   await press('Find packages');
