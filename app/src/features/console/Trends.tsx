@@ -2,7 +2,7 @@ import { formatMoney } from '@resident/domain/core/money';
 import { consoleApi } from '@resident/domain/features/console/contract';
 import { type Span, spans } from '@resident/domain/features/console/rules';
 import { periodOf } from '@resident/domain/features/rent/schedule-rules';
-import { periodName } from '@resident/domain/features/rent/wording';
+import { periodName } from '@resident/domain/features/rent/describe';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useFormats, useLocale, useMembership } from '../../core/membership';

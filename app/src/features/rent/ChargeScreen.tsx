@@ -1,7 +1,7 @@
 import { rentApi } from '@resident/domain/features/rent/contract';
 import { canReverse, isDebiting } from '@resident/domain/features/rent/rules';
 import type { ChargeDetail } from '@resident/domain/features/rent/shapes';
-import { periodName } from '@resident/domain/features/rent/wording';
+import { periodName } from '@resident/domain/features/rent/describe';
 import type { ReactNode } from 'react';
 import { ActionButton } from '../../core/ActionButton';
 import { DownloadButton } from '../../core/files/DownloadButton';

@@ -1,5 +1,5 @@
 import type { Charge, Entry, Schedule } from '@resident/domain/features/rent/shapes';
-import { lineName } from '@resident/domain/features/rent/wording';
+import { lineName } from '@resident/domain/features/rent/describe';
 import type { UseInfiniteQueryResult } from '@tanstack/react-query';
 import Receipt from 'lucide-react-native/icons/receipt';
 import type { ReactElement, ReactNode } from 'react';

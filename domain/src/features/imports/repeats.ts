@@ -8,6 +8,7 @@ export interface Billed {
   period: string;
   description: string;
   amountCents: number;
+  /** Null for a charge that a schedule has yet to issue. */
   dueDate: string | null;
   scheduled: boolean;
   importId: string | null;

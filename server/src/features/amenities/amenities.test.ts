@@ -14,7 +14,7 @@ import { addAdminPerson, addBuilding } from '../../testing/people';
 import { atOnce, tally } from '../../testing/races';
 import { startWorld } from '../../testing/world';
 import { remindOfBookings } from './jobs';
-import { personalData } from './lifecycle';
+import { personalData } from './personal-data';
 
 const world = await startWorld();
 afterAll(world.close);

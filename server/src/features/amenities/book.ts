@@ -5,8 +5,8 @@ import { bookingRefusal, judgeSlot, reminderTime } from '@resident/domain/featur
 import type { Actor } from '../../core/access/actor';
 import type { ActorWork } from '../../core/http/handler';
 import { holdTenancy } from '../portfolio/surface';
-import { lockedForBooking, situation } from './amenity-queries';
-import { announceBookings, tellHolders } from './tell';
+import { announceBookings, tellHolders } from './notices';
+import { lockedForBooking, situation } from './queries';
 
 /** Residents book for themselves, and staff say for whom. */
 function holderOf(actor: Actor, body: NewBooking): { tenancyId: string; residentId: string | null } {

@@ -105,3 +105,7 @@ export const bookingsAhead = statement({ amenityId: 'uuid', now: 'timestamptz' }
       .orderBy('b.createdAt'),
   ),
 );
+
+export function heldBy(userId: string): RawBuilder<SqlBool> {
+  return sql`(b."tenancyId", b."residentId") in (select "tenancyId", id from memberships where "userId" = ${userId})`;
+}

@@ -8,7 +8,7 @@ import { anyOf } from '../../core/database/sql';
 import type { ActorWork } from '../../core/http/handler';
 import type { Work } from '../../core/work';
 import { confirmed } from './booking-queries';
-import { announceBookings, tellHolders } from './tell';
+import { announceBookings, tellHolders } from './notices';
 
 /** Frees the places of the confirmed bookings, as `b`, that match. */
 export async function release(

@@ -3,16 +3,16 @@ import { overlaps } from '@resident/domain/core/slots';
 import {
   type AffectedBooking,
   amenitiesApi as api,
+  type Closure,
   type NewClosure,
 } from '@resident/domain/features/amenities/contract';
-import { spanOfDays } from '@resident/domain/features/amenities/hours';
+import { type Schedule, spanOfDays } from '@resident/domain/features/amenities/hours';
 import { mostClosures } from '@resident/domain/features/amenities/rules';
 import { type ActorWork, type Handler, write } from '../../core/http/handler';
-import { amenityDetail, lockedAmenity } from './amenity-queries';
 import { bookingsAhead } from './booking-queries';
 import { cancelAndTell } from './cancel';
-import { closuresAhead } from './handlers';
-import { announceAmenities } from './tell';
+import { announceAmenities } from './notices';
+import { amenityDetail, lockedAmenity } from './queries';
 
 /** Checks a closure, and gives the bookings in its way. */
 async function plan(
@@ -73,3 +73,12 @@ export const closureHandlers: Handler[] = [
     return { ok: true };
   }),
 ];
+
+export function closuresAhead(
+  amenity: Schedule & { closures: (NewClosure & { id: string })[] },
+  now: Date,
+): Closure[] {
+  return amenity.closures
+    .map((closure) => ({ ...closure, ...spanOfDays(amenity, closure) }))
+    .filter(({ endsAt }) => new Date(endsAt) > now);
+}

@@ -9,10 +9,10 @@ import { affectedBy, misfits, mostAmenities } from '@resident/domain/features/am
 import type { AuditAction } from '@resident/domain/features/console/audit';
 import { buildingTranslator } from '../../core/building-text';
 import { type ActorWork, type Handler, write } from '../../core/http/handler';
-import { amenityDetail, amenityList, lockedAmenity } from './amenity-queries';
+import { amenityDetail, amenityList, lockedAmenity } from './queries';
 import { bookingsAhead } from './booking-queries';
 import { cancelAndTell } from './cancel';
-import { announceAmenities, tellHolders } from './tell';
+import { announceAmenities, tellHolders } from './notices';
 
 /** A booking that is under way is left to finish. */
 async function affected(

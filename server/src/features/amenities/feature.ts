@@ -3,7 +3,8 @@ import { closureHandlers } from './closure-handlers';
 import { editorHandlers } from './editor-handlers';
 import { handlers } from './handlers';
 import { remindOfBookings } from './jobs';
-import { personalData, reactions } from './lifecycle';
+import { reactions } from './lifecycle';
+import { personalData } from './personal-data';
 
 export const amenities: Feature = {
   handlers: [...handlers, ...editorHandlers, ...closureHandlers],

@@ -1,33 +1,20 @@
 import { HOUR, later } from '@resident/domain/core/calendar';
-
 import { found, Refusal } from '@resident/domain/core/refusal';
-import {
-  amenitiesApi as api,
-  type Closure,
-  type NewClosure,
-} from '@resident/domain/features/amenities/contract';
-import { openingDateOf, type Schedule, slotsOn, spanOfDays } from '@resident/domain/features/amenities/hours';
+import { amenitiesApi as api } from '@resident/domain/features/amenities/contract';
+import { openingDateOf, slotsOn, spanOfDays } from '@resident/domain/features/amenities/hours';
 import { judgeSlot } from '@resident/domain/features/amenities/rules';
 import { calendarFile } from '../../core/calendar-file';
 import { type Handler, quickRead, write } from '../../core/http/handler';
-import { amenityDetail, amenityList, amenitySchedules, situation } from './amenity-queries';
 import { book } from './book';
 import { bookingPage } from './booking-list';
 import { bookingDetail, bookingEvent, bookingsStarting } from './booking-queries';
 import { cancelBooking } from './cancel';
+import { closuresAhead } from './closure-handlers';
+import { amenityDetail, amenityList, amenitySchedules, situation } from './queries';
 
 /** Wide enough for an opening date in any time zone, with the night that follows it. */
 function around(date: string): { from: Date; until: Date } {
   return { from: later(new Date(date), -14 * HOUR), until: later(new Date(date), 60 * HOUR) };
-}
-
-export function closuresAhead(
-  amenity: Schedule & { closures: (NewClosure & { id: string })[] },
-  now: Date,
-): Closure[] {
-  return amenity.closures
-    .map((closure) => ({ ...closure, ...spanOfDays(amenity, closure) }))
-    .filter(({ endsAt }) => new Date(endsAt) > now);
 }
 
 export const handlers: Handler[] = [

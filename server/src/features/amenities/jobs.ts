@@ -1,6 +1,6 @@
 import type { Job } from '../../core/jobs/job';
 import { inTransaction } from '../../core/work';
-import { tellHolders } from './tell';
+import { tellHolders } from './notices';
 
 export const remindOfBookings: Job<object> = {
   name: 'remind-of-bookings',

@@ -4,7 +4,7 @@ import { jsonObjectFrom } from 'kysely/helpers/postgres';
 import type { Scope } from '../../core/access/statement';
 import { bookings, confirmed, endsAfter, inHousehold } from './booking-queries';
 
-export { hasActiveAmenity } from './amenity-queries';
+export { hasActiveAmenity } from './queries';
 export { cancelAllBookings } from './cancel';
 export { bookingPage, bookingsLeftOn } from './booking-list';
 

@@ -1,5 +1,4 @@
 import { DAY, later } from '@resident/domain/core/calendar';
-import { formatsFor } from '@resident/domain/core/format';
 import { found, Refusal } from '@resident/domain/core/refusal';
 import { communityApi as api } from '@resident/domain/features/community/contract';
 import type { AuditAction } from '@resident/domain/features/console/audit';
@@ -9,10 +8,10 @@ import { readCursor, toPage } from '../../core/database/paging';
 import { anyOf } from '../../core/database/sql';
 import { type ActorWork, type Handler, quickRead, write } from '../../core/http/handler';
 import type { Tables } from '../../schema/tables';
-import { notify, withdrawNotifications } from '../notifications/surface';
+import { withdrawNotifications } from '../notifications/surface';
 import { lockRooms, type Room } from './conversations';
 import { reviewCount, reviewDetail, reviewList, settings } from './moderation-queries';
-import { pathOf } from './notices';
+import { tellRemoved, tellSuspended } from './notices';
 import { findNeighbour } from './people';
 import { announceQueue } from './reviews';
 import { changeMessages, releaseHeld } from './states';
@@ -55,15 +54,7 @@ async function takeDown(
   reason: string,
 ): Promise<void> {
   if (!(await changeMessages(work, room, messageIds, { state: 'removed', removalReason: reason }))) return;
-  await notify(work, {
-    buildingId: room.buildingId,
-    to: { membershipIds: [personId] },
-    category: 'community',
-    type: 'removal',
-    id: subjectId,
-    path: pathOf(room),
-    say: (t) => ({ title: t('community.notify.removed'), body: reason }),
-  });
+  await tellRemoved(work, room, { personId, subjectId, reason });
 }
 
 async function setSuspension(
@@ -151,21 +142,9 @@ export const moderationHandlers: Handler[] = [
   }),
 
   write(api.suspend, async (work, { params: { personId }, body: { days, reason } }) => {
-    const { buildingId, timezone } = work.actor;
     const until = later(work.now, days * DAY);
     await setSuspension(work, personId, { suspendedUntil: until, suspensionReason: reason });
-    await notify(work, {
-      buildingId,
-      to: { membershipIds: [personId] },
-      category: 'community',
-      type: 'suspension',
-      id: personId,
-      path: 'community',
-      say: (t, locale) => ({
-        title: t('community.notify.suspended', { until: formatsFor({ timezone, locale }, t).moment(until) }),
-        body: reason,
-      }),
-    });
+    await tellSuspended(work, personId, until, reason);
     return { ok: true };
   }),
 

@@ -1,9 +1,11 @@
 import { later } from '@resident/domain/core/calendar';
+import { formatsFor } from '@resident/domain/core/format';
 import { holdersOf } from '@resident/domain/core/roles';
 import type { ConversationKind } from '@resident/domain/features/community/rules';
 import { sql, type SqlBool } from 'kysely';
 import type { Db } from '../../core/database/database';
 import { anyOf } from '../../core/database/sql';
+import type { ActorWork } from '../../core/http/handler';
 import type { Job } from '../../core/jobs/job';
 import { inTransaction, type Work } from '../../core/work';
 import { notify, withdrawNotifications } from '../notifications/surface';
@@ -137,4 +139,49 @@ export async function withdrawNotices(work: Work, { kind, id }: Pick<Room, 'kind
     .where('conversationId', '=', id)
     .where('notifiedPosition', '>', 0)
     .execute();
+}
+
+export function tellRemoved(
+  work: Work,
+  room: Room,
+  { personId, subjectId, reason }: Record<'personId' | 'subjectId' | 'reason', string>,
+): Promise<void> {
+  return notify(work, {
+    buildingId: room.buildingId,
+    to: { membershipIds: [personId] },
+    category: 'community',
+    type: 'removal',
+    id: subjectId,
+    path: pathOf(room),
+    say: (t) => ({ title: t('community.notify.removed'), body: reason }),
+  });
+}
+
+export function tellSuspended(work: ActorWork, personId: string, until: Date, reason: string): Promise<void> {
+  const { buildingId, timezone } = work.actor;
+  return notify(work, {
+    buildingId,
+    to: { membershipIds: [personId] },
+    category: 'community',
+    type: 'suspension',
+    id: personId,
+    path: 'community',
+    say: (t, locale) => ({
+      title: t('community.notify.suspended', { until: formatsFor({ timezone, locale }, t).moment(until) }),
+      body: reason,
+    }),
+  });
+}
+
+export function tellModerators(work: Work, buildingId: string, id: string): Promise<void> {
+  return notify(work, {
+    buildingId,
+    to: { permission: 'community.moderate' },
+    category: 'community',
+    type: 'review',
+    id,
+    path: `moderation/${id}`,
+    once: `review:${id}`,
+    say: (t) => ({ title: t('community.notify.review'), body: t('community.notify.reviewBody') }),
+  });
 }

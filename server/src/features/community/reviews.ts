@@ -1,10 +1,10 @@
 import type { Quote } from '@resident/domain/features/community/moderation-contract';
-import type { Insertable } from 'kysely';
-import { sql } from 'kysely';
+import { type Insertable, sql } from 'kysely';
 import { anyOf } from '../../core/database/sql';
 import type { Work } from '../../core/work';
 import type { Tables } from '../../schema/tables';
-import { notify, withdrawNotifications } from '../notifications/surface';
+import { withdrawNotifications } from '../notifications/surface';
+import { tellModerators } from './notices';
 
 export type NewReview = Omit<Insertable<Tables['reviews']>, 'evidence' | 'createdAt'> & { evidence: Quote[] };
 
@@ -31,16 +31,7 @@ export async function openReview(work: Work, { evidence, ...review }: NewReview)
     )
     .returning('id')
     .executeTakeFirstOrThrow();
-  await notify(work, {
-    buildingId,
-    to: { permission: 'community.moderate' },
-    category: 'community',
-    type: 'review',
-    id,
-    path: `moderation/${id}`,
-    once: `review:${id}`,
-    say: (t) => ({ title: t('community.notify.review'), body: t('community.notify.reviewBody') }),
-  });
+  await tellModerators(work, buildingId, id);
   announceQueue(work, buildingId);
   return id;
 }

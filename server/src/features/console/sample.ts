@@ -3,7 +3,7 @@ import type { Work } from '../../core/work';
 import type { Cast } from '../../demo/cast';
 
 /** The entries that the other samples' history would have left, had people made it. */
-export async function sampleAudit({ db }: Work, cast: Cast): Promise<void> {
+export async function sampleConsole({ db }: Work, cast: Cast): Promise<void> {
   for (const account of ['manager', 'birch-manager']) {
     const { buildingId, membershipId } = cast(account);
     await sql`

@@ -1,5 +1,5 @@
 import type { Feature } from '../../core/feature';
+import { documentFiles } from './files';
 import { handlers } from './handlers';
-import { documentFiles } from './queries';
 
 export const documents: Feature = { handlers, fileOwners: [documentFiles] };

@@ -6,8 +6,10 @@ import { attachFiles } from '../../core/files/attachments';
 import { discardFiles } from '../../core/files/discard';
 import { type ActorWork, type Handler, quickRead, write } from '../../core/http/handler';
 import type { Work } from '../../core/work';
-import { notify, withdrawNotifications } from '../notifications/surface';
-import { documentFiles, ownShelves, tenancyShelf } from './queries';
+import { withdrawNotifications } from '../notifications/surface';
+import { documentFiles } from './files';
+import { tellAdded } from './notices';
+import { ownShelves, tenancyShelf } from './queries';
 
 function announceShelf({ announce }: Work, buildingId: string, tenancyId: string | null): void {
   if (tenancyId === null) {
@@ -54,15 +56,7 @@ export const handlers: Handler[] = [
       details: { title, tenancyId },
     });
     if (tenancyId !== null) {
-      await notify(work, {
-        buildingId,
-        to: { tenancyIds: [tenancyId] },
-        category: 'office',
-        type: 'document',
-        id,
-        path: 'documents',
-        say: (t) => ({ title: t('documents.notice'), body: title }),
-      });
+      await tellAdded(work, { id, buildingId, tenancyId, title });
     }
     announceShelf(work, buildingId, tenancyId);
     return { id };

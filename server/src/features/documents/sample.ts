@@ -4,7 +4,7 @@ import { attachFiles, storeFile } from '../../core/files/attachments';
 import type { Work } from '../../core/work';
 import type { Cast } from '../../demo/cast';
 import { drawDocument } from '../../demo/documents';
-import { documentFiles } from './queries';
+import { documentFiles } from './files';
 
 export async function sampleDocuments(work: Work, cast: Cast): Promise<void> {
   const { db, now } = work;

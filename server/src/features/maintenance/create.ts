@@ -7,7 +7,7 @@ import { prepared, type Slots } from '../../core/database/prepared';
 import { attachFiles } from '../../core/files/attachments';
 import type { ActorWork } from '../../core/http/handler';
 import { findPlace, placeToday } from '../portfolio/surface';
-import { requestPhotos } from './photos';
+import { requestPhotos } from './files';
 import { lockRequest, showRequest, tellOfEvent } from './timeline';
 
 const firstNumber = 1001;

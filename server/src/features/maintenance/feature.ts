@@ -1,12 +1,13 @@
 import type { Feature } from '../../core/feature';
 import { handlers } from './handlers';
-import { eventPhotos, requestPhotos } from './photos';
+import { reactions } from './lifecycle';
+import { personalData } from './personal-data';
+import { eventPhotos, requestPhotos } from './files';
 import { staffHandlers } from './staff-handlers';
-import { accountDeleted, personalData } from './own-data';
 
 export const maintenance: Feature = {
   handlers: [...handlers, ...staffHandlers],
   fileOwners: [requestPhotos, eventPhotos],
-  on: { accountDeleted },
+  on: reactions,
   personalData,
 };

@@ -8,7 +8,7 @@ import { daytimeAgo } from '../../demo/daytime';
 import { drawPicture } from '../../demo/pictures';
 import { type Repair, repairs, type Step } from '../../demo/repairs';
 import type { Tables } from '../../schema/tables';
-import { requestPhotos } from './photos';
+import { requestPhotos } from './files';
 
 type Request = Insertable<Tables['requests']> & { id: string };
 type Event = Insertable<Tables['request_events']>;
@@ -56,7 +56,7 @@ function playSteps(
   return events;
 }
 
-export async function sampleRequests(work: Work, cast: Cast): Promise<void> {
+export async function sampleMaintenance(work: Work, cast: Cast): Promise<void> {
   const { db, now } = work;
   const lastNumbers = new Map<string, number>();
   const requests: Request[] = [];

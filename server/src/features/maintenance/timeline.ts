@@ -9,7 +9,7 @@ import type { ActorWork } from '../../core/http/handler';
 import type { Work } from '../../core/work';
 import type { Tables } from '../../schema/tables';
 import { notifyOfEvent } from './notices';
-import { eventPhotos } from './photos';
+import { eventPhotos } from './files';
 import { lockedRequest, requestDetail } from './queries';
 
 type RequestRow = Selectable<Tables['requests']>;

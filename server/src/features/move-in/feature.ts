@@ -1,7 +1,9 @@
 import type { Feature } from '../../core/feature';
+import { documents } from './files';
 import { handlers } from './handlers';
-import { eraseMoveInDocuments, personalData, reactions } from './lifecycle';
-import { documents } from './queries';
+import { eraseMoveInDocuments } from './jobs';
+import { reactions } from './lifecycle';
+import { personalData } from './personal-data';
 import { reviewHandlers } from './review-handlers';
 import { stepHandlers } from './step-handlers';
 

@@ -6,9 +6,10 @@ import { awaitsResident, blockerOf, canPickSlot } from '@resident/domain/feature
 import { attachFiles } from '../../core/files/attachments';
 import { type ActorWork, type Handler, quickRead } from '../../core/http/handler';
 import { holdTenancy } from '../portfolio/surface';
+import { documents } from './files';
 import { tellBooked, tellSubmitted } from './notices';
 import { announceToManagers, recordFinishes, replaceSubmission, writeInTurn } from './progress';
-import { documents, ownChecklist, slotList } from './queries';
+import { ownChecklist, slotList } from './queries';
 
 /** The actor's step, unless an earlier one must come first. */
 async function reachStep({ ask }: ActorWork, stepId: string): Promise<ChecklistStep> {

@@ -1,12 +1,11 @@
 import { DAY, later } from '@resident/domain/core/calendar';
 import { daysKeptAfterMoveOut } from '@resident/domain/features/move-in/rules';
 import { sql } from 'kysely';
-import { anyOf } from '../../core/database/sql';
 import { discardFiles } from '../../core/files/discard';
-import type { Job } from '../../core/jobs/job';
-import type { PersonalData, Reactions } from '../../core/lifecycle';
-import { inTransaction, type Work } from '../../core/work';
+import type { Reactions } from '../../core/lifecycle';
+import type { Work } from '../../core/work';
 import { withdrawNotifications } from '../notifications/surface';
+import { keysOf } from './files';
 import { aboutMember } from './notices';
 import { announceToManagers } from './progress';
 
@@ -26,10 +25,6 @@ async function scheduleErasure(
     .where('memberId', 'in', leavers)
     .execute();
   announceToManagers(work, buildingId);
-}
-
-function keysOf(rows: { fileKey: string | null }[]): string[] {
-  return rows.flatMap(({ fileKey }) => fileKey ?? []);
 }
 
 export const reactions: Reactions = {
@@ -79,38 +74,3 @@ export const reactions: Reactions = {
     }
   },
 };
-
-/** Documents and typed answers go. Which steps were done, and the words acknowledged, stay. */
-export const eraseMoveInDocuments: Job<object> = {
-  name: 'erase-move-in-documents',
-  cron: '23 4 * * *',
-  concurrency: 1,
-  run: (services) =>
-    inTransaction(services, async (work) => {
-      const due = await work.db
-        .selectFrom('move_in_submissions as sub')
-        .innerJoin('memberships as m', 'm.id', 'sub.memberId')
-        .select(['sub.id', 'sub.fileKey'])
-        .where('sub.eraseAt', '<=', work.now)
-        .where('m.status', '<>', 'active')
-        .execute();
-      await work.db
-        .updateTable('move_in_submissions')
-        .set({ value: null, fileKey: null, rejectReason: null, eraseAt: null })
-        .where('id', '=', anyOf(due.map(({ id }) => id)))
-        .execute();
-      await discardFiles(work, keysOf(due));
-    }),
-};
-
-export const personalData: PersonalData = async (db, userId) => ({
-  moveInSteps: await db
-    .selectFrom('move_in_submissions as sub')
-    .innerJoin('memberships as m', 'm.id', 'sub.memberId')
-    .leftJoin('files as f', 'f.key', 'sub.fileKey')
-    .select(['sub.title', 'sub.body', 'sub.status', 'sub.value', 'f.name as fileName'])
-    .select(['sub.rejectReason', 'sub.submittedAt'])
-    .where('m.userId', '=', userId)
-    .orderBy('sub.sequence')
-    .execute(),
-});

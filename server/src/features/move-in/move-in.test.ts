@@ -1,4 +1,4 @@
-import { addDays, DAY, dateIn } from '@resident/domain/core/calendar';
+import { addDays, dateIn, DAY } from '@resident/domain/core/calendar';
 import { filesApi } from '@resident/domain/core/files';
 import { homeApi } from '@resident/domain/features/home/contract';
 import { moveInApi as api } from '@resident/domain/features/move-in/contract';
@@ -10,7 +10,7 @@ import { addDevice, sentTo } from '../../testing/notifications';
 import { addBuilding } from '../../testing/people';
 import { atOnce, tally } from '../../testing/races';
 import { startWorld } from '../../testing/world';
-import { eraseMoveInDocuments } from './lifecycle';
+import { eraseMoveInDocuments } from './jobs';
 
 const world = await startWorld();
 afterAll(world.close);

@@ -3,7 +3,6 @@ import { type RawBuilder, sql, type SqlBool } from 'kysely';
 import { jsonArrayFrom, jsonBuildObject, jsonObjectFrom } from 'kysely/helpers/postgres';
 import { actorCan, statement, variants } from '../../core/access/statement';
 import { iso } from '../../core/database/sql';
-import type { FileOwner } from '../../core/files/attachments';
 import { checklistColumns, hasFinished, ofActor, ofMember, standings } from './checklists';
 
 export const ownChecklist = statement({}, () => jsonBuildObject(checklistColumns(ofActor)));
@@ -106,13 +105,3 @@ export const stepOfBuilding = statement({ stepId: 'uuid' }, (eb, { stepId }) =>
       .where(sql<SqlBool>`not removed`),
   ),
 );
-
-/** They hang on the membership that sent them, and not even a roommate sees them. */
-export const documents: FileOwner = {
-  kind: 'move-in',
-  visible: statement(
-    { id: 'uuid' },
-    (_, { id }) => sql<SqlBool>`${id} = actor."membershipId" or (${actorCan('moveIn.manage')}
-      and exists (select from memberships where id = ${id} and "buildingId" = actor."buildingId"))`,
-  ),
-};

@@ -7,7 +7,7 @@ import type { Work } from '../../core/work';
 import type { Cast, SampleMember } from '../../demo/cast';
 import { daytimeAgo } from '../../demo/daytime';
 import { drawDocument } from '../../demo/documents';
-import { documents } from './queries';
+import { documents } from './files';
 import { appendSteps, starterList } from './steps';
 
 type Verdict = 'approved' | 'submitted' | { rejectReason: string };

@@ -1,8 +1,9 @@
 import type { Feature } from '../../core/feature';
 import { deliverySweeps } from './deliver';
-import { forgetOldNotifications, personalData, reactions } from './forget';
+import { forgetOldNotifications, reactions } from './forget';
 import { handOut } from './hand-out';
 import { handlers } from './handlers';
+import { personalData } from './personal-data';
 import { mountUnsubscribe } from './unsubscribe';
 
 export const notifications: Feature = {

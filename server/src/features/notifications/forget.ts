@@ -2,7 +2,7 @@ import { later } from '@resident/domain/core/calendar';
 import { deliveryTimes } from '@resident/domain/features/notifications/rules';
 import { sql } from 'kysely';
 import type { Job } from '../../core/jobs/job';
-import type { PersonalData, Reactions } from '../../core/lifecycle';
+import type { Reactions } from '../../core/lifecycle';
 
 export const reactions: Reactions = {
   async movedOut({ db }, { tenancyId }) {
@@ -20,20 +20,6 @@ export const reactions: Reactions = {
     await db.deleteFrom('notification_mutes').where('userId', '=', userId).execute();
   },
 };
-
-export const personalData: PersonalData = async (db, userId) => ({
-  notificationsTurnedOff: await db
-    .selectFrom('notification_mutes')
-    .select(['category', 'channel'])
-    .where('userId', '=', userId)
-    .execute(),
-  devices: await db
-    .selectFrom('devices as d')
-    .innerJoin('sessions as s', 's.id', 'd.sessionId')
-    .select(['d.platform', 'd.registeredAt'])
-    .where('s.userId', '=', userId)
-    .execute(),
-});
 
 export const forgetOldNotifications: Job<object> = {
   name: 'forget-old-notifications',

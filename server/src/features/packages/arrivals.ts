@@ -7,8 +7,8 @@ import { notify, withdrawNotifications } from '../notifications/surface';
 import { findPlace } from '../portfolio/surface';
 import { freshCode } from './codes';
 import { lockWaiting } from './departures';
+import { parcelPhotos } from './files';
 import { announceParcel, arrivalNotice, mistakeNotice, waitingColumns } from './notices';
-import { parcelPhotos } from './queries';
 
 async function householdAt({ db, actor }: ActorWork, address: Address): Promise<string> {
   const place = await findPlace(db, actor, address);

@@ -1,8 +1,9 @@
 import type { Feature } from '../../core/feature';
+import { parcelPhotos } from './files';
 import { handlers } from './handlers';
 import { remindOfPackages } from './jobs';
-import { personalData, reactions } from './lifecycle';
-import { parcelPhotos } from './queries';
+import { reactions } from './lifecycle';
+import { personalData } from './personal-data';
 
 export const packages: Feature = {
   handlers,

@@ -1,4 +1,4 @@
-import type { PersonalData, Reactions } from '../../core/lifecycle';
+import type { Reactions } from '../../core/lifecycle';
 import { notify } from '../notifications/surface';
 import { freshCode } from './codes';
 import { newCodeNotice, type Waiting, waitingColumns } from './notices';
@@ -50,16 +50,3 @@ export const reactions: Reactions = {
       .execute();
   },
 };
-
-/** The packages of the households that the person belongs to now. */
-export const personalData: PersonalData = async (db, userId) => ({
-  packages: await db
-    .selectFrom('memberships as m')
-    .innerJoin('packages as p', 'p.tenancyId', 'm.tenancyId')
-    .select(['p.carrier', 'p.trackingRef', 'p.addressee', 'p.location', 'p.status', 'p.arrivedAt'])
-    .select(['p.collectedAt', 'p.returnedAt', 'p.releasedTo', 'p.reason'])
-    .where('m.userId', '=', userId)
-    .where('m.status', '=', 'active')
-    .orderBy('p.arrivedAt')
-    .execute(),
-});

@@ -16,7 +16,7 @@ import { addBuilding } from '../../testing/people';
 import { atOnce, tally } from '../../testing/races';
 import { startWorld } from '../../testing/world';
 import { remindOfPackages } from './jobs';
-import { personalData } from './lifecycle';
+import { personalData } from './personal-data';
 
 // The stand-in mailer logs what it sends, so it gets a log of its own.
 const logged: string[] = [];

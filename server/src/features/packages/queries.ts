@@ -1,10 +1,9 @@
 import { limits } from '@resident/domain/core/limits';
-import { type Expression, type RawBuilder, sql, type SqlBool } from 'kysely';
+import { type Expression, type RawBuilder, sql } from 'kysely';
 import { jsonArrayFrom, jsonBuildObject, jsonObjectFrom } from 'kysely/helpers/postgres';
 import { statement } from '../../core/access/statement';
-import type { FileOwner } from '../../core/files/attachments';
 import { filtered } from './lists';
-import { deskParcels, householdParcels, inBuilding, inHousehold, namesIn, waiting } from './rows';
+import { deskParcels, householdParcels, inBuilding, namesIn, waiting } from './rows';
 
 const one = { packageId: 'uuid', staleSince: 'timestamptz' } as const;
 
@@ -78,17 +77,3 @@ export const deskDirectory = statement({}, (eb) =>
     ),
   }),
 );
-
-export const parcelPhotos: FileOwner = {
-  kind: 'package',
-  photosOnly: true,
-  visible: statement({ id: 'uuid' }, (eb, { id }) =>
-    eb.exists(
-      eb
-        .selectFrom('packages as p')
-        .select('p.id')
-        .where('p.id', '=', id)
-        .where(sql<SqlBool>`(${inHousehold} or ${inBuilding})`),
-    ),
-  ),
-};

@@ -11,3 +11,14 @@ export function withdrawAccess(work: Work, memberships: { id: string; userId: st
     if (userId) work.announce({ userId }, 'me');
   }
 }
+
+/** After a name or number changes: the directories that list this person look again. */
+export async function announcePerson(work: Work, userId: string): Promise<void> {
+  const homes = await work.db
+    .selectFrom('memberships')
+    .select('buildingId')
+    .distinct()
+    .where((eb) => eb.and({ userId, role: 'resident', status: 'active' }))
+    .execute();
+  for (const { buildingId } of homes) announceUnits(work, buildingId);
+}

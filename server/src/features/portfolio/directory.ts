@@ -1,7 +1,7 @@
 import type { Figures, Matches } from '@resident/domain/features/console/contract';
 import { phoneDigits, withoutPrefix } from '@resident/domain/features/console/rules';
-import type { UnitOptions } from '@resident/domain/features/portfolio/contract';
-import { type RawBuilder, type Selectable, sql, type SqlBool } from 'kysely';
+import type { Move, UnitOptions } from '@resident/domain/features/portfolio/contract';
+import { type Expression, type RawBuilder, type Selectable, sql, type SqlBool } from 'kysely';
 import { actorCan } from '../../core/access/statement';
 import type { Db } from '../../core/database/database';
 import { alphabetical, hasWords, numeric, type Order } from '../../core/database/listing';
@@ -92,4 +92,21 @@ export async function householdContacts(db: Db, buildingId: string): Promise<Hou
     left join users p on p.id = m."userId"
     where t."buildingId" = ${buildingId} and t."movedOutOn" is null group by t.id`.execute(db);
   return rows;
+}
+
+/** In a statement: who moves in or out of the actor's building on a date, by unit. Only for `directory.read`. */
+export function movesOn(date: Expression<string>): RawBuilder<Move[]> {
+  return sql`(select coalesce(json_agg(move), '[]') from (
+    select t.id as "tenancyId", t."unitId", u.label as "unitLabel", t.direction, array(
+      select name from memberships m,
+        coalesce((select nullif(name, '') from users where id = m."userId"), m."inviteName") name
+      where m."tenancyId" = t.id and m.status <> 'ended' and name <> '' order by m."createdAt") as names
+    from (
+      select id, "unitId", 'in' as direction from tenancies
+      where "buildingId" = actor."buildingId" and "movedOutOn" is null and "startsOn" = ${date}
+      union all
+      select id, "unitId", 'out' from tenancies
+      where "buildingId" = actor."buildingId" and "lastDay" = ${date} and "startsOn" <= "lastDay"
+    ) t join units u on u.id = t."unitId"
+    order by u.floor, u."sortLabel", t.direction desc) move)`;
 }

@@ -3,9 +3,10 @@ import { adminHandlers } from './admin-handlers';
 import { archiveHandlers } from './archive-handlers';
 import { handlers } from './handlers';
 import { inviteHandlers } from './invite-handlers';
-import { runMoveOuts } from './move-out';
+import { runMoveOuts } from './jobs';
+import { reactions } from './lifecycle';
 import { onboardingHandlers } from './onboarding-handlers';
-import { accountDeleted, personalData } from './own-data';
+import { personalData } from './personal-data';
 import { setupHandlers } from './setup-handlers';
 import { staffHandlers } from './staff-handlers';
 import { turnoverHandlers } from './turnover-handlers';
@@ -24,6 +25,6 @@ export const portfolio: Feature = {
     archiveHandlers,
   ].flat(),
   jobs: [runMoveOuts],
-  on: { accountDeleted },
+  on: reactions,
   personalData,
 };

@@ -13,8 +13,8 @@ import { type ActorWork, checked, type Handler, write } from '../../core/http/ha
 import type { Work } from '../../core/work';
 import { announceUnits } from './access-changes';
 import { emailInvites, renewInvites } from './invitations';
+import { holdTenancy } from './places';
 import { asInvite } from './queries';
-import { holdTenancy } from './surface';
 
 async function lockInvite({ db, actor, now }: ActorWork, inviteId: string): Promise<Invite> {
   const row = await db

@@ -1,5 +1,4 @@
 import { addDays, dateIn, momentAt } from '@resident/domain/core/calendar';
-import { formatsFor } from '@resident/domain/core/format';
 import { found, Refusal } from '@resident/domain/core/refusal';
 import { checkChangedTenancy } from '@resident/domain/features/portfolio/rules';
 import { turnoverApi as api } from '@resident/domain/features/portfolio/turnover-contract';
@@ -7,32 +6,11 @@ import { checkLastDay, checkStart, hasLeft } from '@resident/domain/features/por
 import { sql } from 'kysely';
 import { type ActorWork, checked, type Handler, quickRead, write } from '../../core/http/handler';
 import { tellFeatures } from '../../core/lifecycle';
-import { notify } from '../notifications/surface';
 import { announceUnits } from './access-changes';
 import { moveOut, stayUntil } from './move-out';
+import { tellHousehold } from './notices';
 import { type HeldTenancy, lockTenancy, refuseEnded, startTenancy } from './tenancies';
 import { moveOutPreview, tenancyActivity } from './turnover-queries';
-
-async function tellHousehold(work: ActorWork, tenancyId: string, lastDay: string | null): Promise<void> {
-  const { buildingId, timezone } = work.actor;
-  await notify(work, {
-    buildingId,
-    to: { tenancyIds: [tenancyId] },
-    category: 'office',
-    type: 'moveOut',
-    id: tenancyId,
-    path: 'home',
-    say: (t, locale) =>
-      lastDay === null
-        ? { title: t('portfolio.notice.cancelled'), body: t('portfolio.notice.cancelledBody') }
-        : {
-            title: t('portfolio.notice.scheduled', {
-              date: formatsFor({ timezone, locale }, t).date(lastDay),
-            }),
-            body: t('portfolio.notice.scheduledBody'),
-          },
-  });
-}
 
 async function setLastDay(work: ActorWork, held: HeldTenancy, lastDay: string): Promise<void> {
   const { actor, now } = work;

@@ -18,7 +18,7 @@ import { addAdminPerson, addBuilding, addPerson } from '../../testing/people';
 import { atOnce, tally } from '../../testing/races';
 import { advance, report } from '../../testing/repairs';
 import { startWorld } from '../../testing/world';
-import { runMoveOuts } from './move-out';
+import { runMoveOuts } from './jobs';
 
 const world = await startWorld();
 afterAll(world.close);

@@ -1,8 +1,10 @@
-import type { AuditAction } from '@resident/domain/features/console/audit';
 import { randomUUID } from 'node:crypto';
 import { addDays, dateIn } from '@resident/domain/core/calendar';
+import { Refusal } from '@resident/domain/core/refusal';
+import type { AuditAction } from '@resident/domain/features/console/audit';
 import { canVoid, reminderDays, unpaidStatus } from '@resident/domain/features/rent/rules';
 import { sql } from 'kysely';
+import type { Db } from '../../core/database/database';
 import { anyOf } from '../../core/database/sql';
 import type { ActorWork } from '../../core/http/handler';
 import type { Work } from '../../core/work';
@@ -113,4 +115,20 @@ export async function voidUnpaid(
   );
   await auditAll(work, keeper, 'charge.voided', voided, { reason });
   return { voided, kept: charges.filter((charge) => !canVoid(charge)).map(({ id }) => id) };
+}
+
+/** Amounts are kept in the building's currency, so it is fixed once there are any. */
+export async function guardCurrency(db: Db, buildingId: string, currency: string): Promise<void> {
+  const changing = await db
+    .selectFrom('buildings')
+    .select('id')
+    .where('id', '=', buildingId)
+    .where('currency', '<>', currency)
+    .forUpdate()
+    .executeTakeFirst();
+  for (const table of changing ? (['charges', 'rent_schedules'] as const) : []) {
+    const used = db.selectFrom(table).select('id').where('buildingId', '=', buildingId).limit(1);
+    if (await used.executeTakeFirst())
+      throw new Refusal(409, 'rent.errors.currency_in_use', { field: 'currency' });
+  }
 }

@@ -8,7 +8,7 @@ import {
 } from '@resident/domain/features/rent/books-contract';
 import type { rentMessages } from '@resident/domain/features/rent/messages';
 import { ages } from '@resident/domain/features/rent/rules';
-import { lineName } from '@resident/domain/features/rent/wording';
+import { lineName } from '@resident/domain/features/rent/describe';
 import { sql } from 'kysely';
 import type { Actor } from '../../core/access/actor';
 import { allOf, type Cell, csvFile, whole } from '../../core/csv';

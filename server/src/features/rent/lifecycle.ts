@@ -1,6 +1,6 @@
 import { dateIn } from '@resident/domain/core/calendar';
 import { translator } from '@resident/domain/core/text';
-import { sql } from 'kysely';
+import { type Expression, type RawBuilder, sql } from 'kysely';
 import { anyOf } from '../../core/database/sql';
 import type { Reactions } from '../../core/lifecycle';
 import type { Work } from '../../core/work';
@@ -73,3 +73,17 @@ export const reactions: Reactions = {
     await stopSchedules(work, { buildingId: stay.buildingId, by: null }, ids);
   },
 };
+
+/** In a query: how many schedules a move-out with this last day would stop, and which charges it would void. */
+export function rentAfter(
+  tenancyId: Expression<string>,
+  lastDay: Expression<string>,
+): Record<'schedules' | 'voidedCharges' | 'voidedCents', RawBuilder<number>> {
+  const voided = sql`charges where "tenancyId" = ${tenancyId} and "scheduleId" is not null and "dueDate" > ${lastDay}
+    and status <> 'void' and "paidCents" = 0 and coalesce(pending, 'page') = 'page'`;
+  return {
+    schedules: sql`(select count(*) from rent_schedules where "tenancyId" = ${tenancyId} and "nextDueDate" is not null)`,
+    voidedCharges: sql`(select count(*) from ${voided})`,
+    voidedCents: sql`(select coalesce(sum("openCents"), 0) from ${voided})`,
+  };
+}

@@ -2,7 +2,7 @@ import { formatsFor, localeFor } from '@resident/domain/core/format';
 import { formatMoney } from '@resident/domain/core/money';
 import { found } from '@resident/domain/core/refusal';
 import type { Translate } from '@resident/domain/core/text';
-import { lineName, periodName } from '@resident/domain/features/rent/wording';
+import { lineName, periodName } from '@resident/domain/features/rent/describe';
 import { sql } from 'kysely';
 import { jsonArrayFrom, jsonObjectFrom } from 'kysely/helpers/postgres';
 import { type Ask, statement } from '../../core/access/statement';

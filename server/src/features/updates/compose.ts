@@ -7,9 +7,10 @@ import { sql } from 'kysely';
 import { anyOf } from '../../core/database/sql';
 import type { ActorWork } from '../../core/http/handler';
 import { withdrawNotifications } from '../notifications/surface';
-import { replaceAttachments } from './attachments';
+import { replaceAttachments } from './files';
 import { buildingsOf, mayPost } from './households';
-import { announcePost, goingOut, notificationType, notifyReaders, release, withHomes } from './publish';
+import { notificationType, notifyReaders } from './notices';
+import { announcePost, goingOut, release, withHomes } from './publish';
 import { type Post, postDetail } from './queries';
 
 type Selection = Parameters<typeof checkAudience>[0];

@@ -1,16 +1,11 @@
-import { formatsFor } from '@resident/domain/core/format';
-import type { Translate } from '@resident/domain/core/text';
 import { type RawBuilder, sql } from 'kysely';
-import { anyOf } from '../../core/database/sql';
 import type { Work } from '../../core/work';
-import { type Notification, notifyAll } from '../notifications/surface';
 import { livesThere } from './households';
+import { notifyReaders } from './notices';
 import type { Post } from './queries';
 
 /** A post with the households that it is for. A post to the whole building lists none. */
 export type Addressed = Post & { tenancyIds: string[] };
-
-export const notificationType = 'post';
 
 export async function withHomes({ db }: Work, post: Post): Promise<Addressed> {
   const homes = await db.selectFrom('post_homes').select('tenancyId').where('postId', '=', post.id).execute();
@@ -41,47 +36,6 @@ export function announcePost(
   }
   announce({ staffOf: buildingId, permission: 'posts.write' }, 'posts', id);
   for (const tenancyId of tenancyIds) announce({ tenancyId }, 'posts', id);
-}
-
-function wordingOf(
-  post: Post,
-  building: { timezone: string; locale: string },
-  t: Translate,
-): ReturnType<Notification['say']> {
-  const { moment } = formatsFor(building, t);
-  const named = post.editedAt ? t('updates.notification.changed', { title: post.title }) : post.title;
-  const window = post.startsAt && post.endsAt && `${moment(post.startsAt)} – ${moment(post.endsAt)}`;
-  return {
-    title: post.urgent ? t('updates.notification.urgent', { title: named }) : named,
-    body: window ? `${window}\n${post.body}` : post.body,
-    ...(post.urgent && { mailOnly: t('updates.notification.confirm') }),
-  };
-}
-
-/** Costs the same for any number of readers: jobs hand it out. */
-export async function notifyReaders(work: Work, posts: Addressed[]): Promise<void> {
-  const published = posts.filter(({ status }) => status === 'published');
-  if (published.length === 0) return;
-  const buildings = await work.db
-    .selectFrom('buildings')
-    .select(['id', 'timezone', 'locale'])
-    .where('id', '=', anyOf(published.map(({ buildingId }) => buildingId)))
-    .execute();
-  const notifications = buildings.flatMap((building) =>
-    published
-      .filter(({ buildingId }) => buildingId === building.id)
-      .map((post): Notification => ({
-        buildingId: building.id,
-        to: post.audience === 'building' ? 'residents' : { tenancyIds: post.tenancyIds },
-        category: 'updates',
-        type: notificationType,
-        id: post.id,
-        path: `updates/${post.id}`,
-        urgent: post.urgent,
-        say: (t) => wordingOf(post, building, t),
-      })),
-  );
-  await notifyAll(work, notifications);
 }
 
 /** For posts that are new, or whose time has come. One that is still scheduled reaches only managers. */

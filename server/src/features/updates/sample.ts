@@ -6,7 +6,7 @@ import type { Cast, SampleMember } from '../../demo/cast';
 import { daytimeAgo } from '../../demo/daytime';
 import { drawPicture } from '../../demo/pictures';
 import type { Tables } from '../../schema/tables';
-import { postAttachments } from './attachments';
+import { postAttachments } from './files';
 import { address } from './publish';
 
 type SamplePost = Pick<Insertable<Tables['posts']>, 'category' | 'title' | 'body'> &

@@ -1,7 +1,7 @@
 import { exportKinds } from '@resident/domain/features/rent/books-contract';
 import { rentApi } from '@resident/domain/features/rent/contract';
 import { periodOf } from '@resident/domain/features/rent/schedule-rules';
-import { periodName } from '@resident/domain/features/rent/wording';
+import { periodName } from '@resident/domain/features/rent/describe';
 import Receipt from 'lucide-react-native/icons/receipt';
 import type { ReactNode } from 'react';
 import { ScrollView } from 'react-native';

@@ -1,7 +1,7 @@
 import type { Collection } from '@resident/domain/features/rent/books-contract';
 import { ages, totalOf } from '@resident/domain/features/rent/rules';
 import { addMonths } from '@resident/domain/features/rent/schedule-rules';
-import { periodName } from '@resident/domain/features/rent/wording';
+import { periodName } from '@resident/domain/features/rent/describe';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';

@@ -1,6 +1,6 @@
 import type { Ledger, LedgerLine } from '@resident/domain/features/rent/books-contract';
 import { rentApi } from '@resident/domain/features/rent/contract';
-import { lineName } from '@resident/domain/features/rent/wording';
+import { lineName } from '@resident/domain/features/rent/describe';
 import { type ReactNode, useState } from 'react';
 import { ActionButton } from '../../../core/ActionButton';
 import { DownloadButton } from '../../../core/files/DownloadButton';

@@ -4,7 +4,7 @@ import { sql } from 'kysely';
 import { anyOf } from '../../core/database/sql';
 import type { Work } from '../../core/work';
 import { type Notification, notifyAll } from '../notifications/surface';
-import { hasActiveAmenity } from './amenity-queries';
+import { hasActiveAmenity } from './queries';
 import { amenityName } from './booking-queries';
 
 interface Facts {
