@@ -1,5 +1,7 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import { crc32 } from 'node:zlib';
 import { DAY } from '@resident/domain/core/calendar';
+import { urlOf } from '@resident/domain/core/endpoint';
 import { filesApi as api } from '@resident/domain/core/files';
 import { maintenanceApi } from '@resident/domain/features/maintenance/contract';
 import sharp from 'sharp';
@@ -100,6 +102,28 @@ test('a sideways JPEG with GPS data comes back upright, with no location', async
     expect(pixels.at(0)).toBeLessThan(30);
     expect(pixels.at(-1)).toBeGreaterThan(225);
   }
+});
+
+test('a file whose excess arrives after a pause at exactly 10 MB is refused, not cut short', async () => {
+  async function* pieces() {
+    yield Buffer.from('--edge\r\nContent-Disposition: form-data; name="file"; filename="a.pdf"\r\n\r\n');
+    yield pdfOf(10 * MB);
+    await sleep(300);
+    yield Buffer.from('more\r\n--edge--\r\n');
+  }
+  const response = await fetch(
+    world.url + urlOf(api.upload, { params: { membershipId: maya.membershipId } }),
+    {
+      method: 'POST',
+      headers: {
+        authorization: `Bearer ${maya.accessToken}`,
+        'content-type': 'multipart/form-data; boundary=edge',
+      },
+      body: pieces(),
+      duplex: 'half',
+    },
+  );
+  expect(await response.json()).toMatchObject({ code: 'file_too_large' });
 });
 
 test('exactly 10 MB and exactly 100 megapixels are accepted', async () => {

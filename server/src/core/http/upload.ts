@@ -12,16 +12,19 @@ const uploads = new WeakMap<FastifyRequest, Buffer>();
 export async function readUpload(request: FastifyRequest): Promise<{ name: string; bytes: Buffer }> {
   const tooLarge = new Refusal(413, 'errors.file_too_large', { field });
   if (Number(request.headers['content-length']) > limits.uploadBytes + envelopeBytes) throw tooLarge;
+  const { RequestFileTooLargeError } = request.server.multipartErrors;
   try {
     const part = await request.file();
     const bytes = await part?.toBuffer();
+    // `toBuffer` does not notice a limit that falls exactly between two chunks.
+    if (part?.file.truncated) throw new RequestFileTooLargeError();
     if (part && bytes?.length) {
       uploads.set(request, bytes);
       const { filename = '' } = part as { filename?: string };
       return { name: Array.from(filename.replace(/\p{C}/gu, '').trim()).slice(-120).join(''), bytes };
     }
   } catch (error) {
-    if (error instanceof request.server.multipartErrors.RequestFileTooLargeError) throw tooLarge;
+    if (error instanceof RequestFileTooLargeError) throw tooLarge;
   }
   throw new Refusal(400, 'errors.file_missing', { field });
 }
