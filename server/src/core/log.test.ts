@@ -20,6 +20,17 @@ test('an error is logged without the row or recipients that a library hung on it
   expect(lines[0]).not.toMatch(/door code|maya/);
 });
 
+test("a mail server's refusal is logged without the address that it quotes", () => {
+  const lines = [];
+  const err = new Error('550 5.1.1 <maya+home@example.com>: Recipient address rejected');
+  pino(logOptions, { write: (line) => lines.push(line) }).warn({ err }, 'Oh');
+  expect(JSON.parse(lines[0]).err).toMatchObject({
+    message: '550 5.1.1 <[address]>: Recipient address rejected',
+    stack: expect.stringContaining('node_modules/@vitest/'),
+  });
+  expect(lines[0]).not.toMatch(/maya|example\.com/);
+});
+
 test('a job that failed in several places logs each reason', () => {
   const lines = [];
   const err = new AggregateError([new Error('One'), new Error('Two')], 'Failed');

@@ -26,6 +26,8 @@ export interface PaymentEvent {
 
 /** A service that takes payments on its own pages. Every call may throw, and none may run in a transaction. */
 export interface PaymentProvider {
+  /** The smallest step in which it takes a currency, in cents. */
+  stepOf: (currency: string) => number;
   createSession: (session: NewSession) => Promise<{ sessionId: string; url: string }>;
   lookUp: (sessionId: string) => Promise<Session>;
   /** Makes a page unpayable, unless it is too late, and says how it ended. */

@@ -47,6 +47,8 @@ function create(account: StripeAccount, form: URLSearchParams): Answer {
   if (unknown) return refusal(400, `Received unknown parameter: ${unknown}`, 'parameter_unknown');
   const [amount, expiresAt] = [Number(form.get(`${price}[unit_amount]`)), Number(form.get('expires_at'))];
   if (!Number.isInteger(amount) || amount < 50) return refusal(400, 'Amount too small', 'amount_too_small');
+  if (/^(bhd|jod|kwd|omr|tnd)$/.test(form.get(`${price}[currency]`) ?? '') && amount % 10 !== 0)
+    return refusal(400, 'The last digit of the amount must be 0');
   const minutes = (expiresAt - account.seconds()) / 60;
   if (!(minutes >= 30 && minutes <= 24 * 60)) return refusal(400, 'expires_at is out of range');
 

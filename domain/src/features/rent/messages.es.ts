@@ -213,6 +213,8 @@ export const rentSpanish: typeof rentMessages = {
   errors: {
     payment_unavailable: 'Pago no disponible, inténtalo más tarde',
     payment_held: 'El pago en línea está en pausa para tu vivienda. Comunícate con la oficina.',
+    odd_amount:
+      'Este monto no se puede pagar en línea porque su último decimal no es 0. Comunícate con la oficina.',
     nothing_open: 'No queda nada por pagar de este cargo.',
     debit_under_way: 'Ya hay un débito bancario en proceso para este cargo.',
     changed: 'Este cargo acaba de cambiar. Revisa el monto y vuelve a intentarlo.',

@@ -205,6 +205,8 @@ export const rentMessages = {
   errors: {
     payment_unavailable: 'Payment unavailable, try later',
     payment_held: 'Online payment is paused for your home. Please contact the office.',
+    odd_amount:
+      'This amount cannot be paid online, because its last decimal is not 0. Please contact the office.',
     nothing_open: 'Nothing is left to pay on this charge.',
     debit_under_way: 'A bank debit for this charge is already on its way.',
     changed: 'This charge has just changed. Check the amount and try again.',

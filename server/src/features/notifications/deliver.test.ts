@@ -5,7 +5,7 @@ import { notificationsApi as api } from '@resident/domain/features/notifications
 import { operationsApi } from '@resident/domain/features/operations/contract';
 import { portfolioApi } from '@resident/domain/features/portfolio/contract';
 import { updatesApi } from '@resident/domain/features/updates/contract';
-import { afterAll, expect, test } from 'vitest';
+import { afterAll, expect, test, vi } from 'vitest';
 import { smtpMailer } from '../../core/mail/smtp';
 import { pushSenderFor, pushSettings } from '../../core/push/settings';
 import { inTransaction } from '../../core/work';
@@ -200,8 +200,10 @@ test('a home whose email is refused is one to knock at, unless a push got throug
   await addPhone(omar);
   await smtp.close();
   smtp = await startMailServer(smtpPort, {
-    onRcptTo: (_address, _session, done) => done(Object.assign(new Error('Unknown'), { responseCode: 550 })),
+    onRcptTo: ({ address }, _session, done) =>
+      done(Object.assign(new Error(`<${address}> is unknown`), { responseCode: 550 })),
   });
+  const warn = vi.spyOn(world.services.log, 'warn');
   const body = {
     category: 'notice',
     title: 'Gas',
@@ -211,6 +213,8 @@ test('a home whose email is refused is one to knock at, unless a push got throug
   } as const;
   const { id: postId } = await manager.call(updatesApi.create, { body });
   await after();
+  expect(JSON.stringify(warn.mock.calls)).toContain('<[address]> is unknown');
+  warn.mockRestore();
   const homes = await manager.call(updatesApi.homes, {
     params: { postId },
     query: { filter: 'unreachable' },

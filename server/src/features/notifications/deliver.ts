@@ -1,5 +1,6 @@
 import { type PushPlatform, pushPlatforms } from '@resident/domain/core/push';
 import type { Sweep } from '../../core/jobs/sweep';
+import { withoutAddresses } from '../../core/log';
 import { MailRejected } from '../../core/mail/mailer';
 import type { PushOutcome } from '../../core/push/sender';
 import { reasonOf } from '../../core/reason';
@@ -46,7 +47,9 @@ async function attempt(services: Services, send: Send, delivery: Delivery): Prom
 
 /** One line for each reason, since an outage fails a whole batch alike. */
 function logFailures({ log }: Services, channel: Channel, attempts: Attempt[]): void {
-  const reasons = attempts.flatMap(({ outcome }) => ('reason' in outcome ? outcome.reason : []));
+  const reasons = attempts.flatMap(({ outcome }) =>
+    'reason' in outcome ? withoutAddresses(outcome.reason) : [],
+  );
   for (const reason of new Set(reasons)) {
     const count = reasons.filter((each) => each === reason).length;
     log.warn({ channel, reason, count }, 'Notifications were not delivered');

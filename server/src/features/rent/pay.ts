@@ -102,10 +102,17 @@ async function choosePage(work: ActorWork, chargeId: string, fresh?: Page): Prom
   return fresh.url;
 }
 
+/** Rounding would leave the charge open or overpaid, so the office settles the odd part. */
+function refuseOddAmount(services: Services, { openCents, currency }: ChargeDetail): void {
+  if (openCents % providerOf(services).stepOf(currency) !== 0)
+    throw new Refusal(409, 'rent.errors.odd_amount');
+}
+
 async function createPage(
   { services, actor }: Acting & { services: Services },
   charge: ChargeDetail,
 ): Promise<Page> {
+  refuseOddAmount(services, charge);
   const [attemptId, expiresAt] = [randomUUID(), later(services.clock(), pageLifetime)];
   const page = await withProvider(services, () =>
     providerOf(services).createSession({

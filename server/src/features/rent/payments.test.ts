@@ -104,6 +104,17 @@ describe('Pay', () => {
     expect(await bill.show()).toEqual(before);
   });
 
+  test('dinars that do not end in 0 are refused with the cause, and paid once the odd part is credited', async () => {
+    const bill = await addBill(world, { currency: 'KWD', amountCents: 350_125 });
+    expect(await bill.resident.refused(api.pay, bill)).toMatchObject({ status: 409, code: 'odd_amount' });
+    await bill.manager.call(api.credit, {
+      params: bill.params,
+      body: { amountCents: 5, reason: 'Rounding' },
+    });
+    await deliver(account.pay(await bill.pay()));
+    expect(await bill.show()).toMatchObject({ status: 'paid', openCents: 0, excessCents: 0 });
+  });
+
   test('holds no lock while Stripe thinks, and drops a page whose amount has gone stale', async () => {
     const bill = await addBill(world);
     const held = holdAnswer(/^POST \S+sessions$/);

@@ -1,3 +1,4 @@
+import { decimalsOf } from '@resident/domain/core/money';
 import type { PaidSession, Session } from '@resident/domain/features/rent/payment-rules';
 import type { PaymentMethod } from '@resident/domain/features/rent/rules';
 import Stripe from 'stripe';
@@ -93,6 +94,8 @@ export function stripeProvider(keys: {
 
   return {
     lookUp,
+    // Stripe counts dinars in thousandths, but the last digit must be 0.
+    stepOf: (currency) => (decimalsOf(currency) === 3 ? 10 : 1),
     async createSession({ attemptId, chargeId, amountCents, currency, title, returnUrl, expiresAt }) {
       const price = { currency: currency.toLowerCase(), unit_amount: amountCents * scaleOf(currency) };
       const { id, url } = await stripe.checkout.sessions.create(
