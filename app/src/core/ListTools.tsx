@@ -35,6 +35,8 @@ interface Props {
   /** Names the exported file. */
   title: string;
   searchLabel?: string;
+  /** Icons at every width, to leave the search its room. */
+  compact?: boolean;
   /** For a list that can be narrowed to some days. */
   onDates?: (dates: DateRange) => void;
 }
@@ -64,7 +66,15 @@ function DateFields({
 }
 
 /** The search, order, dates and export that every staff list has. */
-export function ListTools({ list, sorts, exportFrom, title, searchLabel, onDates }: Props): ReactNode {
+export function ListTools({
+  list,
+  sorts,
+  exportFrom,
+  title,
+  searchLabel,
+  onDates,
+  compact,
+}: Props): ReactNode {
   const { options, typed, set } = list;
   const { from, until, sort } = options;
   const { building } = useMembership();
@@ -72,7 +82,7 @@ export function ListTools({ list, sorts, exportFrom, title, searchLabel, onDates
   const [choosing, setChoosing] = useState(false);
   const download = useDownload(exportFrom, 'save');
   const online = useOnline();
-  const Tool = useLayout().split ? Button : IconButton;
+  const Tool = useLayout().split && !compact ? Button : IconButton;
   const sheetTitle = t(onDates ? 'console.list.sortAndDates' : 'console.list.sort');
   const range = from && until ? 'between' : from ? 'since' : 'before';
 

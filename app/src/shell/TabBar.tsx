@@ -55,6 +55,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
         <Row
           icon={Building2}
           title={building.name}
+          titleLines={2}
           subtitle={unit?.label ?? t(`roles.${role}`)}
           onPress={() => navigation.navigate('Picker')}
         />

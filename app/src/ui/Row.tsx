@@ -12,6 +12,8 @@ import { useLayout } from './useLayout';
 
 interface Props {
   title: string;
+  /** Cuts a longer title short. */
+  titleLines?: number;
   subtitle?: string | null;
   icon?: LucideIcon;
   tone?: Tone;
@@ -25,6 +27,7 @@ interface Props {
 
 export function Row({
   title,
+  titleLines,
   subtitle,
   icon,
   tone,
@@ -40,7 +43,7 @@ export function Row({
       {icon && !tight && <IconTile icon={icon} tone={tone} />}
       <View style={styles.line}>
         <Column>
-          <Text variant="strong" style={muted && { color: colors.muted }}>
+          <Text variant="strong" numberOfLines={titleLines} style={muted && { color: colors.muted }}>
             {title}
           </Text>
           {subtitle ? <Text variant="muted">{subtitle}</Text> : null}

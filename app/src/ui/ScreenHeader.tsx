@@ -34,7 +34,11 @@ export function ScreenHeader({
   const size = pinned && short ? { maxFontSizeMultiplier: mostWhenPinned } : undefined;
   return (
     <Stack row wrap gap={space.sm} style={!onBack && styles.large}>
-      <Stack row gap={0} style={[styles.lead, tight && styles.tightLead]}>
+      <Stack
+        row
+        gap={0}
+        style={[styles.lead, tight && styles.tightLead, !onBack && !eyebrow && styles.wholeLead]}
+      >
         {onBack && (
           <View style={styles.back}>
             <IconButton icon={ChevronLeft} label={t('common.back')} onPress={onBack} />
@@ -65,7 +69,9 @@ const styles = StyleSheet.create({
   // The actions move under the title when less than the basis would be left for it.
   lead: { flexGrow: 1, flexShrink: 1, flexBasis: 160, minHeight: touchTarget },
   tightLead: { flexBasis: 230 },
+  // A section's name is short, and is never broken to make room.
+  wholeLead: { flexBasis: 'auto' },
   back: { marginStart: -space.md },
-  words: { flex: 1 },
+  words: { flexGrow: 1, flexShrink: 1 },
   actions: { maxWidth: '100%' },
 });

@@ -31,7 +31,7 @@ export function SearchField({ label, value, onChange, input }: Props): ReactElem
         autoCorrect={false}
         enterKeyHint="search"
         {...input}
-        style={{ ...look, paddingHorizontal: touchTarget }}
+        style={{ ...look, paddingStart: touchTarget, paddingEnd: value === '' ? space.sm : touchTarget }}
       />
       <View aria-hidden style={styles.icon}>
         <Search size={18} color={colors.muted} />
@@ -47,7 +47,6 @@ export function SearchField({ label, value, onChange, input }: Props): ReactElem
 
 const styles = StyleSheet.create({
   frame: { justifyContent: 'center' },
-
   icon: { position: 'absolute', left: space.lg, pointerEvents: 'none' },
   clear: { position: 'absolute', right: 0 },
 });

@@ -1,6 +1,6 @@
 import { expect, test } from '@jest/globals';
 import { maintenanceApi } from '@resident/domain/features/maintenance/contract';
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { addBuilding } from '../support/backstage';
 import { press, signIn, type } from '../support/phone';
 
@@ -31,4 +31,24 @@ test('the desk logs a repair for a home, then on a fresh form one for a common a
     { location: 'Lobby', unitLabel: null },
     { location: 'Bathroom', unitLabel: '4B' },
   ]);
+});
+
+test('a confirmation inside a form shares its native modal, and they close together', async () => {
+  const { manager } = await addBuilding();
+  const modals = () => screen.container.queryAll(({ type }) => type === 'Modal');
+  await signIn(manager.email);
+  await press(/^Residents/);
+  await press(/^Unit 4B/);
+  await press('Schedule move-out');
+  await press('Move out now');
+  await screen.findByText('Move this household out now?');
+  expect(modals()).toHaveLength(1);
+
+  await fireEvent(modals()[0], 'requestClose');
+  expect(screen.queryByText('Move this household out now?')).toBeNull();
+  await press('Move out now');
+  await screen.findByText('Move this household out now?');
+  await press('Move out now');
+  await screen.findByText('Vacant');
+  expect(modals()).toHaveLength(0);
 });

@@ -122,7 +122,7 @@ const columns = StyleSheet.create({
   when: { width: 164 },
   who: { flex: 2 },
   what: { flex: 3 },
-  unit: { width: 52 },
+  unit: { width: 84 },
   subject: { flex: 4 },
   amount: { width: 96, textAlign: 'right', fontVariant: ['tabular-nums'] },
 });

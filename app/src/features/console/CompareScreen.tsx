@@ -65,7 +65,7 @@ function BuildingFigures({ building }: { building: ComparedBuilding }): ReactNod
                 key={name}
                 aria-label={joined(building.name, t(`console.compare.${name}`), String(value))}
                 onPress={() => open(path)}
-                style={[styles.cell, { minWidth, width: wide ? '16.66%' : '33.33%' }]}
+                style={[styles.cell, { minWidth, width: wide ? '16.66%' : '50%' }]}
               >
                 <Figure label={t(`console.compare.${name}`)} value={String(value)} />
               </Pressable>

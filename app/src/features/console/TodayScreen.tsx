@@ -59,6 +59,13 @@ export function TodayScreen({ route, navigation }: ScreenProps<'Today'>): ReactN
         />
       )}
       {posts && <Button kind="secondary" label={t('console.postUpdate')} onPress={() => open('posts/new')} />}
+      {packages && !posts && (
+        <Button
+          kind="secondary"
+          label={t('packages.pickup.title')}
+          onPress={() => open('package-desk/hand-over')}
+        />
+      )}
       {packages && <Button label={t('console.logPackage')} onPress={() => open('package-desk/log')} />}
     </>
   );

@@ -1,18 +1,39 @@
 import { importKinds } from '@resident/domain/features/imports/columns';
+import { portfolioApi } from '@resident/domain/features/portfolio/contract';
 import FileUp from 'lucide-react-native/icons/file-up';
+import Mail from 'lucide-react-native/icons/mail';
 import type { ReactNode } from 'react';
-import type { ScreenProps } from '../../core/navigation';
+import { type ScreenProps, useOpenPath } from '../../core/navigation';
 import { useOnline } from '../../core/online';
+import { useRead } from '../../core/reads';
 import { Banner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { Filters } from '../../ui/Filters';
+import { Row } from '../../ui/Row';
 import { Screen } from '../../ui/Screen';
 import { Stack } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
 import { t } from '../../ui/translate';
 import { History } from './History';
 import { useSpreadsheet } from './useSpreadsheet';
+
+/** A roster emails nobody, so this is the step after it. */
+function InvitesLink(): ReactNode {
+  const openPath = useOpenPath();
+  const count = useRead(portfolioApi.countInvites).data?.open ?? 0;
+  if (count === 0) return null;
+  return (
+    <Card padded={false}>
+      <Row
+        icon={Mail}
+        title={t('portfolio.setup.steps.invitations')}
+        subtitle={t('portfolio.invites.open', { count })}
+        onPress={() => openPath('residents/invites')}
+      />
+    </Card>
+  );
+}
 
 export function ImportsScreen({ route, navigation }: ScreenProps<'Imports'>): ReactNode {
   const kind = route.params?.kind === 'roster' ? 'roster' : 'charges';
@@ -37,6 +58,7 @@ export function ImportsScreen({ route, navigation }: ScreenProps<'Imports'>): Re
           <Text variant="muted">{t(online ? 'imports.formats' : 'connection.offlineAction')}</Text>
         </Stack>
       </Card>
+      {kind === 'roster' && <InvitesLink />}
       <History />
     </Screen>
   );

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { useFormats, useMembership } from '../../core/membership';
 import { Badge } from '../../ui/Badge';
 import { Card } from '../../ui/Card';
+import { Column } from '../../ui/Column';
 import { Filters } from '../../ui/Filters';
 import { Stack } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
@@ -46,12 +47,18 @@ function RowLine({ row }: { row: FileRow }): ReactNode {
       : [row.name ?? row.email, row.name === null ? null : row.email, row.rentCents];
   return (
     <Line line={row.line}>
-      <Stack grow gap={2} align="flex-start">
-        <Text variant="strong">{[row.unit, what].join(' · ')}</Text>
-        {detail !== null && <Text variant="muted">{detail}</Text>}
-        {row.flag && <Badge label={t(`imports.flag.${row.flag}`)} tone={tones[row.flag]} />}
+      <Stack row wrap grow gap={space.sm} align="baseline">
+        <Column least={170} gap={2}>
+          <Text variant="strong">{[row.unit, what].join(' · ')}</Text>
+          {detail !== null && <Text variant="muted">{detail}</Text>}
+          {row.flag && (
+            <Stack row>
+              <Badge label={t(`imports.flag.${row.flag}`)} tone={tones[row.flag]} />
+            </Stack>
+          )}
+        </Column>
+        {cents !== null && <Text style={styles.amount}>{formatMoney(cents, building)}</Text>}
       </Stack>
-      {cents !== null && <Text style={styles.amount}>{formatMoney(cents, building)}</Text>}
     </Line>
   );
 }

@@ -76,6 +76,8 @@ export const conversation = z.object({
   muted: z.boolean(),
   /** Set when one has blocked the other neighbour. */
   blockId: id.nullable(),
+  /** For the office, where the resident who is talking with it lives. */
+  unit: z.object({ id, label: z.string() }).nullable(),
   /** The office has yet to answer. */
   waiting: z.boolean(),
 });

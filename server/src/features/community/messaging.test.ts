@@ -313,6 +313,11 @@ describe('the office', () => {
     expect((await colleague.call(officeApi.list, { query: { filter: 'waiting' } })).items).toMatchObject([
       { id: chat.id, unitLabel: '4B' },
     ]);
+    expect((await colleague.call(api.conversation, inside(chat))).unit).toEqual({
+      id: maya.unitId,
+      label: '4B',
+    });
+    expect((await manager.call(api.conversation, inside(await startThread(maya)))).unit).toBeNull();
 
     await say(colleague, chat, 'Come by at four.');
     expect(await manager.call(officeApi.count)).toEqual({ waiting: 0 });

@@ -1,8 +1,8 @@
 import type { MessageState, ThreadTopic } from '@resident/domain/features/community/rules';
-import type { PrivateSummary } from '@resident/domain/features/community/shapes';
+import type { Conversation, PrivateSummary } from '@resident/domain/features/community/shapes';
 import { type SelectQueryBuilder, sql, type SqlBool } from 'kysely';
 import { jsonArrayFrom, jsonBuildObject, jsonObjectFrom } from 'kysely/helpers/postgres';
-import { type Scope, type Scoped, statement, variants } from '../../core/access/statement';
+import { actorCan, type Scope, type Scoped, statement, variants } from '../../core/access/statement';
 import { iso } from '../../core/database/sql';
 import type { Tables } from '../../schema/tables';
 import {
@@ -93,6 +93,13 @@ export const standing = statement({}, () =>
   }),
 );
 
+const writersUnit = sql<
+  Conversation['unit']
+>`case when c.kind = 'office' and ${actorCan('office.answer')} then (
+  select json_build_object('id', u.id, 'label', u.label)
+  from memberships who join tenancies t on t.id = who."tenancyId" join units u on u.id = t."unitId"
+  where who.id = c."authorId") end`;
+
 export const conversationDetail = statement({ conversationId: 'uuid' }, (eb, { conversationId }) =>
   jsonObjectFrom(
     eb
@@ -100,6 +107,7 @@ export const conversationDetail = statement({ conversationId: 'uuid' }, (eb, { c
       .select(['c.id', 'c.kind', 'c.title', 'c.topic', 'c.state', 'c.waiting'])
       .select([
         personOf(counterpartId).as('person'),
+        writersUnit.as('unit'),
         isOpen.as('open'),
         blockId.as('blockId'),
         sql<boolean>`coalesce(${participation(sql`p.joined`)}, false)`.as('joined'),

@@ -233,6 +233,10 @@ describe('search', () => {
     },
   );
 
+  test('puts a name that begins with the letters before one that only contains them', async () => {
+    expect((await find('n', desk)).people).toEqual(['4B', '14B']);
+  });
+
   test('gives each role only what it may open', async () => {
     expect(await find('4b', luis)).toEqual({ ...none, requests: [1006, 1002, 1001, 1005, 1004, 1003] });
     expect(await find('4b', desk)).toEqual({ ...none, units: ['4B', '14B'], people: ['4B', '14B'] });

@@ -56,7 +56,7 @@ export function findUnits(typed: string, most: number): RawBuilder<Matches['unit
     order by length(u.label), u.floor, u."sortLabel" limit ${sql.lit(most)}) unit)`;
 }
 
-/** As on the unit page, only managers find former residents, and an invite by its address. */
+/** As on the unit page, only managers find former residents, and an invite by its address. Names that begin so come first. */
 export function findPeople(typed: string, most: number): RawBuilder<Matches['people']> {
   const manages = actorCan('tenancies.manage');
   const name = sql`coalesce(nullif(p.name, ''), m."inviteName", '')`;
@@ -73,7 +73,8 @@ export function findPeople(typed: string, most: number): RawBuilder<Matches['peo
       and (${hasWords(typed.replaceAll(',', ' '), name, sql`u.label`)}
         or ${typed.includes('@') ? hasWords(typed, email) : sql`false`}
         or ${digits === null ? sql`false` : sql`strpos(regexp_replace(p.phone, '\\D', '', 'g'), ${digits}) > 0`})
-    order by m.status = 'former', lower(u.label) <> lower(${typed}), folded(${name}), m.id
+    order by m.status = 'former', lower(u.label) <> lower(${typed}),
+      strpos(' ' || folded(${name}), ' ' || folded(${typed})) = 0, folded(${name}), m.id
     limit ${sql.lit(most)}) person)`;
 }
 

@@ -3,6 +3,7 @@ import { reportedDmMessages } from '@resident/domain/features/community/rules';
 import type { Conversation } from '@resident/domain/features/community/shapes';
 import { officeApi } from '@resident/domain/features/office/contract';
 import Check from 'lucide-react-native/icons/check';
+import DoorClosed from 'lucide-react-native/icons/door-closed';
 import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
 import Flag from 'lucide-react-native/icons/flag';
 import ScrollText from 'lucide-react-native/icons/scroll-text';
@@ -10,6 +11,7 @@ import { type ReactNode, useState } from 'react';
 import { ActionButton } from '../../../core/ActionButton';
 import { asApiError } from '../../../core/http';
 import { useCan } from '../../../core/membership';
+import { useOpenPath } from '../../../core/navigation';
 import { useAction } from '../../../core/useAction';
 import { Button } from '../../../ui/Button';
 import { IconButton } from '../../../ui/IconButton';
@@ -30,9 +32,10 @@ const titles = {
 
 /** The buttons beside a conversation's title. */
 export function ConversationActions({ conversation }: { conversation: Conversation }): ReactNode {
-  const { id, kind, muted, waiting, person } = conversation;
+  const { id, kind, muted, waiting, person, unit } = conversation;
   const [shown, setShown] = useState<keyof typeof titles>();
   const mute = useAction(communityApi.mute);
+  const openPath = useOpenPath();
   const { wide } = useLayout();
   const params = { conversationId: id };
   const close = (): void => setShown(undefined);
@@ -72,6 +75,17 @@ export function ConversationActions({ conversation }: { conversation: Conversati
                   .catch((error: unknown) => toast(asApiError(error).message))
               }
             />
+            {unit && (
+              <Button
+                kind="secondary"
+                icon={DoorClosed}
+                label={t('portfolio.unit', { label: unit.label })}
+                onPress={() => {
+                  close();
+                  openPath(`residents/${unit.id}`);
+                }}
+              />
+            )}
             {kind === 'dm' && (
               <>
                 <PersonActions personId={person.id} inDm onDone={close} />

@@ -6,6 +6,7 @@ import { Divider } from '../../../ui/Divider';
 import { Stack } from '../../../ui/Stack';
 import { Text } from '../../../ui/Text';
 import { space } from '../../../ui/theme';
+import { t } from '../../../ui/translate';
 import { nameOf } from '../describe';
 import { Chat } from './Chat';
 import { ConversationActions } from './ConversationActions';
@@ -18,8 +19,9 @@ export function ConversationPane({ conversationId }: { conversationId: string })
   return (
     <Stack grow gap={space.xs}>
       <Stack row gap={space.xs}>
-        <Stack grow>
+        <Stack grow gap={0}>
           <Text variant="heading">{nameOf(shown.person)}</Text>
+          {shown.unit && <Text variant="muted">{t('portfolio.unit', { label: shown.unit.label })}</Text>}
         </Stack>
         <ConversationActions conversation={shown} />
       </Stack>

@@ -95,7 +95,7 @@ export function ModerationScreen({ route, navigation }: ScreenProps<'Moderation'
         />
       }
     >
-      {split ? <SplitView list={list} detail={detail} /> : list}
+      {split ? <SplitView wider="detail" list={list} detail={detail} /> : list}
     </Screen>
   );
 }

@@ -90,7 +90,7 @@ export function MoveInsScreen({ route, navigation }: ScreenProps<'MoveIns'>): Re
       }
     >
       {noSteps && <Banner tone="info" message={t('moveIn.editor.empty')} />}
-      {split ? <SplitView list={list} detail={detail} /> : list}
+      {split ? <SplitView wider="detail" list={list} detail={detail} /> : list}
     </Screen>
   );
 }

@@ -97,7 +97,7 @@ export function OfficeInboxScreen({ route, navigation }: ScreenProps<'OfficeInbo
         />
       }
     >
-      {split ? <SplitView list={list} detail={detail} /> : list}
+      {split ? <SplitView wider="detail" list={list} detail={detail} /> : list}
       <Sheet open={finding} title={t('office.newMessage')} onClose={() => setFinding(false)}>
         <ResidentFinder onOpen={open} />
       </Sheet>

@@ -40,6 +40,7 @@ export function PackageDeskScreen({ route, navigation }: ScreenProps<'PackageDes
   const list = (
     <>
       <ListTools
+        compact
         list={state}
         sorts={packageSorts}
         onDates={state.set}

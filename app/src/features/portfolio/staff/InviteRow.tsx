@@ -38,16 +38,16 @@ export function InviteRow({ invite, unitLabel }: { invite: Invite; unitLabel: st
         tone={expired ? 'neutral' : 'warning'}
         title={name ?? t(email ? 'portfolio.invite.invited' : 'portfolio.invite.anyone')}
         subtitle={[email, !expired && t('portfolio.invite.expires', { date })].filter(Boolean).join('\n')}
-        trailing={
-          expired ? (
-            <Badge tone="danger" label={t('portfolio.invite.expired')} />
-          ) : (
-            <Text selectable variant="strong" style={styles.code}>
-              {code}
-            </Text>
-          )
-        }
       />
+      <Stack row style={styles.status}>
+        {expired ? (
+          <Badge tone="danger" label={t('portfolio.invite.expired')} />
+        ) : (
+          <Text selectable variant="strong" style={styles.code}>
+            {code}
+          </Text>
+        )}
+      </Stack>
       <Stack row wrap gap={space.xs} style={styles.actions}>
         {!expired && <Button kind="quiet" label={t('portfolio.invite.share')} onPress={share} />}
         <ActionButton
@@ -71,6 +71,7 @@ export function InviteRow({ invite, unitLabel }: { invite: Invite; unitLabel: st
 
 const styles = StyleSheet.create({
   code: { letterSpacing: 1, fontVariant: ['tabular-nums'] },
+  status: { marginTop: -space.sm, paddingStart: 68 },
   // Lines the first button's label up with the row's title.
-  actions: { marginTop: -space.md, paddingStart: 59, paddingBottom: space.xs },
+  actions: { paddingStart: 59, paddingBottom: space.xs },
 });

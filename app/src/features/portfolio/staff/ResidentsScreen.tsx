@@ -12,7 +12,7 @@ import type { ReactNode } from 'react';
 import { ScrollView } from 'react-native';
 import { ListTools } from '../../../core/ListTools';
 import { useCan } from '../../../core/membership';
-import type { ScreenProps } from '../../../core/navigation';
+import { type ScreenProps, useOpenPath } from '../../../core/navigation';
 import { PagedList } from '../../../core/PagedList';
 import { QueryView } from '../../../core/QueryView';
 import { useList } from '../../../core/reads';
@@ -58,6 +58,8 @@ function UnitPane({ unitId }: { unitId: string }): ReactNode {
 /** The search and the chosen unit are in the address, so a reload or a shared link keeps them. */
 export function ResidentsScreen({ route, navigation }: ScreenProps<'Residents'>): ReactNode {
   const { split } = useLayout();
+  const manages = useCan('tenancies.manage');
+  const openPath = useOpenPath();
   const state = useListState(unitOptions);
   const { search, show } = state.options;
   const chosenId = route.params?.unitId;
@@ -68,9 +70,14 @@ export function ResidentsScreen({ route, navigation }: ScreenProps<'Residents'>)
     else navigation.navigate('Unit', { unitId });
   }
 
+  const importRoster = {
+    label: t('portfolio.setup.steps.residents'),
+    onPress: () => openPath('import?kind=roster'),
+  };
   const list = (
     <>
       <ListTools
+        compact
         list={state}
         sorts={unitSorts}
         searchLabel={t('portfolio.search')}
@@ -82,7 +89,12 @@ export function ResidentsScreen({ route, navigation }: ScreenProps<'Residents'>)
         empty={
           search !== undefined || show !== 'all'
             ? { icon: Search, title: t('portfolio.noMatches'), hint: t('portfolio.noMatchesHint') }
-            : { icon: DoorClosed, title: t('portfolio.noUnits'), hint: t('portfolio.noUnitsHint') }
+            : {
+                icon: DoorClosed,
+                title: t('portfolio.noUnits'),
+                hint: t('portfolio.noUnitsHint'),
+                action: manages ? importRoster : undefined,
+              }
         }
         renderItem={(unit) => (
           <UnitRow unit={unit} selected={split && unit.id === chosenId} onPress={() => open(unit.id)} />
@@ -99,7 +111,7 @@ export function ResidentsScreen({ route, navigation }: ScreenProps<'Residents'>)
       <UnitPane key={chosenId} unitId={chosenId} />
     );
 
-  const notJoined = useCan('tenancies.manage') && (
+  const notJoined = manages && (
     <Button
       kind="secondary"
       label={t('portfolio.invites.title')}
@@ -122,7 +134,7 @@ export function ResidentsScreen({ route, navigation }: ScreenProps<'Residents'>)
         />
       }
     >
-      {split ? <SplitView list={list} detail={detail} /> : list}
+      {split ? <SplitView wider="detail" list={list} detail={detail} /> : list}
     </Screen>
   );
 }

@@ -1,4 +1,5 @@
 import { type Member, portfolioApi, type Tenancy } from '@resident/domain/features/portfolio/contract';
+import Phone from 'lucide-react-native/icons/phone';
 import User from 'lucide-react-native/icons/user';
 import UserMinus from 'lucide-react-native/icons/user-minus';
 import type { ReactNode } from 'react';
@@ -6,11 +7,14 @@ import { ActionButton } from '../../../core/ActionButton';
 import { useCan, useFormats, useMembership } from '../../../core/membership';
 import { Badge } from '../../../ui/Badge';
 import { Card } from '../../../ui/Card';
+import { dial } from '../../../ui/dial';
+import { IconButton } from '../../../ui/IconButton';
 import { Row } from '../../../ui/Row';
 import { Stack } from '../../../ui/Stack';
 import { Text } from '../../../ui/Text';
 import { t } from '../../../ui/translate';
 import { space } from '../../../ui/theme';
+import { useLayout } from '../../../ui/useLayout';
 import { InviteRow } from './InviteRow';
 import { TenancyActions } from './TenancyActions';
 
@@ -19,25 +23,36 @@ const padded = { padding: space.lg };
 
 function MemberRow({ member, removable }: { member: Member; removable: boolean }): ReactNode {
   const name = member.name || member.email;
+  const { phone } = member;
+  const { wide } = useLayout();
   return (
     <Row
       icon={User}
       title={member.name || t('portfolio.unnamed')}
       subtitle={[member.email, member.phone].filter(Boolean).join('\n')}
       trailing={
-        removable && (
-          <ActionButton
-            iconOnly
-            icon={UserMinus}
-            label={t('portfolio.tenancy.removeMember', { name })}
-            endpoint={portfolioApi.removeMember}
-            params={{ memberId: member.id }}
-            confirm={{
-              title: t('portfolio.tenancy.removeTitle', { name }),
-              hint: t('portfolio.tenancy.removeHint'),
-            }}
-          />
-        )
+        <Stack row gap={space.xs}>
+          {phone !== null && !wide && (
+            <IconButton
+              icon={Phone}
+              label={t('portfolio.tenancy.call', { name })}
+              onPress={() => dial(phone)}
+            />
+          )}
+          {removable && (
+            <ActionButton
+              iconOnly
+              icon={UserMinus}
+              label={t('portfolio.tenancy.removeMember', { name })}
+              endpoint={portfolioApi.removeMember}
+              params={{ memberId: member.id }}
+              confirm={{
+                title: t('portfolio.tenancy.removeTitle', { name }),
+                hint: t('portfolio.tenancy.removeHint'),
+              }}
+            />
+          )}
+        </Stack>
       }
     />
   );
