@@ -1,3 +1,5 @@
+// For what it adds to a request's type.
+import type {} from '@fastify/multipart';
 import { hash } from 'node:crypto';
 import { limits } from '@resident/domain/core/limits';
 import { Refusal } from '@resident/domain/core/refusal';
