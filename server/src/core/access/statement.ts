@@ -89,6 +89,11 @@ export function actorCan(permission: Permission): RawBuilder<boolean> {
   return sql`actor.standing in (${sql.join(holdersOf(permission).map((standing) => sql.lit(standing)))})`;
 }
 
+/** In a statement: a value for the roles that hold a permission, and null for the rest. */
+export function onlyFor<Value>(permission: Permission, value: Expression<Value>): RawBuilder<Value | null> {
+  return sql`case when ${actorCan(permission)} then ${value} end`;
+}
+
 /** One statement for each value of a filter, so that each gets a plan that suits it. */
 export function variants<Variant extends string, Made>(
   make: (variant: Variant) => Made,

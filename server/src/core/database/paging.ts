@@ -1,6 +1,7 @@
-import type { Page } from '@resident/domain/core/page';
+import { id, line } from '@resident/domain/core/fields';
+import type { Page, PageQuery } from '@resident/domain/core/page';
 import { Refusal } from '@resident/domain/core/refusal';
-import type * as z from 'zod';
+import * as z from 'zod';
 
 /** The sort key after which a page starts, or undefined for the first page. */
 export function readCursor<Key>(cursor: string | undefined, shape: z.ZodType<Key>): Key | undefined {
@@ -24,3 +25,13 @@ export function toPage<Row extends { cursor: unknown }>(
   for (const item of items) item.cursor = undefined;
   return { items, nextCursor };
 }
+
+const rank = z.int();
+
+/** For lists that run from the highest number down. */
+export function windowOf({ cursor, limit }: PageQuery): { before: number; rows: number } {
+  return { before: readCursor(cursor, rank) ?? Number.MAX_SAFE_INTEGER, rows: limit + 1 };
+}
+
+/** Floor, sort label and id, for lists in the order of their units. */
+export const unitCursor = z.tuple([z.int32(), line(1, 60), id]);

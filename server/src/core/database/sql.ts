@@ -1,4 +1,5 @@
 import { type Expression, type RawBuilder, sql } from 'kysely';
+import type { Db } from './database';
 
 /** A timestamp as the API writes it. JSON built in the database would otherwise use another form. */
 export function iso<Moment extends Date | null>(
@@ -17,4 +18,9 @@ export function inBatches<Row>(rows: readonly Row[], size = 500): Row[][] {
   return Array.from({ length: Math.ceil(rows.length / size) }, (_, index) =>
     rows.slice(index * size, (index + 1) * size),
   );
+}
+
+/** Waits for any other transaction that has taken this name, then keeps it until this one is over. */
+export async function lockName(db: Db, name: string): Promise<void> {
+  await sql`select pg_advisory_xact_lock(hashtext(${name}))`.execute(db);
 }

@@ -2,6 +2,7 @@ import type { Booking, BookingPeriod } from '@resident/domain/features/amenities
 import { type Expression, type RawBuilder, type SelectQueryBuilder, sql, type SqlBool } from 'kysely';
 import { jsonArrayFrom, jsonObjectFrom } from 'kysely/helpers/postgres';
 import { actorCan, type Scope, type Scoped, statement, variants } from '../../core/access/statement';
+import { unitLabelOf } from '../../core/database/names';
 import { iso } from '../../core/database/sql';
 import type { Tables } from '../../schema/tables';
 
@@ -20,8 +21,7 @@ export function endsAfter(moment: Expression<Date>): RawBuilder<SqlBool> {
 export const amenityName = sql<string>`(select name from amenities where id = b."amenityId")`.as(
   'amenityName',
 );
-export const unitLabel = sql<string>`(
-  select u.label from tenancies t join units u on u.id = t."unitId" where t.id = b."tenancyId")`;
+export const unitLabel = unitLabelOf(sql`b."tenancyId"`);
 export const residentName = sql<string | null>`(
   select nullif(u.name, '') from memberships m join users u on u.id = m."userId" where m.id = b."residentId")`;
 

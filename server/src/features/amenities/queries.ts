@@ -3,6 +3,7 @@ import type { Schedule } from '@resident/domain/features/amenities/hours';
 import { type Expression, type RawBuilder, type SelectQueryBuilder, sql, type SqlBool } from 'kysely';
 import { jsonArrayFrom, jsonBuildObject, jsonObjectFrom } from 'kysely/helpers/postgres';
 import { actorCan, type Scope, type Scoped, statement } from '../../core/access/statement';
+import { unitLabelOf } from '../../core/database/names';
 import { iso } from '../../core/database/sql';
 import type { Tables } from '../../schema/tables';
 import { confirmed, endsAfter } from './booking-queries';
@@ -89,8 +90,7 @@ export const lockedForBooking = statement(
           .where('status', '=', sql.lit('active'))
           .forShare(),
       ),
-      unitLabel: sql<string>`(
-        select u.label from tenancies t join units u on u.id = t."unitId" where t.id = ${tenancyId})`,
+      unitLabel: unitLabelOf(tenancyId),
       amenity: jsonObjectFrom(locked(eb, amenityId)),
     }),
 );

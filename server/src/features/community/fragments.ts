@@ -2,6 +2,7 @@ import { mostUnreadCounted } from '@resident/domain/features/community/rules';
 import type { Person } from '@resident/domain/features/community/shapes';
 import { type RawBuilder, sql, type SqlBool } from 'kysely';
 import { actorCan } from '../../core/access/statement';
+import { userName } from '../../core/database/names';
 
 // Pieces of statements. A conversation is `c` in them, and a message `m`.
 
@@ -16,7 +17,7 @@ export const counterpartId = sql<string>`(
   case when c.kind = 'dm' and c."authorId" = actor."membershipId" then c."otherId" else c."authorId" end)`;
 
 export function nameOf(userId: string): RawBuilder<string> {
-  return sql`(select name from users where id = ${sql.ref(userId)})`;
+  return userName(sql.ref(userId));
 }
 
 export function floorOf(tenancyId: string): RawBuilder<number | null> {

@@ -3,9 +3,8 @@ import { found, Refusal } from '@resident/domain/core/refusal';
 import { communityApi as api } from '@resident/domain/features/community/contract';
 import type { Message } from '@resident/domain/features/community/shapes';
 import { sql } from 'kysely';
-import * as z from 'zod';
 import type { Ask } from '../../core/access/statement';
-import { readCursor, toPage } from '../../core/database/paging';
+import { toPage, windowOf } from '../../core/database/paging';
 import { type Handler, quickRead, write } from '../../core/http/handler';
 import { eraseAnswers } from '../../core/http/stored-answers';
 import { listTopics, lockRooms, openPrivate, showConversation } from './conversations';
@@ -15,13 +14,6 @@ import { dmList, messageList, standing, threadList } from './queries';
 import { dropHolds } from './reviews';
 import { wordsOf } from './search';
 import { changeMessages } from './states';
-
-const sortKey = z.int();
-
-/** For lists that run from the highest number down. */
-export function windowOf({ cursor, limit }: PageQuery): { before: number; rows: number } {
-  return { before: readCursor(cursor, sortKey) ?? Number.MAX_SAFE_INTEGER, rows: limit + 1 };
-}
 
 const anyKind = ({ conversationId }: { conversationId: string }): Target => ({
   conversationId,

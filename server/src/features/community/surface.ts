@@ -1,6 +1,5 @@
 // The messaging code, as far as the office builds on it.
 export { announceLists, lockedConversation, openPrivate, roomGuard, showConversation } from './conversations';
-export { windowOf } from './handlers';
 export { eraseMessages } from './lifecycle';
 export { messagesBy } from './personal-data';
 export { personDetail, privateSummaries } from './queries';

@@ -6,14 +6,11 @@ import { type RawBuilder, sql } from 'kysely';
 import * as z from 'zod';
 import { type Ask, statement } from '../../core/access/statement';
 import { hasWords, localDate, onDays } from '../../core/database/listing';
+import { userName } from '../../core/database/names';
 import { readCursor, toPage } from '../../core/database/paging';
 import { iso } from '../../core/database/sql';
 
 const entryId = z.int();
-
-function nameOf(userId: RawBuilder<unknown>): RawBuilder<string | null> {
-  return sql`(select name from users where id = ${userId})`;
-}
 
 /** An entry names its subject by id alone, so that a deleted account's name is gone from the log too. */
 const subject = sql`
@@ -30,7 +27,7 @@ const subject = sql`
 
 const subjectName = sql`nullif(coalesce(
   c.description, s.description, p.carrier || coalesce(' ' || p."trackingRef", ''), '#' || r.number, a.name,
-  nullif(${nameOf(sql`coalesce(m."userId", e."subjectId")`)}, ''), m."inviteName",
+  nullif(${userName(sql`coalesce(m."userId", e."subjectId")`)}, ''), m."inviteName",
   e.details ->> 'title', e.details ->> 'fileName',
   (select title from move_in_steps where id = e."subjectId")), '')`;
 
@@ -46,7 +43,7 @@ export async function auditPage(
   const { show, sort, search, cursor, limit } = asked;
   const [direction, beyond] = sort === 'newest' ? [sql`desc`, sql`<`] : [sql`asc`, sql`>`];
   const after = readCursor(cursor, entryId);
-  const byName = nameOf(sql`e."userId"`);
+  const byName = userName(sql`e."userId"`);
 
   const entries = (whose: RawBuilder<unknown>): RawBuilder<unknown> => sql`(
     select e.id::text, e.id as cursor, ${iso(sql<Date>`e.at`)} as at, e.action, ${byName} as "byName",

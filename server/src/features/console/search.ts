@@ -8,7 +8,7 @@ import { findRequests } from '../maintenance/surface';
 import { findParcels } from '../packages/surface';
 import { findPeople, findUnits } from '../portfolio/surface';
 
-function onlyFor<Match>(permission: Permission, found: Expression<Match[]>): RawBuilder<Match[]> {
+function matchesFor<Match>(permission: Permission, found: Expression<Match[]>): RawBuilder<Match[]> {
   return sql`case when ${actorCan(permission)} then ${found} else '[]' end`;
 }
 
@@ -17,10 +17,10 @@ export function search(ask: Ask, typed: string, now: Date): Promise<Matches> {
   const words = withoutPrefix(typed);
   const matches = statement({}, (eb) =>
     jsonBuildObject({
-      units: onlyFor('directory.read', findUnits(typed, mostMatches)),
-      people: onlyFor('directory.read', findPeople(words, mostMatches)),
-      requests: onlyFor('requests.work', findRequests(eb, words, mostMatches)),
-      packages: onlyFor('packages.work', findParcels(eb, words, now, mostMatches)),
+      units: matchesFor('directory.read', findUnits(typed, mostMatches)),
+      people: matchesFor('directory.read', findPeople(words, mostMatches)),
+      requests: matchesFor('requests.work', findRequests(eb, words, mostMatches)),
+      packages: matchesFor('packages.work', findParcels(eb, words, now, mostMatches)),
     }),
   );
   return ask(matches, {});

@@ -1,12 +1,11 @@
-import type { Permission } from '@resident/domain/core/roles';
 import {
   type ComparedBuilding,
   comparedDays,
   type Figures,
 } from '@resident/domain/features/console/contract';
-import { type Expression, type RawBuilder, sql } from 'kysely';
+import { type Expression, sql } from 'kysely';
 import { jsonBuildObject } from 'kysely/helpers/postgres';
-import { actorCan, statement } from '../../core/access/statement';
+import { onlyFor, statement } from '../../core/access/statement';
 import { localDate } from '../../core/database/listing';
 import { bookingsLeftOn } from '../amenities/surface';
 import { openReviews } from '../community/surface';
@@ -16,10 +15,6 @@ import { unanswered } from '../office/surface';
 import { parcelFigures } from '../packages/surface';
 import { homeFigures, movesOn } from '../portfolio/surface';
 import { collectionOf } from '../rent/surface';
-
-function onlyFor<Value>(permission: Permission, value: Expression<Value>): RawBuilder<Value | null> {
-  return sql`case when ${actorCan(permission)} then ${value} end`;
-}
 
 function figures(
   now: Expression<Date>,

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { found, Refusal } from '@resident/domain/core/refusal';
 import { documentsApi, mostOnShelf } from '@resident/domain/features/documents/contract';
-import { sql } from 'kysely';
+import { lockName } from '../../core/database/sql';
 import { attachFiles } from '../../core/files/attachments';
 import { discardFiles } from '../../core/files/discard';
 import { type ActorWork, type Handler, quickRead, write } from '../../core/http/handler';
@@ -21,7 +21,7 @@ function announceShelf({ announce }: Work, buildingId: string, tenancyId: string
 }
 
 async function claimRoom({ db, actor, ask }: ActorWork, tenancyId: string | null): Promise<void> {
-  await sql`select pg_advisory_xact_lock(hashtext(${`shelf ${tenancyId ?? actor.buildingId}`}))`.execute(db);
+  await lockName(db, `shelf ${tenancyId ?? actor.buildingId}`);
   const shelf =
     tenancyId === null
       ? (await ask(ownShelves, {})).building

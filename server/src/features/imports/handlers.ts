@@ -1,6 +1,5 @@
 import { importsApi } from '@resident/domain/features/imports/contract';
-import * as z from 'zod';
-import { readCursor, toPage } from '../../core/database/paging';
+import { toPage, windowOf } from '../../core/database/paging';
 import { type Acting, type Call, checked, type Handler, quickRead, write } from '../../core/http/handler';
 import { readUpload } from '../../core/http/upload';
 import { applyPlan, undoImport } from './apply';
@@ -55,10 +54,9 @@ export const handlers: Handler[] = [
     );
   }),
 
-  quickRead(importsApi.list, async ({ ask, query: { cursor, limit } }) => {
-    const before = readCursor(cursor, z.int()) ?? Number.MAX_SAFE_INTEGER;
-    return toPage(await ask(importsPage, { before, limit: limit + 1 }), limit);
-  }),
+  quickRead(importsApi.list, async ({ ask, query }) =>
+    toPage(await ask(importsPage, windowOf(query)), query.limit),
+  ),
 
   write(importsApi.undo, (work, { params }) => undoImport(work, params.importId)),
 ];

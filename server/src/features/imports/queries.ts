@@ -10,7 +10,7 @@ import type { Db } from '../../core/database/database';
 import { iso } from '../../core/database/sql';
 import type { Habits } from '../../schema/imports';
 
-export const importsPage = statement({ before: 'int8', limit: 'int8' }, (eb, { before, limit }) =>
+export const importsPage = statement({ before: 'int8', rows: 'int8' }, (eb, { before, rows }) =>
   jsonArrayFrom(
     eb
       .selectFrom('imports as i')
@@ -23,7 +23,7 @@ export const importsPage = statement({ before: 'int8', limit: 'int8' }, (eb, { b
       .whereRef('i.buildingId', '=', 'actor.buildingId')
       .where('i.number', '<', before)
       .orderBy('i.number', 'desc')
-      .limit(limit),
+      .limit(rows),
   ),
 );
 

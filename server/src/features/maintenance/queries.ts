@@ -3,6 +3,7 @@ import type { RequestFilter, RequestSummary } from '@resident/domain/features/ma
 import { type RawBuilder, type SelectQueryBuilder, sql, type SqlBool } from 'kysely';
 import { jsonArrayFrom, jsonObjectFrom } from 'kysely/helpers/postgres';
 import { actorCan, type Scope, type Scoped, statement, variants } from '../../core/access/statement';
+import { memberName, unitLabelOf } from '../../core/database/names';
 import { anyOf, iso } from '../../core/database/sql';
 import type { Tables } from '../../schema/tables';
 
@@ -32,10 +33,12 @@ export const filters: Record<RequestFilter, RawBuilder<SqlBool>> = {
 
 export const requestUnit = sql<string | null>`(select label from units where id = r."unitId")`;
 /** The same for a household's own requests, looked up once instead of for each row. */
-const householdUnit = sql<string | null>`(
-  select u.label from tenancies t join units u on u.id = t."unitId" where t.id = actor."tenancyId")`;
+const householdUnit = unitLabelOf(sql`actor."tenancyId"`);
 
-export function summaries(eb: Scope, unitLabel = requestUnit): Requests<RequestSummary> {
+export function summaries(
+  eb: Scope,
+  unitLabel: RawBuilder<string | null> = requestUnit,
+): Requests<RequestSummary> {
   return eb
     .selectFrom('requests as r')
     .select(['r.id', 'r.number', 'r.category', 'r.location', 'r.description', 'r.status', 'r.urgent'])
@@ -47,10 +50,7 @@ export function summaries(eb: Scope, unitLabel = requestUnit): Requests<RequestS
     ]);
 }
 
-export const assigneeName = sql<string | null>`(
-  select u.name from memberships m join users u on u.id = m."userId" where m.id = r."assigneeId")`.as(
-  'assigneeName',
-);
+export const assigneeName = memberName(sql`r."assigneeId"`).as('assigneeName');
 
 export const requestList = variants((filter: RequestFilter) =>
   statement({ before: 'int8', rows: 'int8' }, (eb, { before, rows }) => {

@@ -2,7 +2,6 @@ import type { QueryOf } from '@resident/domain/core/endpoint';
 import type { Page } from '@resident/domain/core/page';
 import type { maintenanceApi, RequestSummary } from '@resident/domain/features/maintenance/contract';
 import { type RawBuilder, sql, type SqlBool } from 'kysely';
-import * as z from 'zod';
 import type { Ask } from '../../core/access/statement';
 import {
   alphabetical,
@@ -13,12 +12,11 @@ import {
   onDays,
   type Order,
 } from '../../core/database/listing';
-import { readCursor, toPage } from '../../core/database/paging';
+import { toPage, windowOf } from '../../core/database/paging';
 import { assigneeName, filters, requestList, requestUnit, summaries, visibleRequest } from './queries';
 
 type Asked = QueryOf<typeof maintenanceApi.list>;
 
-const position = z.int();
 const number = numeric(sql`r.number`);
 const orders: Record<Asked['sort'], Order> = {
   priority: { by: [numeric(sql`r.position`)], descending: true },
@@ -36,10 +34,9 @@ export function requestHasWords(typed: string | undefined): RawBuilder<SqlBool> 
 }
 
 export async function requestPage(ask: Ask, asked: Asked): Promise<Page<RequestSummary>> {
-  const { status, sort, search, from, until, cursor, limit } = asked;
+  const { status, sort, search, from, until, limit } = asked;
   if (sort === 'priority' && !search && !from && !until) {
-    const before = readCursor(cursor, position) ?? Number.MAX_SAFE_INTEGER;
-    return toPage(await ask(requestList(status), { before, rows: limit + 1 }), limit);
+    return toPage(await ask(requestList(status), windowOf(asked)), limit);
   }
   return askInOrder(
     ask,

@@ -2,6 +2,7 @@ import type { Endpoint, OutputOf } from '@resident/domain/core/endpoint';
 import type { ChecklistStep } from '@resident/domain/features/move-in/contract';
 import { progressOf } from '@resident/domain/features/move-in/rules';
 import { type Insertable, sql } from 'kysely';
+import { lockName } from '../../core/database/sql';
 import { discardFiles } from '../../core/files/discard';
 import { type ActorWork, type Call, type Handler, write } from '../../core/http/handler';
 import type { Work } from '../../core/work';
@@ -18,7 +19,7 @@ export function writeInTurn<E extends Endpoint & { access: 'moveIn.own' | 'moveI
   run: (work: ActorWork, call: Call<E>) => Promise<OutputOf<E>>,
 ): Handler {
   return write(endpoint, (async (work: ActorWork, call: Call<E>) => {
-    await sql`select pg_advisory_xact_lock(hashtext(${`move-in ${work.actor.buildingId}`}))`.execute(work.db);
+    await lockName(work.db, `move-in ${work.actor.buildingId}`);
     return run(work, call);
   }) as Parameters<typeof write<E>>[1]);
 }

@@ -1,19 +1,16 @@
 import { pushPlatforms } from '@resident/domain/core/push';
 import { notificationsApi as api } from '@resident/domain/features/notifications/contract';
 import { sql } from 'kysely';
-import * as z from 'zod';
-import { readCursor, toPage } from '../../core/database/paging';
+import { toPage, windowOf } from '../../core/database/paging';
+import { lockName } from '../../core/database/sql';
 import { checked, type Handler, quickRead, write } from '../../core/http/handler';
 import { setPreference } from './preferences';
 import { inboxPage, turnedOff, unreadSummary } from './queries';
 
-const position = z.int();
-
 export const handlers: Handler[] = [
-  quickRead(api.list, async ({ ask, query: { cursor, limit }, t: { language } }) => {
-    const before = readCursor(cursor, position) ?? Number.MAX_SAFE_INTEGER;
-    return toPage(await ask(inboxPage, { before, rows: limit + 1, language }), limit);
-  }),
+  quickRead(api.list, async ({ ask, query, t: { language } }) =>
+    toPage(await ask(inboxPage, { ...windowOf(query), language }), query.limit),
+  ),
 
   quickRead(api.unread, ({ ask }) => ask(unreadSummary, {})),
 
@@ -49,7 +46,7 @@ export const handlers: Handler[] = [
   write(
     api.registerDevice,
     async ({ db, actor: { sessionId }, now }, { body: { platform, token, keys } }) => {
-      await sql`select pg_advisory_xact_lock(hashtext(${token}))`.execute(db);
+      await lockName(db, token);
       // A phone that changed hands stops getting the last person's pushes, even if their sign-out never arrived.
       await db
         .deleteFrom('devices')

@@ -1,7 +1,7 @@
 import { found } from '@resident/domain/core/refusal';
 import { can } from '@resident/domain/core/roles';
 import { officeApi as api } from '@resident/domain/features/office/contract';
-import { toPage } from '../../core/database/paging';
+import { toPage, windowOf } from '../../core/database/paging';
 import { type Handler, quickRead, write } from '../../core/http/handler';
 import {
   announceLists,
@@ -9,7 +9,6 @@ import {
   openPrivate,
   personDetail,
   showConversation,
-  windowOf,
 } from '../community/surface';
 import { announceBuildings } from '../portfolio/surface';
 import { inbox, residentsMatching, waitingCount } from './queries';

@@ -5,7 +5,6 @@ import { staleSince } from '@resident/domain/features/packages/rules';
 import { tidyTracking } from '@resident/domain/features/packages/tracking';
 import { type RawBuilder, sql, type SqlBool } from 'kysely';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
-import * as z from 'zod';
 import type { Ask, Scope } from '../../core/access/statement';
 import {
   alphabetical,
@@ -17,13 +16,12 @@ import {
   onDays,
   type Order,
 } from '../../core/database/listing';
-import { readCursor, toPage } from '../../core/database/paging';
+import { toPage, windowOf } from '../../core/database/paging';
 import { filtered, parcelList } from './lists';
 import { deskParcels, namesIn } from './rows';
 
 type Asked = QueryOf<typeof packagesApi.list>;
 
-const position = z.int();
 const arrival = [chronological(sql`p."arrivedAt"`), numeric(sql`p.sequence`)];
 const orders: Record<Asked['sort'], Order> = {
   newest: { by: [numeric(sql`p.position`)], descending: true },
@@ -54,13 +52,9 @@ function matching(typed: string): RawBuilder<SqlBool> {
 
 /** Only staff can search and sort. */
 export async function parcelPage(ask: Ask, now: Date, asked: Asked): Promise<Page<Parcel>> {
-  const { status, sort, search, from, until, cursor, limit } = asked;
+  const { status, sort, search, from, until, limit } = asked;
   if (sort === 'newest' && !search && !from && !until) {
-    const before = readCursor(cursor, position) ?? Number.MAX_SAFE_INTEGER;
-    return toPage(
-      await ask(parcelList(status), { before, rows: limit + 1, staleSince: staleSince(now) }),
-      limit,
-    );
+    return toPage(await ask(parcelList(status), { ...windowOf(asked), staleSince: staleSince(now) }), limit);
   }
   const stale = sql.val(staleSince(now));
   return askInOrder(

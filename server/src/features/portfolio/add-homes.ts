@@ -3,6 +3,7 @@ import type { RosterPlan } from '@resident/domain/features/imports/roster-plan';
 import { inviteCodeLength, inviteLifetime } from '@resident/domain/features/portfolio/rules';
 import { sql } from 'kysely';
 import { randomCode } from '../../core/access/attempts';
+import { recordsOf } from '../../core/database/deferred';
 import { anyOf, inBatches } from '../../core/database/sql';
 import type { Work } from '../../core/work';
 import { announceUnits } from './access-changes';
@@ -23,7 +24,7 @@ async function addInvites({ db, now }: Work, buildingId: string, invites: Homes[
       insert into memberships ("buildingId", role, status, "inviteExpiresAt", "createdAt",
         "tenancyId", "inviteName", "inviteEmail", "inviteCode")
       select ${buildingId}::uuid, 'resident', 'invited', ${later(now, inviteLifetime)}::timestamptz, ${now}::timestamptz, given.*
-      from json_to_recordset(${JSON.stringify(distinct)}::json) as given ("tenancyId" uuid, name text, email text, code text)
+      from ${recordsOf(distinct)} as given ("tenancyId" uuid, name text, email text, code text)
       on conflict ("inviteCode") do nothing returning "inviteCode"`.execute(db);
     const used = new Set(rows.map(({ inviteCode }) => inviteCode));
     const added = new Set(distinct.filter(({ code }) => used.has(code)).map(({ index }) => index));
@@ -38,15 +39,13 @@ export async function addHomes(work: Work, buildingId: string, homes: Homes): Pr
     await sql`
       insert into units ("buildingId", id, label, floor)
       select ${buildingId}::uuid, given.*
-      from json_to_recordset(${JSON.stringify(units)}::json) as given (id uuid, label text, floor int)`.execute(
-      work.db,
-    );
+      from ${recordsOf(units)} as given (id uuid, label text, floor int)`.execute(work.db);
   }
   for (const tenancies of inBatches(homes.tenancies, batchSize)) {
     await sql`
       insert into tenancies ("buildingId", id, "unitId", "startsOn", "leaseEndsOn")
       select ${buildingId}::uuid, given.*
-      from json_to_recordset(${JSON.stringify(tenancies)}::json)
+      from ${recordsOf(tenancies)}
         as given (id uuid, "unitId" uuid, "startsOn" date, "leaseEndsOn" date)`.execute(work.db);
   }
   // A roster that houses someone in a retired unit puts it back in use.

@@ -1,10 +1,11 @@
 import { sql } from 'kysely';
+import { lockName } from '../../core/database/sql';
 import type { Work } from '../../core/work';
 import { ensureUser } from '../accounts/surface';
 
 /** Admins and buildings change one at a time, so that no pair of them misses its membership. */
 export async function lockPortfolio({ db }: Work): Promise<void> {
-  await sql`select pg_advisory_xact_lock(hashtext('portfolio'))`.execute(db);
+  await lockName(db, 'portfolio');
 }
 
 /** Gives every admin a manager's membership in every building. */

@@ -2,13 +2,13 @@ import { later } from '@resident/domain/core/calendar';
 import { portfolioApi as api } from '@resident/domain/features/portfolio/contract';
 import { reminderGap } from '@resident/domain/features/portfolio/rules';
 import { type RawBuilder, sql, type SqlBool } from 'kysely';
-import { readCursor, toPage } from '../../core/database/paging';
+import { readCursor, toPage, unitCursor } from '../../core/database/paging';
 import { inBatches } from '../../core/database/sql';
 import { type ActorWork, checked, type Handler, write } from '../../core/http/handler';
 import { announceUnits } from './access-changes';
 import { emailInvites, openInvites, renewInvites } from './invitations';
 import { inviteLetters } from './letters';
-import { asInvite, unitCursor } from './queries';
+import { asInvite } from './queries';
 
 function emailable(now: Date): RawBuilder<SqlBool> {
   return sql`(m."inviteEmail" is not null and coalesce(m."inviteSentAt" <= ${later(now, -reminderGap)}, true))`;

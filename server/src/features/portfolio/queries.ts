@@ -1,4 +1,3 @@
-import { id, line } from '@resident/domain/core/fields';
 import type { Page, PageQuery } from '@resident/domain/core/page';
 import { found } from '@resident/domain/core/refusal';
 import { can } from '@resident/domain/core/roles';
@@ -11,7 +10,6 @@ import type {
 import { phaseOf } from '@resident/domain/features/portfolio/rules';
 import { type Selectable, sql } from 'kysely';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
-import * as z from 'zod';
 import type { Actor } from '../../core/access/actor';
 import type { Db } from '../../core/database/database';
 import { inOrder } from '../../core/database/listing';
@@ -19,8 +17,6 @@ import { toPage } from '../../core/database/paging';
 import { anyOf } from '../../core/database/sql';
 import type { Tables } from '../../schema/tables';
 import { unitFilters, unitHasWords, unitOrders } from './directory';
-
-export const unitCursor = z.tuple([z.int32(), line(1, 60), id]);
 
 export async function listUnits(
   db: Db,

@@ -4,6 +4,7 @@ import { checkChangedTenancy } from '@resident/domain/features/portfolio/rules';
 import { turnoverApi as api } from '@resident/domain/features/portfolio/turnover-contract';
 import { checkLastDay, checkStart, hasLeft } from '@resident/domain/features/portfolio/turnover-rules';
 import { sql } from 'kysely';
+import { lockName } from '../../core/database/sql';
 import { type ActorWork, checked, type Handler, quickRead, write } from '../../core/http/handler';
 import { tellFeatures } from '../../core/lifecycle';
 import { announceUnits } from './access-changes';
@@ -98,7 +99,7 @@ export const turnoverHandlers: Handler[] = [
     const { db, actor } = work;
     const { buildingId } = actor;
     // A transfer holds two units, so two households that swap homes at once would deadlock.
-    await sql`select pg_advisory_xact_lock(hashtext(${`transfer ${buildingId}`}))`.execute(db);
+    await lockName(db, `transfer ${buildingId}`);
     const held = await lockTenancy(work, tenancyId);
     refuseEnded(held.tenancy);
     if (body.unitId === held.tenancy.unitId)

@@ -1,24 +1,19 @@
-import type { Permission } from '@resident/domain/core/roles';
-import { type Expression, type RawBuilder, sql } from 'kysely';
+import { type RawBuilder, sql } from 'kysely';
 import { jsonObjectFrom } from 'kysely/helpers/postgres';
-import { actorCan, statement } from '../../core/access/statement';
+import { actorCan, onlyFor, statement } from '../../core/access/statement';
 import { countBookingsAfter } from '../amenities/surface';
 import { latestRequestsOf } from '../maintenance/surface';
 import { waitingPackagesOf } from '../packages/surface';
 import { balanceOfTenancy, rentAfter } from '../rent/surface';
-
-function onlyWith<Value>(permission: Permission, value: Expression<Value>): RawBuilder<Value | null> {
-  return sql`case when ${actorCan(permission)} then ${value} end`;
-}
 
 export const tenancyActivity = statement({ tenancyId: 'uuid' }, (eb, { tenancyId }) =>
   jsonObjectFrom(
     eb
       .selectFrom('tenancies as t')
       .select([
-        onlyWith('rent.manage', balanceOfTenancy).as('balanceCents'),
-        onlyWith('requests.work', latestRequestsOf(eb, tenancyId)).as('requests'),
-        onlyWith('packages.work', waitingPackagesOf(eb, tenancyId)).as('parcels'),
+        onlyFor('rent.manage', balanceOfTenancy).as('balanceCents'),
+        onlyFor('requests.work', latestRequestsOf(eb, tenancyId)).as('requests'),
+        onlyFor('packages.work', waitingPackagesOf(eb, tenancyId)).as('parcels'),
       ])
       .where('t.id', '=', tenancyId)
       .whereRef('t.buildingId', '=', 'actor.buildingId')

@@ -5,6 +5,7 @@ import type { AuditAction } from '@resident/domain/features/console/audit';
 import { canVoid, reminderDays, unpaidStatus } from '@resident/domain/features/rent/rules';
 import { sql } from 'kysely';
 import type { Db } from '../../core/database/database';
+import { recordsOf } from '../../core/database/deferred';
 import { anyOf } from '../../core/database/sql';
 import type { ActorWork } from '../../core/http/handler';
 import type { Work } from '../../core/work';
@@ -71,7 +72,7 @@ export async function insertCharges(work: Work, keeper: Bookkeeper, charges: New
     insert into charges ("buildingId", currency, "createdAt", id, "tenancyId", description, period, "dueDate",
       "amountCents", "importId", "scheduleId", status, "lastNotice")
     select ${keeper.buildingId}::uuid, ${currency}::text, ${now}::timestamptz, given.*
-    from json_to_recordset(${JSON.stringify(rows)}::json) as given (id uuid, "tenancyId" uuid, description text,
+    from ${recordsOf(rows)} as given (id uuid, "tenancyId" uuid, description text,
       period text, "dueDate" date, "amountCents" bigint, "importId" uuid, "scheduleId" uuid, status text,
       "lastNotice" text)`.execute(db);
   const ids = rows.map(({ id }) => id);

@@ -18,6 +18,7 @@ import {
   statement,
   variants,
 } from '../../core/access/statement';
+import { unitLabelOf } from '../../core/database/names';
 import { iso } from '../../core/database/sql';
 import type { Services } from '../../core/services';
 import type { Tables } from '../../schema/tables';
@@ -29,8 +30,7 @@ type Entries = SelectQueryBuilder<Scoped & { e: Tables['ledger_entries'] }, 'act
 const inHousehold = sql<SqlBool>`c."tenancyId" = actor."tenancyId"`;
 const inBuilding = sql<SqlBool>`${actorCan('rent.manage')} and c."buildingId" = actor."buildingId"`;
 export const visibleCharge = sql<SqlBool>`(${inHousehold} or ${inBuilding})`;
-export const unitOfCharge = sql<string>`(
-  select u.label from tenancies t join units u on u.id = t."unitId" where t.id = c."tenancyId")`;
+export const unitOfCharge = unitLabelOf(sql`c."tenancyId"`);
 
 const chargeFilters: Record<ChargeFilter, RawBuilder<SqlBool>> = {
   all: sql`true`,

@@ -1,11 +1,10 @@
 import { dateIn } from '@resident/domain/core/calendar';
-import { id, line } from '@resident/domain/core/fields';
 import { found } from '@resident/domain/core/refusal';
 import { rentApi } from '@resident/domain/features/rent/contract';
 import { sql } from 'kysely';
 import * as z from 'zod';
 import { hasWords } from '../../core/database/listing';
-import { readCursor, toPage } from '../../core/database/paging';
+import { readCursor, toPage, unitCursor } from '../../core/database/paging';
 import { checked, type Handler } from '../../core/http/handler';
 import { exportArrears, exportBooks, exportLedger } from './exports';
 import { runningSchedules } from './queries';
@@ -19,11 +18,9 @@ import {
   requireTenancy,
 } from './reports';
 
-const householdCursor = z.tuple([z.int32(), line(1, 60), id]);
-
 export const reportHandlers: Handler[] = [
   checked(rentApi.ledgers, async ({ db, actor, query: { search, cursor, limit } }) => {
-    const [floor, label, tenancyId] = readCursor(cursor, householdCursor) ?? [];
+    const [floor, label, tenancyId] = readCursor(cursor, unitCursor) ?? [];
     const rows = await households(db, actor.buildingId)
       .select([
         balanceOfTenancy.as('balanceCents'),

@@ -3,6 +3,7 @@ import { addDays } from '@resident/domain/core/calendar';
 import { amountOn, dueDateAfter, leadDays, periodOf } from '@resident/domain/features/rent/schedule-rules';
 import { sql } from 'kysely';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
+import { recordsOf } from '../../core/database/deferred';
 import { anyOf } from '../../core/database/sql';
 import type { Work } from '../../core/work';
 import { auditAll, type Bookkeeper, insertCharges, type NewCharge, voidUnpaid } from './charges';
@@ -31,7 +32,7 @@ export async function insertSchedules(
   const { rows: started } = await sql<{ id: string }>`
     with given as (
       select given.*, t."buildingId"
-      from json_to_recordset(${JSON.stringify(rows)}::json) as given (id uuid, "tenancyId" uuid, description text,
+      from ${recordsOf(rows)} as given (id uuid, "tenancyId" uuid, description text,
         "amountCents" bigint, "firstDueDate" date, "nextDueDate" date, "importId" uuid)
       join tenancies t on t.id = given."tenancyId"
       where t."buildingId" = ${keeper.buildingId} and t."movedOutOn" is null

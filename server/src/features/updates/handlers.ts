@@ -1,14 +1,11 @@
 import { found, Refusal } from '@resident/domain/core/refusal';
 import { updatesApi } from '@resident/domain/features/updates/contract';
-import * as z from 'zod';
 import { calendarFile } from '../../core/calendar-file';
-import { readCursor, toPage } from '../../core/database/paging';
+import { toPage, windowOf } from '../../core/database/paging';
 import { type ActorWork, type Handler, quickRead, write } from '../../core/http/handler';
 import { createPost, editPost, showPost, withdrawEverywhere, withdrawPost } from './compose';
 import { reach } from './households';
 import { postFacts, postList } from './queries';
-
-const position = z.int();
 
 /** Keeps the first time of each. */
 async function mark(work: ActorWork, postId: string, as: 'read' | 'acknowledged'): Promise<{ ok: boolean }> {
@@ -35,10 +32,9 @@ async function mark(work: ActorWork, postId: string, as: 'read' | 'acknowledged'
 }
 
 export const handlers: Handler[] = [
-  quickRead(updatesApi.list, async ({ ask, query: { status, cursor, limit } }) => {
-    const before = readCursor(cursor, position) ?? Number.MAX_SAFE_INTEGER;
-    return toPage(await ask(postList(status), { before, rows: limit + 1 }), limit);
-  }),
+  quickRead(updatesApi.list, async ({ ask, query }) =>
+    toPage(await ask(postList(query.status), windowOf(query)), query.limit),
+  ),
 
   quickRead(updatesApi.get, (call) => showPost(call, call.params.postId)),
 

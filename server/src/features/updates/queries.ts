@@ -11,6 +11,7 @@ import {
 } from 'kysely';
 import { jsonArrayFrom, jsonObjectFrom } from 'kysely/helpers/postgres';
 import { actorCan, type Scope, type Scoped, statement, variants } from '../../core/access/statement';
+import { memberName } from '../../core/database/names';
 import { iso } from '../../core/database/sql';
 import { filesByKey } from '../../core/files/attachments';
 import type { Tables } from '../../schema/tables';
@@ -86,10 +87,7 @@ export const postDetail = statement({ postId: 'uuid', now: 'timestamptz' }, (eb,
         iso(row.ref('p.pinnedUntil')).as('pinnedUntil'),
         iso(row.ref('p.editedAt')).as('editedAt'),
         filesByKey(row.ref('p.attachmentKeys')).as('attachments'),
-        sql<string>`(
-          select u.name from memberships m join users u on u.id = m."userId" where m.id = p."authorId")`.as(
-          'authorName',
-        ),
+        memberName(sql`p."authorId"`).as('authorName'),
         sql<number[]>`case when ${isManager} then p.floors else '{}' end`.as('floors'),
         sql<ChosenUnit[]>`(
           select coalesce(json_agg(json_build_object('id', u.id, 'label', u.label, 'occupied',
