@@ -2,10 +2,10 @@ import { EventEmitter, once } from 'node:events';
 import { readFile } from 'node:fs/promises';
 import { expect, type Page } from '@playwright/test';
 import { HOUR } from '@resident/domain/core/calendar';
-import { providerOf } from '@resident/server/features/rent/settle';
-import { reconcile } from '@resident/server/features/rent/webhooks';
-import { addBill } from '@resident/server/testing/rent';
-import type { World } from '@resident/server/testing/world';
+import { reconcile } from '../server/src/features/rent/payment-jobs';
+import { providerOf } from '../server/src/features/rent/settle';
+import { addBill } from '../server/src/testing/rent';
+import type { World } from '../server/src/testing/world';
 import { test } from './support/fixtures';
 import { button, field, goTo, text } from './support/steps';
 

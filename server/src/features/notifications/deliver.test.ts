@@ -21,8 +21,8 @@ import { startWorld } from '../../testing/world';
 import { startSession } from '../accounts/sessions';
 import { deliverySweeps } from './deliver';
 import { claimDeliveries } from './deliveries';
-import { forgetOldNotifications } from './forget';
 import { handOut } from './hand-out';
+import { forgetOldNotifications } from './jobs';
 
 const clock = (): Date => world.now();
 const smtpPort = await freePort();

@@ -1,8 +1,9 @@
 import type { Feature } from '../../core/feature';
 import { deliverySweeps } from './deliver';
-import { forgetOldNotifications, reactions } from './forget';
+import { reactions } from './lifecycle';
 import { handOut } from './hand-out';
 import { handlers } from './handlers';
+import { forgetOldNotifications } from './jobs';
 import { personalData } from './personal-data';
 import { mountUnsubscribe } from './unsubscribe';
 

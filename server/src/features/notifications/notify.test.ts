@@ -9,7 +9,7 @@ import { addDevice, sentTo, tell } from '../../testing/notifications';
 import { addAdminPerson, addBuilding, type Member } from '../../testing/people';
 import { advance, report } from '../../testing/repairs';
 import { startWorld } from '../../testing/world';
-import { forgetOldNotifications } from './forget';
+import { forgetOldNotifications } from './jobs';
 import { isReachable, notify, withdrawNotifications } from './surface';
 
 const world = await startWorld();

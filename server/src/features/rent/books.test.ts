@@ -10,7 +10,7 @@ import { addAdminPerson } from '../../testing/people';
 import { atOnce, tally } from '../../testing/races';
 import { addBill, type Bill } from '../../testing/rent';
 import { startWorld } from '../../testing/world';
-import { sweepRent } from './sweep';
+import { sweepRent } from './jobs';
 
 const world = await startWorld({ payments: undefined });
 afterAll(world.close);

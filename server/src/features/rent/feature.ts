@@ -1,13 +1,14 @@
 import type { Feature } from '../../core/feature';
 import { chargeHandlers } from './charge-handlers';
 import { handlers } from './handlers';
+import { sweepRent } from './jobs';
 import { reactions } from './lifecycle';
+import { dropOldEvents, reconcile } from './payment-jobs';
 import { personalData } from './personal-data';
 import { reportHandlers } from './report-handlers';
 import { settleAttempt } from './settle';
-import { sweepRent } from './sweep';
 import { tenancyHandlers } from './tenancy-handlers';
-import { dropOldEvents, mountWebhook, processEvent, reconcile } from './webhooks';
+import { mountWebhook, processEvent } from './webhooks';
 
 export const rent: Feature = {
   handlers: [...handlers, ...chargeHandlers, ...tenancyHandlers, ...reportHandlers],

@@ -5,7 +5,7 @@ import { anyOf, inBatches } from '../../core/database/sql';
 import type { Work } from '../../core/work';
 import { announceBooks, type Bookkeeper, insertCharges, type NewCharge, voidUnpaid } from './charges';
 import { insertSchedules, lastDayOfStay, type NewSchedule, stopSchedules, voidIssued } from './schedules';
-import { sweepRent } from './sweep';
+import { sweepRent } from './jobs';
 
 /** Rows to a statement, so that none comes near the database's time limit. */
 const batchSize = 5000;

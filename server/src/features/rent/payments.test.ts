@@ -6,7 +6,8 @@ import { webhookPath } from '../../core/payments';
 import { atOnce } from '../../testing/races';
 import { addBill, type Bill, startStripeWorld } from '../../testing/rent';
 import { watchHints } from '../../testing/watch-hints';
-import { processEvent, reconcile } from './webhooks';
+import { reconcile } from './payment-jobs';
+import { processEvent } from './webhooks';
 
 const world = await startStripeWorld();
 afterAll(world.close);
