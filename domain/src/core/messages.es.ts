@@ -17,7 +17,6 @@ export const coreSpanish: typeof coreMessages = {
     loading: 'Cargando',
     optional: '{{label}} (opcional)',
     openSettings: 'Abrir configuración',
-    copied: 'Copiado',
     choose: 'Elegir',
     clear: 'Borrar',
     stars_one: '1 estrella',

@@ -15,7 +15,6 @@ export const coreMessages = {
     loading: 'Loading',
     optional: '{{label}} (optional)',
     openSettings: 'Open settings',
-    copied: 'Copied',
     choose: 'Choose',
     clear: 'Clear',
     stars_one: '1 star',

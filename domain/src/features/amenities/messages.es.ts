@@ -122,7 +122,7 @@ export const amenitiesSpanish: typeof amenitiesMessages = {
     removeTitle: '¿Quitar este cierre?',
     removeHint: 'Sus horarios se podrán reservar de nuevo. Las reservas que canceló siguen canceladas.',
   },
-  notify: {
+  notice: {
     booked: 'Tienes una reserva: {{name}}',
     reminder: 'Tu reserva se acerca: {{name}}',
     cancelled: 'Reserva cancelada: {{name}}',

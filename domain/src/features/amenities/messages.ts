@@ -119,7 +119,7 @@ export const amenitiesMessages = {
     removeTitle: 'Remove this closure?',
     removeHint: 'Its times can be booked again. Bookings that it canceled stay canceled.',
   },
-  notify: {
+  notice: {
     booked: '{{name}} is booked for you',
     reminder: 'Coming up: {{name}}',
     cancelled: '{{name}} booking canceled',

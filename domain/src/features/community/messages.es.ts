@@ -151,7 +151,7 @@ export const communitySpanish: typeof communityMessages = {
     wordsHint:
       'Una palabra o frase por línea. Lo que se publique en el tablero con alguna espera tu revisión.',
   },
-  notify: {
+  notice: {
     reply: '{{name}} respondió en “{{title}}”',
     dm: 'Mensaje de {{name}}',
     fromOffice: 'Mensaje de la oficina',

@@ -147,7 +147,7 @@ export const communityMessages = {
     words: 'Word list',
     wordsHint: 'One word or phrase a line. A post on the board that has one waits for your review.',
   },
-  notify: {
+  notice: {
     reply: '{{name}} replied in “{{title}}”',
     dm: 'Message from {{name}}',
     fromOffice: 'Message from the office',

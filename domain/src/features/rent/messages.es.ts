@@ -162,7 +162,7 @@ export const rentSpanish: typeof rentMessages = {
     over90: 'Más de 90 días',
     late: 'Total vencido',
   },
-  notices: {
+  notice: {
     charged: { title: 'Nuevo cargo', body: 'Vence el {{date}}.' },
     reminder: { title: 'Un pago vence pronto', body: 'Tienes un cargo que vence el {{date}}.' },
     overdue: { title: 'Tienes un pago vencido', body: 'Un cargo que venció el {{date}} sigue pendiente.' },

@@ -163,7 +163,7 @@ export const rentMessages = {
     over90: 'Over 90 days',
     late: 'Total late',
   },
-  notices: {
+  notice: {
     charged: { title: 'New charge', body: 'It is due {{date}}.' },
     reminder: { title: 'A payment is due soon', body: 'You have a charge due {{date}}.' },
     overdue: { title: 'A payment is overdue', body: 'A charge that was due {{date}} is still open.' },

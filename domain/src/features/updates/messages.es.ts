@@ -19,7 +19,7 @@ export const updatesSpanish: typeof updatesMessages = {
   confirmHint: 'Es urgente. Avísale a la oficina que ya lo viste.',
   confirm: 'Ya lo vi',
   confirmed: 'Confirmaste que ya lo viste.',
-  notification: {
+  notice: {
     urgent: 'Urgente: {{title}}',
     changed: 'Actualizado: {{title}}',
     confirm: 'Ábrelo en {{app}} y confirma que ya lo viste.',

@@ -17,7 +17,7 @@ export const updatesMessages = {
   confirmHint: 'This is urgent. Let the office know that you have seen it.',
   confirm: "I've seen this",
   confirmed: 'You confirmed that you have seen this.',
-  notification: {
+  notice: {
     urgent: 'Urgent: {{title}}',
     changed: 'Updated: {{title}}',
     confirm: 'Please open this in {{app}} and confirm that you have seen it.',

@@ -14,15 +14,15 @@ interface Facts {
 }
 
 const wordings = {
-  booked: (t, { name, when }) => ({ title: t('amenities.notify.booked', { name }), body: when }),
-  reminder: (t, { name, when }) => ({ title: t('amenities.notify.reminder', { name }), body: when }),
+  booked: (t, { name, when }) => ({ title: t('amenities.notice.booked', { name }), body: when }),
+  reminder: (t, { name, when }) => ({ title: t('amenities.notice.reminder', { name }), body: when }),
   changed: (t, { name, when }) => ({
-    title: t('amenities.notify.changed', { name }),
-    body: t('amenities.notify.stands', { when }),
+    title: t('amenities.notice.changed', { name }),
+    body: t('amenities.notice.stands', { when }),
   }),
   cancelled: (t, { name, when, reason }) => ({
-    title: t('amenities.notify.cancelled', { name }),
-    body: reason === null ? when : t('amenities.notify.cancelledFor', { when, reason }),
+    title: t('amenities.notice.cancelled', { name }),
+    body: reason === null ? when : t('amenities.notice.cancelledFor', { when, reason }),
   }),
 } satisfies Record<string, (t: Translate, facts: Facts) => ReturnType<Notification['say']>>;
 

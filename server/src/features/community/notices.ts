@@ -119,7 +119,7 @@ export const tellAbsent: Job<{ messageId: string }> = {
         path: toOffice ? `inbox/${id}` : pathOf({ kind, id }),
         once: `message:${messageId}`,
         say: (t) => ({
-          title: t(`community.notify.${wording}`, { name, title: title ?? '' }),
+          title: t(`community.notice.${wording}`, { name, title: title ?? '' }),
           body: sent.body,
         }),
       });
@@ -153,7 +153,7 @@ export function tellRemoved(
     type: 'removal',
     id: subjectId,
     path: pathOf(room),
-    say: (t) => ({ title: t('community.notify.removed'), body: reason }),
+    say: (t) => ({ title: t('community.notice.removed'), body: reason }),
   });
 }
 
@@ -167,7 +167,7 @@ export function tellSuspended(work: ActorWork, personId: string, until: Date, re
     id: personId,
     path: 'community',
     say: (t, locale) => ({
-      title: t('community.notify.suspended', { until: formatsFor({ timezone, locale }, t).moment(until) }),
+      title: t('community.notice.suspended', { until: formatsFor({ timezone, locale }, t).moment(until) }),
       body: reason,
     }),
   });
@@ -182,6 +182,6 @@ export function tellModerators(work: Work, buildingId: string, id: string): Prom
     id,
     path: `moderation/${id}`,
     once: `review:${id}`,
-    say: (t) => ({ title: t('community.notify.review'), body: t('community.notify.reviewBody') }),
+    say: (t) => ({ title: t('community.notice.review'), body: t('community.notice.reviewBody') }),
   });
 }

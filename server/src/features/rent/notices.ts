@@ -5,7 +5,7 @@ import type { Work } from '../../core/work';
 import { type Notification, notifyAll } from '../notifications/surface';
 import type { LockedCharge } from './locked-charge';
 
-export type News = keyof (typeof rentMessages)['notices'];
+export type News = keyof (typeof rentMessages)['notice'];
 
 type Subject = Pick<
   LockedCharge,
@@ -38,8 +38,8 @@ export function householdNotice(charge: Subject, news: News, cents = charge.open
         open: formatMoney(charge.openCents, charge),
       };
       return {
-        title: t(`rent.notices.${news}.title`),
-        body: t(`rent.notices.${news}.body`, values),
+        title: t(`rent.notice.${news}.title`),
+        body: t(`rent.notice.${news}.body`, values),
         mailOnly: t(cents === charge.openCents ? 'rent.mail.open' : 'rent.mail.amount', values),
       };
     },
@@ -52,7 +52,7 @@ function officeNotice(charge: LockedCharge, news: News, cents: number): Notifica
     to: { permission: 'rent.manage' },
     path: `books/charges/${charge.id}`,
     say: (t) => ({
-      title: t(`rent.notices.${news}.title`),
+      title: t(`rent.notice.${news}.title`),
       body: t('rent.officeNotice', {
         unit: charge.unitLabel,
         description: charge.description,

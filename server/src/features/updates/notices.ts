@@ -14,12 +14,12 @@ function wordingOf(
   t: Translate,
 ): ReturnType<Notification['say']> {
   const { moment } = formatsFor(building, t);
-  const named = post.editedAt ? t('updates.notification.changed', { title: post.title }) : post.title;
+  const named = post.editedAt ? t('updates.notice.changed', { title: post.title }) : post.title;
   const window = post.startsAt && post.endsAt && `${moment(post.startsAt)} – ${moment(post.endsAt)}`;
   return {
-    title: post.urgent ? t('updates.notification.urgent', { title: named }) : named,
+    title: post.urgent ? t('updates.notice.urgent', { title: named }) : named,
     body: window ? `${window}\n${post.body}` : post.body,
-    ...(post.urgent && { mailOnly: t('updates.notification.confirm') }),
+    ...(post.urgent && { mailOnly: t('updates.notice.confirm') }),
   };
 }
 
