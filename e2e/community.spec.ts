@@ -1,6 +1,6 @@
 import { expect, type Page, type WebSocketRoute } from '@playwright/test';
 import { communityApi } from '@resident/domain/features/community/contract';
-import { addNeighbour, messagesOf, say, startThread } from '@resident/server/testing/neighbours';
+import { addNeighbour, messagesOf, say, startThread } from '@resident/server/testing/community';
 import { goOffline } from './support/device';
 import { test } from './support/fixtures';
 import { button, field, goTo, openProfile, text } from './support/steps';

@@ -1,8 +1,8 @@
 import { readFile } from 'node:fs/promises';
 import { expect } from '@playwright/test';
 import { packagesApi } from '@resident/domain/features/packages/contract';
-import { deliver } from '@resident/server/testing/parcels';
-import { advance, report } from '@resident/server/testing/repairs';
+import { deliver } from '@resident/server/testing/packages';
+import { advance, report } from '@resident/server/testing/maintenance';
 import { audit } from './support/accessibility';
 import { test } from './support/fixtures';
 import { button, goTo, text } from './support/steps';

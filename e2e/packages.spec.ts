@@ -1,7 +1,7 @@
 import { expect, type Locator, type Page } from '@playwright/test';
 import { packagesApi } from '@resident/domain/features/packages/contract';
 import { addDevice } from '@resident/server/testing/notifications';
-import { codeOf, deliver } from '@resident/server/testing/parcels';
+import { codeOf, deliver } from '@resident/server/testing/packages';
 import { audit } from './support/accessibility';
 import { codesIn, denyCamera, holdUpToCamera } from './support/camera';
 import { goOffline } from './support/device';

@@ -1,5 +1,5 @@
 import { expect } from '@playwright/test';
-import { addNeighbour, startThread } from '@resident/server/testing/neighbours';
+import { addNeighbour, startThread } from '@resident/server/testing/community';
 import { sql } from 'kysely';
 import { test } from './support/fixtures';
 import { reportRepair } from './support/requests';

@@ -2,7 +2,7 @@
 import { expect, jest, test } from '@jest/globals';
 import { pick, saveDocuments } from '@react-native-documents/picker';
 import { viewDocument } from '@react-native-documents/viewer';
-import { report } from '@resident/server/testing/repairs';
+import { report } from '@resident/server/testing/maintenance';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { DeviceEventEmitter, Linking, PermissionsAndroid } from 'react-native';
 import { openFile } from '../src/platform/documents';

@@ -8,5 +8,5 @@ import './flows/notifications';
 import './flows/packages';
 import './flows/pickers';
 import './flows/rent';
-import './flows/repairs';
+import './flows/maintenance';
 import './flows/updates';

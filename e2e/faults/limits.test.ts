@@ -7,7 +7,7 @@ import { Client, formWith } from '@resident/server/testing/client';
 import { built, cleanUpCommands, resident } from '@resident/server/testing/command';
 import { pdf } from '@resident/server/testing/images';
 import { addBuilding } from '@resident/server/testing/people';
-import { leak } from '@resident/server/testing/repairs';
+import { leak } from '@resident/server/testing/maintenance';
 import { serveSettings } from '@resident/server/testing/serving';
 import { listen } from '@resident/server/testing/socket';
 import { startWorld } from '@resident/server/testing/world';

@@ -9,10 +9,10 @@ import { rentApi } from '@resident/domain/features/rent/contract';
 import { addAmenity, dayAhead, timeAhead } from '@resident/server/testing/amenities';
 import { Client, formWith } from '@resident/server/testing/client';
 import { jpeg } from '@resident/server/testing/images';
-import { addNeighbour, inside, startThread } from '@resident/server/testing/neighbours';
+import { addNeighbour, inside, startThread } from '@resident/server/testing/community';
 import { addDevice } from '@resident/server/testing/notifications';
 import { addBuilding } from '@resident/server/testing/people';
-import { leak } from '@resident/server/testing/repairs';
+import { leak } from '@resident/server/testing/maintenance';
 import { picker } from './chance';
 
 export const capacity = 2;

@@ -3,7 +3,7 @@ import { chromium } from '@playwright/test';
 import { filesApi } from '@resident/domain/core/files';
 import { findChromium } from '@resident/server/testing/chromium';
 import { Client } from '@resident/server/testing/client';
-import { report } from '@resident/server/testing/repairs';
+import { report } from '@resident/server/testing/maintenance';
 import { afterAll, beforeAll, expect, test, vi } from 'vitest';
 import { signIn, text } from '../support/steps';
 import { picker, seed, short } from './chance';

@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 import { accountsApi } from '@resident/domain/features/accounts/contract';
 import { queryOnce } from '@resident/server/core/database/database';
 import type { Client } from '@resident/server/testing/client';
-import { draft } from '@resident/server/testing/spreadsheets';
+import { draft } from '@resident/server/testing/imports';
 import type { World } from '@resident/server/testing/world';
 
 type Links = Record<string, string | { path: string; screens: Links }>;

@@ -1,6 +1,6 @@
 import { expect, test } from '@jest/globals';
 import { packagesApi } from '@resident/domain/features/packages/contract';
-import { deliver } from '@resident/server/testing/parcels';
+import { deliver } from '@resident/server/testing/packages';
 import { screen } from '@testing-library/react-native';
 import { addBuilding, sentPushes } from '../support/backstage';
 import { closeApp, press, signIn, type } from '../support/phone';

@@ -1,6 +1,6 @@
 import { expect, jest, test } from '@jest/globals';
 import { portfolioApi } from '@resident/domain/features/portfolio/contract';
-import { report } from '@resident/server/testing/repairs';
+import { report } from '@resident/server/testing/maintenance';
 import { screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import { getGenericPassword } from 'react-native-keychain';

@@ -1,6 +1,6 @@
 import { expect, test } from '@jest/globals';
 import { packagesApi } from '@resident/domain/features/packages/contract';
-import { deliver } from '@resident/server/testing/parcels';
+import { deliver } from '@resident/server/testing/packages';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { addBuilding } from '../support/backstage';
 import { cameraPermission } from '../support/camera';

@@ -1,8 +1,9 @@
 import { randomUUID } from 'node:crypto';
-import type { ServerFrame } from '@resident/domain/core/live';
+import type { ServerFrame, Topic } from '@resident/domain/core/live';
 import { expect } from 'vitest';
 import { inTransaction } from '../core/work';
-import type { Listening } from './socket';
+import type { Person } from './people';
+import { listen, type Listening } from './socket';
 import type { World } from './world';
 
 /**
@@ -23,4 +24,16 @@ export async function takeFrames(
     .poll(() => listeners.every(({ live }) => live.frames.some(isMarker)), { interval: 5 })
     .toBe(true);
   return listeners.map(({ live }) => live.frames.splice(0).filter((frame) => !isMarker(frame)));
+}
+
+/** Listens as `person`. Each call of the result gives the hints since the call before. */
+export async function watchHints(
+  world: World,
+  person: Person,
+): Promise<() => Promise<{ topic: Topic; id?: string }[]>> {
+  const listener = { userId: person.userId, live: await listen(person) };
+  return async () => {
+    const frames = (await takeFrames(world, [listener])).flat();
+    return frames.flatMap((frame) => (frame.type === 'hint' ? [{ topic: frame.topic, id: frame.id }] : []));
+  };
 }

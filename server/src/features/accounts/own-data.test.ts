@@ -6,7 +6,7 @@ import { addStep, submitStep } from '../../testing/move-in';
 import { sentTo } from '../../testing/notifications';
 import { addAdminPerson, addBuilding, addPerson } from '../../testing/people';
 import { tally } from '../../testing/races';
-import { report } from '../../testing/repairs';
+import { report } from '../../testing/maintenance';
 import { mailedCode, newEmail, signIn } from '../../testing/sign-in';
 import { tablesHolding } from '../../testing/stored';
 import { startWorld } from '../../testing/world';

@@ -3,10 +3,10 @@ import { notificationsApi } from '@resident/domain/features/notifications/contra
 import { portfolioApi } from '@resident/domain/features/portfolio/contract';
 import { booksApi } from '@resident/domain/features/rent/books-contract';
 import { afterAll, describe, expect, test } from 'vitest';
+import { watchHints } from '../../testing/hints';
 import { addDevice, sentTo } from '../../testing/notifications';
-import { mailedCode, newEmail } from '../../testing/sign-in';
-import { watchHints } from '../../testing/watch-hints';
 import { addBuilding, addPerson } from '../../testing/people';
+import { mailedCode, newEmail } from '../../testing/sign-in';
 import { startWorld } from '../../testing/world';
 
 const world = await startWorld();

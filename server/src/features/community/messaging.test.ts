@@ -15,7 +15,7 @@ import {
   say,
   startDm,
   startThread,
-} from '../../testing/neighbours';
+} from '../../testing/community';
 import { addDevice, sentTo } from '../../testing/notifications';
 import { allPages } from '../../testing/pages';
 import { addBuilding, type Member } from '../../testing/people';

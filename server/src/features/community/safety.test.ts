@@ -13,7 +13,7 @@ import {
   say,
   startDm,
   startThread,
-} from '../../testing/neighbours';
+} from '../../testing/community';
 import { addDevice, sentTo } from '../../testing/notifications';
 import { addBuilding, type Member } from '../../testing/people';
 import { tally } from '../../testing/races';

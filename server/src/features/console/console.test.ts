@@ -11,9 +11,9 @@ import { rentApi } from '@resident/domain/features/rent/contract';
 import { parse } from 'csv-parse/sync';
 import { afterAll, describe, expect, test } from 'vitest';
 import { allPages } from '../../testing/pages';
-import { deliver } from '../../testing/parcels';
+import { deliver } from '../../testing/packages';
 import { addBuilding } from '../../testing/people';
-import { advance, report } from '../../testing/repairs';
+import { advance, report } from '../../testing/maintenance';
 import { startWorld } from '../../testing/world';
 
 const world = await startWorld();

@@ -7,7 +7,7 @@ import writeXlsxFile from 'write-excel-file/node';
 import { formWith } from '../../testing/client';
 import { jpeg } from '../../testing/images';
 import { addBuilding } from '../../testing/people';
-import { draft } from '../../testing/spreadsheets';
+import { draft } from '../../testing/imports';
 import { startWorld } from '../../testing/world';
 import cases from './fixtures/expected.json';
 

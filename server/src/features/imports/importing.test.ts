@@ -6,7 +6,7 @@ import { rentApi } from '@resident/domain/features/rent/contract';
 import { afterAll, beforeEach, describe, expect, test } from 'vitest';
 import { addBuilding, addPerson } from '../../testing/people';
 import { atOnce } from '../../testing/races';
-import { draft } from '../../testing/spreadsheets';
+import { draft } from '../../testing/imports';
 import { startWorld } from '../../testing/world';
 import { imports } from './feature';
 

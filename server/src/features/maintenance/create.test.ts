@@ -6,7 +6,7 @@ import type { Client } from '../../testing/client';
 import { jpeg, pdf } from '../../testing/images';
 import { addBuilding } from '../../testing/people';
 import { atOnce } from '../../testing/races';
-import { leak, report } from '../../testing/repairs';
+import { leak, report } from '../../testing/maintenance';
 import { startWorld } from '../../testing/world';
 
 const world = await startWorld();

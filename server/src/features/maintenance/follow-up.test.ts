@@ -3,7 +3,7 @@ import { portfolioApi } from '@resident/domain/features/portfolio/contract';
 import { afterAll, expect, test } from 'vitest';
 import { addBuilding, type Resident } from '../../testing/people';
 import { atOnce, tally } from '../../testing/races';
-import { advance, leak, report } from '../../testing/repairs';
+import { advance, leak, report } from '../../testing/maintenance';
 import { startWorld } from '../../testing/world';
 
 const world = await startWorld();

@@ -3,7 +3,7 @@ import { maintenanceApi as api } from '@resident/domain/features/maintenance/con
 import { afterAll, describe, expect, test } from 'vitest';
 import { allPages } from '../../testing/pages';
 import { addBuilding } from '../../testing/people';
-import { advance, report } from '../../testing/repairs';
+import { advance, report } from '../../testing/maintenance';
 import { startWorld } from '../../testing/world';
 
 const world = await startWorld();

@@ -4,10 +4,10 @@ import { homeApi } from '@resident/domain/features/home/contract';
 import { maintenanceApi as api } from '@resident/domain/features/maintenance/contract';
 import { adminApi } from '@resident/domain/features/portfolio/admin-contract';
 import { afterAll, expect, test } from 'vitest';
-import { watchHints } from '../../testing/watch-hints';
+import { watchHints } from '../../testing/hints';
 import { jpeg } from '../../testing/images';
+import { advance, report } from '../../testing/maintenance';
 import { addAdminPerson, addBuilding } from '../../testing/people';
-import { advance, report } from '../../testing/repairs';
 import { startWorld } from '../../testing/world';
 
 const world = await startWorld();

@@ -1,9 +1,9 @@
 import { DAY } from '@resident/domain/core/calendar';
 import { maintenanceApi as api } from '@resident/domain/features/maintenance/contract';
 import { afterAll, expect, test } from 'vitest';
-import { watchHints } from '../../testing/watch-hints';
+import { watchHints } from '../../testing/hints';
+import { advance, report } from '../../testing/maintenance';
 import { addBuilding } from '../../testing/people';
-import { advance, report } from '../../testing/repairs';
 import { startWorld } from '../../testing/world';
 
 const world = await startWorld();

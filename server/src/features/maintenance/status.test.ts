@@ -3,7 +3,7 @@ import { requestStatuses } from '@resident/domain/features/maintenance/rules';
 import { afterAll, expect, test } from 'vitest';
 import { addBuilding } from '../../testing/people';
 import { atOnce, tally } from '../../testing/races';
-import { advance, report } from '../../testing/repairs';
+import { advance, report } from '../../testing/maintenance';
 import { startWorld } from '../../testing/world';
 
 const world = await startWorld();

@@ -16,7 +16,7 @@ import { addAdminPerson, addBuilding, type Person } from '../../testing/people';
 import { freePort } from '../../testing/ports';
 import { apnsRefusal, startApnsServer } from '../../testing/push/apns-server';
 import { fcmRefusal, startFcmServer } from '../../testing/push/fcm-server';
-import { advance, report } from '../../testing/repairs';
+import { advance, report } from '../../testing/maintenance';
 import { startWorld } from '../../testing/world';
 import { startSession } from '../accounts/sessions';
 import { deliverySweeps } from './deliver';

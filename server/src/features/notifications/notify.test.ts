@@ -7,7 +7,7 @@ import { afterAll, describe, expect, test } from 'vitest';
 import { inTransaction } from '../../core/work';
 import { addDevice, sentTo, tell } from '../../testing/notifications';
 import { addAdminPerson, addBuilding, type Member } from '../../testing/people';
-import { advance, report } from '../../testing/repairs';
+import { advance, report } from '../../testing/maintenance';
 import { startWorld } from '../../testing/world';
 import { forgetOldNotifications } from './jobs';
 import { isReachable, notify, withdrawNotifications } from './surface';

@@ -11,7 +11,7 @@ import { emptyOutbox, outboxMailer } from '../../demo/outbox';
 import type { Client } from '../../testing/client';
 import { jpeg } from '../../testing/images';
 import { addDevice, sentTo } from '../../testing/notifications';
-import { codeOf, deliver } from '../../testing/parcels';
+import { codeOf, deliver } from '../../testing/packages';
 import { addBuilding } from '../../testing/people';
 import { atOnce, tally } from '../../testing/races';
 import { startWorld } from '../../testing/world';

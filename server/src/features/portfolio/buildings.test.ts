@@ -3,7 +3,7 @@ import { accountsApi } from '@resident/domain/features/accounts/contract';
 import { adminApi as api } from '@resident/domain/features/portfolio/admin-contract';
 import { unitsOfPlan } from '@resident/domain/features/portfolio/rules';
 import { afterAll, expect, test } from 'vitest';
-import { watchHints } from '../../testing/watch-hints';
+import { watchHints } from '../../testing/hints';
 import { allPages } from '../../testing/pages';
 import { addAdminPerson, addBuilding } from '../../testing/people';
 import { atOnce, tally } from '../../testing/races';

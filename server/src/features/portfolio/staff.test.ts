@@ -4,7 +4,7 @@ import { adminApi as api } from '@resident/domain/features/portfolio/admin-contr
 import { afterAll, expect, test } from 'vitest';
 import { addAdminPerson, addBuilding } from '../../testing/people';
 import { atOnce, tally } from '../../testing/races';
-import { advance, report } from '../../testing/repairs';
+import { advance, report } from '../../testing/maintenance';
 import { newEmail, signIn } from '../../testing/sign-in';
 import { startWorld } from '../../testing/world';
 

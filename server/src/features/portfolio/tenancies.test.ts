@@ -4,11 +4,11 @@ import { homeApi } from '@resident/domain/features/home/contract';
 import { maintenanceApi } from '@resident/domain/features/maintenance/contract';
 import { portfolioApi as api } from '@resident/domain/features/portfolio/contract';
 import { afterAll, expect, test } from 'vitest';
-import { watchHints } from '../../testing/watch-hints';
+import { watchHints } from '../../testing/hints';
 import { jpeg } from '../../testing/images';
+import { report } from '../../testing/maintenance';
 import { addBuilding, addPerson } from '../../testing/people';
 import { atOnce, tally } from '../../testing/races';
-import { report } from '../../testing/repairs';
 import { startWorld } from '../../testing/world';
 
 const world = await startWorld();

@@ -13,10 +13,10 @@ import { afterAll, beforeEach, describe, expect, test } from 'vitest';
 import { addAmenity, timeAhead } from '../../testing/amenities';
 import { pdf } from '../../testing/images';
 import { sentTo } from '../../testing/notifications';
-import { deliver } from '../../testing/parcels';
+import { deliver } from '../../testing/packages';
 import { addAdminPerson, addBuilding, addPerson } from '../../testing/people';
 import { atOnce, tally } from '../../testing/races';
-import { advance, report } from '../../testing/repairs';
+import { advance, report } from '../../testing/maintenance';
 import { startWorld } from '../../testing/world';
 import { runMoveOuts } from './jobs';
 

@@ -3,9 +3,9 @@ import { portfolioApi } from '@resident/domain/features/portfolio/contract';
 import { rentApi as api } from '@resident/domain/features/rent/contract';
 import { afterAll, afterEach, describe, expect, test } from 'vitest';
 import { webhookPath } from '../../core/payments';
+import { watchHints } from '../../testing/hints';
 import { atOnce } from '../../testing/races';
 import { addBill, type Bill, startStripeWorld } from '../../testing/rent';
-import { watchHints } from '../../testing/watch-hints';
 import { reconcile } from './payment-jobs';
 import { processEvent } from './webhooks';
 

@@ -3,7 +3,7 @@ import { communityApi as api } from '@resident/domain/features/community/contrac
 import { postingLimit } from '@resident/domain/features/community/rules';
 import { officeApi } from '@resident/domain/features/office/contract';
 import { clearAttempts } from '../../core/access/attempts';
-import { addNeighbour, inside, say, startDm, startThread } from '../neighbours';
+import { addNeighbour, inside, say, startDm, startThread } from '../community';
 import type { Member } from '../people';
 import { type FeatureScenes, type Scene, scene } from '../scene';
 import { managers, type Part, residents, signedIn, type Stage, unique } from '../stage';

@@ -2,7 +2,7 @@ import { addDays, dateIn } from '@resident/domain/core/calendar';
 import { importsApi as api } from '@resident/domain/features/imports/contract';
 import { formWith } from '../client';
 import { type FeatureScenes, scene } from '../scene';
-import { draft } from '../spreadsheets';
+import { draft } from '../imports';
 import { managers, residents, staff, type Stage, unique } from '../stage';
 
 const ledgerReaders = [...managers, ...residents, 'previousTenant'] as const;

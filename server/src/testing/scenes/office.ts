@@ -1,5 +1,5 @@
 import { officeApi as api } from '@resident/domain/features/office/contract';
-import { inside } from '../neighbours';
+import { inside } from '../community';
 import { type FeatureScenes, scene } from '../scene';
 import { inBuilding, managers, residents, unique } from '../stage';
 import { officeChat } from './community';

@@ -1,7 +1,7 @@
 import { filesApi } from '@resident/domain/core/files';
 import { packageFilters, packagesApi as api } from '@resident/domain/features/packages/contract';
 import { jpeg } from '../images';
-import { type Delivered, deliver } from '../parcels';
+import { type Delivered, deliver } from '../packages';
 import { type FeatureScenes, scene } from '../scene';
 import { managers, type Part, residents, type Stage } from '../stage';
 

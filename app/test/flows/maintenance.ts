@@ -10,7 +10,7 @@ import { t } from '../../src/ui/translate';
 import { addBuilding } from '../support/backstage';
 import { press, signIn } from '../support/phone';
 import { temporaryPhoto } from '../support/photos';
-import { describeLeak, onlyRequest, takePhoto } from '../support/repairs';
+import { describeLeak, onlyRequest, takePhoto } from '../support/maintenance';
 
 test('a denied camera offers the settings and a file instead, and the photo can be shared later', async () => {
   const building = await addBuilding();

@@ -1,12 +1,12 @@
 import { existsSync } from 'node:fs';
 import { expect, test } from '@jest/globals';
 import { maintenanceApi } from '@resident/domain/features/maintenance/contract';
-import { report } from '@resident/server/testing/repairs';
+import { report } from '@resident/server/testing/maintenance';
 import { screen, waitFor, within } from '@testing-library/react-native';
 import { addBuilding, sentPushes } from '../support/backstage';
 import { press, signIn, type } from '../support/phone';
 import { temporaryPhoto } from '../support/photos';
-import { describeLeak, onlyRequest, takePhoto } from '../support/repairs';
+import { describeLeak, onlyRequest, takePhoto } from '../support/maintenance';
 
 test('5. Request validation and tracking: from a refused form to a rated repair', async () => {
   const building = await addBuilding({ devices: true });
