@@ -7,7 +7,7 @@ import { Notice } from '../ui/Notice';
 import { Screen } from '../ui/Screen';
 import { t } from '../ui/translate';
 import { useColors } from '../ui/theme';
-import { screensOutsidePlaces } from './all-sections';
+import { allSections, screensOutsidePlaces } from './all-sections';
 import { linking } from './links';
 import { PlaceNavigator } from './PlaceNavigator';
 import { Redirect } from './Redirect';
@@ -31,6 +31,12 @@ function NotFoundScreen({ navigation }: ScreenProps<'NotFound'>): ReactNode {
   );
 }
 
+/** It names the section and no more, since a browser's history outlasts a sign-in. */
+function pageTitle(screenName: string | undefined): string {
+  const section = allSections.find(({ screens }) => screens.some(({ name }) => name === screenName));
+  return section ? `${t(section.label)} · ${t('appName')}` : t('appName');
+}
+
 export function RootNavigator(): ReactNode {
   const { background } = useColors();
   const [ready, setReady] = useState(false);
@@ -39,7 +45,7 @@ export function RootNavigator(): ReactNode {
       linking={linking}
       onReady={() => setReady(true)}
       theme={{ ...DefaultTheme, colors: { ...DefaultTheme.colors, background } }}
-      documentTitle={{ enabled: false }}
+      documentTitle={{ formatter: (_, route) => pageTitle(route?.name) }}
     >
       <Stack.Navigator {...stackOptions}>
         <Stack.Screen name="Start" component={StartScreen} />

@@ -1,3 +1,4 @@
+import { wordsForRent } from '../rent/schedule-rules';
 import type { PlannedCharge } from './charge-rows';
 import { fold } from './sheet';
 import type { Reading } from './table';
@@ -16,12 +17,11 @@ export interface Billed {
 
 export const repeatsQuestion = 'repeats';
 
+const rentWord = new RegExp(`\\b(${wordsForRent.join('|')})\\b`);
+
 export function isRent(description: string): boolean {
   const words = fold(description);
-  return (
-    /\b(rent|rnt|loyer|miete|alquiler|renta)\b/.test(words) &&
-    !/\b(pet|parking|garage|storage|late)\b/.test(words)
-  );
+  return rentWord.test(words) && !/\b(pet|parking|garage|storage|late)\b/.test(words);
 }
 
 function identity({ tenancyId, period, dueDate, amountCents, description }: Billed | PlannedCharge): string {

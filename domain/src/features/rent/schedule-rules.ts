@@ -31,3 +31,12 @@ export interface DatedAmount {
 export function amountOn(date: string, amounts: DatedAmount[]): number {
   return amounts.reduce((found, { startsOn, amountCents }) => (startsOn <= date ? amountCents : found), 0);
 }
+
+/** Managers of one building may write in different languages. */
+export const wordsForRent = ['rent', 'rnt', 'loyer', 'miete', 'alquiler', 'renta'];
+
+/** The lower-case descriptions that name the same thing as this one. */
+export function namesAlike(description: string): string[] {
+  const name = description.toLowerCase();
+  return wordsForRent.includes(name) ? wordsForRent : [name];
+}

@@ -155,6 +155,18 @@ describe('The nightly job', () => {
     return { ...bill, start, params: { scheduleId }, issued };
   }
 
+  test('for rent is refused beside one in another language', async () => {
+    const { manager, start } = await monthly('2027-01-31');
+    const named = (description) => ({
+      ...start,
+      body: { ...start.body, description, firstDueDate: '2027-06-01' },
+    });
+    await manager.call(api.startSchedule, named('Rent'));
+    expect(await manager.refused(api.startSchedule, named('Alquiler'))).toMatchObject({
+      code: 'schedule_exists',
+    });
+  });
+
   test('issues each month once, at the rent then in force, however late it runs', async () => {
     const { manager, resident, start, params, issued } = await monthly('2027-01-31');
     expect(await manager.refused(api.startSchedule, start)).toMatchObject({ code: 'schedule_exists' });

@@ -1,7 +1,7 @@
 import { addDays, dateIn } from '@resident/domain/core/calendar';
 import { found, Refusal } from '@resident/domain/core/refusal';
 import { rentApi } from '@resident/domain/features/rent/contract';
-import { periodOf } from '@resident/domain/features/rent/schedule-rules';
+import { namesAlike, periodOf } from '@resident/domain/features/rent/schedule-rules';
 import { sql } from 'kysely';
 import { type ActorWork, type Handler, write } from '../../core/http/handler';
 import { holdTenancy } from '../portfolio/surface';
@@ -31,7 +31,7 @@ async function refuseTwin(
   { db }: ActorWork,
   { tenancyId, description, firstDueDate }: { tenancyId: string; description: string; firstDueDate: string },
 ): Promise<void> {
-  const alike = sql<boolean>`"tenancyId" = ${tenancyId} and lower(description) = lower(${description})`;
+  const alike = sql<boolean>`"tenancyId" = ${tenancyId} and lower(description) in (lower(${description}), ${sql.join(namesAlike(description))})`;
   const running = db
     .selectFrom('rent_schedules')
     .select('id')
