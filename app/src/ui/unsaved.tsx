@@ -1,4 +1,4 @@
-import { createContext, type ReactElement, use, useEffect, useReducer } from 'react';
+import { createContext, type ReactElement, use, useLayoutEffect, useReducer } from 'react';
 import { Button } from './Button';
 import { Stack } from './Stack';
 import { Text } from './Text';
@@ -16,7 +16,7 @@ export function useUnsavedInside(): { unsaved: boolean; count: Count } {
 
 export function useReportUnsaved(unsaved: boolean): void {
   const count = use(UnsavedContext);
-  useEffect(() => {
+  useLayoutEffect(() => {
     if (!unsaved) return;
     count(1);
     return () => count(-1);

@@ -137,7 +137,7 @@ export const moveInMessages = {
     identity: { title: 'Upload a photo ID', body: "A driver's license, passport or other government ID." },
     insurance: {
       title: "Upload your renter's insurance",
-      body: 'The page that shows your name, this address and the dates of cover.',
+      body: 'The page that shows your name, this address and the dates of coverage.',
     },
     time: {
       title: 'Book your move-in time',
