@@ -6,6 +6,7 @@ import { useFormats, useNow, useStanding } from '../../core/membership';
 import { useOpenPath } from '../../core/navigation';
 import { Badge } from '../../ui/Badge';
 import { Row } from '../../ui/Row';
+import { joined } from '../../ui/joined';
 import { t } from '../../ui/translate';
 import { holderOf, timesOf } from './describe';
 
@@ -23,7 +24,7 @@ export function BookingRow({ booking }: { booking: Booking }): ReactNode {
       icon={CalendarDays}
       tone={cancelled ? 'neutral' : 'accent'}
       title={booking.amenityName}
-      subtitle={facts.filter(Boolean).join(' · ')}
+      subtitle={joined(...facts)}
       trailing={cancelled && <Badge label={t('amenities.bookings.cancelled')} tone="neutral" />}
       onPress={() => open(`amenities/bookings/${booking.id}`)}
     />

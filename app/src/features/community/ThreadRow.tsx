@@ -6,6 +6,7 @@ import { Badge } from '../../ui/Badge';
 import { Pressable } from '../../ui/Pressable';
 import { Stack } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
+import { joined } from '../../ui/joined';
 import { space } from '../../ui/theme';
 import { t } from '../../ui/translate';
 import { Byline } from './Byline';
@@ -32,7 +33,7 @@ export function ThreadRow({ thread, onPress }: { thread: ThreadSummary; onPress:
           {preview.replace(/\s+/g, ' ')}
         </Text>
       )}
-      <Text variant="muted">{facts.filter(Boolean).join(' · ')}</Text>
+      <Text variant="muted">{joined(...facts)}</Text>
     </Pressable>
   );
 }

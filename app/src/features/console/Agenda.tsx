@@ -7,10 +7,10 @@ import { useOpenPath } from '../../core/navigation';
 import { Card } from '../../ui/Card';
 import { Row } from '../../ui/Row';
 import { Section } from '../../ui/Section';
+import { joined } from '../../ui/joined';
 import { t } from '../../ui/translate';
 import { BookingRow } from '../amenities/surface';
 import { RequestRow } from '../maintenance/surface';
-import { joined } from './describe';
 
 // A roster with no dates starts every tenancy today.
 const movesAtOnce = 6;

@@ -11,20 +11,21 @@ import ScrollText from 'lucide-react-native/icons/scroll-text';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ListTools } from '../../core/ListTools';
+import { PagedList } from '../../core/PagedList';
 import { useFormats, useMembership, useNow } from '../../core/membership';
 import { useOpenPath } from '../../core/navigation';
-import { PagedList } from '../../core/PagedList';
 import { useList } from '../../core/reads';
 import { useListState } from '../../core/useListState';
 import { Filters } from '../../ui/Filters';
 import { Pressable } from '../../ui/Pressable';
 import { Row } from '../../ui/Row';
 import { Screen } from '../../ui/Screen';
+import { TableHeader, tableStyles } from '../../ui/Table';
 import { Text } from '../../ui/Text';
+import { joined } from '../../ui/joined';
 import { space } from '../../ui/theme';
 import { t } from '../../ui/translate';
 import { useLayout } from '../../ui/useLayout';
-import { joined } from './describe';
 
 const columnNames = ['when', 'who', 'what', 'unit', 'subject', 'amount'] as const;
 
@@ -66,11 +67,11 @@ function Entry({ entry }: { entry: AuditEntry }): ReactNode {
     </>
   );
   return onPress ? (
-    <Pressable onPress={onPress} style={styles.row}>
+    <Pressable onPress={onPress} style={[tableStyles.row, styles.spaced]}>
       {cells}
     </Pressable>
   ) : (
-    <View style={styles.row}>{cells}</View>
+    <View style={[tableStyles.row, styles.spaced]}>{cells}</View>
   );
 }
 
@@ -79,13 +80,10 @@ export function AuditScreen(): ReactNode {
   const list = useListState(auditOptions);
   const title = t('console.audit.title');
   const header = (
-    <View aria-hidden style={styles.row}>
-      {columnNames.map((name) => (
-        <Text key={name} variant="muted" style={[columns[name], styles.columnName]}>
-          {t(`console.column.${name}`)}
-        </Text>
-      ))}
-    </View>
+    <TableHeader
+      columns={columnNames.map((name) => ({ label: t(`console.column.${name}`), style: columns[name] }))}
+      style={styles.spaced}
+    />
   );
   return (
     <Screen
@@ -128,13 +126,5 @@ const columns = StyleSheet.create({
 });
 
 const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: space.md,
-    paddingHorizontal: space.lg,
-    paddingVertical: 10,
-    outlineOffset: -3,
-  },
-  columnName: { fontWeight: '600' },
+  spaced: { gap: space.md },
 });

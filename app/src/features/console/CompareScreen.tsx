@@ -6,9 +6,9 @@ import type { consoleMessages } from '@resident/domain/features/console/messages
 import Building2 from 'lucide-react-native/icons/building';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { PagedList } from '../../core/PagedList';
 import { useLocale } from '../../core/membership';
 import type { ScreenProps } from '../../core/navigation';
-import { PagedList } from '../../core/PagedList';
 import { useList } from '../../core/reads';
 import { useTextScale } from '../../platform/text-size';
 import { Pressable } from '../../ui/Pressable';
@@ -16,11 +16,12 @@ import { Row } from '../../ui/Row';
 import { Screen } from '../../ui/Screen';
 import { Stack } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
+import { joined } from '../../ui/joined';
 import { radius, space } from '../../ui/theme';
 import { t } from '../../ui/translate';
 import { useLayout } from '../../ui/useLayout';
-import { duration, joined, lateCents, shareCollected, stars } from './describe';
 import { Figure } from './Figure';
+import { duration, lateCents, shareCollected, stars } from './describe';
 import { useRefetchWithClock } from './useRefetchWithClock';
 
 type Cell = [

@@ -4,24 +4,25 @@ import { consoleApi } from '@resident/domain/features/console/contract';
 import { spans } from '@resident/domain/features/console/rules';
 import Search from 'lucide-react-native/icons/search';
 import type { ReactNode } from 'react';
+import { QueryView } from '../../core/QueryView';
 import { refetch } from '../../core/cache';
 import { useCan, useLocale, useMembership, useNow } from '../../core/membership';
 import { type ScreenProps, useOpenPath } from '../../core/navigation';
-import { QueryView } from '../../core/QueryView';
 import { useMe, useRead } from '../../core/reads';
 import { Button } from '../../ui/Button';
 import { IconButton } from '../../ui/IconButton';
 import { Screen } from '../../ui/Screen';
 import { Stack } from '../../ui/Stack';
+import { joined } from '../../ui/joined';
 import { space } from '../../ui/theme';
 import { t } from '../../ui/translate';
 import { useLayout } from '../../ui/useLayout';
 import { SetupCard } from '../portfolio/surface';
 import { Agenda } from './Agenda';
-import { dateWords, joined } from './describe';
 import { Needs } from './Needs';
 import { Tiles } from './Tiles';
 import { RentTrend, RepairTrend } from './Trends';
+import { dateWords } from './describe';
 import { useRefetchWithClock } from './useRefetchWithClock';
 
 function useWorksInSeveral(): boolean {

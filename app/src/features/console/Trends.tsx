@@ -1,21 +1,22 @@
 import { formatMoney } from '@resident/domain/core/money';
 import { consoleApi } from '@resident/domain/features/console/contract';
 import { type Span, spans } from '@resident/domain/features/console/rules';
-import { periodOf } from '@resident/domain/features/rent/schedule-rules';
 import { periodName } from '@resident/domain/features/rent/describe';
+import { periodOf } from '@resident/domain/features/rent/schedule-rules';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
+import { QueryView } from '../../core/QueryView';
 import { useFormats, useLocale, useMembership } from '../../core/membership';
 import { useOpenPath } from '../../core/navigation';
-import { QueryView } from '../../core/QueryView';
 import { Card } from '../../ui/Card';
 import { Filters } from '../../ui/Filters';
 import { Section } from '../../ui/Section';
 import { Stack } from '../../ui/Stack';
+import { joined } from '../../ui/joined';
 import { t } from '../../ui/translate';
 import { BarChart, ChartPager } from './BarChart';
-import { dateWords, duration, joined, nothing, shareCollected, stars } from './describe';
 import { Figure } from './Figure';
+import { dateWords, duration, nothing, shareCollected, stars } from './describe';
 import { useSteadyRead } from './useSteadyRead';
 
 /** As many bars as leave each wide enough to press. */

@@ -30,7 +30,3 @@ export function stars(rating: number | null, locale: string): string {
 export function dateWords(date: string, locale: string, parts: Intl.DateTimeFormatOptions): string {
   return new Date(date).toLocaleDateString(locale, { timeZone: 'UTC', ...parts });
 }
-
-export function joined(...facts: (string | false | null)[]): string {
-  return facts.filter(Boolean).join(' · ');
-}

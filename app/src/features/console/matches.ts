@@ -6,9 +6,9 @@ import DoorClosed from 'lucide-react-native/icons/door-closed';
 import Package from 'lucide-react-native/icons/package';
 import User from 'lucide-react-native/icons/user';
 import Wrench from 'lucide-react-native/icons/wrench';
+import { joined } from '../../ui/joined';
 import { t } from '../../ui/translate';
 import { headline } from '../maintenance/surface';
-import { joined } from './describe';
 
 interface Match {
   key: string;

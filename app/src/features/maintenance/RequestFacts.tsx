@@ -13,10 +13,11 @@ import { Button } from '../../ui/Button';
 import { Detail } from '../../ui/Detail';
 import { Stack } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
-import { t } from '../../ui/translate';
+import { joined } from '../../ui/joined';
 import { space } from '../../ui/theme';
-import { isPressing, placeOf } from './describe';
+import { t } from '../../ui/translate';
 import { StatusBadge } from './StatusBadge';
+import { isPressing, placeOf } from './describe';
 
 interface Props {
   request: RequestDetail;
@@ -31,9 +32,10 @@ export function RequestFacts({ request, onOpen }: Props): ReactNode {
   const staff = useCan('requests.work');
   const category = t(`maintenance.category.${request.category}`);
   const entry = request.entryPermitted ? 'entryPermitted' : 'entryNotPermitted';
-  const access = [request.unitLabel !== null && t(`maintenance.detail.${entry}`), request.preferredTime]
-    .filter(Boolean)
-    .join(' · ');
+  const access = joined(
+    request.unitLabel !== null && t(`maintenance.detail.${entry}`),
+    request.preferredTime,
+  );
 
   return (
     <Stack>

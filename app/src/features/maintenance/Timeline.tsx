@@ -7,8 +7,9 @@ import { useFormats, useNow } from '../../core/membership';
 import { Badge } from '../../ui/Badge';
 import { Stack } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
-import { t } from '../../ui/translate';
+import { joined } from '../../ui/joined';
 import { radius, space, useColors } from '../../ui/theme';
+import { t } from '../../ui/translate';
 
 interface Wording {
   title: string;
@@ -65,9 +66,7 @@ export function Timeline({ events }: { events: RequestEvent[] }): ReactNode {
                   <Text variant="strong">{title}</Text>
                   {note && <Badge label={t('maintenance.timeline.staffOnly')} tone="warning" />}
                 </Stack>
-                <Text variant="muted">
-                  {[formats.dayAndTime(event.at, now), by].filter(Boolean).join(' · ')}
-                </Text>
+                <Text variant="muted">{joined(formats.dayAndTime(event.at, now), by)}</Text>
               </View>
               {body ? <Text selectable>{body}</Text> : null}
               <Photos keys={event.photoKeys} />

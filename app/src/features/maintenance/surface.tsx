@@ -4,9 +4,10 @@ import { isOpen } from '@resident/domain/features/maintenance/rules';
 import type { ReactNode } from 'react';
 import { useFormats, useNow, useStanding } from '../../core/membership';
 import { Row } from '../../ui/Row';
+import { joined } from '../../ui/joined';
 import { t } from '../../ui/translate';
-import { categoryIcons, headline, isPressing, placeOf } from './describe';
 import { StatusBadge } from './StatusBadge';
+import { categoryIcons, headline, isPressing, placeOf } from './describe';
 
 export { headline };
 
@@ -32,7 +33,7 @@ export function RequestRow({
       icon={categoryIcons[request.category]}
       tone={isPressing(request) ? 'danger' : isOpen(status) ? 'accent' : 'neutral'}
       title={headline(request)}
-      subtitle={facts.filter(Boolean).join(' · ')}
+      subtitle={joined(...facts)}
       trailing={<StatusBadge status={status} />}
       onPress={onPress}
     />

@@ -1,15 +1,16 @@
 import Package from 'lucide-react-native/icons/package';
 import type { ReactNode } from 'react';
+import { PagedList } from '../../core/PagedList';
 import { useFormats, useNow } from '../../core/membership';
 import type { ScreenProps } from '../../core/navigation';
-import { PagedList } from '../../core/PagedList';
 import { Filters } from '../../ui/Filters';
 import { Row } from '../../ui/Row';
 import { Screen } from '../../ui/Screen';
 import { Text } from '../../ui/Text';
+import { joined } from '../../ui/joined';
 import { t } from '../../ui/translate';
 import { NotificationsOffBanner } from '../notifications/surface';
-import { arrival, departure, joined, spokenCode } from './describe';
+import { arrival, departure, spokenCode } from './describe';
 import { useParcels } from './queries';
 
 export function PackagesScreen({ route, navigation }: ScreenProps<'Packages'>): ReactNode {

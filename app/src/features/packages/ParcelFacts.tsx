@@ -10,8 +10,9 @@ import { Photos } from '../../core/files/Photos';
 import { useFormats, useNow } from '../../core/membership';
 import { Card } from '../../ui/Card';
 import { Row } from '../../ui/Row';
+import { joined } from '../../ui/joined';
 import { t } from '../../ui/translate';
-import { arrival, departure, joined } from './describe';
+import { arrival, departure } from './describe';
 
 export function ParcelFacts({ parcel }: { parcel: Parcel }): ReactNode {
   const formats = useFormats();

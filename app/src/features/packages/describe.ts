@@ -17,10 +17,6 @@ export function whoseIs({ addressee, names = [] }: Parcel): string {
   return addressee ?? names.join(', ');
 }
 
-export function joined(...facts: (string | false | null | undefined)[]): string {
-  return facts.filter(Boolean).join(' · ');
-}
-
 /** A screen reader would otherwise try to say the code as a word. */
 export function spokenCode(code: string): string {
   return t('packages.code.spoken', { letters: code.split('').join(' ') });

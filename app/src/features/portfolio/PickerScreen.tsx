@@ -9,6 +9,7 @@ import { Card } from '../../ui/Card';
 import { Notice } from '../../ui/Notice';
 import { Row } from '../../ui/Row';
 import { Screen } from '../../ui/Screen';
+import { joined } from '../../ui/joined';
 import { t } from '../../ui/translate';
 import { AccountLinks } from './AccountLinks';
 
@@ -42,9 +43,7 @@ export function PickerScreen({ navigation }: ScreenProps<'Picker'>): ReactNode {
               key={membership.id}
               icon={membership.unit ? House : Building}
               title={membership.building.name}
-              subtitle={[membership.unit?.label, t(`roles.${standingOf(membership)}`)]
-                .filter(Boolean)
-                .join(' · ')}
+              subtitle={joined(membership.unit?.label, t(`roles.${standingOf(membership)}`))}
               trailing={
                 membership.building.isArchived && (
                   <Badge tone="neutral" label={t('portfolio.admin.archived')} />

@@ -6,8 +6,9 @@ import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { Row } from '../../ui/Row';
 import { Stack } from '../../ui/Stack';
-import { t } from '../../ui/translate';
 import { TextField } from '../../ui/TextField';
+import { joined } from '../../ui/joined';
+import { t } from '../../ui/translate';
 
 export { SetupCard } from './staff/SetupCard';
 
@@ -33,7 +34,7 @@ function choicesOf({ id: unitId, label, households }: UnitSummary): Place[] {
     unitId,
     tenancyId,
     title,
-    subtitle: [names.join(', '), t(`portfolio.phase.${phase}`)].filter(Boolean).join(' · '),
+    subtitle: joined(names.join(', '), t(`portfolio.phase.${phase}`)),
   }));
 }
 

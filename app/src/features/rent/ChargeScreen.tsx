@@ -1,13 +1,13 @@
 import { rentApi } from '@resident/domain/features/rent/contract';
+import { periodName } from '@resident/domain/features/rent/describe';
 import { canReverse, isDebiting } from '@resident/domain/features/rent/rules';
 import type { ChargeDetail } from '@resident/domain/features/rent/shapes';
-import { periodName } from '@resident/domain/features/rent/describe';
 import type { ReactNode } from 'react';
 import { ActionButton } from '../../core/ActionButton';
+import { QueryView } from '../../core/QueryView';
 import { DownloadButton } from '../../core/files/DownloadButton';
 import { useCan, useFormats, useLocale } from '../../core/membership';
 import type { ScreenProps } from '../../core/navigation';
-import { QueryView } from '../../core/QueryView';
 import { useRead } from '../../core/reads';
 import { Banner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';
@@ -17,14 +17,15 @@ import { Screen } from '../../ui/Screen';
 import { Section } from '../../ui/Section';
 import { Stack } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
+import { joined } from '../../ui/joined';
 import { space } from '../../ui/theme';
 import { t } from '../../ui/translate';
 import { Money, useMoney } from './Money';
 import { PayButton } from './PayButton';
 import { PayNote } from './PayNote';
-import { EntryRow, joined } from './rows';
-import { ChargeActions, ReverseButton } from './staff/ChargeActions';
 import { StatusBadge } from './StatusBadge';
+import { EntryRow } from './rows';
+import { ChargeActions, ReverseButton } from './staff/ChargeActions';
 
 function Notes({ charge, staff }: { charge: ChargeDetail; staff: boolean }): ReactNode {
   const amount = useMoney()(charge.excessCents);

@@ -1,23 +1,20 @@
-import type { Charge, Entry, Schedule } from '@resident/domain/features/rent/shapes';
 import { lineName } from '@resident/domain/features/rent/describe';
+import type { Charge, Entry, Schedule } from '@resident/domain/features/rent/shapes';
 import type { UseInfiniteQueryResult } from '@tanstack/react-query';
 import Receipt from 'lucide-react-native/icons/receipt';
 import type { ReactElement, ReactNode } from 'react';
-import { useFormats } from '../../core/membership';
 import { QueryView } from '../../core/QueryView';
+import { useFormats } from '../../core/membership';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { Notice } from '../../ui/Notice';
 import { Row } from '../../ui/Row';
 import { Stack } from '../../ui/Stack';
+import { joined } from '../../ui/joined';
 import { space } from '../../ui/theme';
 import { t } from '../../ui/translate';
 import { Money, useMoney } from './Money';
 import { StatusBadge } from './StatusBadge';
-
-export function joined(...facts: (string | null | undefined | false)[]): string {
-  return facts.filter(Boolean).join(' · ');
-}
 
 export function ChargeRow({
   charge,

@@ -10,6 +10,7 @@ import { IconTile } from '../../ui/IconTile';
 import { LinkedText } from '../../ui/LinkedText';
 import { Stack } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
+import { joined } from '../../ui/joined';
 import { space } from '../../ui/theme';
 import { t } from '../../ui/translate';
 import { categoryTones, windowOf } from './describe';
@@ -39,7 +40,7 @@ export function PostContent({
       </Stack>
       <Stack gap={space.xs}>
         <Text variant="heading">{post.title}</Text>
-        <Text variant="muted">{byline.filter(Boolean).join(' · ')}</Text>
+        <Text variant="muted">{joined(...byline)}</Text>
       </Stack>
       {window !== undefined && (
         <Stack row>

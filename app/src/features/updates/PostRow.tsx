@@ -9,6 +9,7 @@ import { Column } from '../../ui/Column';
 import { Pressable } from '../../ui/Pressable';
 import { Stack } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
+import { joined } from '../../ui/joined';
 import { space, useColors } from '../../ui/theme';
 import { t } from '../../ui/translate';
 import { categoryTones, windowOf } from './describe';
@@ -52,7 +53,7 @@ export function PostRow({ post, preview, selected, onPress }: Props): ReactNode 
             {`${flags.join(' · ')} · `}
           </Text>
         )}
-        {facts.filter(Boolean).join(' · ')}
+        {joined(...facts)}
       </Text>
     </Pressable>
   );

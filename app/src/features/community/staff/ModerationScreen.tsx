@@ -5,9 +5,9 @@ import ScrollText from 'lucide-react-native/icons/scroll-text';
 import Shield from 'lucide-react-native/icons/shield';
 import type { ReactNode } from 'react';
 import { ScrollView } from 'react-native';
+import { PagedList } from '../../../core/PagedList';
 import { useFormats, useNow } from '../../../core/membership';
 import type { ScreenProps } from '../../../core/navigation';
-import { PagedList } from '../../../core/PagedList';
 import { useList } from '../../../core/reads';
 import { Badge } from '../../../ui/Badge';
 import { Button } from '../../../ui/Button';
@@ -16,6 +16,7 @@ import { Notice } from '../../../ui/Notice';
 import { Row } from '../../../ui/Row';
 import { Screen } from '../../../ui/Screen';
 import { SplitView } from '../../../ui/SplitView';
+import { joined } from '../../../ui/joined';
 import { space } from '../../../ui/theme';
 import { t } from '../../../ui/translate';
 import { useLayout } from '../../../ui/useLayout';
@@ -36,7 +37,7 @@ function ReviewRow({
       icon={Flag}
       tone="warning"
       title={subjectOf(review)}
-      subtitle={[causeOf(review), review.title, ago].filter(Boolean).join(' · ')}
+      subtitle={joined(causeOf(review), review.title, ago)}
       trailing={review.hidden && <Badge tone="warning" label={t('community.moderation.hidden')} />}
     />
   );

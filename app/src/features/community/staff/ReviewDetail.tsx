@@ -3,12 +3,13 @@ import type { Quote, ReviewSummary } from '@resident/domain/features/community/m
 import Lock from 'lucide-react-native/icons/lock';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useFormats, useNow } from '../../../core/membership';
 import { QueryView } from '../../../core/QueryView';
+import { useFormats, useNow } from '../../../core/membership';
 import { useRead } from '../../../core/reads';
 import { Detail } from '../../../ui/Detail';
 import { Stack } from '../../../ui/Stack';
 import { Text } from '../../../ui/Text';
+import { joined } from '../../../ui/joined';
 import { radius, space, useColors } from '../../../ui/theme';
 import { t } from '../../../ui/translate';
 import { nameOf, placeOf } from '../describe';
@@ -56,12 +57,10 @@ export function ReviewDetail({ reviewId, onClosed }: { reviewId: string; onClose
           <Stack gap={0}>
             <Text variant="heading">{subjectOf(review)}</Text>
             <Text variant="muted">
-              {[
+              {joined(
                 placeOf(review.person),
                 review.title !== null && t('community.moderation.inThread', { title: review.title }),
-              ]
-                .filter(Boolean)
-                .join(' · ')}
+              )}
             </Text>
           </Stack>
           <Quotes title={t('community.moderation.context')} quotes={review.context} />

@@ -1,27 +1,24 @@
 import type { RequestSummary } from '@resident/domain/features/maintenance/contract';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { markCurrent } from '../../../platform/current';
 import { useFormats, useNow } from '../../../core/membership';
+import { markCurrent } from '../../../platform/current';
 import { Badge } from '../../../ui/Badge';
 import { Pressable } from '../../../ui/Pressable';
+import { TableHeader, tableStyles } from '../../../ui/Table';
 import { Text } from '../../../ui/Text';
-import { t } from '../../../ui/translate';
 import { space, useColors } from '../../../ui/theme';
-import { headline, isPressing, placeOf } from '../describe';
+import { t } from '../../../ui/translate';
 import { StatusBadge } from '../StatusBadge';
+import { headline, isPressing, placeOf } from '../describe';
 
 const columnNames = ['unit', 'problem', 'status', 'assignee', 'age'] as const;
 
 export function QueueHeader(): ReactNode {
   return (
-    <View aria-hidden style={styles.row}>
-      {columnNames.map((name) => (
-        <Text key={name} variant="muted" style={[columns[name], styles.columnName]}>
-          {t(`maintenance.column.${name}`)}
-        </Text>
-      ))}
-    </View>
+    <TableHeader
+      columns={columnNames.map((name) => ({ label: t(`maintenance.column.${name}`), style: columns[name] }))}
+    />
   );
 }
 
@@ -36,7 +33,12 @@ export function QueueRow({ request, selected, onPress }: Props): ReactNode {
   const age = useFormats().age(request.createdAt, useNow());
   const chosen = selected ? { backgroundColor: colors.background } : undefined;
   return (
-    <Pressable onPress={onPress} {...markCurrent(selected)} style={[styles.row, chosen]} hoverStyle={chosen}>
+    <Pressable
+      onPress={onPress}
+      {...markCurrent(selected)}
+      style={[tableStyles.row, chosen]}
+      hoverStyle={chosen}
+    >
       {selected && <View style={[styles.mark, { backgroundColor: colors.accent }]} />}
       <Text variant={request.unitLabel === null ? 'muted' : 'strong'} style={columns.unit}>
         {placeOf(request)}
@@ -65,15 +67,6 @@ const columns = StyleSheet.create({
 });
 
 const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: space.sm,
-    paddingHorizontal: space.lg,
-    paddingVertical: 10,
-    outlineOffset: -3,
-  },
-  columnName: { fontWeight: '600' },
   cell: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
   mark: { position: 'absolute', start: 0, top: 0, bottom: 0, width: 3 },
 });

@@ -2,10 +2,10 @@ import { moveInApi, type Slot } from '@resident/domain/features/move-in/contract
 import Trash from 'lucide-react-native/icons/trash';
 import { type ReactNode, useState } from 'react';
 import { ActionButton } from '../../../core/ActionButton';
-import { useFormats, useNow } from '../../../core/membership';
 import { QueryView } from '../../../core/QueryView';
-import { useRead } from '../../../core/reads';
 import { Submit } from '../../../core/Submit';
+import { useFormats, useNow } from '../../../core/membership';
+import { useRead } from '../../../core/reads';
 import { useAction } from '../../../core/useAction';
 import { useForm } from '../../../core/useForm';
 import { Banner } from '../../../ui/Banner';
@@ -16,6 +16,7 @@ import { Row } from '../../../ui/Row';
 import { Section } from '../../../ui/Section';
 import { Sheet } from '../../../ui/Sheet';
 import { TimeField } from '../../../ui/TimeField';
+import { joined } from '../../../ui/joined';
 import { t } from '../../../ui/translate';
 import { describeSlot } from '../describe';
 
@@ -53,7 +54,7 @@ function SlotRow({ slot }: { slot: Slot }): ReactNode {
   return (
     <Row
       title={when}
-      subtitle={facts.filter(Boolean).join(' · ')}
+      subtitle={joined(...facts)}
       trailing={
         <ActionButton
           iconOnly

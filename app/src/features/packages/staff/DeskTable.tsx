@@ -5,11 +5,13 @@ import { useFormats, useNow } from '../../../core/membership';
 import { markCurrent } from '../../../platform/current';
 import { Pressable } from '../../../ui/Pressable';
 import { Row } from '../../../ui/Row';
+import { TableHeader, tableStyles } from '../../../ui/Table';
 import { Text } from '../../../ui/Text';
+import { joined } from '../../../ui/joined';
 import { space, useColors } from '../../../ui/theme';
 import { t } from '../../../ui/translate';
-import { joined, whoseIs } from '../describe';
 import { ParcelBadge } from '../ParcelBadge';
+import { whoseIs } from '../describe';
 
 const columnNames = ['unit', 'for', 'carrier', 'location', 'age'] as const;
 
@@ -26,13 +28,9 @@ function badgeOf(parcel: Parcel): ReactNode {
 
 export function DeskHeader(): ReactNode {
   return (
-    <View aria-hidden style={styles.row}>
-      {columnNames.map((name) => (
-        <Text key={name} variant="muted" style={[columns[name], styles.columnName]}>
-          {t(`packages.column.${name}`)}
-        </Text>
-      ))}
-    </View>
+    <TableHeader
+      columns={columnNames.map((name) => ({ label: t(`packages.column.${name}`), style: columns[name] }))}
+    />
   );
 }
 
@@ -41,7 +39,12 @@ export function DeskRow({ parcel, selected, onPress }: Props): ReactNode {
   const age = useFormats().age(parcel.arrivedAt, useNow());
   const chosen = selected ? { backgroundColor: colors.accentSoft } : undefined;
   return (
-    <Pressable onPress={onPress} {...markCurrent(selected)} style={[styles.row, chosen]} hoverStyle={chosen}>
+    <Pressable
+      onPress={onPress}
+      {...markCurrent(selected)}
+      style={[tableStyles.row, chosen]}
+      hoverStyle={chosen}
+    >
       <Text variant="strong" style={columns.unit}>
         {parcel.unitLabel}
       </Text>
@@ -77,14 +80,5 @@ const columns = StyleSheet.create({
 });
 
 const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: space.sm,
-    paddingHorizontal: space.lg,
-    paddingVertical: 10,
-    outlineOffset: -3,
-  },
-  columnName: { fontWeight: '600' },
   cell: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.sm },
 });

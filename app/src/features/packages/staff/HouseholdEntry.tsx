@@ -6,8 +6,8 @@ import { Banner } from '../../../ui/Banner';
 import { Card } from '../../../ui/Card';
 import { Row } from '../../../ui/Row';
 import { Stack } from '../../../ui/Stack';
+import { joined } from '../../../ui/joined';
 import { t } from '../../../ui/translate';
-import { joined } from '../describe';
 import { DeskInput } from './DeskInput';
 
 const mostShown = 6;

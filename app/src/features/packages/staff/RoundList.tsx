@@ -7,8 +7,8 @@ import { IconButton } from '../../../ui/IconButton';
 import { Row } from '../../../ui/Row';
 import { Section } from '../../../ui/Section';
 import { Stack } from '../../../ui/Stack';
+import { joined } from '../../../ui/joined';
 import { t } from '../../../ui/translate';
-import { joined } from '../describe';
 import type { Round } from './useRound';
 
 export function RoundList({

@@ -1,12 +1,13 @@
 import Building from 'lucide-react-native/icons/building';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
-import type { ScreenProps } from '../../../core/navigation';
 import { PagedList } from '../../../core/PagedList';
+import type { ScreenProps } from '../../../core/navigation';
 import { Badge } from '../../../ui/Badge';
 import { Button } from '../../../ui/Button';
 import { Row } from '../../../ui/Row';
 import { Screen } from '../../../ui/Screen';
+import { joined } from '../../../ui/joined';
 import { t } from '../../../ui/translate';
 import { useBuildings } from '../queries';
 
@@ -32,9 +33,7 @@ export function BuildingsScreen({ navigation }: ScreenProps<'Buildings'>): React
           <Row
             icon={Building}
             title={name}
-            subtitle={[t('portfolio.admin.unitCount', { count: unitCount }), address]
-              .filter(Boolean)
-              .join(' · ')}
+            subtitle={joined(t('portfolio.admin.unitCount', { count: unitCount }), address)}
             trailing={
               (isArchived || isSample) && (
                 <Badge

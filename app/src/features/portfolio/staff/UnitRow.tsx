@@ -5,6 +5,7 @@ import type { ComponentProps, ReactNode } from 'react';
 import { useFormats } from '../../../core/membership';
 import { Badge } from '../../../ui/Badge';
 import { Row } from '../../../ui/Row';
+import { joined } from '../../../ui/joined';
 import { t } from '../../../ui/translate';
 
 /** What the office may want to act on. A settled household has no badge. */
@@ -27,13 +28,12 @@ function flagOf(
 }
 
 function namesIn({ households }: UnitSummary): string {
-  return households
-    .map(({ phase, names }) => {
+  return joined(
+    ...households.map(({ phase, names }) => {
       const listed = names.filter(Boolean).join(', ');
       return listed && phase === 'upcoming' ? t('portfolio.nextHousehold', { names: listed }) : listed;
-    })
-    .filter(Boolean)
-    .join(' · ');
+    }),
+  );
 }
 
 interface Props {

@@ -5,20 +5,22 @@ import Receipt from 'lucide-react-native/icons/receipt';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ListTools } from '../../../core/ListTools';
-import { useFormats } from '../../../core/membership';
 import { PagedList } from '../../../core/PagedList';
+import { useFormats } from '../../../core/membership';
 import { useList } from '../../../core/reads';
 import { useListState } from '../../../core/useListState';
 import { markCurrent } from '../../../platform/current';
 import { Filters } from '../../../ui/Filters';
 import { Pressable } from '../../../ui/Pressable';
 import { Row } from '../../../ui/Row';
+import { TableHeader, tableStyles } from '../../../ui/Table';
 import { Text } from '../../../ui/Text';
-import { space, useColors } from '../../../ui/theme';
+import { joined } from '../../../ui/joined';
+import { useColors } from '../../../ui/theme';
 import { t } from '../../../ui/translate';
 import { useLayout } from '../../../ui/useLayout';
 import { Money, useMoney } from '../Money';
-import { ChargeRow, joined } from '../rows';
+import { ChargeRow } from '../rows';
 import { householdName } from './household';
 
 interface Props {
@@ -62,7 +64,7 @@ function DebtorColumns({ debtor, chosenId, onOpen }: Props & { debtor: Debtor })
       aria-label={joined(debtor.unitLabel, householdName(debtor), ...owed)}
       onPress={() => onOpen(debtor.id)}
       {...markCurrent(selected)}
-      style={[styles.row, chosen]}
+      style={[tableStyles.row, chosen]}
       hoverStyle={chosen}
     >
       <View style={styles.who}>
@@ -83,17 +85,12 @@ export function Arrears(props: Props): ReactNode {
   const { date } = useFormats();
   const state = useListState(debtorOptions);
   const header = (
-    <View aria-hidden style={styles.row}>
-      {(['household', ...ages] as const).map((column) => (
-        <Text
-          key={column}
-          variant="muted"
-          style={[column === 'household' ? styles.who : styles.age, styles.name]}
-        >
-          {t(`rent.column.${column}`)}
-        </Text>
-      ))}
-    </View>
+    <TableHeader
+      columns={(['household', ...ages] as const).map((column) => ({
+        label: t(`rent.column.${column}`),
+        style: column === 'household' ? styles.who : styles.age,
+      }))}
+    />
   );
   return (
     <>
@@ -154,15 +151,6 @@ export function Charges({
 }
 
 const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: space.sm,
-    paddingHorizontal: space.lg,
-    paddingVertical: 10,
-    outlineOffset: -3,
-  },
   who: { flex: 4 },
   age: { flex: 3, textAlign: 'right', fontVariant: ['tabular-nums'] },
-  name: { fontWeight: '600' },
 });

@@ -15,6 +15,7 @@ import { Filters } from '../../../ui/Filters';
 import { Row } from '../../../ui/Row';
 import { Section } from '../../../ui/Section';
 import { Text } from '../../../ui/Text';
+import { joined } from '../../../ui/joined';
 import { t } from '../../../ui/translate';
 
 const stateTones = {
@@ -32,7 +33,7 @@ function stateOf({ acknowledged, read, reachable }: AddressedHome): keyof typeof
 
 function HomeRow({ home }: { home: AddressedHome }): ReactNode {
   const state = stateOf(home);
-  const people = home.people.map(({ name, phone }) => [name, phone].filter(Boolean).join(' · '));
+  const people = home.people.map(({ name, phone }) => joined(name, phone));
   const why =
     people.length === 0
       ? t('updates.readers.notOnApp')
