@@ -12,7 +12,7 @@ import { testPayments } from '../demo/test-payments';
 import { closeServices, createServer, openServices } from '../server';
 import { Client } from './client';
 import { freshDatabase } from './databases';
-import { freePort } from './ports';
+import { reservePort } from './ports';
 
 /** The real server on a database of its own, with a clock that a test can move. */
 export interface World {
@@ -44,7 +44,7 @@ export async function startWorld({ webRoot, workers, ...overrides }: Options = {
     ? { database: overrides.database }
     : await freshDatabase(log);
   const folder = await mkdtemp(join(tmpdir(), 'resident-files-'));
-  const port = await freePort();
+  const { port, release } = await reservePort();
   const url = `http://127.0.0.1:${port}`;
   const outbox = emptyOutbox();
   let offset = 0;
@@ -66,6 +66,8 @@ export async function startWorld({ webRoot, workers, ...overrides }: Options = {
   });
   const app = await createServer(services, { webRoot });
   await app.register(testPage(payments));
+  await app.ready();
+  await release();
   await app.listen({ host: '127.0.0.1', port });
   if (workers) await services.queue.work(services);
 
