@@ -86,7 +86,7 @@ export function TenancyActions({ tenancy }: { tenancy: Tenancy }): ReactNode {
       {Object.entries(actions).map(
         ([name, action]) =>
           action && (
-            <View key={name} style={{ flexGrow: 1, flexShrink: 1 }}>
+            <View key={name} style={{ flexGrow: 1, flexShrink: 1, minWidth: '40%' }}>
               {action}
             </View>
           ),
