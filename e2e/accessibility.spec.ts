@@ -167,6 +167,7 @@ test('a chosen language shows at once, lasts offline and ends with the sign-in @
   await expect(page.locator('html')).toHaveAttribute('lang', 'es');
   expect(await spanishFetched()).toBe(true);
   await button(page, 'Atrás').click();
+  await button(page, 'Descartar').click();
   await page.getByRole('navigation').getByText('Inicio').click();
   await expect(text(page, 'Pedir una reparación')).toBeVisible();
 
