@@ -12,6 +12,7 @@ import { button, field, text } from './support/steps';
 test('the web app can be installed, and an open tab takes a new version when asked @desk @installed', async ({
   page,
 }) => {
+  test.slow();
   // A release of its own, which the other tests' browsers never see.
   const webRoot = await mkdtemp(join(tmpdir(), 'resident-release-'));
   await cp(process.env.TEST_WEB_ROOT ?? '', webRoot, { recursive: true });
@@ -48,7 +49,8 @@ test('the web app can be installed, and an open tab takes a new version when ask
     await expect(field(page, 'Email')).toBeVisible();
     await release();
     await page.reload();
-    await expect.poll(isWaiting).toBe(false);
+    // A browser lets the old worker finish first, which can take half a minute.
+    await expect.poll(isWaiting, { timeout: 60_000 }).toBe(false);
   } finally {
     await page.goto('about:blank');
     await world.close();

@@ -86,6 +86,7 @@ create table units (
 );
 create unique index units_label on units ("buildingId", lower(label));
 create index units_order on units ("buildingId", floor, "sortLabel");
+create index units_by_label on units ("buildingId", "sortLabel");
 
 create table tenancies (
   id uuid primary key default gen_random_uuid(),

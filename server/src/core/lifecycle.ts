@@ -1,3 +1,4 @@
+import type { Expression } from 'kysely';
 import type { Db } from './database/database';
 import type { Work } from './work';
 
@@ -19,8 +20,8 @@ interface Changes {
 /** How a feature follows changes in who lives where. Each runs in the transaction of the change. */
 export type Reactions = { [Name in keyof Changes]?: (work: Work, change: Changes[Name]) => Promise<void> };
 
-/** A feature's part of the download of one's own data, by heading. */
-export type PersonalData = (db: Db, userId: string) => Promise<Record<string, unknown>>;
+/** A feature's part of the download of one's own data, as JSON by heading. */
+export type PersonalData = (db: Db, userId: Expression<string>) => Record<string, Expression<unknown>>;
 
 export async function tellFeatures<Name extends keyof Changes>(
   work: Work,

@@ -10,6 +10,7 @@ import { inTransaction, type Work } from '../../core/work';
 import { announcePerson } from '../portfolio/surface';
 import { consumeCode, type Errand, mailCode, spendGuess } from './codes';
 import { deleteAccount } from './deletion';
+import { personalDataOf } from './download';
 
 async function changeEmail(work: Work, userId: string, email: string): Promise<void> {
   const { db } = work;
@@ -65,12 +66,11 @@ export const ownDataHandlers: Handler[] = [
 
   checked(accountsApi.downloadData, async ({ db, actor: { userId }, services, now }) => {
     await spendAttempt(db, ownDataLimits.downloads, userId, now);
-    const data = { createdAt: now };
-    for (const { personalData } of services.features) Object.assign(data, await personalData?.(db, userId));
+    const data = await personalDataOf(services, userId);
     return {
       name: 'resident-data.json',
       contentType: 'application/json',
-      bytes: JSON.stringify(data, null, 2),
+      bytes: JSON.stringify({ createdAt: now, ...data }, null, 2),
     };
   }),
 

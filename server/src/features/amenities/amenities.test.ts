@@ -14,7 +14,7 @@ import { addAdminPerson, addBuilding } from '../../testing/people';
 import { atOnce, tally } from '../../testing/races';
 import { startWorld } from '../../testing/world';
 import { remindOfBookings } from './jobs';
-import { personalData } from './personal-data';
+import { personalDataOf } from '../accounts/download';
 
 const world = await startWorld();
 afterAll(world.close);
@@ -230,7 +230,7 @@ describe('cancelling', () => {
 
     await manager.call(portfolioApi.removeMember, { params: { memberId: removed.membershipId } });
     expect(await upcoming(maya)).toEqual([begun, at('10:00'), at('11:00')]);
-    expect(await personalData(world.db, deleted.userId)).toMatchObject({
+    expect(await personalDataOf(world.services, deleted.userId)).toMatchObject({
       bookings: [{ amenityName: 'Rooftop' }],
     });
     await inTransaction(world.services, (work) => tellFeatures(work, 'accountDeleted', deleted));

@@ -106,6 +106,6 @@ export const bookingsAhead = statement({ amenityId: 'uuid', now: 'timestamptz' }
   ),
 );
 
-export function heldBy(userId: string): RawBuilder<SqlBool> {
+export function heldBy(userId: string | Expression<string>): RawBuilder<SqlBool> {
   return sql`(b."tenancyId", b."residentId") in (select "tenancyId", id from memberships where "userId" = ${userId})`;
 }

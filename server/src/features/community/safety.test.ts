@@ -19,9 +19,8 @@ import { addBuilding, type Member } from '../../testing/people';
 import { tally } from '../../testing/races';
 import { tablesHolding } from '../../testing/stored';
 import { startWorld } from '../../testing/world';
-import { office } from '../office/feature';
+import { personalDataOf } from '../accounts/download';
 import { lockRooms } from './conversations';
-import { community } from './feature';
 import { tellAbsent } from './notices';
 import { changeMessages } from './states';
 
@@ -326,10 +325,7 @@ test("someone's words are in their download, and go with their account, but for 
   await say(maya, dm, 'Hers stays');
   await say(omar, dm, 'Erased in private');
   await say(omar, await omar.call(officeApi.open, { body: {} }), 'Erased at the office');
-  expect({
-    ...(await community.personalData?.(world.db, omar.userId)),
-    ...(await office.personalData?.(world.db, omar.userId)),
-  }).toMatchObject({
+  expect(await personalDataOf(world.services, omar.userId)).toMatchObject({
     boardPosts: [{ thread: 'Erased title', body: 'Erased opening' }, { body: 'Erased after review' }],
     directMessages: [{ to: 'Maya Chen', body: 'Erased in private' }],
     officeMessages: [{ body: 'Erased at the office' }],

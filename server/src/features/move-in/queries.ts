@@ -76,12 +76,15 @@ type ListedMoveIn = Pick<MoveIn, 'id' | 'name' | 'unitLabel' | 'startsOn'> & {
 
 export const moveInList = variants((filter: MoveInFilter) =>
   statement({ after: 'text', rows: 'int8' }, (_, { after, rows }) => {
-    const [cursor, source] =
+    const [cursor, order, source] =
       filter === 'review'
-        ? [sql`lpad(line.since::text, 20, '0')`, sql`${inLine} ${personTables} where true`]
+        ? [sql`lpad(line.since::text, 20, '0')`, sql`line.since`, sql`${inLine} ${personTables} where true`]
         : [
             sql`u."sortLabel" || m.id`,
-            sql`memberships m ${personTables} where u."buildingId" = actor."buildingId" and ${others[filter]}`,
+            // In the order of the index, so that only the page's units are read.
+            sql`u."sortLabel", m.id`,
+            sql`memberships m ${personTables} where u."buildingId" = actor."buildingId" and ${others[filter]}
+              and u."sortLabel" >= left(${after}, 24)`,
           ];
     // The page is cut first, so that progress is worked out for its rows alone.
     return sql<ListedMoveIn[]>`(select coalesce(json_agg(person), '[]') from (
@@ -90,7 +93,7 @@ export const moveInList = variants((filter: MoveInFilter) =>
       from (
         select ${personColumns}, m."tenancyId", m."buildingId", (${cursor}) collate "C" as cursor
         from ${source} and (${cursor}) collate "C" > ${after}
-        order by cursor limit ${rows}) m
+        order by ${order} limit ${rows}) m
       order by m.cursor) person)`;
   }),
 );

@@ -1,6 +1,6 @@
 import type { PersonalData } from '../../core/lifecycle';
 import { messagesBy } from '../community/surface';
 
-export const personalData: PersonalData = async (db, userId) => ({
-  officeMessages: await messagesBy(db, userId, 'office'),
+export const personalData: PersonalData = (db, userId) => ({
+  officeMessages: messagesBy(db, userId, 'office'),
 });
