@@ -38,6 +38,6 @@ export const pictures: Record<string, Shot[]> = {
   'staff-packages': [clerk('package-desk', /^4B$/)],
   'staff-updates': [manager('posts', /^Water off/)],
   'staff-unit': [manager('residents?search=4', /Maya Chen/)],
-  'staff-rent': [manager('books?view=arrears', /Late since/)],
+  'staff-rent': [manager('books?view=arrears', /^\d+[A-J]\b/)],
   'admin-building': [admin('/admin/buildings', /^Alder House/)],
 };
