@@ -1,6 +1,7 @@
 import { DAY, timeIn } from '@resident/domain/core/calendar';
 import { accountsApi } from '@resident/domain/features/accounts/contract';
 import { amenitiesApi as api } from '@resident/domain/features/amenities/contract';
+import { mostAmenities, mostClosures } from '@resident/domain/features/amenities/rules';
 import { homeApi } from '@resident/domain/features/home/contract';
 import { notificationsApi } from '@resident/domain/features/notifications/contract';
 import { adminApi } from '@resident/domain/features/portfolio/admin-contract';
@@ -13,8 +14,8 @@ import { addDevice, sentTo } from '../../testing/notifications';
 import { addAdminPerson, addBuilding } from '../../testing/people';
 import { atOnce, tally } from '../../testing/races';
 import { startWorld } from '../../testing/world';
-import { remindOfBookings } from './jobs';
 import { personalDataOf } from '../accounts/download';
+import { remindOfBookings } from './jobs';
 
 const world = await startWorld();
 afterAll(world.close);
@@ -291,5 +292,23 @@ describe('the editor', () => {
     expect(await obstacles(maya)).toEqual(['full', null, null]);
     const over = { ...body, firstDay: '2027-10-30', lastDay: '2027-10-31' };
     expect(await manager.refused(api.close, { params, body: over })).toMatchObject({ code: 'closure_over' });
+  });
+});
+
+describe('limits', () => {
+  test('a building takes its last amenity and no more', async () => {
+    const { manager } = await setUp();
+    for (let count = 1; count < mostAmenities; count++) await addAmenity(manager);
+    expect((await manager.refused(api.create, { body: rooftop })).code).toBe('too_many_amenities');
+  });
+
+  test('only closures that are still to come count', async () => {
+    const { manager, params } = await setUp();
+    const on = (day) => ({ params, body: { firstDay: day, lastDay: day, reason: 'Repairs' } });
+    await manager.call(api.close, on('2027-11-01'));
+    for (let count = 1; count < mostClosures; count++) await manager.call(api.close, on(date));
+    expect((await manager.refused(api.close, on(date))).code).toBe('too_many_closures');
+    world.travel(DAY);
+    await manager.call(api.close, on(date));
   });
 });

@@ -27,7 +27,7 @@ interface Sent {
 }
 
 /** A conversation's address for residents. */
-export function pathOf({ kind, id }: Pick<Room, 'kind' | 'id'>): string {
+function pathOf({ kind, id }: Pick<Room, 'kind' | 'id'>): string {
   return `${{ thread: 'community/threads', dm: 'community/messages', office: 'office' }[kind]}/${id}`;
 }
 

@@ -2,6 +2,7 @@ import { addDays, dateIn, DAY } from '@resident/domain/core/calendar';
 import { filesApi } from '@resident/domain/core/files';
 import { homeApi } from '@resident/domain/features/home/contract';
 import { moveInApi as api } from '@resident/domain/features/move-in/contract';
+import { mostSteps } from '@resident/domain/features/move-in/rules';
 import { portfolioApi } from '@resident/domain/features/portfolio/contract';
 import { afterAll, describe, expect, test } from 'vitest';
 import { jpeg, pdf } from '../../testing/images';
@@ -260,4 +261,14 @@ describe('documents', () => {
     const { steps } = await manager.call(api.get, { params: { memberId: resident.membershipId } });
     expect(steps.map(({ file, value }) => file ?? value)).toEqual([null, null, null]);
   });
+});
+
+test('a full checklist takes another step only once one is removed', async () => {
+  const { manager } = await arrange();
+  const first = await addStep(manager, 'info');
+  for (let count = 1; count < mostSteps; count++) await addStep(manager, 'info');
+  const body = { title: 'One more', body: 'Tell us.', type: 'info', required: true } as const;
+  expect((await manager.refused(api.addStep, { body })).code).toBe('too_many_steps');
+  await manager.call(api.removeStep, { params: first });
+  await manager.call(api.addStep, { body });
 });

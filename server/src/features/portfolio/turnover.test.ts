@@ -1,7 +1,7 @@
 import { filesApi } from '@resident/domain/core/files';
 import { accountsApi } from '@resident/domain/features/accounts/contract';
 import { amenitiesApi } from '@resident/domain/features/amenities/contract';
-import { documentsApi } from '@resident/domain/features/documents/contract';
+import { documentsApi, mostOnShelf } from '@resident/domain/features/documents/contract';
 import { homeApi } from '@resident/domain/features/home/contract';
 import { maintenanceApi } from '@resident/domain/features/maintenance/contract';
 import { packagesApi } from '@resident/domain/features/packages/contract';
@@ -12,11 +12,11 @@ import { updatesApi } from '@resident/domain/features/updates/contract';
 import { afterAll, beforeEach, describe, expect, test } from 'vitest';
 import { addAmenity, timeAhead } from '../../testing/amenities';
 import { pdf } from '../../testing/images';
+import { advance, report } from '../../testing/maintenance';
 import { sentTo } from '../../testing/notifications';
 import { deliver } from '../../testing/packages';
 import { addAdminPerson, addBuilding, addPerson } from '../../testing/people';
 import { atOnce, tally } from '../../testing/races';
-import { advance, report } from '../../testing/maintenance';
 import { startWorld } from '../../testing/world';
 import { runMoveOuts } from './jobs';
 
@@ -344,4 +344,18 @@ test('a lease is for its household alone, and goes out of its reach with the mov
   await leave('2027-03-01');
   expect(await opens(lease)).toEqual([403, 404, 200]);
   expect((await manager.call(documentsApi.ofTenancy, { params })).items).toMatchObject([{ title: 'Lease' }]);
+});
+
+test("a full shelf takes no more, and a household's shelf is counted apart", async () => {
+  const building = await addBuilding(world);
+  const [manager, maya] = [await building.staff('manager'), await building.resident('4B')];
+  const paper = async (tenancyId?: string) => ({
+    body: { title: 'Notice', fileKey: (await manager.upload(pdf, 'paper.pdf')).key, tenancyId },
+  });
+  for (let count = 0; count < mostOnShelf; count++) await manager.call(documentsApi.add, await paper());
+
+  expect((await manager.refused(documentsApi.add, await paper())).code).toBe('shelf_full');
+  await manager.call(documentsApi.add, await paper(maya.tenancyId));
+  const shelves = await maya.call(documentsApi.list);
+  expect([shelves.building.length, shelves.household.length]).toEqual([mostOnShelf, 1]);
 });
