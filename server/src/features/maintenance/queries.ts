@@ -35,10 +35,7 @@ export const requestUnit = sql<string | null>`(select label from units where id 
 /** The same for a household's own requests, looked up once instead of for each row. */
 const householdUnit = unitLabelOf(sql`actor."tenancyId"`);
 
-export function summaries(
-  eb: Scope,
-  unitLabel: RawBuilder<string | null> = requestUnit,
-): Requests<RequestSummary> {
+export function summaries(eb: Scope, unitLabel = requestUnit): Requests<RequestSummary> {
   return eb
     .selectFrom('requests as r')
     .select(['r.id', 'r.number', 'r.category', 'r.location', 'r.description', 'r.status', 'r.urgent'])
