@@ -21,7 +21,7 @@ export function deferred<Props extends object>(
       if (Loaded) return;
       preload().then(
         (component) => settle({ Loaded: component }),
-        (error: Error) => settle({ error }),
+        (cause: unknown) => settle({ error: new Error('A screen could not be loaded', { cause }) }),
       );
     }, [Loaded]);
 

@@ -28,8 +28,12 @@ export function s3Store({ url, ...credentials }: Bucket): FileStore {
   }
 
   return {
-    put: async (name, bytes) => void (await send('PUT', name, bytes).catch(storeFailed)),
+    async put(name, bytes) {
+      await send('PUT', name, bytes).catch(storeFailed);
+    },
     get: (name) => send('GET', name).catch(storeFailed),
-    remove: async (name) => void (await send('DELETE', name).catch(storeFailed)),
+    async remove(name) {
+      await send('DELETE', name).catch(storeFailed);
+    },
   };
 }
