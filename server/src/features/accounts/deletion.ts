@@ -21,6 +21,19 @@ async function discardUnusedUploads(work: Work, userId: string): Promise<void> {
   );
 }
 
+/** Others read it, so it is in the language of the building that the person joined last. */
+async function replacementName({ db }: Work, userId: string): Promise<string> {
+  const building = await db
+    .selectFrom('memberships as m')
+    .innerJoin('buildings as b', 'b.id', 'm.buildingId')
+    .select('b.locale')
+    .where('m.userId', '=', userId)
+    .orderBy('m.createdAt', 'desc')
+    .limit(1)
+    .executeTakeFirst();
+  return translator(building?.locale ?? 'en')('accounts.deletedName');
+}
+
 /** The features go first, while the name is still there for the records that keep it. */
 export async function deleteAccount(work: Work, email: string): Promise<void> {
   const { db } = work;
@@ -45,7 +58,7 @@ export async function deleteAccount(work: Work, email: string): Promise<void> {
     .set({
       // Without an @, nobody can ever sign in as it.
       email: `deleted-${userId}`,
-      name: t('accounts.deletedName'),
+      name: await replacementName(work, userId),
       phone: null,
       phoneVisible: false,
       isAdmin: false,

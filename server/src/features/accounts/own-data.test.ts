@@ -126,6 +126,23 @@ test("a member of staff's open requests go back to the queue, and their name lea
   expect(await tablesHolding(world, 'Zebedee')).toEqual([]);
 });
 
+test.each([
+  ['en-US', 'es', 'Deleted account'],
+  ['es-US', 'en', 'Cuenta eliminada'],
+])('a building in %s reads of a deleted account in its own language', async (locale, language, name) => {
+  const building = await addBuilding(world, { locale });
+  const [manager, worker] = [await building.staff('manager'), await building.staff('maintenance')];
+  const params = await report(await building.resident('4B'));
+  await manager.call(maintenanceApi.assign, { params, body: { assigneeId: worker.membershipId } });
+  await worker.call(api.chooseLanguage, { body: { language } });
+  await anonymous.call(api.deleteAccount, await deletionCode(worker));
+  const { events } = await manager.call(maintenanceApi.get, { params });
+  expect(events.filter(({ type }) => type === 'assignment')).toMatchObject([
+    { text: name },
+    { authorName: name },
+  ]);
+});
+
 test('of the last two admins deleting at once, one stays, with everything intact', async () => {
   await addBuilding(world);
   const admins = [await addAdminPerson(world), await addAdminPerson(world)];

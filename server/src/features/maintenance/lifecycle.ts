@@ -1,23 +1,23 @@
-import { translator } from '@resident/domain/core/text';
-import { anyOf } from '../../core/database/sql';
+import { buildingTranslator } from '../../core/building-text';
 import type { Reactions } from '../../core/lifecycle';
 import type { Work } from '../../core/work';
 import { withdrawNotifications } from '../notifications/surface';
 import { freeAssignments } from './surface';
 
 /** An assignment keeps the name that its assignee had, and notifications quote it. */
-async function forgetAssignee(work: Work, userId: string, buildingIds: string[]): Promise<void> {
-  const { name, language } = await work.db
+async function forgetAssignee(work: Work, userId: string, buildingId: string): Promise<void> {
+  const t = await buildingTranslator(work.db, buildingId);
+  const { name } = await work.db
     .selectFrom('users')
-    .select(['name', 'language'])
+    .select('name')
     .where('id', '=', userId)
     .executeTakeFirstOrThrow();
   const renamed = await work.db
     .updateTable('request_events as e')
     .from('requests as r')
-    .set({ text: translator(language)('accounts.deletedName') })
+    .set({ text: t('accounts.deletedName') })
     .whereRef('r.id', '=', 'e.requestId')
-    .where('r.buildingId', '=', anyOf(buildingIds))
+    .where('r.buildingId', '=', buildingId)
     .where((eb) => eb.and({ 'e.type': 'assignment', 'e.text': name }))
     .returning('e.requestId')
     .execute();
@@ -34,12 +34,9 @@ export const reactions: Reactions = {
       .where('userId', '=', userId)
       .where('role', '<>', 'resident')
       .execute();
-    for (const { id, buildingId } of posts)
+    for (const { id, buildingId } of posts) {
       await freeAssignments(work, { buildingId, assigneeId: id, by: 'assignee' });
-    await forgetAssignee(
-      work,
-      userId,
-      posts.map(({ buildingId }) => buildingId),
-    );
+      await forgetAssignee(work, userId, buildingId);
+    }
   },
 };
