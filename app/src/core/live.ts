@@ -20,15 +20,16 @@ const longestWaitMs = 15_000;
 /** Whether the socket has been lost. It is not while it first connects. */
 export const useLive = create(() => ({ reconnecting: false }));
 
-/** A first load cannot be restarted and may predate the change, so such a read is fetched once more. */
+/** A first load is not restarted, nor a closed screen's. Either may predate the change, so it is marked again. */
 export async function catchUp(filters: QueryFilters): Promise<void> {
   const loading = queryClient
     .getQueryCache()
     .findAll({ ...filters, fetchStatus: 'fetching' })
-    .filter(({ state }) => state.data === undefined);
+    .filter((query) => query.state.data === undefined || !query.isActive());
   await queryClient.invalidateQueries(filters);
-  if (loading.length > 0)
-    await queryClient.invalidateQueries({ predicate: (query) => loading.includes(query) });
+  if (loading.length === 0) return;
+  await Promise.allSettled(loading.flatMap(({ promise }) => promise ?? []));
+  await queryClient.invalidateQueries({ predicate: (query) => loading.includes(query) });
 }
 
 /** When the session's reads began. Once a socket is lost, no quiet is long enough: reads may have failed too. */

@@ -10,10 +10,11 @@ export function useNewVersion(): (() => void) | undefined {
 }
 
 const reload = (): void => location.reload();
-let asked = false;
+let reloadsUntil = 0;
 
-function switchTo(worker: ServiceWorker): void {
-  asked = true;
+/** A browser may take minutes to retire a busy worker. After `withinMs`, the reload is only offered. */
+function switchTo(worker: ServiceWorker, withinMs = Infinity): void {
+  reloadsUntil = Date.now() + withinMs;
   worker.postMessage({ type: 'SKIP_WAITING' });
 }
 
@@ -22,9 +23,9 @@ function watch(registration: ServiceWorkerRegistration): void {
   // The first worker to take charge of a page replaces nothing.
   let controlled = serviceWorker.controller !== null;
   serviceWorker.addEventListener('controllerchange', () => {
-    if (asked) reload();
+    if (Date.now() < reloadsUntil) reload();
     else if (controlled) {
-      // Another tab has switched, and the screens that this one has yet to load are gone.
+      // The screens that this page has yet to load are gone.
       useOffer.setState({ reload });
       addEventListener('vite:preloadError', reload);
     }
@@ -40,7 +41,7 @@ function watch(registration: ServiceWorkerRegistration): void {
   offerOnceFetched();
   registration.addEventListener('updatefound', offerOnceFetched);
   // The page has only just loaded, so nothing is lost.
-  if (registration.waiting && controlled) switchTo(registration.waiting);
+  if (registration.waiting && controlled) switchTo(registration.waiting, 3000);
 
   // A browser looks only when a page loads, and a desk's tab or an installed app may never load again.
   const look = (): void => void registration.update().catch(() => undefined);

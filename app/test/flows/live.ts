@@ -4,6 +4,7 @@ import { maintenanceApi } from '@resident/domain/features/maintenance/contract';
 import { updatesApi } from '@resident/domain/features/updates/contract';
 import { screen, waitFor } from '@testing-library/react-native';
 import { queryClient } from '../../src/core/cache';
+import { catchUp } from '../../src/core/live';
 import { addBuilding } from '../support/backstage';
 import { moveApp } from '../support/device';
 import { sockets } from '../support/network';
@@ -53,6 +54,20 @@ test('a hint to a crowd is acted on at a random moment within its span, and not 
   whenDue();
   await screen.findByText('Water off');
   socket.terminate();
+});
+
+test('a change that overtakes a read which no screen is showing leaves it stale', async () => {
+  const queryKey = ['overtaken'];
+  const slowRead = queryClient.prefetchQuery({
+    queryKey,
+    queryFn: () => new Promise((resolve) => setTimeout(resolve, 50, 'before the change')),
+  });
+  await Promise.all([catchUp({ queryKey }), slowRead]);
+  expect(queryClient.getQueryState(queryKey)).toMatchObject({
+    data: 'before the change',
+    isInvalidated: true,
+  });
+  queryClient.removeQueries({ queryKey });
 });
 
 /** Starts the app again, with a socket that hears nothing until Home has loaded. */

@@ -14,7 +14,7 @@ export const packagesSpanish: typeof packagesMessages = {
     desk: 'No hay paquetes aquí',
     deskHint: 'Prueba con otro filtro u otra búsqueda, o registra un paquete.',
   },
-  status: { waiting: 'Por recoger', collected: 'Entregado', returned: 'Devuelto' },
+  status: { waiting: 'Por recoger', collected: 'Recogido', returned: 'Devuelto' },
   flag: { stale: 'Más de {{days}} días', movedOut: 'Ya no vive aquí' },
   filter: { label: 'Mostrar', flagged: 'Con alerta', all: 'Todos' },
   column: { unit: 'Unidad', for: 'Para', carrier: 'Empresa', location: 'Ubicación', age: 'Hace' },
@@ -27,7 +27,7 @@ export const packagesSpanish: typeof packagesMessages = {
   },
   detail: {
     arrived: 'Llegó: {{when}}',
-    collected: 'Entregado: {{when}}',
+    collected: 'Recogido: {{when}}',
     returned: 'Devuelto al remitente: {{when}}',
     location: 'Dónde recogerlo',
     addressee: 'Dirigido a',

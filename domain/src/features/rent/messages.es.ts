@@ -21,7 +21,7 @@ export const rentSpanish: typeof rentMessages = {
     creditReversal: 'Crédito revertido',
     refund: 'Reembolso',
     dispute: 'Retirado por el banco',
-    reinstatement: 'Pago restituido',
+    reinstatement: 'Pago restablecido',
   },
   dueOn: 'Vence el {{date}}',
   cardTitle: '{{description}}: vence el {{date}}',
@@ -167,7 +167,7 @@ export const rentSpanish: typeof rentMessages = {
     reminder: { title: 'Un pago vence pronto', body: 'Tienes un cargo que vence el {{date}}.' },
     overdue: { title: 'Tienes un pago vencido', body: 'Un cargo que venció el {{date}} sigue pendiente.' },
     payment: { title: 'Pago recibido', body: 'Gracias. Tu recibo está en la app.' },
-    credit: { title: 'Tienes un crédito', body: 'La oficina redujo el cargo con vencimiento el {{date}}.' },
+    credit: { title: 'Se redujo tu cargo', body: 'La oficina redujo el cargo con vencimiento el {{date}}.' },
     void: { title: 'Cargo anulado', body: 'Ya no debes el cargo con vencimiento el {{date}}.' },
     reversal: {
       title: 'Estado de cuenta corregido',
@@ -190,7 +190,7 @@ export const rentSpanish: typeof rentMessages = {
       body: 'El banco retiró el pago del cargo con vencimiento el {{date}}.',
     },
     reinstatement: {
-      title: 'Pago restituido',
+      title: 'Pago restablecido',
       body: 'El pago del cargo con vencimiento el {{date}} vuelve a contar.',
     },
     overpaid: { title: 'Se pagó de más', body: 'La oficina ya lo sabe y se pondrá en contacto.' },
@@ -227,7 +227,8 @@ export const rentSpanish: typeof rentMessages = {
       'Solo se puede revertir un pago registrado o un crédito, y una sola vez. Reembolsa los pagos en línea con el proveedor.',
     schedule_stopped: 'Este cobro mensual está detenido.',
     schedule_exists: 'Este hogar ya tiene un cobro mensual con este nombre.',
-    already_charged: 'Este mes o uno posterior ya se cobró con este nombre. Empieza después de ese mes.',
+    already_charged:
+      'Este mes o uno posterior ya tiene un cargo con este nombre. Empieza después de ese mes.',
     already_issued:
       'Ya se emitió un cargo de esta fecha en adelante. Elige una fecha posterior, y acredita o cobra la diferencia.',
     too_far_back: 'Un cobro mensual puede empezar hasta un año atrás.',

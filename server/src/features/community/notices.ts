@@ -9,6 +9,7 @@ import type { ActorWork } from '../../core/http/handler';
 import type { Job } from '../../core/jobs/job';
 import { inTransaction, type Work } from '../../core/work';
 import { notify, withdrawNotifications } from '../notifications/surface';
+import { customsOf } from '../portfolio/surface';
 import type { Room } from './conversations';
 import { nameOf } from './fragments';
 
@@ -157,17 +158,23 @@ export function tellRemoved(
   });
 }
 
-export function tellSuspended(work: ActorWork, personId: string, until: Date, reason: string): Promise<void> {
-  const { buildingId, timezone } = work.actor;
-  return notify(work, {
+export async function tellSuspended(
+  work: ActorWork,
+  personId: string,
+  until: Date,
+  reason: string,
+): Promise<void> {
+  const { buildingId } = work.actor;
+  const building = await customsOf(work.db, buildingId);
+  await notify(work, {
     buildingId,
     to: { membershipIds: [personId] },
     category: 'community',
     type: 'suspension',
     id: personId,
     path: 'community',
-    say: (t, locale) => ({
-      title: t('community.notice.suspended', { until: formatsFor({ timezone, locale }, t).moment(until) }),
+    say: (t) => ({
+      title: t('community.notice.suspended', { until: formatsFor(building, t).moment(until) }),
       body: reason,
     }),
   });

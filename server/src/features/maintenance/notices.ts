@@ -5,6 +5,7 @@ import type { RequestDetail, RequestEvent } from '@resident/domain/features/main
 import { isOpen } from '@resident/domain/features/maintenance/rules';
 import type { ActorWork } from '../../core/http/handler';
 import { type Notification, notifyAll, type Recipients } from '../notifications/surface';
+import { customsOf } from '../portfolio/surface';
 
 type Happening = Pick<RequestEvent, 'type'> & { text?: string | null };
 
@@ -46,13 +47,7 @@ export async function notifyOfEvent(
 ): Promise<void> {
   const { buildingId, userId } = work.actor;
   const { id, number, visitAt } = request;
-  const building =
-    event.type === 'visit' &&
-    (await work.db
-      .selectFrom('buildings')
-      .select(['timezone', 'locale'])
-      .where('id', '=', buildingId)
-      .executeTakeFirst());
+  const building = event.type === 'visit' && (await customsOf(work.db, buildingId));
   const what = (t: Translate): string =>
     headline(t, request, event, building && visitAt ? formatsFor(building, t).moment(visitAt) : '');
   // An assignment's text is only the assignee's name.

@@ -105,7 +105,7 @@ async function fillInbox(
       allResidents: false,
       reachesFormer: false,
       subjectId: id,
-      texts: JSON.stringify(Object.fromEntries(languages.map((each) => [each, say(translator(each), each)]))),
+      texts: JSON.stringify(Object.fromEntries(languages.map((each) => [each, say(translator(each))]))),
       urgent: false,
       pending: false,
       createdAt: at,

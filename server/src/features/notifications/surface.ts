@@ -1,5 +1,5 @@
 import { holdersOf, isStaff, type Permission } from '@resident/domain/core/roles';
-import { type Language, languages, type Translate, translator } from '@resident/domain/core/text';
+import { languages, type Translate, translator } from '@resident/domain/core/text';
 import type { Category } from '@resident/domain/features/notifications/rules';
 import { type Expression, type RawBuilder, sql } from 'kysely';
 import { type Deferred, recordsOf } from '../../core/database/deferred';
@@ -30,7 +30,7 @@ export interface Notification {
   id: string;
   /** The item's URL under `/m/{membershipId}/`. */
   path: string;
-  say: (t: Translate, language: Language) => Wording;
+  say: (t: Translate) => Wording;
   /** Goes by push and by email, whatever the recipient's preferences. */
   urgent?: boolean;
   /** A second notification with this key is dropped. */
@@ -46,7 +46,7 @@ function audienceOf({ to, category }: Notification): object {
 
 function rowOf(notification: Notification): object {
   const { buildingId, except, category, type, id, path, say, urgent, once } = notification;
-  const texts = Object.fromEntries(languages.map((each) => [each, say(translator(each), each)]));
+  const texts = Object.fromEntries(languages.map((each) => [each, say(translator(each))]));
   return { ...audienceOf(notification), buildingId, except, category, type, id, path, texts, urgent, once };
 }
 

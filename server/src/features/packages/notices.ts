@@ -26,8 +26,8 @@ function about({ id, buildingId, tenancyId }: Subject, say: Notification['say'])
 
 /** A push shows on a locked screen, so the code goes by email alone. */
 function withCode(parcel: Waiting, say: Notification['say']): Notification {
-  return about(parcel, (t, language) => ({
-    ...say(t, language),
+  return about(parcel, (t) => ({
+    ...say(t),
     mailOnly: t('packages.notice.code', { code: parcel.pickupCode }),
   }));
 }

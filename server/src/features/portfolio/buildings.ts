@@ -16,3 +16,12 @@ export function buildings(db: Db): SelectQueryBuilder<Tables, 'buildings', Count
 export async function getBuilding(db: Db, id: string): Promise<Counted> {
   return found(await buildings(db).where('id', '=', id).executeTakeFirst(), 'buildingId');
 }
+
+/** What `formatsFor` needs, to write dates as the building does. */
+export function customsOf(db: Db, id: string): Promise<{ timezone: string; locale: string }> {
+  return db
+    .selectFrom('buildings')
+    .select(['timezone', 'locale'])
+    .where('id', '=', id)
+    .executeTakeFirstOrThrow();
+}

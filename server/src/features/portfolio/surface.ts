@@ -1,4 +1,5 @@
 export { announcePerson } from './access-changes';
+export { customsOf } from './buildings';
 export { addHomes } from './add-homes';
 export { announceBuildings, lockPortfolio, seatAdmins } from './admins';
 export { findPeople, findUnits, homeFigures, householdContacts, movesOn } from './directory';
