@@ -33,17 +33,22 @@ function poolOf(
         throw new DatabaseUnavailable(cause);
       });
       let lost: DatabaseUnavailable | undefined;
+      // `pg` reports an error before it has learnt the state in which that left the transaction.
+      let stateKnown = true;
       return {
         release() {
-          client.release(lost ?? client.getTransactionStatus() !== 'I');
+          client.release(lost ?? (!stateKnown || client.getTransactionStatus() !== 'I'));
         },
         async query(text, values = []) {
           // Otherwise the rollback would wait out the same stall.
           if (lost) throw lost;
           try {
             const name = prepare && values.length > 0 ? preparedName(text) : undefined;
-            return await client.query({ name, text, values: values as unknown[] });
+            const result = await client.query({ name, text, values: values as unknown[] });
+            stateKnown = true;
+            return result;
           } catch (error) {
+            stateKnown = false;
             if (error instanceof pg.DatabaseError && !passingFault.test(error.code ?? '')) throw error;
             lost = new DatabaseUnavailable(error);
             throw lost;

@@ -7,7 +7,7 @@ import { addBuilding } from '../../testing/people';
 import { startProxy } from '../../testing/proxy';
 import { atOnce, tally } from '../../testing/races';
 import { startWorld, type World } from '../../testing/world';
-import { kyselyOn } from './database';
+import { kyselyOn, queryOnce } from './database';
 import { openPostgres } from './postgres';
 
 const log = pino({ level: 'silent' });
@@ -61,4 +61,13 @@ test.runIf(process.env.TEST_CLUSTER_URL)('so does a PostgreSQL that stops answer
     const [health] = await Promise.all([fetch(`${world.url}/healthz`), during()]).finally(proxy.thaw);
     expect(health.status).toBe(503);
   });
+});
+
+test('a script that fails inside its own transaction does not spoil the next query', async () => {
+  const { database } = await freshDatabase(log);
+  onTestFinished(database.close);
+  for (let round = 0; round < 30; round++) {
+    await expect(queryOnce(database.patientPool, 'begin; select 1 / 0; commit')).rejects.toThrow('division');
+    expect((await queryOnce(database.patientPool, 'select 1 as one')).rows).toEqual([{ one: 1 }]);
+  }
 });
