@@ -7,6 +7,8 @@ import { useColors } from './theme';
 
 // Other schemes could open the device's own files, or another app.
 const harmless = /^(https?|mailto):/i;
+// The finder's first call builds a machine of every top-level domain, which most texts can do without.
+const mayHoldLink = /[.:@]\S/;
 
 /** Someone's words as plain text, with their line breaks. Web and email addresses in it can be followed. */
 export function LinkedText({
@@ -16,7 +18,8 @@ export function LinkedText({
   const colors = useColors();
   const parts: ReactNode[] = [];
   let position = 0;
-  for (const { href, start, end } of find(text, { defaultProtocol: 'https' })) {
+  const links = mayHoldLink.test(text) ? find(text, { defaultProtocol: 'https' }) : [];
+  for (const { href, start, end } of links) {
     if (!harmless.test(href)) continue;
     parts.push(
       text.slice(position, start),
