@@ -49,6 +49,7 @@ test('the web app can be installed, and an open tab takes a new version when ask
     await release();
     // A worker that is serving a page load may take minutes to give way, so only the asking is checked.
     await page.addInitScript(() => {
+      if (!('ServiceWorker' in window)) return;
       ServiceWorker.prototype.postMessage = (message) => void Object.assign(window, { asked: message });
     });
     await page.reload();
