@@ -47,6 +47,9 @@ const requestEvent = z.object({
 export type RequestEvent = z.infer<typeof requestEvent>;
 
 const requestDetail = requestSummary.extend({
+  unitId: id.nullable(),
+  /** Those who reported it have moved out, so their leave to enter no longer holds and they get no replies. */
+  householdLeft: z.boolean(),
   photoKeys: z.array(id),
   entryPermitted: z.boolean(),
   preferredTime: z.string().nullable(),

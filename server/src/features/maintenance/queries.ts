@@ -72,6 +72,9 @@ export const requestList = variants((filter: RequestFilter) =>
   }),
 );
 
+const householdLeft = sql<boolean>`(${actorCan('requests.work')}
+  and (select "movedOutOn" from tenancies where id = r."tenancyId") is not null)`;
+
 /** `ownNew` lets a role that only logs repairs see the one it has just logged. */
 export const requestDetail = statement(
   { requestId: 'uuid', ownNew: 'boolean' },
@@ -80,6 +83,7 @@ export const requestDetail = statement(
       summaries(eb)
         .select(assigneeName)
         .select(['r.photoKeys', 'r.entryPermitted', 'r.preferredTime', 'r.assigneeId', 'r.rating'])
+        .select(['r.unitId', householdLeft.as('householdLeft')])
         .select((row) => [
           jsonObjectFrom(
             row
