@@ -14,6 +14,7 @@ const parser = new XMLParser({
 });
 const { manifest } = parser.parse(read(`${main}/AndroidManifest.xml`));
 const gradle = read('android/app/build.gradle');
+const libraryFolders = Object.values(linkedLibraries()).map(({ platforms }) => platforms.android.sourceDir);
 const permissionsIn = (parsed) => parsed['uses-permission'] ?? [];
 const namesOf = (permissions) => permissions.map(({ name }) => name.replace('android.permission.', ''));
 
@@ -27,6 +28,14 @@ test('every path that Gradle names exists', () => {
   );
   expect(named).toContain(packages);
   expect(named.filter((path) => !existsSync(path))).toEqual([]);
+});
+
+test("libraries are made to compile against the app's SDK, for as long as one names its own", () => {
+  const namesItsOwn = libraryFolders
+    .map((folder) => join(folder, 'build.gradle'))
+    .some((path) => existsSync(path) && /^\s*compileSdk(Version)?[ =]+\d+/m.test(readFileSync(path, 'utf8')));
+  const overruled = /finalizeDsl[^}]+compileSdk = rootProject\.ext\.compileSdkVersion/;
+  expect(overruled.test(read('android/build.gradle'))).toBe(namesItsOwn);
 });
 
 test('every XML file parses, and every resource, class and placeholder that is named exists', () => {
@@ -55,8 +64,8 @@ test('every XML file parses, and every resource, class and placeholder that is n
 });
 
 test("the permissions, once the libraries' own are merged in, are the ones that the app uses", () => {
-  const ofLibraries = Object.values(linkedLibraries())
-    .map(({ platforms }) => join(platforms.android.sourceDir, 'src/main/AndroidManifest.xml'))
+  const ofLibraries = libraryFolders
+    .map((folder) => join(folder, 'src/main/AndroidManifest.xml'))
     .filter((path) => existsSync(path))
     .flatMap((path) => namesOf(permissionsIn(parser.parse(readFileSync(path, 'utf8')).manifest)));
   const removed = namesOf(permissionsIn(manifest).filter(({ node }) => node === 'remove'));
