@@ -1,15 +1,19 @@
 // The paths on which Android differs from an iPhone.
+import { existsSync, readdirSync } from 'node:fs';
 import { expect, jest, test } from '@jest/globals';
 import { pick, saveDocuments } from '@react-native-documents/picker';
 import { viewDocument } from '@react-native-documents/viewer';
 import { report } from '@resident/server/testing/maintenance';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { DeviceEventEmitter, Linking, PermissionsAndroid } from 'react-native';
+import ImagePicker from 'react-native-image-crop-picker';
+import { forgetSession } from '../src/core/session';
 import { openFile } from '../src/platform/documents';
 import { pickFiles } from '../src/platform/pickers';
 import { installed } from '../src/platform/version';
 import { addBuilding, devicesOf } from './support/backstage';
 import { setFlightMode } from './support/device';
+import { fileSystem } from './support/documents';
 import { press, recreateScreen, signIn, startApp } from './support/phone';
 import { notifyKit, phonePush, pushEvents } from './support/push';
 
@@ -38,12 +42,17 @@ test('push: channels are made, the token is renewed, and one that arrives in fro
 
   const data = { id, path: `/m/${resident.membershipId}/requests/${id}` };
   pushEvents.emit('message', {
-    notification: { body: '<b>Tom & Co', android: { channelId: 'urgent' } },
+    notification: {
+      title: 'Pets <25 lb> only',
+      body: '<b>Tom & Co\nLobby',
+      android: { channelId: 'urgent' },
+    },
     data,
   });
   const [shown] = notifyKit.default.displayNotification.mock.lastCall;
   expect(shown).toMatchObject({
-    body: '&#60;b>Tom &#38; Co',
+    title: 'Pets &#60;25 lb> only',
+    body: '&#60;b>Tom &#38; Co<br>Lobby',
     android: { channelId: 'urgent', smallIcon: 'ic_notification' },
   });
   pushEvents.emit('foreground', { type: notifyKit.EventType.PRESS, detail: { notification: shown } });
@@ -114,6 +123,20 @@ test('files are picked by MIME type, and one that no app can open is saved inste
   jest.mocked(saveDocuments).mockResolvedValueOnce([{ uri: '', name: null, error: null }]);
   await openFile(new Blob(['%PDF'], { type: 'application/pdf' }), 'lease.pdf');
   expect(saveDocuments).toHaveBeenCalledWith(expect.objectContaining({ fileName: 'lease.pdf' }));
+});
+
+test("the camera's original goes at once, and a photo that was never sent goes at sign-out", async () => {
+  const pictures = `${fileSystem.ExternalDirectoryPath}/Pictures`;
+  await fileSystem.mkdir(pictures);
+  for (const name of ['original.jpg', 'smaller.jpg'])
+    await fileSystem.writeFile(`${pictures}/${name}`, '', 'utf8');
+  const taken = { path: `file://${pictures}/smaller.jpg`, filename: 'original.jpg', mime: 'image/jpeg' };
+  jest.mocked(ImagePicker.openCamera).mockResolvedValueOnce(taken as never);
+
+  expect(await pickFiles('camera', 1, 'photos')).toMatchObject([{ uri: taken.path }]);
+  expect(readdirSync(pictures)).toEqual(['smaller.jpg']);
+  await forgetSession();
+  expect(existsSync(pictures)).toBe(false);
 });
 
 test("a build older than the server's minimum leads only to Google Play", async () => {

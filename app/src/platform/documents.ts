@@ -1,24 +1,21 @@
-import { CachesDirectoryPath, exists, mkdir, unlink, writeFile } from '@dr.pogodin/react-native-fs';
+import { mkdir, writeFile } from '@dr.pogodin/react-native-fs';
 import { errorCodes, isErrorWithCode, saveDocuments } from '@react-native-documents/picker';
 import { viewDocument, errorCodes as viewerCodes } from '@react-native-documents/viewer';
 import Share from 'react-native-share';
+import { lentFolder, removeAllCopies, removeCopies } from './copies';
 import { asDataUri } from './data-uri';
 
-const folder = `${CachesDirectoryPath}/documents`;
-
-/** Removes the copy that was last handed to the system. */
-export async function forgetDocuments(): Promise<void> {
-  if (await exists(folder)) await unlink(folder);
-}
+/** Removes every copy of a file or photo that was opened or picked. */
+export const forgetDocuments = removeAllCopies;
 
 /** The system reads the copy after we return, so it stays until the next one, or until sign-out. */
 async function copyOf(content: Blob, name: string): Promise<{ uri: string; mimeType: string }> {
   const safeName = name.replace(/[^\p{L}\p{N}. _-]/gu, '_');
   const dataUri = await asDataUri(content);
-  await forgetDocuments();
-  await mkdir(folder);
-  await writeFile(`${folder}/${safeName}`, dataUri.slice(dataUri.indexOf(',') + 1), 'base64');
-  return { uri: encodeURI(`file://${folder}/${safeName}`), mimeType: content.type.replace(/;.*/, '') };
+  await removeCopies([lentFolder]);
+  await mkdir(lentFolder);
+  await writeFile(`${lentFolder}/${safeName}`, dataUri.slice(dataUri.indexOf(',') + 1), 'base64');
+  return { uri: encodeURI(`file://${lentFolder}/${safeName}`), mimeType: content.type.replace(/;.*/, '') };
 }
 
 /** Shows a file in the system's viewer, which can also share it or add it to a calendar. */

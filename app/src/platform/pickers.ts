@@ -1,6 +1,7 @@
 import { errorCodes, isErrorWithCode, pick, types } from '@react-native-documents/picker';
 import { Platform } from 'react-native';
 import ImagePicker, { type Image } from 'react-native-image-crop-picker';
+import { removeFullSizePhotos } from './copies';
 import type { FileKind, PhotoSource, Picked, PickedFile } from './picker-types';
 
 export const photoSources: readonly [PhotoSource, ...PhotoSource[]] = ['camera', 'library', 'file'];
@@ -36,15 +37,18 @@ function pickedFile(uri: string, name: string, type: string): PickedFile {
   return { name, uri, content: { uri, name, type }, release };
 }
 
-function fromImage({ path, mime }: Image): PickedFile {
-  const uri = path.startsWith('/') ? `file://${path}` : path;
-  return pickedFile(uri, path.slice(path.lastIndexOf('/') + 1), mime);
+async function fromImages(images: Image[]): Promise<PickedFile[]> {
+  // What cannot be removed now goes at sign-out.
+  await removeFullSizePhotos(images.flatMap(({ filename }) => filename ?? [])).catch(() => undefined);
+  return images.map(({ path, mime }) =>
+    pickedFile(path.startsWith('/') ? `file://${path}` : path, path.slice(path.lastIndexOf('/') + 1), mime),
+  );
 }
 
 async function open(source: PhotoSource, most: number, kind: FileKind): Promise<PickedFile[]> {
-  if (source === 'camera') return [fromImage(await ImagePicker.openCamera(asJpeg))];
+  if (source === 'camera') return fromImages([await ImagePicker.openCamera(asJpeg)]);
   if (source === 'library') {
-    return (await ImagePicker.openPicker({ ...asJpeg, multiple: true, maxFiles: most })).map(fromImage);
+    return fromImages(await ImagePicker.openPicker({ ...asJpeg, multiple: true, maxFiles: most }));
   }
   const documents = await pick({ type: documentTypes[kind], allowMultiSelection: most > 1 });
   return documents.map(({ uri, name, type }) =>

@@ -44,17 +44,20 @@ if (hasCredentials()) {
   void notifee.setNotificationConfig({ ios: { handleRemoteNotifications: false } });
 }
 
+/** Android reads a notification's words as HTML. */
+function asPlainText(words: string | undefined): string | undefined {
+  return isIos ? words : words?.replace(/[&<]/g, (sign) => `&#${sign.charCodeAt(0)};`).replace(/\n/g, '<br>');
+}
+
 /** The system shows a push only while the app is not in front. */
 function show({ messageId, notification, data }: RemoteMessage): Promise<string> {
   const channelId = notification?.android?.channelId ?? androidChannels.ordinary;
   return notifee.displayNotification({
     id: messageId,
-    title: notification?.title,
-    // Android would read markup in it.
-    body: isIos
-      ? notification?.body
-      : notification?.body?.replace(/[&<]/g, (sign) => `&#${sign.charCodeAt(0)};`),
+    title: asPlainText(notification?.title),
+    body: asPlainText(notification?.body),
     data,
+    ios: { sound: 'default' },
     // Android draws only an icon's outline here, which for the default, the launcher's, is a blank disc.
     android: {
       channelId,
