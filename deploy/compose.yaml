@@ -3,6 +3,10 @@
 #   docker compose exec server resident admin add you@example.com
 name: resident
 
+# Docker's default keeps every line, until the disk that the database is on is full.
+x-logging: &rotated
+  driver: local
+
 services:
   server:
     build:
@@ -22,6 +26,7 @@ services:
     read_only: true
     cap_drop: [ALL]
     stop_grace_period: 30s
+    logging: *rotated
     restart: unless-stopped
 
   database:
@@ -34,6 +39,7 @@ services:
       test: [CMD, pg_isready, --host=127.0.0.1, --username=resident]
       interval: 5s
       retries: 12
+    logging: *rotated
     restart: unless-stopped
 
   proxy:
@@ -42,6 +48,7 @@ services:
       DOMAIN: ${DOMAIN:?Set it in .env}
     ports: ['80:80', '443:443']
     volumes: ['./Caddyfile:/etc/caddy/Caddyfile:ro', certificates:/data]
+    logging: *rotated
     restart: unless-stopped
 
 volumes:

@@ -1,4 +1,5 @@
 import { execFileSync } from 'node:child_process';
+import { readdirSync, statSync } from 'node:fs';
 import { delimiter, join } from 'node:path';
 import { filesApi } from '@resident/domain/core/files';
 import { maintenanceApi } from '@resident/domain/features/maintenance/contract';
@@ -48,6 +49,9 @@ test('a backup restores into an empty server with every row, file and sign-in', 
 
   const backups = newFolder();
   followGuide('### Back up', backups, original);
+  expect(readdirSync(backups).map((name) => statSync(join(backups, name)).mode & 0o777)).toEqual([
+    0o600, 0o600,
+  ]);
   followGuide('### Restore', backups, restored);
 
   const contents = await contentsOf(restored);

@@ -37,6 +37,7 @@ test('Compose accepts its file, and gives the server settings that the server ac
   expect(server.environment.KEY_FILE.replace('$$', '$')).toBe(keyFile);
   expect(existsSync(join(deploy, '..', server.build.dockerfile))).toBe(true);
   expect([server.ports, database.ports]).toEqual([undefined, undefined]);
+  expect([server, database, proxy].map(({ logging }) => logging.driver)).toEqual(['local', 'local', 'local']);
   expect(proxy.ports.map(({ published }) => published)).toEqual(['80', '443']);
 });
 

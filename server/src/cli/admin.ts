@@ -1,6 +1,4 @@
-import { email } from '@resident/domain/core/fields';
 import { commandSettings, readSettings } from '../core/config';
-import { OperatorError } from '../core/operator-error';
 import { inTransaction } from '../core/work';
 import { addAdmin } from '../features/portfolio/admins';
 import { closeServices } from '../server';
@@ -9,9 +7,7 @@ import { connectPostgres } from './databases';
 import { claimForServe } from './installation';
 import { terminalLog } from './terminal-log';
 
-export async function adminAdd(typed: string): Promise<void> {
-  const { data: address } = email.safeParse(typed);
-  if (!address) throw new OperatorError(`${JSON.stringify(typed)} is not an email address.`);
+export async function adminAdd(address: string): Promise<void> {
   const { DATABASE_URL, DATA_DIR, LOG_LEVEL } = readSettings(commandSettings);
   const log = terminalLog(LOG_LEVEL);
   const database = await connectPostgres(DATABASE_URL, log);

@@ -41,7 +41,8 @@ export async function connectPostgres(url: string, log: Logger): Promise<Databas
   } catch (error) {
     await database.close();
     if (!(error instanceof DatabaseUnavailable)) throw error;
-    throw new OperatorError(`Cannot reach the database in DATABASE_URL: ${reasonOf(error.cause)}.`);
+    const reason = reasonOf(error.cause).replace(/^SASL.+password must be.+/, 'it asks for a password');
+    throw new OperatorError(`Cannot reach the database in DATABASE_URL: ${reason}.`);
   }
   return database;
 }

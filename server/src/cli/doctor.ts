@@ -1,19 +1,27 @@
-import { randomUUID } from 'node:crypto';
+import { appName } from '@resident/domain/core/app-name';
 import { pino } from 'pino';
 import { readSettings, type ServeSettings, serveSettings } from '../core/config';
 import { pendingMigrations } from '../core/database/migrate';
-import { verifySmtp } from '../core/mail/smtp';
+import { smtpMailer, verifySmtp } from '../core/mail/smtp';
+import { OperatorError } from '../core/operator-error';
 import { pushSenderFor } from '../core/push/settings';
 import { reasonOf } from '../core/reason';
 import { connectPostgres } from './databases';
+import { refuseOtherStore, tryFileStore } from './file-store-checks';
 import { refuseOtherMode } from './installation';
 import { fileStoreOf, paymentsOf } from './production';
 
+interface Options {
+  mailTo?: string;
+}
+
 /** Says what it found, gives null for a service that is not set up, or throws. It changes nothing that lasts. */
-type Check = (settings: ServeSettings) => Promise<string | null>;
+type Check = (settings: ServeSettings, options: Options) => Promise<string | null>;
+
+const silent = pino({ level: 'silent' });
 
 const database: Check = async ({ DATABASE_URL }) => {
-  const opened = await connectPostgres(DATABASE_URL, pino({ level: 'silent' }));
+  const opened = await connectPostgres(DATABASE_URL, silent);
   try {
     await refuseOtherMode(opened, 'serve');
     const { length } = await pendingMigrations(opened);
@@ -24,21 +32,43 @@ const database: Check = async ({ DATABASE_URL }) => {
 };
 
 const files: Check = async (settings) => {
+  const { S3_URL, DATA_DIR, DATABASE_URL } = settings;
   const store = fileStoreOf(settings);
-  // No upload's name starts like this, so a run as root leaves no folder that the server needs and cannot write.
-  const name = `doctor-${randomUUID()}`;
-  await store.put(name, Buffer.from(name));
-  const read = await store.get(name);
-  const isPublic = settings.S3_URL !== undefined && (await fetch(`${settings.S3_URL}/${name}`)).ok;
-  await store.remove(name);
-  if (read.toString() !== name) throw new Error('A file came back changed.');
-  if (isPublic) throw new Error('Anyone can read the bucket in S3_URL. Make it private.');
-  return `Wrote, read and removed a file in ${settings.S3_URL ?? settings.DATA_DIR}`;
+  await tryFileStore(store, async (name) => {
+    if (S3_URL && (await fetch(`${S3_URL}/${name}`)).ok)
+      throw new Error('Anyone can read the bucket in S3_URL. Make it private.');
+  });
+  // The database's own check reports one that cannot be reached.
+  const opened = await connectPostgres(DATABASE_URL, silent).catch(() => undefined);
+  if (opened) await refuseOtherStore(opened, store, settings).finally(opened.close);
+  return `Wrote, read and removed a file in ${S3_URL ?? DATA_DIR}`;
 };
 
-const mail: Check = async ({ SMTP_URL }) => {
-  await verifySmtp(SMTP_URL);
-  return 'The server in SMTP_URL accepts the connection';
+function explainTls(error: unknown): never {
+  if (!reasonOf(error).includes('wrong version number')) throw error;
+  throw new Error('That port does not start with TLS. Use smtp:// and port 587, or smtps:// and port 465.');
+}
+
+// A server that takes the connection may still refuse the sender, or every mail without a login.
+const mail: Check = async ({ SMTP_URL, MAIL_FROM }, { mailTo: to }) => {
+  await verifySmtp(SMTP_URL).catch(explainTls);
+  if (!to) return 'The server in SMTP_URL accepts the connection. To try sending, add --mail-to ADDRESS';
+  const trial = {
+    to,
+    subject: `${appName} can send mail`,
+    text: 'You asked for this with "resident doctor".',
+  };
+  await smtpMailer(SMTP_URL, MAIL_FROM).send(trial);
+  return `The server in SMTP_URL took a mail to ${to}. See that it arrives`;
+};
+
+/** The server itself speaks only HTTP, so an https address means that there is a proxy. */
+const proxy: Check = ({ PUBLIC_URL, TRUST_PROXY }) => {
+  if (TRUST_PROXY) return Promise.resolve(`Callers' addresses are believed from ${TRUST_PROXY}`);
+  if (!PUBLIC_URL.startsWith('https:')) return Promise.resolve(null);
+  return Promise.reject(
+    new Error("Set TRUST_PROXY to your proxy's address, or one caller can use up everyone's sign-in tries."),
+  );
 };
 
 const payments: Check = async (settings) => {
@@ -75,21 +105,26 @@ const checks: Record<string, Check> = {
   Database: database,
   Files: files,
   Mail: mail,
+  Proxy: proxy,
   APNs: push('ios', /BadDeviceToken/),
   FCM: push('android', /registration token/i),
   'Web Push': webPush,
   Payments: payments,
 };
 
-export async function doctor(): Promise<void> {
+export async function doctor(options: Options): Promise<void> {
   const settings = readSettings(serveSettings);
   const examine = async ([name, check]: [string, Check]): Promise<string> => {
-    const [verdict, finding] = await check(settings).then(
+    const [verdict, finding] = await check(settings, options).then(
       (found) => (found === null ? ['off', 'Not set up'] : ['ok', found]),
       (error: unknown) => ['FAILED', reasonOf(error)],
     );
-    if (verdict === 'FAILED') process.exitCode = 1;
     return `${verdict?.padEnd(8)}${name.padEnd(10)}${finding}`;
   };
-  console.log((await Promise.all(Object.entries(checks).map(examine))).join('\n'));
+  const findings = await Promise.all(Object.entries(checks).map(examine));
+  console.log(findings.join('\n'));
+  if (findings.some((finding) => finding.startsWith('FAILED')))
+    throw new OperatorError(
+      'Mend what failed, and run this again. "resident settings" describes each setting.',
+    );
 }

@@ -12,7 +12,7 @@ const refusals: Record<Mode, string> = {
   serve: 'DATABASE_URL holds the demo and its sample accounts. Use "resident demo", or an empty database.',
 };
 
-async function isInstalled(db: Db): Promise<boolean> {
+export async function isInstalled(db: Db): Promise<boolean> {
   const { rows } = await sql`select from pg_class where oid = to_regclass('installation')`.execute(db);
   return rows.length > 0;
 }

@@ -1,6 +1,7 @@
 #!/usr/bin/env node
 import { existsSync } from 'node:fs';
 import { join } from 'node:path';
+import { email } from '@resident/domain/core/fields';
 import { Command } from 'commander';
 import { version } from '../../../package.json';
 import { OperatorError } from '../core/operator-error';
@@ -16,6 +17,12 @@ import { worker } from './worker';
 // The build puts the web app beside this file. Run from source, the server has the API alone.
 const besideBundle = join(import.meta.dirname, 'web');
 const webRoot = existsSync(besideBundle) ? besideBundle : undefined;
+
+function emailArgument(typed: string): string {
+  const { data: address } = email.safeParse(typed);
+  if (!address) throw new OperatorError(`${JSON.stringify(typed)} is not an email address.`);
+  return address;
+}
 
 const program = new Command('resident')
   .description('Runs Resident. Settings are environment variables: see "resident settings".')
@@ -33,7 +40,11 @@ program
 
 program.command('worker').description('run jobs alone, with the settings of "serve"').action(worker);
 
-program.command('doctor').description('try the settings of "serve", and say what is wrong').action(doctor);
+program
+  .command('doctor')
+  .description('try the settings of "serve", and say what is wrong')
+  .option('--mail-to <address>', 'also send a trial mail', emailArgument)
+  .action(doctor);
 
 program
   .command('settings')
@@ -45,7 +56,7 @@ program
   .description("manage the operator's admins")
   .command('add')
   .description('make someone an admin of the portfolio in DATABASE_URL')
-  .argument('<email>', 'the address with which they will sign in')
+  .argument('<email>', 'the address with which they will sign in', emailArgument)
   .action(adminAdd);
 
 program.addCommand(importCommand().action(importFile));

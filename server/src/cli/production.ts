@@ -9,6 +9,7 @@ import type { Services } from '../core/services';
 import { openServices } from '../server';
 import { openFileStore } from './data-folder';
 import { connectPostgres } from './databases';
+import { refuseOtherStore } from './file-store-checks';
 import { claimForServe } from './installation';
 import { type Address, checkAddress } from './listening';
 
@@ -44,6 +45,7 @@ export async function openProduction(settings: ServeSettings): Promise<Services>
   const log = productionLog(settings.LOG_LEVEL);
   const database = await connectPostgres(settings.DATABASE_URL, log);
   await claimForServe(database);
+  await refuseOtherStore(database, fileStore, settings);
 
   const clock = (): Date => new Date();
   return openServices({

@@ -1,3 +1,5 @@
+import { homedir } from 'node:os';
+import { join, resolve } from 'node:path';
 import { expect, test } from 'vitest';
 import { demoSettings, readSettings, serveSettings } from './config';
 
@@ -32,6 +34,24 @@ test("the demo needs no setting, and ignores serve's", () => {
     'PORT',
     'LOG_LEVEL',
   ]);
+});
+
+test("real uploads are kept apart from the demo's, wherever the command is run", () => {
+  expect(readSettings(serveSettings, valid).DATA_DIR).toBe(join(homedir(), '.local/share/resident'));
+  expect(readSettings(demoSettings, {}).DATA_DIR).toBe(resolve('.data'));
+});
+
+test('a wrong setting and a missing one of its group are each reported once, beside other problems', () => {
+  const given = {
+    ...valid,
+    PORT: 'eighty',
+    APNS_KEY: '/etc/key.p8',
+    APNS_KEY_ID: 'ABCDE12345',
+    APNS_TOPIC: 'a.b',
+  };
+  expect(() => readSettings(serveSettings, given)).toThrow(
+    /^PORT must.+\nAPNS_KEY must.+\nAPNS_TEAM_ID is not set\. It goes with APNS_KEY\.$/,
+  );
 });
 
 test.each([

@@ -1,4 +1,5 @@
 import { isIP } from 'node:net';
+import { homedir } from 'node:os';
 import { resolve } from 'node:path';
 import { email } from '@resident/domain/core/fields';
 import * as z from 'zod';
@@ -35,15 +36,24 @@ const port = setting(
   (value) => /^\d+$/.test(value) && Number(value) <= 65535,
 ).transform(Number);
 
-const settings = z.object({
-  DATABASE_URL: setting('like postgres://user:password@host/database', (value) =>
-    hasScheme(value.replace('@/', '@socket/'), 'postgres', 'postgresql'),
+// Neither systemd nor Compose expands a ~.
+const folder = z.string().transform((path) => resolve(path.replace(/^~(?=\/|$)/, homedir)));
+
+const yesOrNo = z.stringbool('must be yes or no.');
+
+export const serveSettings = z.object({
+  DATABASE_URL: setting(
+    'like postgres://user:password@host/database, with the password percent-encoded',
+    (value) => hasScheme(value.replace('@/', '@socket/'), 'postgres', 'postgresql'),
   ).describe('PostgreSQL. Connect directly: live updates use `LISTEN`, which transaction pooling breaks'),
-  DATA_DIR: z
-    .string()
-    .default('.data')
-    .transform((folder) => resolve(folder))
-    .describe("Uploaded files, unless they are in S3, and the demo's embedded database"),
+  DATA_DIR: folder
+    .prefault('~/.local/share/resident')
+    .describe(
+      'Uploaded files, unless they are in S3. The demo keeps its database there too, and has `.data` for its default',
+    ),
+  ALLOW_MISSING_FILES: yesOrNo
+    .prefault('no')
+    .describe("`yes` starts even though the file store lacks the database's newest uploads"),
   HOST: z.string().default('127.0.0.1').describe('The address to listen on. In a container, `0.0.0.0`'),
   PORT: port.prefault('3000').describe('`0` takes a free port'),
   PUBLIC_URL: setting('an https address with no path, like https://residents.example.com', isPublicUrl)
@@ -54,7 +64,7 @@ const settings = z.object({
     (value) => value.length >= 32,
   ).describe('At least 32 random characters. Changing it signs everyone out'),
   SMTP_URL: setting(
-    'like smtp://user:password@host:587, or smtps://…',
+    'like smtp://user:password@host:587 or smtps://…, with the user and password percent-encoded',
     (value) => hasScheme(value, 'smtp', 'smtps') && !/%(?![\da-f]{2})/i.test(value),
   ).describe(
     '`smtp://` (STARTTLS, required off loopback) or `smtps://`. Percent-encode the user and password',
@@ -72,10 +82,7 @@ const settings = z.object({
   LOG_LEVEL: setting(`one of ${logLevels.join(', ')}`, (value) => logLevels.includes(value))
     .default('info')
     .describe(`One of ${logLevels.join(', ')}`),
-  RUN_JOBS: z
-    .stringbool('must be yes or no.')
-    .prefault('yes')
-    .describe('`no` leaves deliveries and other jobs to `resident worker`'),
+  RUN_JOBS: yesOrNo.prefault('yes').describe('`no` leaves deliveries and other jobs to `resident worker`'),
   METRICS_PORT: port.optional().describe('Serves `/metrics` and the health checks on a port of their own'),
   METRICS_HOST: z
     .string()
@@ -109,9 +116,18 @@ const settings = z.object({
     .default('https://api.stripe.com')
     .describe('Change it only for a proxy or a local stand-in'),
 });
+export type ServeSettings = z.output<typeof serveSettings>;
+
+export const demoSettings = serveSettings
+  .pick({ DATABASE_URL: true, DATA_DIR: true, PORT: true, LOG_LEVEL: true })
+  .partial({ DATABASE_URL: true })
+  // People delete it to start afresh, so it must never be a real portfolio's too.
+  .extend({ DATA_DIR: folder.prefault('.data') });
+
+export const commandSettings = serveSettings.pick({ DATABASE_URL: true, DATA_DIR: true, LOG_LEVEL: true });
 
 /** Each of these is set whole or not at all. */
-const groups: (keyof typeof settings.shape)[][] = [
+const groups: (keyof ServeSettings)[][] = [
   ['APNS_KEY', 'APNS_KEY_ID', 'APNS_TEAM_ID', 'APNS_TOPIC'],
   ['ANDROID_APP_ID', 'ANDROID_CERT_SHA256'],
   ['WEB_PUSH_PRIVATE_KEY', 'WEB_PUSH_CONTACT'],
@@ -119,33 +135,27 @@ const groups: (keyof typeof settings.shape)[][] = [
   ['STRIPE_SECRET_KEY', 'STRIPE_WEBHOOK_SECRET'],
 ];
 
-export const serveSettings = settings.superRefine(
-  (given, context) => {
-    for (const group of groups) {
-      const present = group.find((name) => name in given);
-      for (const name of group)
-        if (present && !(name in given))
-          context.addIssue({ code: 'custom', path: [name], message: `is not set. It goes with ${present}.` });
-    }
-  },
-  { when: () => true },
-);
-export type ServeSettings = z.output<typeof serveSettings>;
-
-export const demoSettings = settings
-  .pick({ DATABASE_URL: true, DATA_DIR: true, PORT: true, LOG_LEVEL: true })
-  .partial({ DATABASE_URL: true });
-
-export const commandSettings = settings.pick({ DATABASE_URL: true, DATA_DIR: true, LOG_LEVEL: true });
+function missingFromGroups(given: string[]): string[] {
+  return groups.flatMap((group) => {
+    const present = group.find((name) => given.includes(name));
+    const missing = group.filter((name) => !given.includes(name));
+    return present ? missing.map((name) => `${name} is not set. It goes with ${present}.`) : [];
+  });
+}
 
 /** Reports every problem at once. Spaces and line ends around a value are dropped, and a blank one is not set. */
-export function readSettings<Settings>(definition: z.ZodType<Settings>, env = process.env): Settings {
-  const given = Object.entries(env)
-    .map(([name, value = '']) => [name, value.trim()])
-    .filter(([, value]) => value);
-  const result = definition.safeParse(Object.fromEntries(given));
-  if (result.success) return result.data;
-  throw new OperatorError(
-    result.error.issues.map(({ path, message }) => `${path.join()} ${message}`).join('\n'),
+export function readSettings<Definition extends z.ZodObject>(
+  definition: Definition,
+  env = process.env,
+): z.output<Definition> {
+  const given = Object.keys(definition.shape).filter((name) => env[name]?.trim());
+  const { data, error } = definition.safeParse(
+    Object.fromEntries(given.map((name) => [name, env[name]?.trim()])),
   );
+  const problems = [
+    ...(error?.issues ?? []).map(({ path, message }) => `${path.join()} ${message}`),
+    ...missingFromGroups(given),
+  ];
+  if (data && problems.length === 0) return data;
+  throw new OperatorError(problems.join('\n'));
 }
