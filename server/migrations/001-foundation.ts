@@ -47,14 +47,23 @@ create table attempts (
   primary key (name, subject)
 );
 
+-- A key lasts a week and a user's row for ever, so no write pays for checking a foreign key.
 create table idempotency_keys (
-  "userId" uuid references users on delete cascade,
+  "userId" uuid,
   key text,
   fingerprint text not null,
   answer json,
   "createdAt" timestamptz not null,
   primary key ("userId", key)
 );
+
+-- Holds a key until the transaction ends, and gives what it was spent on, if anything. It waits for a twin
+-- that is still running. Unlike a subquery, a volatile function then sees what the twin committed.
+create function claim_key(uuid, text) returns json language plpgsql volatile strict as $$ begin
+  perform pg_advisory_xact_lock(hashtextextended($1 || $2, 0));
+  return (select json_build_object('fingerprint', fingerprint, 'answer', answer)
+    from idempotency_keys where "userId" = $1 and key = $2);
+end $$;
 
 create table buildings (
   id uuid primary key default gen_random_uuid(),
@@ -119,6 +128,7 @@ create table memberships (
   "inviteSentAt" timestamptz,
   "createdAt" timestamptz not null,
   foreign key ("tenancyId", "buildingId") references tenancies (id, "buildingId"),
+  unique ("buildingId", id),
   check ((role = 'resident') = ("tenancyId" is not null)),
   check (role = 'resident' or status in ('active', 'ended')),
   check ((status = 'invited') = ("inviteCode" is not null)),
@@ -126,7 +136,6 @@ create table memberships (
   check (status in ('invited', 'ended') or "userId" is not null)
 );
 create index memberships_user on memberships ("userId");
-create index memberships_building on memberships ("buildingId");
 create index memberships_tenancy on memberships ("tenancyId") include (id, status, "userId", "inviteName", "createdAt");
 create index memberships_invited on memberships ("buildingId") where status = 'invited';
 create unique index memberships_resident on memberships ("tenancyId", "userId") where status = 'active';

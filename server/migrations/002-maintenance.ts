@@ -1,12 +1,7 @@
 export const maintenance = `
-create table request_numbers (
-  "buildingId" uuid primary key references buildings,
-  last int not null
-);
-
 create table requests (
   id uuid primary key default gen_random_uuid(),
-  "buildingId" uuid not null references buildings,
+  "buildingId" uuid not null,
   "unitId" uuid,
   "tenancyId" uuid,
   number int not null,
@@ -22,13 +17,14 @@ create table requests (
   "visitAt" timestamptz,
   rating int check (rating is null or (rating between 1 and 5 and status = 'resolved')),
   "followsId" uuid references requests,
-  "createdBy" uuid not null references memberships,
+  "createdBy" uuid not null,
   "createdAt" timestamptz not null,
   "updatedAt" timestamptz not null,
   -- Lists sort by this alone: urgent, then open, then closed, each newest first.
   position bigint not null generated always as (
     number + 10000000000 * case when status in ('resolved', 'cancelled') then 0 when urgent then 2 else 1 end
   ) stored,
+  foreign key ("createdBy", "buildingId") references memberships (id, "buildingId"),
   foreign key ("unitId", "buildingId") references units (id, "buildingId"),
   foreign key ("tenancyId", "unitId") references tenancies (id, "unitId"),
   check ("tenancyId" is null or "unitId" is not null),
@@ -41,6 +37,13 @@ create index requests_resolved on requests ("buildingId", "updatedAt") include (
   where status = 'resolved';
 create unique index requests_follow_up on requests ("followsId")
   where "followsId" is not null and status <> 'cancelled';
+
+-- Keeps a building's next number until the transaction ends. Callers queue for the lock, where a counter's row
+-- would wake them all at each commit. Unlike a subquery, a volatile function then sees what the last one added.
+create function next_request_number(uuid) returns int language plpgsql volatile strict as $$ begin
+  perform pg_advisory_xact_lock(hashtextextended('requests ' || $1, 0));
+  return coalesce((select number from requests where "buildingId" = $1 order by number desc limit 1), 1000) + 1;
+end $$;
 
 create table request_events (
   id uuid primary key default gen_random_uuid(),

@@ -19,7 +19,8 @@ create table notification_mutes (
 
 create table notifications (
   id bigint primary key generated always as identity,
-  "buildingId" uuid not null references buildings,
+  -- No foreign key, which would have every write lock its building's row. The audience is found by memberships.
+  "buildingId" uuid not null,
   "tenancyIds" uuid[],
   "membershipIds" uuid[],
   "staffRoles" text[],

@@ -17,16 +17,20 @@ import { addBuilding } from './testing/people';
 import { startWorld } from './testing/world';
 
 const statements: string[] = [];
+/** The statements that waited for every earlier answer. */
+const roundTrips: string[] = [];
 
 function recording(pool: Pool): Pool {
   return {
     async connect() {
       const { query, release } = await pool.connect();
+      let unanswered = 0;
       return {
         release,
         query(text, values) {
           statements.push(text);
-          return query(text, values);
+          if (unanswered++ === 0) roundTrips.push(text);
+          return query(text, values).finally(() => unanswered--);
         },
       };
     },
@@ -82,14 +86,15 @@ test.each([
   expect(statements).toHaveLength(1);
 });
 
-test('a new request costs five statements in its transaction, with its key, notifications and hint', async () => {
+test('a new request costs two statements and two round trips, with its key, notifications and hint', async () => {
   const neighbour = await building.resident('5A');
-  statements.length = 0;
+  statements.length = roundTrips.length = 0;
   const created = await neighbour.call(maintenanceApi.create, {
     body,
     headers: { 'idempotency-key': 'one' },
   });
-  expect(statements.slice(1, -1)).toHaveLength(5);
+  expect(statements.slice(1, -1)).toHaveLength(2);
+  expect(roundTrips).toHaveLength(2);
   expect([statements.at(0), statements.at(-1)]).toEqual(['begin', 'commit']);
   expect(created.events).toMatchObject([{ type: 'status', toStatus: 'submitted' }]);
 });

@@ -1,6 +1,6 @@
 import type { AuditAction } from '@resident/domain/features/console/audit';
 import { sql } from 'kysely';
-import { type Deferred, recordsOf } from './database/deferred';
+import { deferred } from './database/deferred';
 
 export interface AuditEntry {
   /** Null for the system or the command line. */
@@ -11,10 +11,13 @@ export interface AuditEntry {
   details?: Record<string, unknown>;
 }
 
-export const insertAuditEntries: Deferred<AuditEntry> = (entries, now) => {
-  const rows = entries.map(({ by, details = {}, ...entry }) => ({ ...entry, userId: by?.userId, details }));
-  return sql`
+export function auditRow({ by, details = {}, ...entry }: AuditEntry): object {
+  return { userId: by?.userId, details, ...entry };
+}
+
+export const insertAuditEntries = deferred<object>(
+  (records, now) => sql`
     insert into audit_entries ("buildingId", "userId", action, "subjectId", details, at)
-    select *, ${now} from ${recordsOf(rows)}
-      as given ("buildingId" uuid, "userId" uuid, action text, "subjectId" uuid, details jsonb)`;
-};
+    select *, ${now} from ${records}
+      as given ("buildingId" uuid, "userId" uuid, action text, "subjectId" uuid, details jsonb)`,
+);

@@ -1,8 +1,9 @@
 import type { Topic } from '@resident/domain/core/live';
-import { type RawBuilder, sql } from 'kysely';
-import { type AuditEntry, insertAuditEntries } from './audit';
+import { CompiledQuery } from 'kysely';
+import { type AuditEntry, auditRow, insertAuditEntries } from './audit';
 import type { Db } from './database/database';
 import { Deferrals, type Deferred } from './database/deferred';
+import { transact, type Transaction } from './database/transaction';
 import type { Job } from './jobs/job';
 import type { Sweep } from './jobs/sweep';
 import { type Audience, type LiveEvent, liveChannel, type Revocation, roomsOf } from './live/events';
@@ -30,21 +31,28 @@ export interface Work {
   flush: () => Promise<void>;
 }
 
-function broadcast(events: LiveEvent[]): RawBuilder<unknown> {
-  return sql`select pg_notify(${liveChannel}, payload) from unnest(${events.flatMap(toPayloads)}::text[]) payload`;
-}
+/** Keeps a statement well inside the time limit, however much one transaction defers. */
+const mostWaiting = 1000;
 
+/** `query` is for `asking`, whose statements are compiled already. */
 export async function inTransaction<Result>(
   services: Services,
-  run: (work: Work) => Promise<Result>,
+  run: (work: Work, query: Transaction['query']) => Promise<Result>,
 ): Promise<Result> {
   const now = services.clock();
   const events: LiveEvent[] = [];
   const queues = new Set<string>();
+  const deferrals = new Deferrals(now);
 
-  const result = await services.db.transaction().execute(async (db) => {
-    const deferrals = new Deferrals(db, now);
-    const outcome = await run({
+  function workIn({ db }: Transaction): Work {
+    const flush: Work['flush'] = async () => {
+      const changes = deferrals.take();
+      if (changes) await db.executeQuery(CompiledQuery.raw(changes.sql, [...changes.parameters]));
+    };
+    const defer: Work['defer'] = async (change, rows) => {
+      if (deferrals.add(change, rows) >= mostWaiting) await flush();
+    };
+    return {
       db,
       now,
       services,
@@ -57,14 +65,17 @@ export async function inTransaction<Result>(
         queues.add(job.name);
       },
       wake: ({ name }) => queues.add(name),
-      audit: (entry) => deferrals.add(insertAuditEntries, [entry]),
-      defer: (change, rows) => deferrals.add(change, rows),
-      flush: () => deferrals.flush(),
-    });
-    await deferrals.flush(events.length > 0 ? broadcast(events) : undefined);
-    return outcome;
-  });
+      audit: (entry) => defer(insertAuditEntries, [auditRow(entry)]),
+      defer,
+      flush,
+    };
+  }
 
+  const result = await transact(
+    services.database.pool,
+    (transaction) => run(workIn(transaction), transaction.query),
+    () => deferrals.take(liveChannel, events.flatMap(toPayloads)),
+  );
   for (const name of queues) services.queue.wake(name);
   return result;
 }

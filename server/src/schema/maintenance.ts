@@ -3,7 +3,6 @@ import type { RequestCategory, RequestStatus } from '@resident/domain/features/m
 import type { Generated, GeneratedAlways } from 'kysely';
 
 export interface MaintenanceTables {
-  request_numbers: { buildingId: string; last: number };
   requests: {
     id: Generated<string>;
     buildingId: string;

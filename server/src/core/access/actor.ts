@@ -17,7 +17,7 @@ interface Member {
 /** A person acting through one of their memberships. */
 export interface Actor extends Caller, Member {}
 
-type Identity = Member & { isAdmin: boolean | null };
+export type Identity = Member & { isAdmin: boolean | null };
 
 /** In a statement: what `actorOf` needs. Within a membership, being an admin adds nothing. */
 export function identity(eb: Scope): RawBuilder<Identity> {
@@ -34,7 +34,8 @@ export function identity(eb: Scope): RawBuilder<Identity> {
 
 export function actorOf({ isAdmin, ...member }: Identity, { caller, access }: Claim): Actor | Caller {
   if (access === 'admin' && !isAdmin) throw new Refusal(403, 'errors.forbidden');
-  return access === 'user' || access === 'admin' ? caller : { ...caller, ...member };
+  const { userId, sessionId } = caller;
+  return access === 'user' || access === 'admin' ? caller : { userId, sessionId, ...member };
 }
 
 const whoActs = statement({}, identity);

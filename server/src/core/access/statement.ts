@@ -1,17 +1,9 @@
 import type { Access } from '@resident/domain/core/endpoint';
 import { Refusal } from '@resident/domain/core/refusal';
 import { holdersOf, type Permission, type Standing } from '@resident/domain/core/roles';
-import {
-  type Expression,
-  type ExpressionBuilder,
-  expressionBuilder,
-  createQueryId,
-  PostgresQueryCompiler,
-  type RawBuilder,
-  sql,
-} from 'kysely';
+import { type Expression, type ExpressionBuilder, expressionBuilder, type RawBuilder, sql } from 'kysely';
 import type { Tables } from '../../schema/tables';
-import { fillSlots, Slot } from '../database/prepared';
+import { compile, type Compiled, fillSlots, slot } from '../database/prepared';
 import { type Caller, signedOut } from './tokens';
 
 /** The `actor` row that a statement reads. Outside a membership only `userId` is set. */
@@ -40,13 +32,9 @@ export type Values<Names extends Declared> = { [Name in keyof Names]: SqlTypes[N
 type Slots<Names extends Declared> = { [Name in keyof Names]: RawBuilder<SqlTypes[Names[Name]]> };
 
 export interface Statement<Given, Result> {
-  compile: () => { sql: string; parameters: readonly unknown[] };
+  compile: () => Compiled;
   /** Carries the types only. */
   signature?: (given: Given) => Result;
-}
-
-function slot<Value>(name: string, type: string): RawBuilder<Value> {
-  return sql`${new Slot(name)}::${sql.raw(type)}`;
 }
 
 function guard(result: Expression<unknown>): RawBuilder<unknown> {
@@ -66,22 +54,17 @@ function guard(result: Expression<unknown>): RawBuilder<unknown> {
 /**
  * A read that carries the sign-in, membership and role check in its own SQL, so that it costs one round
  * trip. It is compiled once. `build` gives one value, usually JSON, and must scope it by the `actor` row.
- * `ahead` gives a `with` clause. What that changes happens even for a caller who is refused, so it is for
- * use in a transaction only.
  */
 export function statement<const Names extends Declared, Result>(
   names: Names,
   build: (eb: Scope, slots: Slots<Names>) => Expression<Result>,
-  ahead: (slots: Slots<Names>) => RawBuilder<unknown> = () => sql``,
 ): Statement<Values<Names>, Result> {
-  let compiled: ReturnType<Statement<never, never>['compile']> | undefined;
-  const compile = (): NonNullable<typeof compiled> => {
+  let compiled: Compiled | undefined;
+  const query = (): RawBuilder<unknown> => {
     const entries = Object.entries(names).map(([name, type]) => [name, slot(name, type)]);
-    const slots = Object.fromEntries(entries) as Slots<Names>;
-    const query = sql`${ahead(slots)}${guard(build(expressionBuilder<Scoped, 'actor'>(), slots))}`;
-    return new PostgresQueryCompiler().compileQuery(query.toOperationNode(), createQueryId());
+    return guard(build(expressionBuilder<Scoped, 'actor'>(), Object.fromEntries(entries) as Slots<Names>));
   };
-  return { compile: () => (compiled ??= compile()) };
+  return { compile: () => (compiled ??= compile(query())) };
 }
 
 /** In a statement: whether the actor's role holds a permission. */

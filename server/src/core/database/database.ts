@@ -6,6 +6,7 @@ import { Unavailable } from '../unavailable';
 export type Db = Kysely<Tables>;
 
 export interface Connection {
+  /** Queries run in the order in which they are made. One need not wait for the last one's answer. */
   query: (text: string, values?: readonly unknown[]) => Promise<pg.QueryResult<pg.QueryResultRow>>;
   release: () => void;
 }

@@ -14,8 +14,13 @@ function takingTurns(client: pg.Client): (waitMs?: number) => Pool {
     busy = next !== undefined;
     next?.();
   };
+  let latest: Promise<unknown> = Promise.resolve();
   const connection: Connection = {
-    query: (text, values = []) => client.query(text, [...values]),
+    query(text, values = []) {
+      const result = latest.then(() => client.query<pg.QueryResultRow>(text, [...values]));
+      latest = result.catch(() => undefined);
+      return result;
+    },
     release() {
       // Queries here never wait on I/O, so without a pause nothing else would get to run.
       const yieldTurn = (): void => void setImmediate(passOn);

@@ -1,9 +1,26 @@
-import { type Compilable, type CompiledQuery, type RawBuilder, sql } from 'kysely';
+import {
+  type Compilable,
+  type CompiledQuery,
+  createQueryId,
+  PostgresQueryCompiler,
+  type RawBuilder,
+  sql,
+} from 'kysely';
 import type { Db } from './database';
 
 /** Stands for a value in a query that is compiled before the value is known. */
-export class Slot {
+class Slot {
   constructor(readonly name: string) {}
+}
+
+export function slot<Value>(name: string, type: string): RawBuilder<Value> {
+  return sql`${new Slot(name)}::${sql.raw(type)}`;
+}
+
+export type Compiled = Pick<CompiledQuery, 'sql' | 'parameters'>;
+
+export function compile(query: RawBuilder<unknown>): Compiled {
+  return new PostgresQueryCompiler().compileQuery(query.toOperationNode(), createQueryId());
 }
 
 export function fillSlots(parameters: readonly unknown[], valueOf: (name: string) => unknown): unknown[] {

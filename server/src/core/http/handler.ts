@@ -1,14 +1,14 @@
 import type { BodyOf, Endpoint, OutputOf, ParamsOf, QueryOf } from '@resident/domain/core/endpoint';
 import type { Translate } from '@resident/domain/core/text';
 import type { FastifyReply, FastifyRequest } from 'fastify';
-import { CompiledQuery } from 'kysely';
-import { type Actor, resolveActor } from '../access/actor';
-import { type Ask, asking, type Claim } from '../access/statement';
+import { type Expression, sql } from 'kysely';
+import { type Actor, actorOf, identity, type Identity, resolveActor } from '../access/actor';
+import { type Ask, asking, type Claim, type Scope, statement, type Statement } from '../access/statement';
 import type { Caller } from '../access/tokens';
 import { type Db, queryOnce } from '../database/database';
 import type { Services } from '../services';
 import { inTransaction, type Work } from '../work';
-import { admitOnce, idempotencyKeyOf } from './idempotency';
+import { claimKey, idempotencyKeyOf, oncePerKey, type Spent } from './idempotency';
 
 /** A request whose token and input have been checked, but not yet its access. */
 export interface Call<E extends Endpoint = Endpoint> {
@@ -77,15 +77,32 @@ export function quickRead<E extends Guarded & { access: Exclude<Claim['access'],
   );
 }
 
-function writing<E extends Guarded>(
+type Admission<Read> = Statement<{ key: string | null }, { who: Identity; spent: Spent | null; read: Read }>;
+
+/** A write's first statement. */
+function admissionWith<Read>(first: (eb: Scope) => Expression<Read>): Admission<Read> {
+  return statement(
+    { key: 'text' },
+    (eb, { key }) =>
+      sql`json_build_object('who', ${identity(eb)}, 'spent', ${claimKey(key)}, 'read', ${first(eb)})`,
+  );
+}
+
+const plainAdmission = admissionWith(() => sql<null>`null`);
+
+function writing<E extends Guarded, Read>(
   call: Call<E>,
   claim: Claim,
-  run: (work: Work & Acting<ActorOf<E>>) => Answer<E>,
+  admission: Admission<Read>,
+  run: (work: Work & Acting<ActorOf<E>>, read: Read) => Answer<E>,
 ): Answer<E> {
-  return inTransaction(call.services, (work) => {
-    const ask = asking((text, values) => work.db.executeQuery(CompiledQuery.raw(text, values)), claim);
-    const asker = { ...work, ask };
-    return admitOnce(asker, claim, call, (actor) => run({ ...asker, actor: actor as ActorOf<E> }));
+  const key = idempotencyKeyOf(call.request) ?? null;
+  return inTransaction(call.services, async (work, query) => {
+    const ask = asking(query, claim);
+    const { who, spent, read } = await ask(admission, { key });
+    const actor = actorOf(who, claim) as ActorOf<E>;
+    const change = (): Answer<E> => run({ ask, actor, ...work }, read);
+    return key === null ? change() : oncePerKey(work, { userId: actor.userId, key, spent }, call, change);
   });
 }
 
@@ -94,7 +111,19 @@ export function write<E extends Guarded>(
   endpoint: E,
   run: (work: Work & Acting<ActorOf<E>>, call: Call<E>) => Answer<E>,
 ): Handler {
-  return guarded(endpoint, (call, claim) => writing(call, claim, (work) => run(work, call)));
+  return guarded(endpoint, (call, claim) => writing(call, claim, plainAdmission, (work) => run(work, call)));
+}
+
+/** A `write` whose first read rides in its access check. That may lock, but not change: a repeat runs it too. */
+export function readAndWrite<E extends Guarded, Read>(
+  endpoint: E,
+  first: (eb: Scope) => Expression<Read>,
+  run: (work: Work & Acting<ActorOf<E>>, call: Call<E>, read: Read) => Answer<E>,
+): Handler {
+  const admission = admissionWith(first);
+  return guarded(endpoint, (call, claim) =>
+    writing(call, claim, admission, (work, read) => run(work, call, read)),
+  );
 }
 
 interface Checked<E extends Endpoint> extends Call<E>, Acting<ActorOf<E>> {
@@ -114,11 +143,11 @@ export function checked<E extends Guarded>(endpoint: E, run: (context: Checked<E
     const ask = askingPool(call.services, claim);
     return resolveActor(ask, claim).then((actor) =>
       run({
-        ...call,
         ask,
         actor: actor as ActorOf<E>,
         db: call.services.db,
-        write: (finish) => writing(call, claim, finish),
+        write: (finish) => writing(call, claim, plainAdmission, finish),
+        ...call,
       }),
     ) as Answer<E>;
   });

@@ -3,14 +3,9 @@ import { line } from '@resident/domain/core/fields';
 import { Refusal } from '@resident/domain/core/refusal';
 import { validate } from '@resident/domain/core/validation';
 import type { FastifyRequest } from 'fastify';
-import { sql } from 'kysely';
-import { jsonBuildObject } from 'kysely/helpers/postgres';
+import { type Expression, type RawBuilder, sql } from 'kysely';
 import * as z from 'zod';
-import { type Actor, actorOf, identity, resolveActor } from '../access/actor';
-import { type Ask, type Claim, statement } from '../access/statement';
-import type { Caller } from '../access/tokens';
-import type { Db } from '../database/database';
-import type { Deferred } from '../database/deferred';
+import { deferred } from '../database/deferred';
 import type { Work } from '../work';
 import { uploadDigest } from './upload';
 
@@ -21,59 +16,42 @@ export function idempotencyKeyOf(request: FastifyRequest): string | undefined {
   return given === undefined ? undefined : validate(header, { 'Idempotency-Key': given })['Idempotency-Key'];
 }
 
-/** A twin that is still running holds the key's row, so this waits for its outcome. */
-const admission = statement(
-  { sessionId: 'uuid', key: 'text', fingerprint: 'text', now: 'timestamptz' },
-  (eb) => jsonBuildObject({ who: identity(eb), isFirst: sql<boolean>`exists (table claimed)` }),
-  ({ sessionId, key, fingerprint, now }) => sql`
-    with claimed as (
-      insert into idempotency_keys ("userId", key, fingerprint, "createdAt")
-      select "userId", ${key}, ${fingerprint}, ${now} from sessions where id = ${sessionId}
-      on conflict do nothing returning true)`,
+export interface Spent {
+  fingerprint: string;
+  /** Null once it has been erased. */
+  answer: unknown;
+}
+
+/** In a write's statement: holds the actor's key, after any twin that is still running, and says what it was spent on. */
+export function claimKey(key: Expression<string>): RawBuilder<Spent | null> {
+  return sql`claim_key(actor."userId", ${key})`;
+}
+
+const spendKey = deferred<{ userId: string; key: string; fingerprint: string; answer: string }>(
+  (records, now) => sql`
+    insert into idempotency_keys ("userId", key, fingerprint, answer, "createdAt")
+    select "userId", key, fingerprint, answer::json, ${now}
+    from ${records} as given ("userId" uuid, key text, fingerprint text, answer text)`,
 );
 
-interface Keyed {
-  userId: string;
-  key: string;
-}
-
-/** A transaction has one answer. */
-const storeAnswer: Deferred<Keyed & { answer: unknown }> = ([stored]) => sql`
-  update idempotency_keys set answer = ${JSON.stringify(stored?.answer)}
-  where "userId" = ${stored?.userId} and key = ${stored?.key}`;
-
-async function firstAnswer(db: Db, keyed: Keyed, fingerprint: string): Promise<unknown> {
-  const first = await db
-    .selectFrom('idempotency_keys')
-    .select(['fingerprint', 'answer'])
-    .where((eb) => eb.and(keyed))
-    .executeTakeFirstOrThrow();
-  if (first.fingerprint !== fingerprint)
+function firstAnswer(spent: Spent, fingerprint: string): unknown {
+  if (spent.fingerprint !== fingerprint)
     throw new Refusal(422, 'errors.key_reused', { field: 'Idempotency-Key' });
-  if (first.answer === null) throw new Refusal(409, 'errors.already_done');
-  return first.answer;
+  if (spent.answer === null) throw new Refusal(409, 'errors.already_done');
+  return spent.answer;
 }
 
-/**
- * Checks access and runs a write, once for each `Idempotency-Key`; a repeat gets the first answer. The key is
- * claimed in the statement that checks access.
- */
-export async function admitOnce<Answer>(
-  { db, now, defer, ask }: Work & { ask: Ask },
-  claim: Claim,
+/** Runs a write once for each `Idempotency-Key`; a repeat gets the first answer. */
+export async function oncePerKey<Answer>(
+  { defer }: Work,
+  { userId, key, spent }: { userId: string; key: string; spent: Spent | null },
   { request, body }: { request: FastifyRequest; body: unknown },
-  run: (actor: Actor | Caller) => Promise<Answer>,
+  run: () => Promise<Answer>,
 ): Promise<Answer> {
-  const key = idempotencyKeyOf(request);
-  if (key === undefined) return run(await resolveActor(ask, claim));
   const content = [request.method, request.url, body ?? uploadDigest(request)];
   const fingerprint = hash('sha256', JSON.stringify(content), 'base64url');
-  const { userId, sessionId } = claim.caller;
-
-  const { who, isFirst } = await ask(admission, { sessionId, key, fingerprint, now });
-  const actor = actorOf(who, claim);
-  if (!isFirst) return (await firstAnswer(db, { userId, key }, fingerprint)) as Answer;
-  const answer = await run(actor);
-  await defer(storeAnswer, [{ userId, key, answer }]);
+  if (spent) return firstAnswer(spent, fingerprint) as Answer;
+  const answer = await run();
+  await defer(spendKey, [{ userId, key, fingerprint, answer: JSON.stringify(answer) }]);
   return answer;
 }

@@ -46,7 +46,7 @@ export function mount(app: FastifyInstance, services: Services, { endpoint, run 
       const body = endpoint.body && validate(endpoint.body, request.body ?? {});
 
       const call = { params, query, body, now, t: translatorFor(request), services, request, reply };
-      const answer = await run(call as never, signedIn && { ...signedIn, membershipId: params.membershipId });
+      const answer = await run(call as never, signedIn && { membershipId: params.membershipId, ...signedIn });
       return endpoint.output === 'file' ? sendFile(reply, answer as FileAnswer) : answer;
     },
   });

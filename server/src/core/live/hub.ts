@@ -106,6 +106,7 @@ export class Hub {
     }
     if (this.#lastEvents.size > mostRoomsRemembered) this.#forgetEvents();
     for (const room of event.rooms) this.#lastEvents.set(room, performance.now());
+    if (!event.rooms.some((room) => this.#rooms.has(room))) return;
     const key = event.frame.type === 'hint' ? JSON.stringify(event) : undefined;
     if (key !== undefined && this.#resting.has(key)) {
       this.#resting.set(key, true);

@@ -6,7 +6,7 @@ import type { Client } from '../../testing/client';
 import { jpeg, pdf } from '../../testing/images';
 import { addBuilding } from '../../testing/people';
 import { atOnce } from '../../testing/races';
-import { leak, report } from '../../testing/maintenance';
+import { advance, leak, report } from '../../testing/maintenance';
 import { startWorld } from '../../testing/world';
 
 const world = await startWorld();
@@ -35,6 +35,28 @@ test('a description takes 10 to 1000 characters, and everything typed is kept as
     urgent: true,
   };
   expect(await create(maya, typed)).toMatchObject({ ...typed, status: 'submitted', unitLabel: '1A' });
+});
+
+test('the answer to a new request is the request as it is read afterwards', async () => {
+  const maya = await building.resident('1B');
+  const earlier = await report(maya);
+  await advance(manager, earlier, 'resolved');
+  const photoKeys = [(await maya.upload(await jpeg())).key];
+  for (const [author, fields] of [
+    [maya, { photoKeys, urgent: true, preferredTime: 'After "5" \\ 💧' }],
+    [maya, { followsId: earlier.requestId }],
+    [manager, { unitId: maya.unitId }],
+    [manager, {}],
+  ] as const) {
+    const created = await create(author, fields);
+    expect(await author.call(api.get, { params: { requestId: created.id } })).toEqual(created);
+  }
+});
+
+test('a household and the desk can report for one home at the same moment', async () => {
+  const maya = await building.resident('1C');
+  await atOnce(16, (index) => create(index % 2 ? maya : desk, { unitId: maya.unitId }));
+  expect(await idsSeenBy(maya)).toHaveLength(16);
 });
 
 test('each building numbers its requests from 1001, with no gap or repeat under a rush', async () => {

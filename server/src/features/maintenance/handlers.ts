@@ -1,8 +1,8 @@
 import { Refusal } from '@resident/domain/core/refusal';
 import { maintenanceApi } from '@resident/domain/features/maintenance/contract';
 import { canRate, nextStatuses } from '@resident/domain/features/maintenance/rules';
-import { type Handler, quickRead, write } from '../../core/http/handler';
-import { createRequest } from './create';
+import { type Handler, quickRead, readAndWrite, write } from '../../core/http/handler';
+import { createRequest, groundwork } from './create';
 import { requestPage } from './queue';
 import { changeRequest, changeStatus, lockRequest, showRequest } from './timeline';
 
@@ -11,7 +11,9 @@ export const handlers: Handler[] = [
 
   quickRead(maintenanceApi.get, ({ ask, params }) => showRequest({ ask }, params.requestId)),
 
-  write(maintenanceApi.create, (work, { body }) => createRequest(work, body)),
+  readAndWrite(maintenanceApi.create, groundwork, (work, { body }, known) =>
+    createRequest(work, body, known),
+  ),
 
   write(maintenanceApi.comment, async (work, { params, body }) =>
     changeRequest(work, await lockRequest(work, params.requestId), {}, { type: 'comment', ...body }),

@@ -1,6 +1,6 @@
 import { formatsFor } from '@resident/domain/core/format';
 import { isStaff } from '@resident/domain/core/roles';
-import type { Translate } from '@resident/domain/core/text';
+import type { Language, Translate } from '@resident/domain/core/text';
 import type { RequestDetail, RequestEvent } from '@resident/domain/features/maintenance/contract';
 import { isOpen } from '@resident/domain/features/maintenance/rules';
 import type { ActorWork } from '../../core/http/handler';
@@ -28,6 +28,11 @@ function headline(t: Translate, request: RequestDetail, { type }: Happening, vis
   }
 }
 
+function oncePerLanguage(say: (t: Translate) => string): (t: Translate) => string {
+  const said: Partial<Record<Language, string>> = {};
+  return (t) => (said[t.language] ??= say(t));
+}
+
 function isNew(request: RequestDetail, { type }: Happening): boolean {
   return type === 'status' && request.status === 'submitted';
 }
@@ -48,8 +53,10 @@ export async function notifyOfEvent(
   const { buildingId, userId } = work.actor;
   const { id, number, visitAt } = request;
   const building = event.type === 'visit' && (await customsOf(work.db, buildingId));
-  const what = (t: Translate): string =>
-    headline(t, request, event, building && visitAt ? formatsFor(building, t).moment(visitAt) : '');
+  const what = oncePerLanguage((t) =>
+    headline(t, request, event, building && visitAt ? formatsFor(building, t).moment(visitAt) : ''),
+  );
+  const title = oncePerLanguage((t) => t('maintenance.notice.title', { number, what: what(t) }));
   // An assignment's text is only the assignee's name.
   const body = (event.type === 'assignment' ? null : event.text) ?? request.description;
   const common = { buildingId, except: userId, category: 'requests', type: 'request', id } as const;
@@ -60,7 +67,7 @@ export async function notifyOfEvent(
       ...common,
       to: { tenancyIds: [tenancyId] },
       path: `requests/${id}`,
-      say: (t) => ({ title: t('maintenance.notice.title', { number, what: what(t) }), body }),
+      say: (t) => ({ title: title(t), body }),
     });
   }
   const staff = staffToTell(work, request, event);
@@ -73,10 +80,7 @@ export async function notifyOfEvent(
       path: `maintenance/${id}`,
       urgent,
       say: (t) => ({
-        title: t(urgent ? 'maintenance.notice.urgentTitle' : 'maintenance.notice.title', {
-          number,
-          what: what(t),
-        }),
+        title: urgent ? t('maintenance.notice.urgentTitle', { number, what: what(t) }) : title(t),
         body: `${request.unitLabel ?? t('maintenance.commonArea')} · ${body}`,
       }),
     });

@@ -75,45 +75,42 @@ export const requestList = variants((filter: RequestFilter) =>
 const householdLeft = sql<boolean>`(${actorCan('requests.work')}
   and (select "movedOutOn" from tenancies where id = r."tenancyId") is not null)`;
 
-/** `ownNew` lets a role that only logs repairs see the one it has just logged. */
-export const requestDetail = statement(
-  { requestId: 'uuid', ownNew: 'boolean' },
-  (eb, { requestId, ownNew }) =>
-    jsonObjectFrom(
-      summaries(eb)
-        .select(assigneeName)
-        .select(['r.photoKeys', 'r.entryPermitted', 'r.preferredTime', 'r.assigneeId', 'r.rating'])
-        .select(['r.unitId', householdLeft.as('householdLeft')])
-        .select((row) => [
-          jsonObjectFrom(
-            row
-              .selectFrom('requests as earlier')
-              .select(['earlier.id', 'earlier.number'])
-              .whereRef('earlier.id', '=', 'r.followsId'),
-          ).as('follows'),
-          jsonObjectFrom(
-            row
-              .selectFrom('requests as next')
-              .select(['next.id', 'next.number'])
-              .whereRef('next.followsId', '=', 'r.id')
-              .where('next.status', '<>', sql.lit('cancelled')),
-          ).as('followUp'),
-          jsonArrayFrom(
-            row
-              .selectFrom('request_events as e')
-              .innerJoin('memberships as m', 'm.id', 'e.authorId')
-              .innerJoin('users as u', 'u.id', 'm.userId')
-              .select(['e.id', 'e.type', 'e.fromStatus', 'e.toStatus', 'e.text', 'e.photoKeys'])
-              .select(['u.name as authorName', 'm.role as authorRole'])
-              .select((event) => [iso(event.ref('e.visitAt')).as('visitAt'), iso(event.ref('e.at')).as('at')])
-              .whereRef('e.requestId', '=', 'r.id')
-              .where(visibleEvent)
-              .orderBy('e.sequence'),
-          ).as('events'),
-        ])
-        .where('r.id', '=', requestId)
-        .where(sql<SqlBool>`(${visibleRequest} or (${ownNew} and r."createdBy" = actor."membershipId"))`),
-    ),
+export const requestDetail = statement({ requestId: 'uuid' }, (eb, { requestId }) =>
+  jsonObjectFrom(
+    summaries(eb)
+      .select(assigneeName)
+      .select(['r.photoKeys', 'r.entryPermitted', 'r.preferredTime', 'r.assigneeId', 'r.rating'])
+      .select(['r.unitId', householdLeft.as('householdLeft')])
+      .select((row) => [
+        jsonObjectFrom(
+          row
+            .selectFrom('requests as earlier')
+            .select(['earlier.id', 'earlier.number'])
+            .whereRef('earlier.id', '=', 'r.followsId'),
+        ).as('follows'),
+        jsonObjectFrom(
+          row
+            .selectFrom('requests as next')
+            .select(['next.id', 'next.number'])
+            .whereRef('next.followsId', '=', 'r.id')
+            .where('next.status', '<>', sql.lit('cancelled')),
+        ).as('followUp'),
+        jsonArrayFrom(
+          row
+            .selectFrom('request_events as e')
+            .innerJoin('memberships as m', 'm.id', 'e.authorId')
+            .innerJoin('users as u', 'u.id', 'm.userId')
+            .select(['e.id', 'e.type', 'e.fromStatus', 'e.toStatus', 'e.text', 'e.photoKeys'])
+            .select(['u.name as authorName', 'm.role as authorRole'])
+            .select((event) => [iso(event.ref('e.visitAt')).as('visitAt'), iso(event.ref('e.at')).as('at')])
+            .whereRef('e.requestId', '=', 'r.id')
+            .where(visibleEvent)
+            .orderBy('e.sequence'),
+        ).as('events'),
+      ])
+      .where('r.id', '=', requestId)
+      .where(visibleRequest),
+  ),
 );
 
 export const lockedRequest = statement({ requestId: 'uuid' }, (eb, { requestId }) =>

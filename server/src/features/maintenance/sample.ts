@@ -105,8 +105,4 @@ export async function sampleMaintenance(work: Work, cast: Cast): Promise<void> {
 
   await db.insertInto('requests').values(requests).execute();
   await db.insertInto('request_events').values(events).execute();
-  await db
-    .insertInto('request_numbers')
-    .values([...lastNumbers].map(([buildingId, last]) => ({ buildingId, last })))
-    .execute();
 }

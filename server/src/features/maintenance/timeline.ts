@@ -29,9 +29,8 @@ export async function lockRequest(
 export async function showRequest(
   { ask }: Pick<ActorWork, 'ask'>,
   requestId: string,
-  ownNew = false,
 ): Promise<RequestDetail> {
-  return found(await ask(requestDetail, { requestId, ownNew }), 'requestId');
+  return found(await ask(requestDetail, { requestId }), 'requestId');
 }
 
 export function announceRequest({ announce }: Work, { id, buildingId, tenancyId }: Subject): void {
@@ -39,30 +38,21 @@ export function announceRequest({ announce }: Work, { id, buildingId, tenancyId 
   if (tenancyId !== null) announce({ tenancyId }, 'requests', id);
 }
 
-/** Tells those who should know of a new timeline entry, and gives the request as it now stands. */
-export async function tellOfEvent(
-  work: ActorWork,
-  request: Subject,
-  event: NewEvent,
-  ownNew = false,
-): Promise<RequestDetail> {
-  // For a note, the household must not learn even that something happened.
-  announceRequest(work, event.type === 'note' ? { ...request, tenancyId: null } : request);
-  const shown = await showRequest(work, request.id, ownNew);
-  await notifyOfEvent(work, shown, request.tenancyId, event);
-  return shown;
-}
-
 const insertEvent = prepared((db, event: Slots<Insertable<Tables['request_events']>>) =>
   db.insertInto('request_events').values(event),
 );
 
+/** Tells those who should know of the entry, and gives the request as it now stands. */
 export async function addEvent(work: ActorWork, request: Subject, event: NewEvent): Promise<RequestDetail> {
   const { db, actor, now } = work;
   const id = randomUUID();
   await insertEvent(db, { ...event, id, requestId: request.id, authorId: actor.membershipId, at: now });
   await attachFiles(work, eventPhotos, id, { keys: event.photoKeys ?? [], field: 'photoKeys' });
-  return tellOfEvent(work, request, event);
+  // For a note, the household must not learn even that something happened.
+  announceRequest(work, event.type === 'note' ? { ...request, tenancyId: null } : request);
+  const shown = await showRequest(work, request.id);
+  await notifyOfEvent(work, shown, request.tenancyId, event);
+  return shown;
 }
 
 /** The one way a request changes: with a timeline entry, and word to those who can see it. */

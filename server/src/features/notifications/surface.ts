@@ -2,7 +2,7 @@ import { holdersOf, isStaff, type Permission } from '@resident/domain/core/roles
 import { languages, type Translate, translator } from '@resident/domain/core/text';
 import type { Category } from '@resident/domain/features/notifications/rules';
 import { type Expression, type RawBuilder, sql } from 'kysely';
-import { type Deferred, recordsOf } from '../../core/database/deferred';
+import { deferred } from '../../core/database/deferred';
 import { anyOf } from '../../core/database/sql';
 import type { Services } from '../../core/services';
 import type { Work } from '../../core/work';
@@ -47,19 +47,21 @@ function audienceOf({ to, category }: Notification): object {
 function rowOf(notification: Notification): object {
   const { buildingId, except, category, type, id, path, say, urgent, once } = notification;
   const texts = Object.fromEntries(languages.map((each) => [each, say(translator(each))]));
-  return { ...audienceOf(notification), buildingId, except, category, type, id, path, texts, urgent, once };
+  return { buildingId, except, category, type, id, path, texts, urgent, once, ...audienceOf(notification) };
 }
 
-const insertNotifications: Deferred<object> = (rows, now) => sql`
+const insertNotifications = deferred<object>(
+  (records, now) => sql`
   insert into notifications ("buildingId", "tenancyIds", "membershipIds", "staffRoles", "allResidents",
     "reachesFormer", "exceptUserId", category, type, "subjectId", path, texts, urgent, once, "createdAt")
   select "buildingId", "tenancyIds", "membershipIds", "staffRoles", "allResidents" is true,
     "reachesFormer" is true, "except", category, type, id, path, texts, urgent is true, once, ${now}
-  from ${recordsOf(rows)} as given (
+  from ${records} as given (
     "buildingId" uuid, "tenancyIds" uuid[], "membershipIds" uuid[], "staffRoles" text[],
     "allResidents" boolean, "reachesFormer" boolean, "except" uuid, category text, type text, id text,
     path text, texts jsonb, urgent boolean, once text)
-  on conflict do nothing`;
+  on conflict do nothing`,
+);
 
 /** No statement of its own, however many notifications and recipients. Jobs do the rest once the caller commits. */
 export async function notifyAll(work: Work, notifications: Notification[]): Promise<void> {

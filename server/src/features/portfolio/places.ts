@@ -1,4 +1,5 @@
 import { found, Refusal } from '@resident/domain/core/refusal';
+import { sql } from 'kysely';
 import type { Actor } from '../../core/access/actor';
 import type { Db } from '../../core/database/database';
 import { prepared, type Slots } from '../../core/database/prepared';
@@ -30,6 +31,14 @@ export async function holdTenancy(
   refuseEnded(held);
   return { unitId: held.unitId, tenancyId };
 }
+
+export type Home = Record<'tenancyId' | 'unitId' | 'unitLabel', string> & { movedOutOn: string | null };
+
+/** In a statement: the actor's own tenancy, held in the same way. Pass it to `refuseEnded`. Null for staff. */
+export const heldHome = sql<Home | null>`(
+  select json_build_object('tenancyId', t.id, 'unitId', t."unitId", 'movedOutOn', t."movedOutOn",
+    'unitLabel', (select label from units where id = t."unitId"))
+  from tenancies t where t.id = actor."tenancyId" for no key update)`;
 
 const placesIn = prepared((db, { unitId, buildingId }: Slots<{ unitId: string; buildingId: string }>) =>
   db

@@ -3,5 +3,6 @@ export { customsOf } from './buildings';
 export { addHomes } from './add-homes';
 export { announceBuildings, lockPortfolio, seatAdmins } from './admins';
 export { findPeople, findUnits, homeFigures, householdContacts, movesOn } from './directory';
-export { findPlace, holdTenancy, placeToday } from './places';
+export { findPlace, heldHome, holdTenancy, type Home, placeToday } from './places';
 export { listUnits } from './queries';
+export { refuseEnded } from './tenancies';
