@@ -26,7 +26,7 @@ test('a resident changes their email, downloads their data and deletes the accou
   await button(page, 'Change email').click();
   await field(page, 'New email').fill(email);
   await enterMailedCode(page, world, email);
-  await button(page, 'Change email').click();
+  await field(page, 'Code').press('Enter');
   await expect(text(page, `Signed in as ${email}`)).toBeVisible();
 
   const download = page.waitForEvent('download');
@@ -59,4 +59,13 @@ test('the deletion page works from its own address, with no sign-in @desk', asyn
   await button(page, 'Delete my account for good').click();
   await expect(text(page, 'Your account was deleted')).toBeVisible();
   expect((await resident.refused(accountsApi.me)).status).toBe(401);
+});
+
+test('a sign-out after a visit to the deletion page leads to sign-in @desk', async ({ building, openAs }) => {
+  const page = await openAs(await building.resident('4B'));
+  await page.goto('/delete-account');
+  await button(page, 'Back').click();
+  await openProfile(page);
+  await button(page, 'Sign out').click();
+  await expect(text(page, 'Welcome home')).toBeVisible();
 });

@@ -1,4 +1,5 @@
 import { expect, jest, test } from '@jest/globals';
+import { accountsApi } from '@resident/domain/features/accounts/contract';
 import { portfolioApi } from '@resident/domain/features/portfolio/contract';
 import { report } from '@resident/server/testing/maintenance';
 import { screen } from '@testing-library/react-native';
@@ -50,4 +51,12 @@ test('a keychain that cannot be read leads to sign-in, not to a blank screen', a
   jest.mocked(getGenericPassword).mockRejectedValueOnce(new Error('The key is gone'));
   await restartApp();
   await screen.findByRole('button', { name: 'Email me a code' });
+});
+
+test("a stranger who uses up an address's codes does not keep its owner from entering the last", async () => {
+  const { resident, neighbour } = await addBuilding();
+  for (let turn = 0; turn < 5; turn++)
+    await neighbour.call(accountsApi.requestCode, { body: { email: resident.email } });
+  await signIn(resident.email);
+  await screen.findByText('Report a repair');
 });

@@ -26,6 +26,10 @@ const style = new Markup(`<style>
   button { display: block; width: 100%; min-height: 48px; margin: .6rem 0; font: inherit; font-weight: 600;
     color: inherit; background: none; border: 1px solid #7f8984; border-radius: 12px; cursor: pointer }
   button:first-child { color: #fff; background: #0f5f4c; border-color: #0f5f4c }
+  @media screen and (prefers-color-scheme: dark) {
+    body { color: #eef2f0; background: #101513 } p, th { color: #a3aea9 } a { color: #6fd0b2 }
+    th, td { border-color: #2b3330 }
+  }
 </style>`);
 
 /** A plain page that stands apart from the app, and runs no script. */

@@ -71,6 +71,7 @@ export function CodeConfirmation({ address, confirmLabel, destructive, request, 
         inputMode="numeric"
         autoComplete="one-time-code"
         autoFocus
+        onSubmitEditing={destructive ? undefined : second.submit}
         {...second.field('code')}
       />
       <Submit form={second} kind={destructive ? 'danger' : 'primary'} label={confirmLabel} />

@@ -86,6 +86,9 @@ export const accountsSpanish: typeof accountsMessages = {
   errors: {
     needs_long_code:
       'Se probaron demasiados códigos incorrectos con esta dirección. Pide otro código, que será más largo.',
+    enough_codes:
+      'Ya enviamos varios códigos a esta dirección. Usa el más reciente o pide otro en 15 minutos.',
+    same_email: 'Ese ya es tu correo',
     mail_unavailable: 'No podemos enviar correos ahora. Vuelve a intentarlo en un momento.',
     email_taken: 'Otra cuenta usa esa dirección. Elimina primero esa cuenta o usa otra dirección.',
     no_account: 'Ninguna cuenta usa esa dirección, así que no hay nada que eliminar.',

@@ -84,6 +84,8 @@ export const accountsMessages = {
   errors: {
     needs_long_code:
       'Too many wrong codes were tried for this address. Send a new code, which will be longer.',
+    enough_codes: 'Several codes have gone to this address. Use the newest, or ask again in 15 minutes.',
+    same_email: 'That is already your email',
     mail_unavailable: "We can't send email right now. Try again in a moment.",
     email_taken: 'Another account uses that address. Delete that account first, or use another address.',
     no_account: 'No account uses that address, so there is nothing to delete.',

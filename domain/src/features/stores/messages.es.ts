@@ -22,7 +22,7 @@ export const storesSpanish: typeof storesMessages = {
   errors: { reviewer_confined: 'La cuenta de revisión es solo para el edificio de ejemplo.' },
   sample: {
     building: 'Edificio de ejemplo (revisión de la app)',
-    reviewer: 'Revisor de la app',
+    reviewer: 'Revisor',
     neighbour: 'Vecino de ejemplo',
     manager: 'Gerente de ejemplo',
     postTitle: 'Te damos la bienvenida al edificio de ejemplo',

@@ -22,7 +22,7 @@ export const storesMessages = {
   },
   sample: {
     building: 'Sample House (app review)',
-    reviewer: 'App Reviewer',
+    reviewer: 'Reviewer',
     neighbour: 'Sample Neighbor',
     manager: 'Sample Manager',
     postTitle: 'Welcome to Sample House',

@@ -61,7 +61,9 @@ export async function mailCode(services: Services, t: Translate, errand: Errand,
     if (fixed) await issueCode(services, errand, now, fixed);
     return;
   }
-  await spendAttempt(db, codesPerEmail, subjectOf(errand), now);
+  await spendAttempt(db, codesPerEmail, subjectOf(errand), now).catch((error: unknown) => {
+    throw error instanceof Refusal ? new Refusal(429, 'accounts.errors.enough_codes') : error;
+  });
   const code = await newCode(services, errand, now);
   // Sent directly, because a queued job would store the code.
   try {

@@ -45,6 +45,7 @@ export const ownDataHandlers: Handler[] = [
         .where('id', '=', userId)
         .executeTakeFirstOrThrow();
       for (const address of [user.email, email]) refuseReviewer(address, 'email');
+      if (email === user.email) throw new Refusal(422, 'accounts.errors.same_email', { field: 'email' });
       await spendAttempt(db, ownDataLimits.emailChanges, userId, now);
       await mailCode(services, t, { to: 'changeEmail', userId, email }, now);
       return { ok: true };

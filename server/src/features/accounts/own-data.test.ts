@@ -39,6 +39,12 @@ test('a new address counts once its code is entered, and the old one is told', a
   expect((await (await signIn(world, person.email)).call(api.me)).id).not.toBe(person.userId);
 });
 
+test("one's own address is no new address", async () => {
+  const person = await addPerson(world);
+  const body = { email: person.email.toUpperCase() };
+  expect((await person.refused(api.requestEmailChange, { body })).code).toBe('same_email');
+});
+
 test('that an address is taken is told only to someone with its code, who gets five tries', async () => {
   const [person, other] = [await addPerson(world), await addPerson(world)];
   const { body } = await changeCode(person, other.email);

@@ -2,15 +2,29 @@ import { dateIn } from '@resident/domain/core/calendar';
 import { formatsFor } from '@resident/domain/core/format';
 import { pageNames } from '@resident/domain/features/stores/rules';
 import type { FastifyInstance } from 'fastify';
+import { tokenize } from 'linkifyjs';
 import { html, htmlPage } from '../../core/html';
 import { translatorFor } from '../../core/http/mount';
 import type { Services } from '../../core/services';
 
-function blocksOf(text: string): ReturnType<typeof html>[] {
+type Markup = ReturnType<typeof html>;
+
+function withLinks(line: string): Markup[] {
+  return tokenize(line).map((token) => {
+    const [words, href] = [token.toString(), token.toHref('https')];
+    return token.isLink && /^(https?|mailto):/i.test(href)
+      ? html`<a href="${href}">${words}</a>`
+      : html`${words}`;
+  });
+}
+
+function blocksOf(text: string): Markup[] {
   const lines = text.split('\n').map((line) => line.trim());
   return lines
     .filter((line) => line !== '')
-    .map((line) => (/^#+ /.test(line) ? html`<h2>${line.replace(/^#+ /, '')}</h2>` : html`<p>${line}</p>`));
+    .map((line) =>
+      /^#+ /.test(line) ? html`<h2>${line.replace(/^#+ /, '')}</h2>` : html`<p>${withLinks(line)}</p>`,
+    );
 }
 
 /** Plain HTML with no sign-in, because the stores' crawlers must be able to read them. */
@@ -38,7 +52,8 @@ export function mountPages(app: FastifyInstance, { db }: Services): void {
           htmlPage(
             t,
             `${title} · ${t('appName')}`,
-            html`<h1>${title}</h1>
+            html`<p><a href="/">${t('appName')}</a></p>
+              <h1>${title}</h1>
               ${content}`,
           ),
         );

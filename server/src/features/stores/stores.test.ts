@@ -75,6 +75,17 @@ test('a page is public once written, stays text, keeps its date until it changes
   expect((await get('/terms')).status).toBe(404);
 });
 
+test('web and email addresses on a page can be followed, and no other kind', async () => {
+  const contact =
+    'Write to office@example.com, or see www.example.com/?a=1&b=2. Not file:///etc or javascript:go()';
+  await admin.call(storesApi.savePages, { body: { privacy: '', terms: '', contact } });
+  expect((await (await get('/contact')).text()).match(/(?<=href=")[^"]+/g)).toEqual([
+    '/',
+    'mailto:office@example.com',
+    'https://www.example.com/?a=1&#38;b=2',
+  ]);
+});
+
 describe("the reviewer's sign-in", () => {
   async function signIn() {
     await anonymous.call(accountsApi.requestCode, { body: { email } });
