@@ -44,9 +44,13 @@ function audienceOf({ to, category }: Notification): object {
   return { membershipIds: to.membershipIds, reachesFormer: category === 'rent' };
 }
 
+function textsOf({ say }: Pick<Notification, 'say'>): Record<string, Wording> {
+  return Object.fromEntries(languages.map((each) => [each, say(translator(each))]));
+}
+
 function rowOf(notification: Notification): object {
-  const { buildingId, except, category, type, id, path, say, urgent, once } = notification;
-  const texts = Object.fromEntries(languages.map((each) => [each, say(translator(each))]));
+  const { buildingId, except, category, type, id, path, urgent, once } = notification;
+  const texts = textsOf(notification);
   return { buildingId, except, category, type, id, path, texts, urgent, once, ...audienceOf(notification) };
 }
 
@@ -72,6 +76,27 @@ export async function notifyAll(work: Work, notifications: Notification[]): Prom
 
 export function notify(work: Work, notification: Notification): Promise<void> {
   return notifyAll(work, [notification]);
+}
+
+/** Corrects what an item's inbox entries and unsent deliveries say. Nobody is told again. */
+export async function rewordNotifications(
+  work: Work,
+  item: Pick<Notification, 'type' | 'id' | 'say'>,
+): Promise<void> {
+  const reworded = await work.db
+    .updateTable('notifications')
+    .set({ texts: JSON.stringify(textsOf(item)) })
+    .where((eb) => eb.and({ type: item.type, subjectId: item.id }))
+    .returning(['id', 'buildingId', 'allResidents'])
+    .execute();
+  const narrow = reworded.filter(({ allResidents }) => !allResidents);
+  const entries = await work.db
+    .selectFrom('inbox_entries as e')
+    .innerJoin('memberships as m', 'm.id', 'e.membershipId')
+    .select(['e.notificationId', 'm.userId'])
+    .where('e.notificationId', '=', anyOf(narrow.map(({ id }) => id)))
+    .execute();
+  announceInboxes(work, reworded, entries);
 }
 
 /** Removes an item's inbox entries and unsent deliveries. Its `once` keys stay spent. */

@@ -9,7 +9,7 @@ import type { ActorWork } from '../../core/http/handler';
 import { withdrawNotifications } from '../notifications/surface';
 import { replaceAttachments } from './files';
 import { buildingsOf, mayPost } from './households';
-import { notificationType, notifyReaders } from './notices';
+import { correctNotifications, notificationType, notifyReaders } from './notices';
 import { announcePost, goingOut, release, withHomes } from './publish';
 import { type Post, postDetail } from './queries';
 
@@ -137,7 +137,7 @@ export async function editPost(work: ActorWork, postId: string, edit: EditedPost
 async function spreadEdit(work: ActorWork, post: Post, tellAgain: boolean): Promise<void> {
   const addressed = await withHomes(work, post);
   announcePost(work, addressed);
-  if (!tellAgain) return;
+  if (!tellAgain) return correctNotifications(work, post);
   await work.db.deleteFrom('post_reads').where('postId', '=', post.id).execute();
   await withdrawNotifications(work, { type: notificationType, id: post.id });
   await notifyReaders(work, [addressed]);

@@ -2,7 +2,8 @@ import { formatsFor } from '@resident/domain/core/format';
 import type { Translate } from '@resident/domain/core/text';
 import { anyOf } from '../../core/database/sql';
 import type { Work } from '../../core/work';
-import { type Notification, notifyAll } from '../notifications/surface';
+import { type Notification, notifyAll, rewordNotifications } from '../notifications/surface';
+import { customsOf } from '../portfolio/surface';
 import type { Addressed } from './publish';
 import type { Post } from './queries';
 
@@ -47,4 +48,14 @@ export async function notifyReaders(work: Work, posts: Addressed[]): Promise<voi
       })),
   );
   await notifyAll(work, notifications);
+}
+
+/** After a quiet edit, the old words must not live on in an inbox or in an email that is still to go. */
+export async function correctNotifications(work: Work, post: Post): Promise<void> {
+  const building = await customsOf(work.db, post.buildingId);
+  await rewordNotifications(work, {
+    type: notificationType,
+    id: post.id,
+    say: (t) => wordingOf({ ...post, editedAt: null }, building, t),
+  });
 }

@@ -3,6 +3,7 @@ import type { BodyInput } from '@resident/domain/core/endpoint';
 import { filesApi } from '@resident/domain/core/files';
 import { accountsApi } from '@resident/domain/features/accounts/contract';
 import { homeApi } from '@resident/domain/features/home/contract';
+import { notificationsApi } from '@resident/domain/features/notifications/contract';
 import { portfolioApi } from '@resident/domain/features/portfolio/contract';
 import { updatesApi as api } from '@resident/domain/features/updates/contract';
 import { afterAll, expect, test } from 'vitest';
@@ -162,6 +163,22 @@ test('an edit is quiet unless asked, and a withdrawal stops what is unsent', asy
   expect((await manager.call(api.list, { query: { status: 'withdrawn' } })).items).toMatchObject([
     { title: 'Mistake' },
   ]);
+});
+
+test('a quiet edit corrects the inbox, and any email that has not gone yet', async () => {
+  const { manager, post, resident } = await setUp();
+  const correct = (notice, body) => manager.call(api.edit, { ...notice, body: { ...content, body } });
+  const notice = await post({ body: 'On Tuesday.', audience: 'units', unitIds: [resident.unitId] });
+  await correct(notice, 'On Wednesday.');
+  expect(await mailTo(resident)).toMatchObject([
+    { text: expect.stringMatching(/^Water off\s+On Wednesday/) },
+  ]);
+
+  const own = { userId: resident.userId, live: await listen(resident) };
+  await correct(notice, 'On Thursday.');
+  expect((await takeFrames(world, [own]))[0]).toContainEqual({ type: 'hint', topic: 'notifications' });
+  expect((await resident.call(notificationsApi.list)).items).toMatchObject([{ body: 'On Thursday.' }]);
+  expect(await mailTo(resident)).toHaveLength(1);
 });
 
 test('an email has the whole of a long post, once', async () => {
