@@ -1,10 +1,12 @@
 import { DAY } from '@resident/domain/core/calendar';
 import { accountsApi } from '@resident/domain/features/accounts/contract';
+import { importsApi } from '@resident/domain/features/imports/contract';
 import { adminApi } from '@resident/domain/features/portfolio/admin-contract';
 import { portfolioApi } from '@resident/domain/features/portfolio/contract';
 import { rentApi as api } from '@resident/domain/features/rent/contract';
 import { parse } from 'csv-parse/sync';
 import { afterAll, beforeEach, describe, expect, test } from 'vitest';
+import { draft } from '../../testing/imports';
 import { allPages } from '../../testing/pages';
 import { addAdminPerson } from '../../testing/people';
 import { atOnce, tally } from '../../testing/races';
@@ -138,6 +140,14 @@ describe('The nightly job', () => {
     expect(await at('2027-03-02T08:00Z')).toEqual(['overdue', reminder]);
     expect(await at('2027-03-02T17:00Z')).toEqual(['overdue', reminder, notice]);
     expect(await at('2027-03-09T17:00Z')).toEqual(['overdue', reminder, notice]);
+  });
+
+  test('reminds of rent imported just before it is due, but not of old books or of a charge just announced', async () => {
+    const { manager, resident, told } = await addBill(world, { dueDate: '2027-01-23' });
+    const file = 'unit,description,amount,due\n4B,Water,40,2027-01-21\n4B,Gas,30,2027-01-19';
+    await manager.call(importsApi.run, await draft(manager, file));
+    await sweepAt('2027-01-20T18:00Z');
+    expect(await told(resident)).toEqual(['New charge', 'A payment is due soon']);
   });
 
   async function monthly(firstDueDate: string) {

@@ -64,9 +64,11 @@ export async function insertCharges(work: Work, keeper: Bookkeeper, charges: New
   const remindBy = addDays(today, reminderDays);
   const rows = charges.map((charge) => {
     const status = unpaidStatus(charge.dueDate, today);
-    // Notices mark a date as it passes. Entering last year's books must not send a year of them.
-    const missed = charge.dueDate < remindBy ? 'reminder' : 'none';
-    return { ...charge, id: randomUUID(), status, lastNotice: status === 'overdue' ? status : missed };
+    // A charge added by hand is announced, and close to its date that is reminder enough.
+    const reminded = !charge.importId && !charge.scheduleId && charge.dueDate <= remindBy;
+    // Entering last year's books must not send a year of notices.
+    const lastNotice = status === 'overdue' ? status : reminded ? 'reminder' : 'none';
+    return { ...charge, id: randomUUID(), status, lastNotice };
   });
   await sql`
     insert into charges ("buildingId", currency, "createdAt", id, "tenancyId", description, period, "dueDate",
