@@ -9,13 +9,11 @@ create table rent_schedules (
   "nextDueDate" date check ("nextDueDate" >= "firstDueDate"),
   -- Where it goes on if the move-out that stopped it is corrected.
   "resumesOn" date,
-  "importId" uuid references imports,
   "createdAt" timestamptz not null,
   foreign key ("tenancyId", "buildingId") references tenancies (id, "buildingId")
 );
 create index rent_schedules_tenancy on rent_schedules ("tenancyId");
 create index rent_schedules_next on rent_schedules ("buildingId", "nextDueDate") where "nextDueDate" is not null;
-create index rent_schedules_import on rent_schedules ("importId") where "importId" is not null;
 
 create table rent_amounts (
   "scheduleId" uuid references rent_schedules,

@@ -16,7 +16,6 @@ export interface RentTables {
     firstDueDate: string;
     nextDueDate: string | null;
     resumesOn: string | null;
-    importId: string | null;
     createdAt: Date;
   };
   rent_amounts: { scheduleId: string; startsOn: string; amountCents: number };

@@ -1,7 +1,8 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { translator } from '../../core/text';
+import { loadLanguage, translator } from '../../core/text';
 import { amountReader } from './amounts';
+import { columnsNamed, fields } from './columns';
 import { dateReader } from './dates';
 import { Findings, Unreadable } from './findings';
 import { payerOf } from './households';
@@ -116,6 +117,15 @@ test.each<[Cell, string | undefined]>([
     'en-US',
   )(cell);
   expect(found instanceof Unreadable ? found.problem : found?.label).toBe(expected);
+});
+
+test.each(['en', 'es'])("a column may be headed by its field's name in %s", async (language) => {
+  await loadLanguage(language);
+  // "Nombre" is read as the name, to which a surname is then added.
+  const unknown = fields
+    .filter((field) => field !== 'firstName')
+    .filter((field) => columnsNamed(field, [translator(language)(`imports.field.${field}`)]).length === 0);
+  expect(unknown).toEqual([]);
 });
 
 test('a label suggests its floor', () => {

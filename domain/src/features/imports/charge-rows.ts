@@ -3,12 +3,13 @@ import { longestDescription } from '../rent/rules';
 import { periodOf } from '../rent/schedule-rules';
 import { amountReader } from './amounts';
 import { chargeColumns } from './charge-columns';
+import type { Field } from './columns';
 import type { ChargeRow } from './contract';
 import { dateReader } from './dates';
 import { awaitingAnswer, Unreadable } from './findings';
 import { describeHousehold, householdsNamed, payerOf } from './households';
 import { type DataRow, dataRows, type Portfolio } from './records';
-import { quoted } from './sheet';
+import { isBlank, quoted } from './sheet';
 import { hasColumns, type Reading, type Table } from './table';
 import { type KnownUnit, unitFinder } from './units';
 
@@ -36,7 +37,8 @@ function tenancyFor(
 /** The charges in a table, in its order. A row that gives none is skipped, asked about or a problem. */
 export function readCharges(table: Table, portfolio: Portfolio, reading: Reading): PlannedCharge[] {
   const { options, findings, building } = reading;
-  if (!hasColumns(table, reading, [['unit'], ['amount'], [options.due ? 'unit' : 'dueDate']])) return [];
+  const needs: [Field][] = options.due ? [['unit'], ['amount']] : [['unit'], ['amount'], ['dueDate']];
+  if (!hasColumns(table, reading, needs)) return [];
 
   const rows = dataRows(table, unitFinder(portfolio.units, building.locale), portfolio, reading);
   const columns = chargeColumns(table, rows, reading);
@@ -55,7 +57,7 @@ export function readCharges(table: Table, portfolio: Portfolio, reading: Reading
     for (const [position, column] of columns.entries()) {
       const cell = row.cells[column.index] ?? '';
       if (cell === '' && position === 0) continue;
-      const amountCents = cell === '' ? 0 : readAmount(cell, row.line);
+      const amountCents = position > 0 && isBlank(cell) ? 0 : readAmount(cell, row.line);
       const description = (position === 0 && table.text(row, 'description')) || (column.description ?? rent);
       if (amountCents instanceof Unreadable) return amountCents;
       if (amountCents < 0) return new Unreadable('negative', { cell: quoted(cell) });

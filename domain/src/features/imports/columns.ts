@@ -22,13 +22,14 @@ export const fieldsOf = {
 } as const;
 export const fields = [...new Set([...fieldsOf.charges, ...fieldsOf.roster])];
 export type Field = (typeof fields)[number];
+export const personFields = ['name', 'firstName', 'lastName', 'email'] as const;
 
 function names(list: string): string[] {
   return list.split(',').map((name) => name.replace(/\s/g, ''));
 }
 
 const rentNames = names(`actual rent, lease rent, contract rent, current rent, monthly rent, rent amount,
-  rent due, rent, base rent, tenant rent, scheduled rent, rent charge, rent month, loyer, miete, alquiler, renta`);
+  in place rent, rent due, rent, base rent, tenant rent, scheduled rent, rent charge, rent month, loyer, miete, alquiler, renta`);
 
 /** The usual headings of each field, the likeliest first. */
 const usualNames: Record<Field, string[]> = {
@@ -36,50 +37,58 @@ const usualNames: Record<Field, string[]> = {
     apartment number, apartment no, bldg unit, unit apt, apt unit, flat, flat number, flat no, suite, unit id,
     unit code, room, door, appartement, logement, wohnung, unidad, apartamento`),
   amount: [
-    ...names(`amount, amount due, charge amount, amt, amt due, amount charged, montant, betrag, importe`),
+    ...names(`amount, amount due, charge amount, amt, amt due, amount charged, item amount, montant, betrag,
+      importe, monto`),
     ...rentNames,
-    ...names('total due, total amount, total, price'),
+    ...names('scheduled charges, total due, total amount, total, price'),
   ],
   dueDate: names(`due date, date due, due, due on, due by, payment due, payment due date, rent due date, date,
-    charge date, echeance, date d echeance, fallig, falligkeit, vencimiento`),
-  description:
-    names(`description, charge description, charge type, charge name, charge code, charge, item, memo,
-    desc, details, type, category, libelle, beschreibung, concepto, descripcion`),
-  period: names('period, month, billing period, rent period, billing month, for month, periode, monat, mes'),
+    charge date, echeance, date d echeance, fallig, falligkeit, vencimiento, fecha de vencimiento`),
+  description: names(`description, charge description, charge type, charge name, charge code, charge,
+    item description, item, memo, desc, details, type, category, libelle, beschreibung, concepto, descripcion`),
+  period: names(`period, month, billing period, rent period, billing month, for month, periode, monat,
+    periodo, mes`),
   name: names(`name, full name, resident name, tenant name, tenant, tenants, tenant s, resident, residents,
-    leaseholder, occupant, nom, locataire, mieter, nombre, inquilino`),
+    leaseholder, occupant, household, customer, nom, locataire, mieter, nombre completo, nombre, inquilino,
+    residente, hogar`),
   firstName: names(
     'first name, given name, forename, first, tenant first name, resident first name, prenom, vorname',
   ),
   lastName: names(
-    'last name, surname, family name, last, tenant last name, resident last name, nachname, apellido',
+    'last name, surname, family name, last, tenant last name, resident last name, nachname, apellido, apellidos',
   ),
   email: names(`email, email address, tenant email, resident email, primary email, login email, emails, mail,
-    courriel, correo`),
+    contact email, personal email, courriel, correo, correo electronico`),
   floor: names('floor, floor number, floor no, level, storey, etage, piso'),
   startsOn:
     names(`move in, move in date, moved in, starts on, start date, start, lease start, lease start date,
-    lease from`),
+    lease from, fecha de mudanza`),
   leaseEndsOn: names(`lease end, lease end date, lease ends, lease ends on, lease to, lease expiration,
-    lease expiry, end date, end`),
-  movesOutOn: names('move out, move out date, moved out, moved out on, vacate date, vacated'),
+    lease expiry, end date, end, fin del contrato`),
+  movesOutOn: names(`move out, move out date, moved out, moved out on, vacate date, vacated,
+    fecha de salida`),
   rent: rentNames,
-  status: names('status, unit status, lease status, unit lease status, occupancy'),
-  building: names('building, building name, property, property name'),
-  currency: names('currency, currency code, ccy'),
+  status: names('status, unit status, lease status, unit lease status, occupancy, estado'),
+  building: names('building, building name, property, property name, edificio'),
+  currency: names('currency, currency code, ccy, moneda'),
 };
 
-/** "Amount (USD)" is "amount", and "E-mail" is "email". */
+const aside = /\([^()]*\)|\[[^[\]]*\]|\b(USD|EUR|GBP|CAD|AUD)\b/gi;
+const changesMeaning = /\b(market|asking|paid|received|previous|prior|old|emergency|owner|guarantor)\b/i;
+
+/** "Amount (USD)" is "amount" and "E-mail" is "email", but "Rent (Market)" is not "rent". */
 function headingKey(heading: Cell): string {
   const bare = String(heading)
     .normalize('NFKC')
-    .replace(/\([^()]*\)|\[[^[\]]*\]|\b(USD|EUR|GBP|CAD|AUD)\b/gi, '');
+    .replace(aside, (words) => (changesMeaning.test(words) ? words : ''));
   return fold(bare).replaceAll(' ', '');
 }
 
 /** The columns whose heading is the field's likeliest name among them. More than one is a tie. */
 export function columnsNamed(field: Field, headings: Cell[]): number[] {
-  const keys = headings.map(headingKey);
+  const isPersonal = personFields.some((each) => each === field);
+  // "Tenant 1" is "Tenant".
+  const keys = headings.map(headingKey).map((key) => (isPersonal ? key.replace('1', '') : key));
   const best = usualNames[field].find((name) => keys.includes(name));
   return keys.flatMap((key, index) => (key === best ? [index] : []));
 }
@@ -95,7 +104,7 @@ export function isRentHeading(heading: string): boolean {
 }
 
 const notCharged =
-  /\b(market|asking|deposits?|balance|totals?|past due|arrears|paid|prepaid|owed|owing|sq ?ft|sq|sf|area|size|bd|ba|beds?|baths?|bedrooms?|bathrooms?|floor|id|no|number|code|zip|phone|mobile|year|term|count|days|date|lease|move|type|occupants)\b/;
+  /\b(market|asking|dep|deposits?|balance|totals?|past due|arrears|paid|prepaid|prepayments?|owed|owing|sq ?ft|sq|sf|area|size|bd|ba|beds?|baths?|bedrooms?|bathrooms?|floor|id|no|number|code|zip|phone|mobile|year|term|count|days|date|lease|move|type|occupants)\b/;
 const charged =
   /\b(parking|garage|pets?|storage|water|sewer|trash|gas|electric|electricity|heat|heating|utility|utilities|internet|cable|laundry|amenity|insurance|fees?)\b/;
 

@@ -88,7 +88,7 @@ export const importsSpanish: typeof importsMessages = {
     imported: 'Ya importada',
     charged: '¿Ya se cobró?',
     scheduled: '¿Ya programado?',
-    twin: 'Igual a otra fila',
+    twin: '¿Repetida en el archivo?',
     turnover: 'Cerca de una mudanza',
     unitAbove: 'Unidad de la fila anterior',
     known: 'Ya está aquí',
@@ -101,6 +101,10 @@ export const importsSpanish: typeof importsMessages = {
     vacant: 'La unidad {{unit}} está desocupada',
     nothingDue: 'La unidad {{unit}} no tiene nada que pagar',
     status: 'Su estado es “{{status}}”',
+    type: 'Su tipo es “{{type}}”',
+    nobody: 'No nombra ninguna unidad ni persona',
+    columns: 'Columnas que no se usan: {{headings}}',
+    moveOut: 'La fecha de salida de la unidad {{unit}}. Prográmala en la página de la unidad',
     elsewhere: 'Esta fila es de {{building}}',
     twice: 'La misma persona que en la línea {{other}}',
     left: 'Esta persona dejó la unidad {{unit}} o su invitación se revocó',
@@ -113,7 +117,7 @@ export const importsSpanish: typeof importsMessages = {
     noDueColumn:
       'Ninguna columna se reconoció como {{field}}. Indica un vencimiento para todas las filas o elige una columna.',
     noSuchColumn: 'No existe la columna “{{column}}”. El archivo tiene: {{headings}}.',
-    twoColumns: 'Las columnas {{first}} y {{second}} podrían ser {{field}}. Elige una.',
+    twoColumns: 'Las columnas “{{first}}” y “{{second}}” podrían ser {{field}}. Elige una.',
     manyBuildings: 'La columna “{{column}}” nombra varios edificios y ninguno es {{building}}.',
     spilled:
       'Esta fila tiene más celdas que encabezados y termina en “{{cell}}”. Pon entre comillas los valores que tengan comas.',
@@ -153,9 +157,10 @@ export const importsSpanish: typeof importsMessages = {
     column: '¿La columna “{{column}}” contiene cargos?',
     payer: 'En la unidad {{unit}} hay una mudanza que afecta a esta fila. ¿De quién es el cargo?',
     household: 'Ya vive alguien más en la unidad {{unit}}. ¿Quiénes son estas personas?',
-    repeats_one: 'Una fila parece un cargo ya hecho o programado para su periodo. ¿Agregarla también?',
+    repeats_one:
+      'Una fila parece un cargo ya hecho, programado o incluido en este archivo. ¿Agregarla también?',
     repeats_other:
-      '{{count}} filas parecen cargos ya hechos o programados para su periodo. ¿Agregarlas también?',
+      '{{count}} filas parecen cargos ya hechos, programados o incluidos en este archivo. ¿Agregarlas también?',
   },
   choice: {
     mdy: 'Primero el mes: {{example}}',

@@ -1,7 +1,7 @@
 import { looksLikeAmount } from './amounts';
 import { Unreadable } from './findings';
 import { fold, quoted, type SheetRow } from './sheet';
-import { type RowStatus, statusOf } from './statuses';
+import { isOtherType, type RowStatus, statusOf } from './statuses';
 import type { Reading, Table } from './table';
 import type { FindUnit, KnownUnit } from './units';
 
@@ -19,6 +19,7 @@ export interface DataRow extends SheetRow {
 const total =
   /^((grand|sub) ?)?(totals?|totaux|totales|sum|summe|gesamt)\b|\btotals?$|^\d+ (units|residents|rows)$/;
 const bareTotal = /^(grand |sub ?|unit |resident |tenant )?totals?$/;
+const rowType = /^((transaction|trans|txn|entry|tenant|resident|occupant|contact) )?type$/;
 
 /** A title or note has text in one place alone, and no more like a label than "Floor 2" is. */
 function isHeading(table: Table, row: SheetRow): boolean {
@@ -56,6 +57,9 @@ export function dataRows(
   let under = table.titles.map(({ cells }) => buildingIn(cells.join(' '))).findLast(Boolean) ?? building.name;
   let inSummary = false;
   const unitHeading = fold(table.cell(table.header, 'unit'));
+  const typeColumns = table.headings.flatMap((heading, index) =>
+    rowType.test(fold(heading)) ? [index] : [],
+  );
 
   let unitAbove: DataRow['unit'];
 
@@ -87,6 +91,8 @@ export function dataRows(
     const own = table.text(row, 'building');
     const place = named.get(own) ?? (own && namesOurs ? own : under);
     if (place !== building.name) return skip(line, 'elsewhere', { building: quoted(place) });
+    const type = typeColumns.map((index) => cells[index] ?? '').find(isOtherType);
+    if (type !== undefined) return skip(line, 'type', { type: quoted(type) });
     // An unquoted 1,500.00 is two cells, and would be charged as 1.00.
     if (cells.findLastIndex((cell) => cell !== '') >= table.header.written) {
       findings.report(line, new Unreadable('spilled', { cell: quoted(cells.at(-1) ?? '') }));

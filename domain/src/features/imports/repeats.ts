@@ -11,7 +11,6 @@ export interface Billed {
   amountCents: number;
   /** Null for a charge that a schedule has yet to issue. */
   dueDate: string | null;
-  scheduled: boolean;
   importId: string | null;
 }
 
@@ -37,7 +36,7 @@ function likenesses({ tenancyId, period, amountCents, description }: Billed | Pl
 /**
  * Flags the rows that repeat something, and gives those to add. Earlier imports are matched one for one, so
  * two equal rows make two charges the first time and none the second. A row that only looks like an existing
- * charge needs a person's word.
+ * charge needs a person's word, and so does a second rent: reports repeat it for a roommate or a renewal.
  */
 export function withoutRepeats(rows: PlannedCharge[], billed: Billed[], reading: Reading): PlannedCharge[] {
   const { findings, t } = reading;
@@ -45,7 +44,7 @@ export function withoutRepeats(rows: PlannedCharge[], billed: Billed[], reading:
   const existing = new Map<string, Billed>();
   for (const charge of billed) {
     const key = identity(charge);
-    if (charge.importId !== null && !charge.scheduled) imported.set(key, (imported.get(key) ?? 0) + 1);
+    if (charge.importId !== null) imported.set(key, (imported.get(key) ?? 0) + 1);
     for (const likeness of likenesses(charge)) existing.set(likeness, charge);
   }
 
@@ -60,15 +59,19 @@ export function withoutRepeats(rows: PlannedCharge[], billed: Billed[], reading:
       likenesses(row)
         .map((each) => existing.get(each))
         .find(Boolean);
-    const twin = firstOf.get(key);
+    const rent = isRent(row.description);
+    const twinKey = rent ? `${row.tenancyId} ${row.period}` : key;
+    const twin = firstOf.get(twinKey);
     if (left > 0) {
       imported.set(key, left - 1);
       row.flag = 'imported';
     } else if (alike) {
       doubtful.add(row);
       row.flag = alike.dueDate === null ? 'scheduled' : 'charged';
-    } else if (twin) row.flag = twin.flag = 'twin';
-    else firstOf.set(key, row);
+    } else if (twin) {
+      if (rent) doubtful.add(row);
+      row.flag = twin.flag = 'twin';
+    } else firstOf.set(twinKey, row);
   }
 
   const [first] = doubtful;

@@ -35,14 +35,21 @@ function isSame(one: Omit<Person, 'left'>, other: Pick<Person, 'name' | 'email'>
   return [one.name, one.listedAs].some((name) => name && other.name && words(name) === words(other.name));
 }
 
-/** Roommates may each repeat the household's dates and rent, but must agree on them. */
+/** Roommates may each repeat the household's dates and rent, but must agree on them. One may have joined the lease later. */
 function termsOf(people: Entry[], unit: string): Terms | Unreadable {
   if (new Set(people.map(({ isFuture }) => isFuture)).size > 1)
     return new Unreadable('datesDiffer', { unit });
   const terms: Terms = { startsOn: null, leaseEndsOn: null, rentCents: null };
+  const shareLease = people.every(({ leaseEndsOn }) => leaseEndsOn !== null);
   for (const term of ['startsOn', 'leaseEndsOn', 'rentCents'] as const) {
-    const [value = null, other] = new Set(people.map((person) => person[term]).filter(Boolean));
-    if (other) return new Unreadable(term === 'rentCents' ? 'rentsDiffer' : 'datesDiffer', { unit });
+    const [value = null, other] = new Set(
+      people
+        .map((person) => person[term])
+        .filter(Boolean)
+        .sort(),
+    );
+    if (other && !(term === 'startsOn' && shareLease))
+      return new Unreadable(term === 'rentCents' ? 'rentsDiffer' : 'datesDiffer', { unit });
     Object.assign(terms, { [term]: value });
   }
   return terms;

@@ -1,11 +1,11 @@
 import { email as emailField } from '../../core/fields';
 import { amountReader } from './amounts';
-import type { Field } from './columns';
+import { columnsNamed, type Field, personFields } from './columns';
 import { dateReader } from './dates';
 import { Unreadable } from './findings';
 import { type DataRow, dataRows, type Portfolio } from './records';
-import { type Cell, fold, quoted } from './sheet';
-import { hasColumns, type Reading, type Table } from './table';
+import { type Cell, fold, isBlank, quoted } from './sheet';
+import { hasColumns, type Reading, Table } from './table';
 import { bareLabel, floorOf, type KnownUnit, unitFinder } from './units';
 
 const longest = { label: 20, name: 80 };
@@ -51,6 +51,49 @@ function isComplete<Parts extends object>(
   return !Object.values(parts).some((part) => part instanceof Unreadable);
 }
 
+function fitting(text: string, limit: number): string | Unreadable {
+  return text.length > limit ? new Unreadable('tooLong', { cell: quoted(text), limit }) : text;
+}
+
+function personIn(table: Table, row: DataRow): Record<'name' | 'email', string | Unreadable | null> {
+  const [whole, first, last, email] = personFields.map((field) =>
+    isBlank(table.cell(row, field)) ? '' : table.text(row, field),
+  );
+  const inParts = [table.columns.has('firstName') ? first : whole, last].join(' ').trim();
+  const name = inParts || whole;
+  return {
+    name: name ? fitting(name, longest.name) : null,
+    email: email ? readEmail(email, row.line) : null,
+  };
+}
+
+/** The table as each further person sees it, where a row has "Tenant 2" and "Email 2". */
+function roommateColumns({ header, columns }: Table): Table[] {
+  const taken = [...columns.values()];
+  return ['2', '3', '4', '5', '6'].flatMap((number) => {
+    const theirs = header.cells
+      .map(String)
+      .map((text, index) =>
+        text.includes(number) && !taken.includes(index) ? text.replace(number, '') : '',
+      );
+    const table = new Table([], header, []);
+    for (const field of personFields) {
+      const [index] = columnsNamed(field, theirs);
+      if (index !== undefined) table.columns.set(field, index);
+    }
+    // "Email 2" alone is one person's second address.
+    return table.columns.has('name') || table.columns.has('lastName') ? [table] : [];
+  });
+}
+
+function listUnused(table: Table, used: number[], { findings, options }: Reading): void {
+  const { header, headings } = table;
+  const unused = headings.filter((_, index) => header.cells[index] && !used.includes(index));
+  if (options.due === null && table.columns.has('rent'))
+    findings.skip(header.line, 'rentUnused', { column: table.heading('rent') });
+  if (unused.length > 0) findings.skip(header.line, 'columns', { headings: unused.join(', ') });
+}
+
 export function readEntries(table: Table, portfolio: Portfolio, reading: Reading): Entry[] {
   const { options, findings, building, today } = reading;
   const isUnitList = table.headings.length === table.columns.size;
@@ -69,12 +112,9 @@ export function readEntries(table: Table, portfolio: Portfolio, reading: Reading
       ? new Unreadable('negative', { cell: quoted(cell) })
       : cents || null;
   };
-  if (options.due === null && table.columns.has('rent')) {
-    findings.skip(table.header.line, 'rentUnused', { column: table.heading('rent') });
-  }
-
-  const fitting = (text: string, limit: number): string | Unreadable =>
-    text.length > limit ? new Unreadable('tooLong', { cell: quoted(text), limit }) : text;
+  const roommates = roommateColumns(table);
+  const usedColumns = [table, ...roommates].flatMap(({ columns }) => [...columns.values()]);
+  listUnused(table, usedColumns, reading);
 
   function labelIn(row: DataRow): string | Unreadable {
     if (row.unit) return row.unit instanceof Unreadable ? row.unit : row.unit.label;
@@ -91,28 +131,32 @@ export function readEntries(table: Table, portfolio: Portfolio, reading: Reading
       findings.skip(line, 'status', { status: quoted(table.cell(row, 'status')) });
       return [];
     }
+    // A rent roll gives a unit's further charges on rows of their own.
+    if (!usedColumns.some((index) => row.cells[index])) {
+      findings.skip(line, 'nobody');
+      return [];
+    }
     const read = <Value>(field: Field, reader: Read<Value>): Value | Unreadable | null => {
       const cell = table.cell(row, field);
-      const isBlank = /^(n\/a|none|[-–—])?$/i.test(String(cell));
-      return isBlank || (vacant && field !== 'floor') ? null : reader(cell, line);
+      return isBlank(cell) || (vacant && field !== 'floor') ? null : reader(cell, line);
     };
-    const inParts = `${table.text(row, 'firstName')} ${table.text(row, 'lastName')}`.trim();
-    const whole = table.text(row, 'name');
-    const name = table.columns.has('firstName') ? inParts || whole : `${whole} ${inParts}`.trim();
+    const others = (vacant ? [] : roommates)
+      .map((each) => personIn(each, row))
+      .filter(({ name, email }) => name ?? email);
     const parts = {
       label: labelIn(row),
       floor: unit ? null : read('floor', readFloor),
-      name: vacant || name === '' ? null : fitting(name, longest.name),
-      email: read('email', readEmail),
+      ...(vacant ? { name: null, email: null } : personIn(table, row)),
       startsOn: read('startsOn', dates.date),
       leaseEndsOn: read('leaseEndsOn', (cell) =>
-        /^(mtm|m2m|month to month)$/.test(fold(cell)) ? null : dates.date(cell, line),
+        /^(mtm|m2m|month to month|at will)$/.test(fold(cell)) ? null : dates.date(cell, line),
       ),
       movesOutOn: read('movesOutOn', dates.date),
       rentCents: read('rent', readRent),
     };
-    if (!isComplete(parts)) {
-      for (const part of Object.values(parts)) if (part instanceof Unreadable) findings.report(line, part);
+    if (!isComplete(parts) || !others.every(isComplete)) {
+      for (const part of [parts, ...others].flatMap(Object.values<unknown>))
+        if (part instanceof Unreadable) findings.report(line, part);
       return [];
     }
     const { movesOutOn, ...entry } = parts;
@@ -121,8 +165,11 @@ export function readEntries(table: Table, portfolio: Portfolio, reading: Reading
       return [];
     }
     const known = unit instanceof Unreadable ? undefined : unit;
-    return [
-      { ...entry, line, known, floor: entry.floor ?? floorOf(entry.label), isFuture: status === 'future' },
-    ];
+    // It ends a household's access, so it is never scheduled unseen.
+    if (movesOutOn !== null && !known?.households.some(({ lastDay }) => lastDay === movesOutOn))
+      findings.skip(line, 'moveOut', { unit: entry.label });
+    const floor = entry.floor ?? floorOf(entry.label);
+    const first = { ...entry, line, known, floor, isFuture: status === 'future' };
+    return [first, ...others.map((person) => ({ ...first, ...person }))];
   });
 }

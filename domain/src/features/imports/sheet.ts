@@ -28,6 +28,11 @@ export function textOf(cell: Cell): string {
   return cell instanceof Date ? cell.toISOString().slice(0, 10) : String(cell);
 }
 
+/** Empty, or what people and reports write for nothing. */
+export function isBlank(cell: Cell): boolean {
+  return /^(n\/a|none|[-–—]*)$/i.test(textOf(cell));
+}
+
 /** A cell as a message quotes it. */
 export function quoted(cell: Cell): string {
   const letters = Array.from(textOf(cell).slice(0, 200));

@@ -44,15 +44,47 @@ export class Table {
   }
 }
 
+function countUsual(cells: Cell[]): number {
+  return new Set(cells.filter(isUsualHeading)).size;
+}
+
 /** The row that looks most like headings: by their usual names, or else the first of the widest. */
 export function findHeader(rows: SheetRow[]): { index: number; known: number; score: number } {
   const candidates = rows.slice(0, mostTitleRows).map(({ cells }, index) => {
-    const known = new Set(cells.filter(isUsualHeading)).size;
+    const known = countUsual(cells);
     const width = cells.filter((cell) => fold(cell) !== '').length;
     return { index, known, score: (known > 1 ? known * 1000 : 0) + width };
   });
   const none = { index: 0, known: 0, score: 0 };
   return candidates.reduce((best, candidate) => (candidate.score > best.score ? candidate : best), none);
+}
+
+/** Printed reports break "Actual Rent" over two rows. Gives the two as one, if that is what they are. */
+function joinHeadings(upper: SheetRow | undefined, lower: SheetRow | undefined): SheetRow | undefined {
+  if (!upper || lower?.line !== upper.line + 1) return undefined;
+  const isWords = ({ cells }: SheetRow): boolean =>
+    cells.filter(fold).length > 1 && !cells.some((cell) => /\d/.test(textOf(cell)));
+  if (!isWords(upper) || !isWords(lower)) return undefined;
+
+  const parts = Array.from({ length: Math.max(upper.cells.length, lower.cells.length) }, (_, index) =>
+    [upper, lower].map(({ cells }) => textOf(cells[index] ?? '')).filter(Boolean),
+  );
+  const cells = parts.map((words) => words.join(' '));
+  const mendsOne = parts.some((words) => words.length > 1 && isUsualHeading(words.join(' ')));
+  const spoilsNone = [upper, lower].every((row) => countUsual(row.cells) <= countUsual(cells));
+  return mendsOne && spoilsNone
+    ? { line: upper.line, cells, written: Math.max(upper.written, lower.written) }
+    : undefined;
+}
+
+function tableIn(rows: SheetRow[]): Table | undefined {
+  const { index } = findHeader(rows);
+  for (const top of [index, index - 1]) {
+    const header = joinHeadings(rows[top], rows[top + 1]);
+    if (header) return new Table(rows.slice(0, top), header, rows.slice(top + 2));
+  }
+  const header = rows[index];
+  return header && new Table(rows.slice(0, index), header, rows.slice(index + 1));
 }
 
 function chooseSheet(sheets: Sheet[], { findings }: Reading): Sheet | undefined {
@@ -92,7 +124,11 @@ function mapColumns(table: Table, remembered: ImportOptions['columns'], reading:
     if (first === undefined) continue;
     if (second === undefined) columns.set(field, first);
     else {
-      const values = { field: t(`imports.field.${field}`), first: first + 1, second: second + 1 };
+      const values = {
+        field: t(`imports.field.${field}`),
+        first: headings[first] ?? '',
+        second: headings[second] ?? '',
+      };
       findings.report(header.line, new Unreadable('twoColumns', values));
     }
   }
@@ -108,13 +144,10 @@ export function findTable(
   remembered: ImportOptions['columns'],
   reading: Reading,
 ): Table | undefined {
-  const { rows = [] } = chooseSheet(sheets, reading) ?? {};
-  const { index } = findHeader(rows);
-  const header = rows[index];
-  if (!header) return undefined;
-  if (rows.length - index - 1 > mostRows) throw tooManyRows();
+  const table = tableIn(chooseSheet(sheets, reading)?.rows ?? []);
+  if (!table) return undefined;
+  if (table.body.length > mostRows) throw tooManyRows();
 
-  const table = new Table(rows.slice(0, index), header, rows.slice(index + 1));
   for (const { line } of table.titles) reading.findings.skip(line, 'title');
   mapColumns(table, remembered, reading);
   return table;
@@ -122,6 +155,8 @@ export function findTable(
 
 /** Reports each need that no column meets. A need is met by any one of its fields. */
 export function hasColumns(table: Table, { findings, t }: Reading, needs: [Field, ...Field[]][]): boolean {
+  // A column that is tied or misnamed has been reported, and is not missing as well.
+  if (findings.problems.length > 0) return false;
   for (const [field] of needs.filter((need) => !need.some((each) => table.columns.has(each)))) {
     const values = { field: t(`imports.field.${field}`), headings: table.headings.join(', ') };
     findings.report(

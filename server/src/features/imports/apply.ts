@@ -45,12 +45,7 @@ export async function applyPlan(
     })
     .execute();
   if (kind === 'roster') await addHomes(work, buildingId, roster);
-  if (added.schedules > 0)
-    await startSchedules(
-      work,
-      keeper,
-      roster.schedules.map((each) => ({ ...each, importId })),
-    );
+  if (added.schedules > 0) await startSchedules(work, keeper, roster.schedules);
   if (added.charges > 0)
     await addCharges(
       work,

@@ -64,6 +64,8 @@ test.each([
     clean.replace('5A', '\nUNIT,DESCRIPTION,AMOUNT,DUE_DATE\n5A') + ',Grand total,2524.10',
   ],
   ['a workbook with real dates and numbers', workbook],
+  ['headings that go on in the row below', clean.replace('due_date', 'due\n,,due,date')],
+  ['headings that begin in the row above', `,charge,,due\n${clean.replace('due_date', 'date')}`],
 ])('%s reads like a clean file', async (_, file) => {
   const { rows, problems, questions } = await preview(file);
   expect([...problems, ...questions]).toEqual([]);
@@ -107,10 +109,28 @@ test('what is paid or void, and the rent of applicants and strangers who left or
 
 test('a column for each kind of charge gives each, and an unknown one is asked about', async () => {
   const file =
-    'Unit,Type,Market Rent,Rent,Parking,Gym,Deposit,Total\n4B,1BR,1600,1500,75,20,1500,1595\n5A,2BR,1200,1000,,,1000,1000';
+    'Unit,Type,Market Rent,Rent,Parking,Gym,Deposit,Total\n4B,1BR,1600,1500,75,20,1500,1595\n5A,2BR,1200,1000,n/a,,1000,1000';
   expect((await preview(file, { due })).questions).toMatchObject([{ key: 'column:Gym', answer: null }]);
   const answered = await preview(file, { due, answers: [{ key: 'column:Gym', value: 'charge' }] });
   expect(brief(answered)).toEqual(['4B Rent 150000', '4B Parking 7500', '4B Gym 2000', '5A Rent 100000']);
+});
+
+test.each([
+  'Unit,Unit,Name,Market,Actual\n,Sq Ft,,Rent,Rent\n4B,640,A,1600,1500',
+  'Unit,Rent (Market),In-Place Rent\n4B,1600,1500',
+  'Unit,Rent (Market),Rent (Actual)\n4B,1600,1500',
+])('market rent is not the rent in %j', async (file) => {
+  expect(await preview(file, { due })).toMatchObject({
+    rows: [{ unit: '4B', amountCents: 150000 }],
+    problems: [],
+    questions: [],
+  });
+});
+
+test("a ledger's payments are not charged", async () => {
+  const seen = await preview('Unit,Type,Memo,Amount\n4B,Charge,Water,40\n4B,Payment,Check 1042,40', { due });
+  expect(brief(seen)).toEqual(['4B Water 4000']);
+  expect(seen.skipped).toEqual([{ line: 3, reason: 'Its type is “Payment”' }]);
 });
 
 test("a unit's further charges may follow on rows with no unit", async () => {
@@ -137,7 +157,12 @@ test.each([
 
 test('columns that are missing or tied are named, and can be chosen', async () => {
   const file = 'Home,Amount,Amount\n4B,1,2';
-  expect((await preview(file, { due })).problems[0].message).toMatch('Columns 2 and 3 could both be Amount');
+  expect((await preview(file, { due })).problems).toEqual([
+    { line: 1, message: 'The columns “Amount (2)” and “Amount (3)” could both be Amount. Choose one.' },
+  ]);
+  expect((await preview('Home,Amount\n4B,1', { due })).problems).toEqual([
+    { line: 1, message: 'No column was recognized as Unit. Choose one of: Home, Amount.' },
+  ]);
   const columns = [
     { field: 'unit', column: 'home' },
     { field: 'amount', column: 'Amount (3)' },

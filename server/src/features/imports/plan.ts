@@ -12,7 +12,7 @@ import { findTable, type Reading, type Table } from '@resident/domain/features/i
 import { periodOf } from '@resident/domain/features/rent/schedule-rules';
 import type { Db } from '../../core/database/database';
 import type { Habits } from '../../schema/imports';
-import { billedIn } from '../rent/surface';
+import { billedFrom, billedIn } from '../rent/surface';
 import { getHabits, getPortfolio } from './queries';
 
 /** One file to import into one building, from the app or the command line. */
@@ -42,8 +42,6 @@ const nothing: Contents = {
   charges: [],
   roster: { units: [], tenancies: [], invites: [], schedules: [] },
 };
-// Every schedule that still runs has a charge to come in this month, however late it starts.
-const farFuture = '2199-12';
 
 async function readContents(
   db: Db,
@@ -59,7 +57,7 @@ async function readContents(
     const billed = await billedIn(db, buildingId, [...new Set(rows.map(({ period }) => period))]);
     return { ...nothing, rows, charges: withoutRepeats(rows, billed, reading) };
   }
-  const billed = due === null ? [] : await billedIn(db, buildingId, [periodOf(due), farFuture]);
+  const billed = due === null ? [] : await billedFrom(db, buildingId, periodOf(due));
   const paying = new Set(
     billed.filter(({ description }) => isRent(description)).map(({ tenancyId }) => tenancyId),
   );

@@ -4,7 +4,7 @@ import type { Db } from '../../core/database/database';
 import { anyOf, inBatches } from '../../core/database/sql';
 import type { Work } from '../../core/work';
 import { announceBooks, type Bookkeeper, insertCharges, type NewCharge, voidUnpaid } from './charges';
-import { insertSchedules, lastDayOfStay, type NewSchedule, stopSchedules, voidIssued } from './schedules';
+import { insertSchedules, lastDayOfStay, type NewSchedule } from './schedules';
 import { sweepRent } from './jobs';
 
 /** Rows to a statement, so that none comes near the database's time limit. */
@@ -30,32 +30,22 @@ export async function startSchedules(
   return started;
 }
 
-/**
- * Stops an import's schedules, and voids its charges and theirs. Those with money paid or on its way are `kept`:
- * to undo all or nothing, throw when there are any.
- */
+/** Voids an import's charges. Those with money paid or on its way are `kept`: to undo all or nothing, throw then. */
 export async function voidImported(
   work: Work,
   keeper: Bookkeeper,
   importId: string,
   reason: string,
 ): Promise<{ voided: number; kept: number }> {
-  const idsIn = async (table: 'charges' | 'rent_schedules'): Promise<string[][]> => {
-    const rows = await work.db
-      .selectFrom(table)
-      .select('id')
-      .where((eb) => eb.and({ importId, buildingId: keeper.buildingId }))
-      .orderBy('id')
-      .execute();
-    const ids = rows.map(({ id }) => id);
-    return inBatches(ids, batchSize);
-  };
+  const charges = await work.db
+    .selectFrom('charges')
+    .select('id')
+    .where((eb) => eb.and({ importId, buildingId: keeper.buildingId }))
+    .orderBy('id')
+    .execute();
+  const ids = charges.map(({ id }) => id);
   const outcomes = [];
-  for (const ids of await idsIn('rent_schedules')) {
-    await stopSchedules(work, keeper, ids);
-    outcomes.push(await voidIssued(work, keeper, ids, { dueAfter: '-infinity', reason }));
-  }
-  for (const ids of await idsIn('charges')) outcomes.push(await voidUnpaid(work, keeper, ids, reason));
+  for (const batch of inBatches(ids, batchSize)) outcomes.push(await voidUnpaid(work, keeper, batch, reason));
   announceBooks(work, keeper.buildingId);
   return {
     voided: outcomes.flatMap(({ voided }) => voided).length,
@@ -68,13 +58,12 @@ export async function billedIn(db: Db, buildingId: string, periods: string[]): P
   const charged = await db
     .selectFrom('charges')
     .select(['tenancyId', 'period', 'description', 'amountCents', 'dueDate', 'importId'])
-    .select(sql<boolean>`"scheduleId" is not null`.as('scheduled'))
     .where('buildingId', '=', buildingId)
     .where('period', '=', anyOf(periods))
     .where('status', '<>', 'void')
     .execute();
   const { rows: planned } = await sql<Billed>`
-    select s."tenancyId", period, s.description, null as "dueDate", s."importId", true as scheduled, (
+    select s."tenancyId", period, s.description, null as "dueDate", null as "importId", (
       select "amountCents" from rent_amounts
       where "scheduleId" = s.id and to_char("startsOn", 'YYYY-MM') <= period order by "startsOn" desc limit 1)
     from rent_schedules s, unnest(${periods}::text[]) period
@@ -82,4 +71,25 @@ export async function billedIn(db: Db, buildingId: string, periods: string[]): P
       and to_char(s."nextDueDate", 'YYYY-MM') <= period
       and period <= coalesce(to_char(${lastDayOfStay}, 'YYYY-MM'), period)`.execute(db);
   return [...charged, ...planned];
+}
+
+/** What a building's tenancies are charged for in this period or any later one, or have a schedule for. */
+export function billedFrom(
+  db: Db,
+  buildingId: string,
+  period: string,
+): Promise<Pick<Billed, 'tenancyId' | 'description'>[]> {
+  const scheduled = db
+    .selectFrom('rent_schedules')
+    .select(['tenancyId', 'description'])
+    .where('buildingId', '=', buildingId)
+    .where('nextDueDate', 'is not', null);
+  return db
+    .selectFrom('charges')
+    .select(['tenancyId', 'description'])
+    .where('buildingId', '=', buildingId)
+    .where('period', '>=', period)
+    .where('status', '<>', 'void')
+    .union(scheduled)
+    .execute();
 }

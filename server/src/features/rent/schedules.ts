@@ -13,9 +13,6 @@ export interface NewSchedule {
   description: string;
   amountCents: number;
   firstDueDate: string;
-  /** The caller has added the first month's charge itself, so the schedule issues from the second. */
-  firstCharged?: boolean;
-  importId?: string | null;
 }
 
 /** Gives the new ids. A household that has moved out gets no schedule, and none can move out meanwhile. */
@@ -24,16 +21,12 @@ export async function insertSchedules(
   keeper: Bookkeeper,
   schedules: NewSchedule[],
 ): Promise<string[]> {
-  const rows = schedules.map((schedule) => {
-    const { firstDueDate, firstCharged } = schedule;
-    const nextDueDate = firstCharged ? dueDateAfter(firstDueDate, firstDueDate) : firstDueDate;
-    return { ...schedule, id: randomUUID(), nextDueDate };
-  });
+  const rows = schedules.map((schedule) => ({ ...schedule, id: randomUUID() }));
   const { rows: started } = await sql<{ id: string }>`
     with given as (
       select given.*, t."buildingId"
       from ${recordsOf(rows)} as given (id uuid, "tenancyId" uuid, description text,
-        "amountCents" bigint, "firstDueDate" date, "nextDueDate" date, "importId" uuid)
+        "amountCents" bigint, "firstDueDate" date)
       join tenancies t on t.id = given."tenancyId"
       where t."buildingId" = ${keeper.buildingId} and t."movedOutOn" is null
       for share of t
@@ -41,9 +34,8 @@ export async function insertSchedules(
       insert into rent_amounts select id, "firstDueDate", "amountCents" from given
     )
     insert into rent_schedules
-      (id, "buildingId", "tenancyId", description, "firstDueDate", "nextDueDate", "importId", "createdAt")
-    select id, "buildingId", "tenancyId", description, "firstDueDate", "nextDueDate", "importId",
-      ${work.now}::timestamptz
+      (id, "buildingId", "tenancyId", description, "firstDueDate", "nextDueDate", "createdAt")
+    select id, "buildingId", "tenancyId", description, "firstDueDate", "firstDueDate", ${work.now}::timestamptz
     from given returning id`.execute(work.db);
   const ids = started.map(({ id }) => id);
   await auditAll(work, keeper, 'schedule.started', ids);
