@@ -50,6 +50,11 @@ test('a closure with times on one day may run into the next morning', () => {
   });
 });
 
+test('a closure until midnight takes in its last day', () => {
+  const closure = { firstDay: '2027-06-04', lastDay: '2027-06-05', fromTime: '18:00', untilTime: '00:00' };
+  expect(spanOfDays(open('18:00', '00:00'), closure).endsAt).toBe('2027-06-06T04:00:00.000Z');
+});
+
 describe('in any zone, around any change of the clocks', () => {
   const changes = [
     ['America/New_York', '2027-03-14'],

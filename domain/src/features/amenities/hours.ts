@@ -103,7 +103,9 @@ export function slotStartingAt(schedule: Schedule, startsAt: string): Span | und
 /** Whole opening dates, unless a time is given for either end. */
 export function spanOfDays(schedule: Schedule, { firstDay, lastDay, fromTime, untilTime }: ClosedDays): Span {
   const { timezone } = schedule;
-  const endsNextMorning = firstDay === lastDay && untilTime !== null && untilTime <= (fromTime ?? '00:00');
+  // "Until midnight" means the one that ends the last day, however many days there are.
+  const lastDayFrom = (firstDay === lastDay ? fromTime : null) ?? '00:00';
+  const endsNextMorning = untilTime !== null && untilTime <= lastDayFrom;
   const morrow = addDays(lastDay, 1);
   return spanOf(
     fromTime === null ? startOfDay(schedule, firstDay) : timeAt(timezone, firstDay, fromTime),
