@@ -154,7 +154,7 @@ const safetyApi = {
     path: `${M}/people/{personId}/block`,
     access: 'community.dm',
     output: done,
-    topics: ['messages', 'conversations'],
+    topics: ['messages', 'threads', 'conversations'],
   }),
   blocks: endpoint({
     summary: 'The people whom one has blocked',
@@ -170,7 +170,7 @@ const safetyApi = {
     path: `${API}/me/blocks/{blockId}`,
     access: 'user',
     output: done,
-    topics: ['messages', 'conversations'],
+    topics: ['messages', 'threads', 'conversations'],
   }),
 };
 

@@ -103,7 +103,7 @@ export const communitySpanish: typeof communityMessages = {
     block: 'Bloquear',
     unblock: 'Desbloquear',
     confirm: '¿Bloquear a {{name}}?',
-    hint: 'No verás sus mensajes ni recibirás notificaciones de ellos. No se le avisará.',
+    hint: 'No verás sus publicaciones ni sus mensajes, ni recibirás notificaciones de ellos. No se le avisará.',
     list: 'Personas bloqueadas',
     hidden: 'De alguien que bloqueaste',
   },

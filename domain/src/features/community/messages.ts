@@ -100,7 +100,7 @@ export const communityMessages = {
     block: 'Block',
     unblock: 'Unblock',
     confirm: 'Block {{name}}?',
-    hint: 'Their messages are hidden from you and send you no notifications. They are not told.',
+    hint: 'Their threads and messages are hidden from you and send you no notifications. They are not told.',
     list: 'Blocked people',
     hidden: 'From someone you blocked',
   },

@@ -10,11 +10,16 @@ test.each([
   ['ｃｒｙｐｔｏ', 'crypto'],
   ['cry\u200bpto', 'crypto'],
   ['by wire-\ntransfer only', 'Wire transfer'],
+  ['crypto🚀🚀', 'crypto'],
+  ['$crypto', 'crypto'],
+  ['for you🖕🏽', '🖕'],
+  ['快来买比特币吧', '比特币'],
+  ['what an a$$', 'a$$'],
   ['a cryptogram', undefined],
   ['wire the transfer', undefined],
   ['?!', undefined],
 ])('the word list, given %j, finds %s', (text, word) => {
-  expect(listedWordIn(text, ['.*', 'crypto', 'Wire transfer'])).toBe(word);
+  expect(listedWordIn(text, ['.*', 'crypto', 'Wire transfer', '🖕', '比特币', 'a$$'])).toBe(word);
 });
 
 const now = new Date('2027-03-01T12:00:00Z');

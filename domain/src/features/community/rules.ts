@@ -53,8 +53,13 @@ export function plainText(text: string): string {
     .replace(/[\p{M}\p{Cf}]/gu, '');
 }
 
+// Emoji, other symbols and the scripts that are written without spaces: each character counts as a word.
+const standsAlone =
+  /[\p{S}\p{sc=Han}\p{sc=Hiragana}\p{sc=Katakana}\p{sc=Thai}\p{sc=Lao}\p{sc=Khmer}\p{sc=Myanmar}]/gu;
+
 function asWords(text: string): string {
   return ` ${plainText(text)
+    .replace(standsAlone, ' $& ')
     .replace(/[\s\p{P}\p{Sm}]+/gu, ' ')
     .trim()} `;
 }

@@ -35,6 +35,10 @@ export const blockId = sql<string | null>`(case when c.kind = 'dm' then (
   select b.id from blocks b join memberships them on them."userId" = b."blockedUserId"
   where b."userId" = actor."userId" and them.id = ${counterpartId}) end)`;
 
+export function notBlocked(userId: string): RawBuilder<SqlBool> {
+  return sql`${sql.ref(userId)} <> all(array(select "blockedUserId" from blocks where "userId" = actor."userId"))`;
+}
+
 export const isOpen = sql<boolean>`(case when c.kind = 'thread' then c.state = 'visible'
   else (select status = 'active' from memberships where id = ${counterpartId}) end)`;
 
@@ -47,6 +51,7 @@ export function unreadAfter(readPosition: RawBuilder<unknown>): RawBuilder<numbe
   return sql`(select count(*) from (
     select from messages m
     where m."conversationId" = c.id and m.position > ${readPosition} and m.state = 'visible' and m."userId" <> actor."userId"
+      and (c.kind <> 'thread' or ${notBlocked('m.userId')})
     limit ${sql.lit(mostUnreadCounted)}) unread)`;
 }
 

@@ -33,11 +33,13 @@ function pathOf({ kind, id }: Pick<Room, 'kind' | 'id'>): string {
 }
 
 /** A thread notifies those who wrote in it, and then not again until they have looked. */
-async function absentFromThread(db: Db, { conversationId, position, userId }: Sent): Promise<string[]> {
+async function absentFromThread(db: Db, sent: Sent): Promise<string[]> {
+  const { conversationId, position, authorId, userId } = sent;
   const told = await db
     .updateTable('participants as p')
     .set({ notifiedPosition: position })
     .where('conversationId', '=', conversationId)
+    .where('membershipId', '<>', authorId)
     .where('readPosition', '<', position)
     .where(
       sql<SqlBool>`joined and not muted and "notifiedPosition" <= "readPosition" and not exists (

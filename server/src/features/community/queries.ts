@@ -11,6 +11,7 @@ import {
   floorOf,
   isOpen,
   nameOf,
+  notBlocked,
   ownStanding,
   participation,
   personOf,
@@ -54,6 +55,7 @@ export const threadList = variants((mode: 'browse' | 'search') =>
           .$narrowType<{ title: string; topic: ThreadTopic }>()
           .where('c.kind', '=', sql.lit('thread'))
           .where(visibleConversation)
+          .where(notBlocked('c.userId'))
           .where('c.activity', '<', before)
           .where(sql<SqlBool>`c.topic = coalesce(${topic}, c.topic)`)
           .$if(mode === 'search', (threads) => threads.where(mentions(search)))
@@ -161,6 +163,9 @@ export const messageList = statement(
   },
 );
 
+const sharedPhone = sql<string | null>`case when u."phoneVisible" and who.status = 'active'
+  and not exists (select from blocks where "userId" = u.id and "blockedUserId" = actor."userId") then u.phone end`;
+
 export const personDetail = statement({ personId: 'uuid' }, (eb, { personId }) =>
   jsonObjectFrom(
     eb
@@ -170,7 +175,7 @@ export const personDetail = statement({ personId: 'uuid' }, (eb, { personId }) =
       .select([
         floorOf('who.tenancyId').as('floor'),
         sql<boolean>`who.status = 'active'`.as('present'),
-        sql<string | null>`case when u."phoneVisible" and who.status = 'active' then u.phone end`.as('phone'),
+        sharedPhone.as('phone'),
         sql<
           string | null
         >`(select id from blocks where "userId" = actor."userId" and "blockedUserId" = u.id)`.as('blockId'),

@@ -23,8 +23,7 @@ const quoted = [
 const cannotReport = (): Refusal => new Refusal(409, 'community.errors.cannot_report');
 
 function announceBlocks({ announce }: Work, userId: string): void {
-  announce({ userId }, 'messages');
-  announce({ userId }, 'conversations');
+  for (const topic of ['messages', 'threads', 'conversations'] as const) announce({ userId }, topic);
 }
 
 export const safetyHandlers: Handler[] = [

@@ -1,4 +1,5 @@
 import { DAY } from '@resident/domain/core/calendar';
+import { accountsApi } from '@resident/domain/features/accounts/contract';
 import { communityApi as api } from '@resident/domain/features/community/contract';
 import { officeApi } from '@resident/domain/features/office/contract';
 import { sql } from 'kysely';
@@ -248,9 +249,13 @@ test('the word list holds a post on the board, unseen, until a manager lets it t
   ).not.toMatch(/crypto|Omar/i);
   expect((await say(omar, await startDm(omar, maya), 'crypto')).state).toBe('visible');
 
+  await omar.call(api.markRead, { ...inside(thread), body: { position: 3 } });
   await manager.call(api.restore, await next());
   expect(await heard()).toMatchObject([{ id: held.id, state: 'visible', position: 4 }]);
   expect((await maya.call(api.threads)).items).toMatchObject([{ unread: 1 }]);
+  const quotesTo = async (person) => (await sentTo(world, person)).push.map(({ body }) => body);
+  expect(await quotesTo(maya)).toContain(held.body);
+  expect(await quotesTo(omar)).not.toContain(held.body);
   await manager.call(api.restore, await next());
   expect((await maya.call(api.threads)).items).toMatchObject([
     { title: 'Crypto club', state: 'visible' },
@@ -283,6 +288,25 @@ test("a blocked person's messages are hidden and silent, and they are not told",
   const { items } = await maya.call(api.blocks);
   await maya.call(api.unblock, { params: { blockId: items[0]?.id } });
   expect(await messagesOf(maya, dm)).toMatchObject([{ body: 'Before' }, { body: 'After' }]);
+});
+
+test("a block takes that person's threads and unread replies off one's board, and one's phone from them", async () => {
+  const { maya, omar, three } = await house();
+  const phone = '212 555 0142';
+  await maya.call(accountsApi.saveProfile, { body: { name: maya.name, phone, phoneVisible: true } });
+  await say(omar, await startThread(maya, 'Hers'), 'A jibe');
+  await startThread(omar, 'His', 'Another jibe');
+  const board = async (reader, search?) =>
+    (await reader.call(api.threads, { query: { search } })).items.map(({ title, unread }) => title + unread);
+  const herPhone = async (asker) =>
+    (await asker.call(api.person, { params: { personId: maya.membershipId } })).phone;
+
+  await maya.call(api.block, { params: { personId: omar.membershipId } });
+  expect([await board(maya), await board(maya, 'jibe'), await herPhone(omar)]).toEqual([['Hers0'], [], null]);
+  expect([await board(omar), await herPhone(three[1])]).toEqual([['His0', 'Hers0'], phone]);
+
+  await maya.call(api.unblock, { params: { blockId: (await maya.call(api.blocks)).items[0]?.id } });
+  expect([await board(maya), await herPhone(omar)]).toEqual([['His0', 'Hers1'], phone]);
 });
 
 test.each(['removed', 'deleted', 'its sender is blocked', 'its sender is deleted'])(

@@ -1,5 +1,6 @@
 import { plainText } from '@resident/domain/features/community/rules';
 import { type Expression, type RawBuilder, sql, type SqlBool } from 'kysely';
+import { notBlocked } from './fragments';
 
 const word = /[\p{L}\p{N}]{1,40}/gu;
 
@@ -27,5 +28,6 @@ export function mentions(words: Expression<string>): RawBuilder<SqlBool> {
     select string_agg(${scopeOf('actor.buildingId')} || word || ':*', ' & ')::tsquery
     from unnest(string_to_array(${words}, ' ')) word)`;
   return sql`c.id = any(array(
-    select distinct m."conversationId" from messages m where m.words @@ ${sought} and m.state = 'visible'))`;
+    select distinct m."conversationId" from messages m
+    where m.words @@ ${sought} and m.state = 'visible' and ${notBlocked('m.userId')}))`;
 }
