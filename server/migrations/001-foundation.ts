@@ -105,6 +105,7 @@ create table tenancies (
   "leaseEndsOn" date check ("leaseEndsOn" >= "startsOn"),
   "lastDay" date,
   "movedOutOn" date,
+  "transferredToId" uuid references tenancies,
   foreign key ("unitId", "buildingId") references units (id, "buildingId"),
   unique ("buildingId", id),
   unique (id, "unitId")

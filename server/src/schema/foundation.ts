@@ -71,6 +71,8 @@ export interface FoundationTables {
     /** The move-out's date, from when it is scheduled. `movedOutOn` is set once it has happened. */
     lastDay: string | null;
     movedOutOn: string | null;
+    /** The tenancy in which the same household goes on, in another unit. */
+    transferredToId: string | null;
   };
   memberships: {
     id: Generated<string>;

@@ -71,6 +71,8 @@ const tenancy = z.object({
   /** Set once a move-out is scheduled. */
   lastDay: calendarDate.nullable(),
   movedOutOn: calendarDate.nullable(),
+  /** The unit that a transfer has given the household. */
+  transfersTo: z.object({ unitId: id, label: z.string() }).nullable(),
   members: z.array(member),
   /** Empty unless the caller manages tenancies. */
   invites: z.array(invite),

@@ -19,6 +19,8 @@ export const portfolioSpanish: typeof portfolioMessages = {
   noUnitsHint: 'Se agregan con una hoja de cálculo de residentes, o un administrador lo hace en Edificios.',
   noMatches: 'Ninguna unidad o nombre coincide',
   noMatchesHint: 'Prueba con una unidad, como 4B, o parte de un nombre.',
+  noneShown: 'No hay unidades con este filtro',
+  showAll: 'Mostrar todas las unidades',
   nextHousehold: 'Próximo hogar: {{names}}',
   nobodyJoined: 'Aún no se ha unido nadie',
   unit: 'Unidad {{label}}',
@@ -51,9 +53,14 @@ export const portfolioSpanish: typeof portfolioMessages = {
     balance: 'Saldo {{amount}}',
     inCredit: '{{amount}} a favor',
     openLedger: 'Abrir estado de cuenta',
+    noSchedule: 'No tiene alquiler mensual. Agrégalo en el estado de cuenta.',
     requests: 'Solicitudes',
     noRequests: 'No hay solicitudes',
     next: 'Próximo hogar',
+    waits:
+      'El hogar actual aún no tiene salida. Conserva su acceso y se le cobra el alquiler hasta que la programes.',
+    callOff: 'Cancelar llegada',
+    callOffTitle: '¿Cancelar este arrendamiento antes de que empiece?',
     end: 'Dar salida ahora',
     endTitle: '¿Dar salida a este hogar ahora?',
     endHint:
@@ -62,6 +69,8 @@ export const portfolioSpanish: typeof portfolioMessages = {
     removeMember: 'Quitar a {{name}}',
     removeTitle: '¿Quitar a {{name}} de este hogar?',
     removeHint: 'Pierde de inmediato todo acceso a esta vivienda. El resto del hogar se queda.',
+    removeBothHint:
+      'Pierde de inmediato todo acceso a esta vivienda y a la unidad {{label}}. El resto del hogar sí se traslada.',
   },
   moveOut: {
     schedule: 'Programar salida',
@@ -96,7 +105,12 @@ export const portfolioSpanish: typeof portfolioMessages = {
   },
   transfer: {
     title: 'Trasladar',
-    hint: 'Todos reciben la nueva vivienda y salen de esta el día anterior. Su estado de cuenta queda aparte, así que inicia el nuevo alquiler en el nuevo estado de cuenta.',
+    hint: 'Todos reciben la nueva vivienda y salen de esta el día anterior. La nueva vivienda tiene su propio estado de cuenta, donde después fijas su alquiler.',
+    pending: 'Se traslada a la unidad {{label}}',
+    past: 'Se trasladó a la unidad {{label}}',
+    undo: 'Cancelar traslado',
+    undoHint:
+      'Conserva esta vivienda sin último día y su arrendamiento en la unidad {{label}} termina ahora. Las reservas canceladas no se recuperan.',
     unit: 'Nueva unidad',
     chooseUnit: 'Elige la nueva unidad',
     occupied: 'Esa unidad tiene un hogar. Este será el próximo y esperará a que aquel salga.',
@@ -211,6 +225,7 @@ export const portfolioSpanish: typeof portfolioMessages = {
     currency: 'Moneda',
     currencyFormat: 'Escribe un código de moneda, como USD',
     locale: 'Formato de fechas y números',
+    localeHint: 'Como en-US o es-MX. Las cartas y los correos de invitación usan su idioma.',
     localeFormat: 'Escribe un idioma y una región, como es-US',
     officeEmail: 'Correo de la oficina',
     officePhone: 'Teléfono de la oficina',

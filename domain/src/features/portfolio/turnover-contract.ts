@@ -27,6 +27,7 @@ export type MoveOutPreview = z.infer<typeof moveOutPreview>;
 /** Each part is null for a role that may not see it. */
 const activity = z.object({
   balanceCents: z.int().nullable(),
+  hasSchedule: z.boolean().nullable(),
   requests: z.array(requestSummary).nullable(),
   parcels: z.array(waitingParcel).nullable(),
 });
@@ -70,7 +71,8 @@ export const turnoverApi = {
   }),
   cancelMoveOut: endpoint({
     ...movesPeople,
-    summary: 'Call off a move-out, or take back one that has happened',
+    summary:
+      'Call off a move-out, or take back one that has happened. If it was a transfer, the new tenancy ends.',
     path: `${tenancy}/move-out/cancel`,
   }),
   endTenancy: endpoint({

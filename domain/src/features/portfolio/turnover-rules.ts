@@ -2,6 +2,10 @@ import { addDays } from '../../core/calendar';
 import { Refusal } from '../../core/refusal';
 import { hasRoomForTenancy, type Stay } from './rules';
 
+export function hasBegun({ startsOn }: Pick<Stay, 'startsOn'>, today: string): boolean {
+  return startsOn <= today;
+}
+
 /** A household keeps its access for the whole of its last day. */
 export function hasLeft(lastDay: string, today: string): boolean {
   return lastDay < today;

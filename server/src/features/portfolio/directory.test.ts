@@ -42,6 +42,20 @@ test('search finds labels, members and invited names, but nobody who has left', 
   expect(await find('5A')).toMatchObject([{ households: [] }]);
 });
 
+test('the list finds by phone and email as Search does, for those who may see them', async () => {
+  const building = await addBuilding(world);
+  const { userId, email } = await building.resident('4B', { name: 'Maya Okafor' });
+  await building.resident('5A');
+  await world.db.updateTable('users').set({ phone: '(212) 555-0147' }).where('id', '=', userId).execute();
+  const [desk, luis] = [await building.staff('desk'), await building.staff('maintenance')];
+  const find = async (staff: typeof desk, search: string) =>
+    (await staff.call(api.listUnits, { query: { search } })).items.map(({ label }) => label);
+
+  for (const search of ['555 0147', '+1 212.555.0147', email])
+    expect([await find(desk, search), await find(luis, search)], search).toEqual([['4B'], []]);
+  expect(await find(luis, 'Okafor, Maya')).toEqual(['4B']);
+});
+
 test('the desk sees who lives there, but neither invite codes nor past households', async () => {
   const building = await addBuilding(world);
   const [manager, desk] = [await building.staff('manager'), await building.staff('desk')];

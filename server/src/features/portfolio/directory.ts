@@ -1,3 +1,4 @@
+import { can, type Standing } from '@resident/domain/core/roles';
 import type { Figures, Matches } from '@resident/domain/features/console/contract';
 import { phoneDigits, withoutPrefix } from '@resident/domain/features/console/rules';
 import type { Move, UnitOptions } from '@resident/domain/features/portfolio/contract';
@@ -36,8 +37,23 @@ function labelHas(typed: string): RawBuilder<SqlBool> {
   return hasWords(withoutPrefix(typed).replace(/(?<=.)[ -]/g, ''), sql`translate(u.label, ' -', '')`);
 }
 
-export function unitHasWords(typed: string): RawBuilder<SqlBool> {
-  return sql`(${labelHas(typed)} or ${hasWords(typed, sql`u.label`, sql`array_to_string(${names}, ' ')`)})`;
+/** Whether a member `m`, who is the user `p`, has this address or number. Undefined if the text can be neither. */
+function hasContact(typed: string, seesInvites: Expression<SqlBool>): RawBuilder<SqlBool> | undefined {
+  if (typed.includes('@'))
+    return hasWords(typed, sql`coalesce(p.email, case when ${seesInvites} then m."inviteEmail" end)`);
+  const digits = phoneDigits(typed);
+  return digits === null ? undefined : sql`strpos(regexp_replace(p.phone, '\\D', '', 'g'), ${digits}) > 0`;
+}
+
+export function unitHasWords(typed: string, standing: Standing): RawBuilder<SqlBool> {
+  const named = hasWords(typed.replaceAll(',', ' '), sql`u.label`, sql`array_to_string(${names}, ' ')`);
+  const contact =
+    can(standing, 'directory.read') && hasContact(typed, sql.lit(can(standing, 'tenancies.manage')));
+  const reached = contact
+    ? sql`exists (select from tenancies t join memberships m on m."tenancyId" = t.id left join users p on p.id = m."userId"
+        where t."unitId" = u.id and m.status in ('active', 'invited') and ${contact})`
+    : sql`false`;
+  return sql`(${labelHas(typed)} or ${named} or ${reached})`;
 }
 
 export const homeFigures = sql<NonNullable<Figures['homes']>>`(
@@ -60,8 +76,6 @@ export function findUnits(typed: string, most: number): RawBuilder<Matches['unit
 export function findPeople(typed: string, most: number): RawBuilder<Matches['people']> {
   const manages = actorCan('tenancies.manage');
   const name = sql`coalesce(nullif(p.name, ''), m."inviteName", '')`;
-  const email = sql`coalesce(p.email, case when ${manages} then m."inviteEmail" end)`;
-  const digits = phoneDigits(typed);
   return sql`(select coalesce(json_agg(person), '[]') from (
     select ${name} as name, p.phone, m.status, u.id as "unitId", u.label as "unitLabel"
     from units u
@@ -71,8 +85,7 @@ export function findPeople(typed: string, most: number): RawBuilder<Matches['peo
     where u."buildingId" = actor."buildingId"
       and (m.status in ('active', 'invited') or (m.status = 'former' and ${manages}))
       and (${hasWords(typed.replaceAll(',', ' '), name, sql`u.label`)}
-        or ${typed.includes('@') ? hasWords(typed, email) : sql`false`}
-        or ${digits === null ? sql`false` : sql`strpos(regexp_replace(p.phone, '\\D', '', 'g'), ${digits}) > 0`})
+        or ${hasContact(typed, manages) ?? sql`false`})
     order by m.status = 'former', lower(u.label) <> lower(${typed}),
       strpos(' ' || folded(${name}), ' ' || folded(${typed})) = 0, folded(${name}), m.id
     limit ${sql.lit(most)}) person)`;

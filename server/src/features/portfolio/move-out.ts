@@ -1,11 +1,12 @@
 import { dateIn } from '@resident/domain/core/calendar';
 import { Refusal } from '@resident/domain/core/refusal';
-import { canMoveBackIn } from '@resident/domain/features/portfolio/turnover-rules';
+import { canMoveBackIn, hasLeft } from '@resident/domain/features/portfolio/turnover-rules';
 import { sql } from 'kysely';
 import type { ActorWork } from '../../core/http/handler';
 import { tellFeatures } from '../../core/lifecycle';
 import type { Work } from '../../core/work';
 import { announceUnits, withdrawAccess } from './access-changes';
+import { tellHousehold } from './notices';
 import { type HeldTenancy, refuseRetired, type TenancyRow } from './tenancies';
 
 /** Ends a tenancy that the caller has locked. On one that has ended, it corrects the date. */
@@ -33,6 +34,12 @@ export async function moveOut(
   await tellFeatures(work, 'movedOut', { buildingId, tenancyId, lastDay });
   withdrawAccess(work, household);
   announceUnits(work, buildingId);
+}
+
+export async function endNow(work: ActorWork, tenancy: TenancyRow): Promise<void> {
+  const today = dateIn(work.actor.timezone, work.now);
+  const lastDay = tenancy.lastDay !== null && hasLeft(tenancy.lastDay, today) ? tenancy.lastDay : today;
+  await moveOut(work, tenancy, lastDay, work.actor);
 }
 
 /** Sets a last day that is still to come, or none. A household that has moved out gets its home back. */
@@ -65,4 +72,15 @@ export async function stayUntil(work: ActorWork, held: HeldTenancy, lastDay: str
   await tellFeatures(work, 'movedBackIn', { buildingId, tenancyId });
   // Their sockets were admitted as a former household's, and must join afresh.
   withdrawAccess(work, household);
+}
+
+export async function setLastDay(work: ActorWork, held: HeldTenancy, lastDay: string): Promise<void> {
+  const { actor, now } = work;
+  const { tenancy } = held;
+  if (hasLeft(lastDay, dateIn(actor.timezone, now))) {
+    if (lastDay !== tenancy.movedOutOn) await moveOut(work, tenancy, lastDay, actor);
+  } else if (lastDay !== tenancy.lastDay || tenancy.movedOutOn !== null) {
+    await stayUntil(work, held, lastDay);
+    await tellHousehold(work, tenancy.id, lastDay);
+  }
 }

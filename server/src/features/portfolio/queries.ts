@@ -3,6 +3,7 @@ import { found } from '@resident/domain/core/refusal';
 import { can } from '@resident/domain/core/roles';
 import type {
   Invite,
+  Tenancy,
   UnitDetail,
   UnitOptions,
   UnitSummary,
@@ -50,7 +51,7 @@ export async function listUnits(
     )
     .where('u.buildingId', '=', actor.buildingId)
     .where(unitFilters[show])
-    .where(search ? unitHasWords(search) : sql<boolean>`not u."isRetired"`);
+    .where(search ? unitHasWords(search, actor.standing) : sql<boolean>`not u."isRetired"`);
 
   const rows = await inOrder(query, unitOrders[sort], paging).execute();
   const units = rows.map(({ tenancies, ...unit }) => ({
@@ -80,6 +81,15 @@ export function asInvite(row: Selectable<Tables['memberships']>, now: Date): Inv
   };
 }
 
+/** Where a transferred household lives now or is about to, however often it has been transferred since. */
+const newHome = sql<Tenancy['transfersTo']>`(
+  with recursive onward as (
+    select t.* from tenancies t where t.id = tenancies."transferredToId"
+    union all
+    select t.* from tenancies t join onward on t.id = onward."transferredToId" where onward."movedOutOn" is not null)
+  select json_build_object('unitId', u.id, 'label', u.label)
+  from onward join units u on u.id = onward."unitId" where onward."movedOutOn" is null)`;
+
 export async function getUnit(
   db: Db,
   actor: Actor,
@@ -99,7 +109,7 @@ export async function getUnit(
   const manages = can(actor.standing, 'tenancies.manage');
   const tenancies = await db
     .selectFrom('tenancies')
-    .select(['id', 'startsOn', 'leaseEndsOn', 'lastDay', 'movedOutOn'])
+    .select(['id', 'startsOn', 'leaseEndsOn', 'lastDay', 'movedOutOn', newHome.as('transfersTo')])
     .where('unitId', '=', unit.id)
     .$if(!manages, (query) => query.where('movedOutOn', 'is', null))
     .orderBy('movedOutOn', (order) => order.desc().nullsFirst())

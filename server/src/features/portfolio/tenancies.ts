@@ -7,6 +7,7 @@ import type { Tables } from '../../schema/tables';
 import { announceUnits } from './access-changes';
 
 export type TenancyRow = Selectable<Tables['tenancies']>;
+export type Terms = Pick<TenancyRow, 'unitId' | 'startsOn' | 'leaseEndsOn'>;
 
 interface HeldUnit {
   label: string;
@@ -68,10 +69,7 @@ export function refuseEnded({ movedOutOn }: Pick<TenancyRow, 'movedOutOn'>): voi
   if (movedOutOn !== null) throw new Refusal(409, 'portfolio.errors.tenancy_ended', { field: 'tenancyId' });
 }
 
-export async function startTenancy(
-  work: ActorWork,
-  terms: Pick<TenancyRow, 'unitId' | 'startsOn' | 'leaseEndsOn'>,
-): Promise<string> {
+export async function startTenancy(work: ActorWork, terms: Terms): Promise<string> {
   const { db, actor } = work;
   const { buildingId } = actor;
   await holdBuildingInUse(work, buildingId);

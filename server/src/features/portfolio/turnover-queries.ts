@@ -6,12 +6,15 @@ import { latestRequestsOf } from '../maintenance/surface';
 import { waitingPackagesOf } from '../packages/surface';
 import { balanceOfTenancy, rentAfter } from '../rent/surface';
 
+const hasSchedule = sql<boolean>`${rentAfter(sql`t.id`, sql`t."lastDay"`).schedules} > 0`;
+
 export const tenancyActivity = statement({ tenancyId: 'uuid' }, (eb, { tenancyId }) =>
   jsonObjectFrom(
     eb
       .selectFrom('tenancies as t')
       .select([
         onlyFor('rent.manage', balanceOfTenancy).as('balanceCents'),
+        onlyFor('rent.manage', hasSchedule).as('hasSchedule'),
         onlyFor('requests.work', latestRequestsOf(eb, tenancyId)).as('requests'),
         onlyFor('packages.work', waitingPackagesOf(eb, tenancyId)).as('parcels'),
       ])

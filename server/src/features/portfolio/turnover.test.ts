@@ -222,8 +222,13 @@ describe('a transfer', () => {
     const { building, manager, maya, params, homes, months } = await home();
     const invite = await manager.call(api.invite, { params, body: { name: 'Leo' } });
     const unitId = await building.unit('7C');
-    await manager.call(api.transfer, { params, body: { unitId, startsOn: '2027-04-01' } });
+    const { id } = await manager.call(api.transfer, { params, body: { unitId, startsOn: '2027-04-01' } });
     expect(await homes()).toEqual(['4B active', '7C active']);
+    for (const [tenancyId, hasSchedule] of [
+      [maya.tenancyId, true],
+      [id, false],
+    ] as const)
+      expect(await manager.call(api.getActivity, { params: { tenancyId } })).toMatchObject({ hasSchedule });
     expect((await manager.call(api.getUnit, { params: { unitId } })).tenancies).toMatchObject([
       { phase: 'upcoming', members: [{ name: 'Maya Chen' }], invites: [{ id: invite.id }] },
     ]);
@@ -233,6 +238,67 @@ describe('a transfer', () => {
     const { memberships } = await maya.call(accountsApi.me);
     const membershipId = memberships.find(({ status }) => status === 'active')!.id;
     expect((await maya.call(rentApi.list, { params: { membershipId } })).items).toEqual([]);
+  });
+
+  test('leaves no new home to a person who is removed before the day, and lets another stay behind', async () => {
+    const { building, manager, maya, params, homes } = await home();
+    const [leo, sam] = [await building.roommate(maya, 'Leo'), await building.roommate(maya, 'Sam')];
+    const unitId = await building.unit('7C');
+    await manager.call(api.transfer, { params, body: { unitId, startsOn: '2027-04-01' } });
+    const places = async (person: typeof leo) => (await person.call(accountsApi.me)).memberships;
+
+    await manager.call(api.removeMember, { params: { memberId: leo.membershipId } });
+    expect(await places(leo)).toEqual([]);
+    const memberId = (await places(sam)).find(({ unit }) => unit?.id === unitId)!.id;
+    await manager.call(api.removeMember, { params: { memberId } });
+    expect(await places(sam)).toMatchObject([{ unit: { label: '4B' } }]);
+    expect(await homes()).toEqual(['4B active', '7C active']);
+  });
+
+  test('takes along nobody who is being removed at that moment', async () => {
+    for (const startsOn of ['2027-03-20', '2027-04-01', '2027-03-20', '2027-04-01']) {
+      const { building, manager, maya, params } = await home();
+      const unitId = await building.unit('7C');
+      const leavers = await atOnce(4, () => building.roommate(maya));
+      const answers = await Promise.all([
+        manager.send(api.transfer, { params, body: { unitId, startsOn } }),
+        ...leavers.map(({ membershipId: memberId }) =>
+          manager.send(api.removeMember, { params: { memberId } }),
+        ),
+      ]);
+      expect(tally(answers)).toEqual({ 200: 5 });
+      for (const leaver of leavers) expect((await leaver.call(accountsApi.me)).memberships).toEqual([]);
+    }
+  });
+
+  test.each(['2027-04-01', '2027-03-20'])(
+    'for %s is undone with its move-out, invites included',
+    async (startsOn) => {
+      const { building, manager, maya, params, homes, months } = await home();
+      const invite = await manager.call(api.invite, { params, body: { name: 'Leo' } });
+      const unitId = await building.unit('7C');
+      const stays = async (unitId: string) =>
+        (await manager.call(api.getUnit, { params: { unitId } })).tenancies;
+      await manager.call(api.transfer, { params, body: { unitId, startsOn } });
+      expect(await stays(maya.unitId)).toMatchObject([{ transfersTo: { unitId, label: '7C' } }]);
+
+      await manager.call(api.cancelMoveOut, { params });
+      expect([await homes(), await months()]).toEqual([
+        ['4B active', '7C former'],
+        ['03', '04'],
+      ]);
+      expect(await stays(maya.unitId)).toMatchObject([{ transfersTo: null, invites: [{ id: invite.id }] }]);
+      expect(await stays(unitId)).toMatchObject([{ phase: 'ended' }]);
+    },
+  );
+
+  test('of a household that has yet to move in frees its first unit at once', async () => {
+    const { building, manager } = await home();
+    const noor = await building.resident('5A', { startsOn: '2027-05-01' });
+    const body = { unitId: await building.unit('7C'), startsOn: '2027-05-01' };
+    await manager.call(api.transfer, { params: { tenancyId: noor.tenancyId }, body });
+    expect((await sentTo(world, noor)).mail).toEqual([]);
+    await manager.call(api.startTenancy, { body: { ...body, unitId: noor.unitId } });
   });
 
   test('that is refused leaves nothing behind', async () => {
@@ -268,6 +334,7 @@ test('the unit page shows each role its part, and open requests before closed on
   expect([balanceCents, requests?.[0]?.id, parcels]).toMatchObject([300_000, open.requestId, [{ id }]]);
   expect(await (await building.staff('desk')).call(api.getActivity, { params })).toEqual({
     balanceCents: null,
+    hasSchedule: null,
     requests: null,
     parcels,
   });

@@ -70,7 +70,12 @@ export function BuildingForm({ building, onDone }: Props): ReactNode {
           {...form.field('timezone')}
         />
         <TextField label={t('portfolio.admin.currency')} {...verbatim} {...form.field('currency')} />
-        <TextField label={t('portfolio.admin.locale')} {...verbatim} {...form.field('locale')} />
+        <TextField
+          label={t('portfolio.admin.locale')}
+          hint={t('portfolio.admin.localeHint')}
+          {...verbatim}
+          {...form.field('locale')}
+        />
       </Card>
       <Card>
         <TextField label={optional('officeEmail')} {...othersEmail} {...form.field('officeEmail')} />

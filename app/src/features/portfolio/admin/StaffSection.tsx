@@ -75,7 +75,10 @@ export function StaffSection({ building }: { building: BuildingDetail }): ReactN
   const [adding, setAdding] = useState(false);
   const label = t('portfolio.admin.addStaff');
   return (
-    <Section title={t('portfolio.admin.staff')} action={{ label, onPress: () => setAdding(true) }}>
+    <Section
+      title={t('portfolio.admin.staff')}
+      action={!building.isArchived && { label, onPress: () => setAdding(true) }}
+    >
       <Card padded={false}>
         {building.staff.map((person) => (
           <StaffRow key={person.id} buildingId={building.id} person={person} />

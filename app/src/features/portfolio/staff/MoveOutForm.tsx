@@ -18,6 +18,7 @@ import { MoveOutEffects } from './MoveOutEffects';
 
 export function MoveOutForm({ tenancy, onDone }: { tenancy: Tenancy; onDone: () => void }): ReactNode {
   const params = { tenancyId: tenancy.id };
+  const { transfersTo } = tenancy;
   const ended = tenancy.phase === 'ended';
   const chosen = tenancy.movedOutOn ?? tenancy.lastDay;
   const today = dateIn(useMembership().building.timezone, useNow());
@@ -52,12 +53,14 @@ export function MoveOutForm({ tenancy, onDone }: { tenancy: Tenancy; onDone: () 
       {chosen !== null && (
         <ActionButton
           kind="secondary"
-          label={t('portfolio.moveOut.cancel')}
+          label={t(transfersTo ? 'portfolio.transfer.undo' : 'portfolio.moveOut.cancel')}
           endpoint={turnoverApi.cancelMoveOut}
           params={params}
           confirm={{
             title: t('portfolio.moveOut.cancelTitle'),
-            hint: t('portfolio.moveOut.cancelHint'),
+            hint: transfersTo
+              ? t('portfolio.transfer.undoHint', transfersTo)
+              : t('portfolio.moveOut.cancelHint'),
             cancel: t('common.back'),
           }}
           onDone={onDone}

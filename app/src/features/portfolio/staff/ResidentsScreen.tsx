@@ -74,6 +74,21 @@ export function ResidentsScreen({ route, navigation }: ScreenProps<'Residents'>)
     label: t('portfolio.setup.steps.residents'),
     onPress: () => openPath('import?kind=roster'),
   };
+  const showAll =
+    show === 'all' ? undefined : { label: t('portfolio.showAll'), onPress: () => state.set({ show: '' }) };
+  const noMatches = {
+    icon: Search,
+    title: t('portfolio.noMatches'),
+    hint: t('portfolio.noMatchesHint'),
+    action: showAll,
+  };
+  const noneShown = { icon: DoorClosed, title: t('portfolio.noneShown'), action: showAll };
+  const noUnits = {
+    icon: DoorClosed,
+    title: t('portfolio.noUnits'),
+    hint: t('portfolio.noUnitsHint'),
+    action: manages ? importRoster : undefined,
+  };
   const list = (
     <>
       <ListTools
@@ -86,16 +101,7 @@ export function ResidentsScreen({ route, navigation }: ScreenProps<'Residents'>)
       />
       <PagedList
         query={units}
-        empty={
-          search !== undefined || show !== 'all'
-            ? { icon: Search, title: t('portfolio.noMatches'), hint: t('portfolio.noMatchesHint') }
-            : {
-                icon: DoorClosed,
-                title: t('portfolio.noUnits'),
-                hint: t('portfolio.noUnitsHint'),
-                action: manages ? importRoster : undefined,
-              }
-        }
+        empty={search !== undefined ? noMatches : show === 'all' ? noUnits : noneShown}
         renderItem={(unit) => (
           <UnitRow unit={unit} selected={split && unit.id === chosenId} onPress={() => open(unit.id)} />
         )}

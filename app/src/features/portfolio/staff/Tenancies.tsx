@@ -9,6 +9,7 @@ import { type ReactNode, useState } from 'react';
 import { ActionButton } from '../../../core/ActionButton';
 import { useCan, useMembership, useNow } from '../../../core/membership';
 import { useAction } from '../../../core/useAction';
+import { Banner } from '../../../ui/Banner';
 import { Button } from '../../../ui/Button';
 import { Card } from '../../../ui/Card';
 import { Notice } from '../../../ui/Notice';
@@ -40,14 +41,14 @@ function Retired({ unitId }: { unitId: string }): ReactNode {
   );
 }
 
-/** Only the household that lives here shows its details unasked. */
+/** An earlier household shows its details only when asked. */
 function Stay({ tenancy, unitLabel }: { tenancy: Tenancy; unitLabel: string }): ReactNode {
   const [asked, setAsked] = useState(false);
   return (
     <>
       <TenancyCard tenancy={tenancy} unitLabel={unitLabel} />
-      {asked || tenancy.phase === 'current' ? (
-        <TenancyActivity tenancyId={tenancy.id} />
+      {asked || tenancy.phase !== 'ended' ? (
+        <TenancyActivity tenancy={tenancy} />
       ) : (
         <Button kind="quiet" label={t('portfolio.tenancy.details')} onPress={() => setAsked(true)} />
       )}
@@ -62,6 +63,7 @@ export function Tenancies({ unit }: { unit: UnitDetail }): ReactNode {
   const [starting, setStarting] = useState(false);
   const begin = useAction(portfolioApi.startTenancy);
   const vacant = unit.tenancies.every(({ phase }) => phase === 'ended');
+  const staysOn = unit.tenancies.some(({ phase, lastDay }) => phase === 'current' && lastDay === null);
   const start = {
     label: t(vacant ? 'portfolio.tenancy.start' : 'portfolio.tenancy.startNext'),
     onPress: () => setStarting(true),
@@ -85,7 +87,12 @@ export function Tenancies({ unit }: { unit: UnitDetail }): ReactNode {
         </Card>
       )}
       {current}
-      {upcoming.length > 0 && <Section title={t('portfolio.tenancy.next')}>{upcoming}</Section>}
+      {upcoming.length > 0 && (
+        <Section title={t('portfolio.tenancy.next')}>
+          {manages && staysOn && <Banner tone="warning" message={t('portfolio.tenancy.waits')} />}
+          {upcoming}
+        </Section>
+      )}
       {manages && !vacant && hasRoomForTenancy(unit.tenancies) && (
         <Button kind="secondary" icon={CalendarPlus} {...start} />
       )}

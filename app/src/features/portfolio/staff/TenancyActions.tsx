@@ -1,11 +1,14 @@
 import { addDays, dateIn } from '@resident/domain/core/calendar';
 import type { Tenancy } from '@resident/domain/features/portfolio/contract';
 import { turnoverApi } from '@resident/domain/features/portfolio/turnover-contract';
+import { hasBegun } from '@resident/domain/features/portfolio/turnover-rules';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
+import { ActionButton } from '../../../core/ActionButton';
 import { FormButton } from '../../../core/FormButton';
 import { useMembership, useNow } from '../../../core/membership';
+import { useOpenPath } from '../../../core/navigation';
 import { useAction } from '../../../core/useAction';
 import { Banner } from '../../../ui/Banner';
 import { Stack } from '../../../ui/Stack';
@@ -19,21 +22,32 @@ import { MoveOutEffects } from './MoveOutEffects';
 import { MoveOutForm } from './MoveOutForm';
 import { TenancyForm } from './TenancyForm';
 
-function TransferForm({ tenancyId, onDone }: { tenancyId: string; onDone: () => void }): ReactNode {
+interface TransferProps {
+  tenancy: Tenancy;
+  today: string;
+  onDone: () => void;
+}
+
+function TransferForm({ tenancy, today, onDone }: TransferProps): ReactNode {
+  const tenancyId = tenancy.id;
+  const begun = hasBegun(tenancy, today);
+  const open = useOpenPath();
   const [place, setPlace] = useState<Place | null>(null);
   const transfer = useAction(turnoverApi.transfer);
   return (
     <TenancyForm
-      initial={{ startsOn: dateIn(useMembership().building.timezone, useNow()), leaseEndsOn: null }}
+      initial={begun ? { startsOn: today, leaseEndsOn: null } : tenancy}
       label={t('portfolio.transfer.submit')}
       blocked={place ? undefined : t('portfolio.transfer.chooseUnit')}
       effects={(startsOn) =>
-        place && <MoveOutEffects isTransfer tenancyId={tenancyId} lastDay={addDays(startsOn, -1)} />
+        place && begun && <MoveOutEffects isTransfer tenancyId={tenancyId} lastDay={addDays(startsOn, -1)} />
       }
       submit={async (dates) => {
-        await transfer.run({ params: { tenancyId }, body: { ...dates, unitId: place?.unitId ?? '' } });
+        const unitId = place?.unitId ?? '';
+        await transfer.run({ params: { tenancyId }, body: { ...dates, unitId } });
         toast(t('portfolio.transfer.done'));
         onDone();
+        open(`residents/${unitId}`);
       }}
     >
       <Text>{t('portfolio.transfer.hint')}</Text>
@@ -49,6 +63,7 @@ export function TenancyActions({ tenancy }: { tenancy: Tenancy }): ReactNode {
   const { id: tenancyId, phase, lastDay, members, invites } = tenancy;
   const save = useAction(turnoverApi.saveTenancy);
   const ended = phase === 'ended';
+  const today = dateIn(useMembership().building.timezone, useNow());
   const actions = {
     invite: !ended && (
       <FormButton
@@ -70,14 +85,27 @@ export function TenancyActions({ tenancy }: { tenancy: Tenancy }): ReactNode {
         )}
       </FormButton>
     ),
-    moveOut: (
-      <FormButton label={t(`portfolio.moveOut.${ended ? 'correct' : lastDay ? 'change' : 'schedule'}`)}>
-        {(close) => <MoveOutForm tenancy={tenancy} onDone={close} />}
-      </FormButton>
-    ),
+    moveOut:
+      lastDay === null && !hasBegun(tenancy, today) ? (
+        <ActionButton
+          kind="secondary"
+          label={t('portfolio.tenancy.callOff')}
+          endpoint={turnoverApi.endTenancy}
+          params={{ tenancyId }}
+          confirm={{
+            title: t('portfolio.tenancy.callOffTitle'),
+            hint: t('portfolio.tenancy.endHint'),
+            cancel: t('common.back'),
+          }}
+        />
+      ) : (
+        <FormButton label={t(`portfolio.moveOut.${ended ? 'correct' : lastDay ? 'change' : 'schedule'}`)}>
+          {(close) => <MoveOutForm tenancy={tenancy} onDone={close} />}
+        </FormButton>
+      ),
     transfer: !ended && lastDay === null && (
       <FormButton label={t('portfolio.transfer.title')}>
-        {(close) => <TransferForm tenancyId={tenancyId} onDone={close} />}
+        {(close) => <TransferForm tenancy={tenancy} today={today} onDone={close} />}
       </FormButton>
     ),
   };

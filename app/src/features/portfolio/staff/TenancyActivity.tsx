@@ -1,4 +1,5 @@
 import { formatMoney } from '@resident/domain/core/money';
+import type { Tenancy } from '@resident/domain/features/portfolio/contract';
 import { turnoverApi } from '@resident/domain/features/portfolio/turnover-contract';
 import Package from 'lucide-react-native/icons/package';
 import Receipt from 'lucide-react-native/icons/receipt';
@@ -24,14 +25,14 @@ function Listed({ title, empty, rows }: { title: string; empty: string; rows: Re
 }
 
 /** The server leaves out what the role may not see. */
-export function TenancyActivity({ tenancyId }: { tenancyId: string }): ReactNode {
+export function TenancyActivity({ tenancy: { id: tenancyId, lastDay } }: { tenancy: Tenancy }): ReactNode {
   const query = useRead(turnoverApi.getActivity, { params: { tenancyId } });
   const { building } = useMembership();
   const open = useOpenPath();
   const shelves = useCan('documents.manage');
   return (
     <QueryView query={query}>
-      {({ balanceCents, requests, parcels }) => (
+      {({ balanceCents, hasSchedule, requests, parcels }) => (
         <>
           {balanceCents !== null && (
             <Card padded={false}>
@@ -41,7 +42,7 @@ export function TenancyActivity({ tenancyId }: { tenancyId: string }): ReactNode
                 title={t(balanceCents < 0 ? 'portfolio.tenancy.inCredit' : 'portfolio.tenancy.balance', {
                   amount: formatMoney(Math.abs(balanceCents), building),
                 })}
-                subtitle={t('portfolio.tenancy.openLedger')}
+                subtitle={t(`portfolio.tenancy.${hasSchedule || lastDay ? 'openLedger' : 'noSchedule'}`)}
                 onPress={() => open(`books/ledgers/${tenancyId}`)}
               />
             </Card>

@@ -1,10 +1,12 @@
 import { type Member, portfolioApi, type Tenancy } from '@resident/domain/features/portfolio/contract';
+import ArrowRightLeft from 'lucide-react-native/icons/arrow-right-left';
 import Phone from 'lucide-react-native/icons/phone';
 import User from 'lucide-react-native/icons/user';
 import UserMinus from 'lucide-react-native/icons/user-minus';
 import type { ReactNode } from 'react';
 import { ActionButton } from '../../../core/ActionButton';
 import { useCan, useFormats, useMembership } from '../../../core/membership';
+import { useOpenPath } from '../../../core/navigation';
 import { Badge } from '../../../ui/Badge';
 import { Card } from '../../../ui/Card';
 import { dial } from '../../../ui/dial';
@@ -21,7 +23,9 @@ import { TenancyActions } from './TenancyActions';
 const phaseTones = { current: 'accent', upcoming: 'info', ended: 'neutral' } as const;
 const padded = { padding: space.lg };
 
-function MemberRow({ member, removable }: { member: Member; removable: boolean }): ReactNode {
+type MemberProps = Pick<Tenancy, 'transfersTo'> & { member: Member; removable: boolean };
+
+function MemberRow({ member, removable, transfersTo }: MemberProps): ReactNode {
   const name = member.name || member.email;
   const { phone } = member;
   const { wide } = useLayout();
@@ -48,7 +52,9 @@ function MemberRow({ member, removable }: { member: Member; removable: boolean }
               params={{ memberId: member.id }}
               confirm={{
                 title: t('portfolio.tenancy.removeTitle', { name }),
-                hint: t('portfolio.tenancy.removeHint'),
+                hint: transfersTo
+                  ? t('portfolio.tenancy.removeBothHint', transfersTo)
+                  : t('portfolio.tenancy.removeHint'),
               }}
             />
           )}
@@ -59,7 +65,8 @@ function MemberRow({ member, removable }: { member: Member; removable: boolean }
 }
 
 export function TenancyCard({ tenancy, unitLabel }: { tenancy: Tenancy; unitLabel: string }): ReactNode {
-  const { phase, startsOn, leaseEndsOn, lastDay, movedOutOn, members, invites } = tenancy;
+  const { phase, startsOn, leaseEndsOn, lastDay, movedOutOn, transfersTo, members, invites } = tenancy;
+  const open = useOpenPath();
   const { date } = useFormats();
   const { isArchived } = useMembership().building;
   const manages = useCan('tenancies.manage') && !isArchived;
@@ -82,8 +89,16 @@ export function TenancyCard({ tenancy, unitLabel }: { tenancy: Tenancy; unitLabe
         )}
         <Text variant="muted">{dates.filter(Boolean).join(', ')}</Text>
       </Stack>
+      {transfersTo && (
+        <Row
+          icon={ArrowRightLeft}
+          tone="info"
+          title={t(phase === 'ended' ? 'portfolio.transfer.past' : 'portfolio.transfer.pending', transfersTo)}
+          onPress={() => open(`residents/${transfersTo.unitId}`)}
+        />
+      )}
       {members.map((member) => (
-        <MemberRow key={member.id} member={member} removable={editable} />
+        <MemberRow key={member.id} member={member} removable={editable} transfersTo={transfersTo} />
       ))}
       {invites.map((invite) => (
         <InviteRow key={invite.id} invite={invite} unitLabel={unitLabel} />
