@@ -1,6 +1,8 @@
 import { expect, type Page } from '@playwright/test';
+import { turnoverApi } from '@resident/domain/features/portfolio/turnover-contract';
 import { addAdminPerson } from '@resident/server/testing/people';
 import { test } from './support/fixtures';
+import { reportRepair } from './support/requests';
 import { button, field, goTo, inSheet, text } from './support/steps';
 
 async function confirm(page: Page, name: string): Promise<void> {
@@ -93,8 +95,12 @@ test('a manager removes one person, takes back a move-out, transfers the househo
   openAs,
 }) => {
   await building.unit('7C');
-  await building.roommate(await building.resident('4B', { name: 'Ada Quill' }), 'Ben Marsh');
-  const page = await openAs(await building.staff('manager'));
+  const [ada, manager] = [
+    await building.resident('4B', { name: 'Ada Quill' }),
+    await building.staff('manager'),
+  ];
+  await building.roommate(ada, 'Ben Marsh');
+  const page = await openAs(manager);
   await openUnit(page, '4B');
 
   await button(page, 'Remove Ben Marsh').click();
@@ -131,7 +137,10 @@ test('a manager removes one person, takes back a move-out, transfers the househo
     .getByRole('button', { name: /^Unit 7C/ })
     .click();
   await inSheet(page, 'Transfer household').click();
-  await expect(button(page, 'Start a tenancy')).toBeVisible();
+  await expect(page.getByRole('heading', { name: 'Unit 7C' })).toBeVisible();
+  await expect(text(page, 'No monthly rent is set')).toBeVisible();
+  await page.goto(`/m/${manager.membershipId}/residents/${ada.unitId}`);
+  await expect(button(page, 'Transferred to unit 7C')).toBeVisible();
   await button(page, 'Edit unit').click();
   await field(page, 'Name').fill('7c');
   await inSheet(page, 'Save').click();
@@ -142,6 +151,25 @@ test('a manager removes one person, takes back a move-out, transfers the househo
     .getByRole('button', { name: 'Retire unit' })
     .click();
   await expect(button(page, 'Put back in use')).toBeVisible();
+});
+
+test("a repair loses its leave to enter with its household, and the next one's tenancy can be called off", async ({
+  building,
+  openAs,
+}) => {
+  const [ada, manager] = [await building.resident('4B'), await building.staff('manager')];
+  const { id } = await reportRepair(ada, 'The kitchen tap leaks');
+  await building.resident('4B', { name: 'Noor Haddad', startsOn: '2099-01-01' });
+  const page = await openAs(manager);
+  await page.goto(`/m/${manager.membershipId}/maintenance/${id}`);
+  await expect(text(page, 'Entry permitted')).toBeVisible();
+  await manager.call(turnoverApi.endTenancy, { params: { tenancyId: ada.tenancyId } });
+  await expect(text(page, 'This household has moved out')).toBeVisible();
+  await expect(text(page, 'Entry permitted')).toBeHidden();
+
+  await button(page, 'Open unit 4B').click();
+  await confirm(page, 'Call off tenancy');
+  await expect(button(page, 'Start a tenancy')).toBeVisible();
 });
 
 test('the desk finds a resident and can change nothing', async ({ building, openAs }) => {

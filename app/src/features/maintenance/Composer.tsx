@@ -48,7 +48,7 @@ export function Composer({ request, onSent }: Props): ReactNode {
   const uploads = useUploads(form.field('photoKeys'), mostPhotos);
   const text = form.field('text');
   const note = form.values.kind === 'note';
-  const replying = staff && request.unitLabel !== null;
+  const replying = staff && request.unitLabel !== null && !request.householdLeft;
 
   const label = t(`maintenance.timeline.${note ? 'addNote' : replying ? 'reply' : 'addComment'}`);
   const error = text.error ?? uploads.error ?? form.error;

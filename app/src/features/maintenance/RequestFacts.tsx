@@ -9,15 +9,15 @@ import type { ReactNode } from 'react';
 import { Photos } from '../../core/files/Photos';
 import { useCan, useFormats, useNow } from '../../core/membership';
 import { Badge } from '../../ui/Badge';
+import { Banner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';
 import { Detail } from '../../ui/Detail';
 import { Stack } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
-import { joined } from '../../ui/joined';
 import { space } from '../../ui/theme';
 import { t } from '../../ui/translate';
 import { StatusBadge } from './StatusBadge';
-import { isPressing, placeOf } from './describe';
+import { accessOf, isPressing, placeOf } from './describe';
 
 interface Props {
   request: RequestDetail;
@@ -31,11 +31,7 @@ export function RequestFacts({ request, onOpen }: Props): ReactNode {
   const now = useNow();
   const staff = useCan('requests.work');
   const category = t(`maintenance.category.${request.category}`);
-  const entry = request.entryPermitted ? 'entryPermitted' : 'entryNotPermitted';
-  const access = joined(
-    request.unitLabel !== null && t(`maintenance.detail.${entry}`),
-    request.preferredTime,
-  );
+  const access = accessOf(request);
 
   return (
     <Stack>
@@ -63,6 +59,9 @@ export function RequestFacts({ request, onOpen }: Props): ReactNode {
         )}
         {rating !== null && <Detail icon={Star}>{t('maintenance.detail.rated', { rating })}</Detail>}
       </Stack>
+      {request.householdLeft && isOpen(request.status) && (
+        <Banner tone="warning" message={t('maintenance.detail.householdLeft')} />
+      )}
       {follows && (
         <Button
           kind="secondary"

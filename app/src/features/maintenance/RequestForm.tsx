@@ -30,6 +30,7 @@ interface Props {
 
 export function RequestForm({ follows, onSent }: Props): ReactNode {
   const asksWhose = isStaff(useStanding()) && !follows;
+  const stillHolds = follows?.householdLeft ? undefined : follows;
   const create = useAction(maintenanceApi.create);
   const form = useForm({
     schema: maintenanceApi.create.body,
@@ -42,8 +43,8 @@ export function RequestForm({ follows, onSent }: Props): ReactNode {
       description: '',
       photoKeys: [] as string[],
       urgent: false,
-      entryPermitted: follows?.entryPermitted ?? false,
-      preferredTime: follows?.preferredTime ?? '',
+      entryPermitted: stillHolds?.entryPermitted ?? false,
+      preferredTime: stillHolds?.preferredTime ?? '',
     },
     async submit(valid): Promise<void> {
       const household = asksWhose && atHome ? form.values.household : undefined;

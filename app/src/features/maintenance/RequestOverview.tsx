@@ -3,10 +3,11 @@ import type { RequestDetail } from '@resident/domain/features/maintenance/contra
 import { canFollowUp } from '@resident/domain/features/maintenance/rules';
 import type { ReactNode } from 'react';
 import { useCan } from '../../core/membership';
+import { useOpenPath } from '../../core/navigation';
 import { Button } from '../../ui/Button';
 import { Stack } from '../../ui/Stack';
 import { t } from '../../ui/translate';
-import { isPressing } from './describe';
+import { isPressing, placeOf } from './describe';
 import { EmergencyLine } from './EmergencyLine';
 import { RequestFacts } from './RequestFacts';
 import { ResidentActions } from './ResidentActions';
@@ -21,6 +22,9 @@ interface Props {
 export function RequestOverview({ request, onOpen }: Props): ReactNode {
   const navigation = useNavigation();
   const staff = useCan('requests.work');
+  const seesUnits = useCan('directory.read');
+  const openPath = useOpenPath();
+  const { unitId } = request;
   return (
     <Stack>
       <RequestFacts request={request} onOpen={onOpen} />
@@ -31,6 +35,13 @@ export function RequestOverview({ request, onOpen }: Props): ReactNode {
           kind="secondary"
           label={t('maintenance.detail.notFixed')}
           onPress={() => navigation.navigate('NewRequest', { followsId: request.id })}
+        />
+      )}
+      {seesUnits && unitId !== null && (
+        <Button
+          kind="quiet"
+          label={t('maintenance.detail.openUnit', { label: placeOf(request) })}
+          onPress={() => openPath(`residents/${unitId}`)}
         />
       )}
     </Stack>

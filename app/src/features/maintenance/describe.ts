@@ -1,4 +1,4 @@
-import type { RequestSummary } from '@resident/domain/features/maintenance/contract';
+import type { RequestDetail, RequestSummary } from '@resident/domain/features/maintenance/contract';
 import { isOpen, type RequestCategory } from '@resident/domain/features/maintenance/rules';
 import type { LucideIcon } from 'lucide-react-native';
 import Droplets from 'lucide-react-native/icons/droplets';
@@ -6,6 +6,7 @@ import Refrigerator from 'lucide-react-native/icons/refrigerator';
 import Thermometer from 'lucide-react-native/icons/thermometer';
 import Wrench from 'lucide-react-native/icons/wrench';
 import Zap from 'lucide-react-native/icons/zap';
+import { joined } from '../../ui/joined';
 import { t } from '../../ui/translate';
 
 export const categoryIcons: Record<RequestCategory, LucideIcon> = {
@@ -30,6 +31,13 @@ export function headline({ description }: Pick<RequestSummary, 'description'>): 
 
 export function placeOf({ unitLabel }: RequestSummary): string {
   return unitLabel ?? t('maintenance.commonArea');
+}
+
+/** What a household that has left allowed says nothing of whoever lives there now. */
+export function accessOf({ unitLabel, householdLeft, entryPermitted, preferredTime }: RequestDetail): string {
+  if (householdLeft) return '';
+  const entry = entryPermitted ? 'entryPermitted' : 'entryNotPermitted';
+  return joined(unitLabel !== null && t(`maintenance.detail.${entry}`), preferredTime);
 }
 
 /** A closed request is no longer urgent. */

@@ -112,6 +112,7 @@ export const maintenanceApi = {
     path: one,
     access: 'requests.read',
     output: requestDetail,
+    topics: ['requests', 'units'],
   }),
   counts: endpoint({
     ...read,

@@ -12,6 +12,8 @@ export const maintenanceSpanish: typeof maintenanceMessages = {
   offline: 'Podrás enviar una solicitud cuando vuelvas a conectarte.',
   queueEmpty: 'No hay solicitudes aquí',
   queueEmptyHint: 'Las nuevas aparecen en cuanto se envían.',
+  noMatches: 'Ninguna solicitud coincide',
+  searchAll: 'Buscar en todas las solicitudes',
   select: 'Elige una solicitud para atenderla',
   updated: 'Actualizada {{ago}}',
   urgent: 'Urgente',
@@ -67,6 +69,8 @@ export const maintenanceSpanish: typeof maintenanceMessages = {
   detail: {
     entryPermitted: 'Se permite entrar',
     entryNotPermitted: 'Entrar solo si hay alguien en casa',
+    householdLeft: 'Este hogar ya se mudó y no recibe respuestas. Consulta a la oficina antes de entrar.',
+    openUnit: 'Abrir la unidad {{label}}',
     assignedTo: 'Asignada a {{name}}',
     visit: 'Visita: {{when}}',
     followedBy: 'Continúa en la solicitud {{number}}',

@@ -10,6 +10,8 @@ export const maintenanceMessages = {
   offline: 'You can send a new request once you reconnect.',
   queueEmpty: 'No requests here',
   queueEmptyHint: 'New ones appear as soon as they are sent.',
+  noMatches: 'No request matches',
+  searchAll: 'Search all requests',
   select: 'Select a request to work on it',
   updated: 'Updated {{ago}}',
   urgent: 'Urgent',
@@ -59,6 +61,8 @@ export const maintenanceMessages = {
   detail: {
     entryPermitted: 'Entry permitted',
     entryNotPermitted: 'Enter only when someone is home',
+    householdLeft: 'This household has moved out and gets no replies. Ask the office before you enter.',
+    openUnit: 'Open unit {{label}}',
     assignedTo: 'Assigned to {{name}}',
     visit: 'Visit: {{when}}',
     followedBy: 'Followed up in request {{number}}',

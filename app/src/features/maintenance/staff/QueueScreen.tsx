@@ -6,6 +6,7 @@ import {
   requestSorts,
 } from '@resident/domain/features/maintenance/contract';
 import Plus from 'lucide-react-native/icons/plus';
+import Search from 'lucide-react-native/icons/search';
 import Wrench from 'lucide-react-native/icons/wrench';
 import type { ReactNode } from 'react';
 import { ListTools } from '../../../core/ListTools';
@@ -56,6 +57,7 @@ export function QueueScreen({ route, navigation }: ScreenProps<'Queue'>): ReactN
     else navigation.navigate('Request', { requestId });
   }
 
+  const searchAll = { label: t('maintenance.searchAll'), onPress: () => state.set({ status: 'all' }) };
   const list = (
     <>
       <ListTools
@@ -67,7 +69,15 @@ export function QueueScreen({ route, navigation }: ScreenProps<'Queue'>): ReactN
       />
       <PagedList
         query={requests}
-        empty={{ icon: Wrench, title: t('maintenance.queueEmpty'), hint: t('maintenance.queueEmptyHint') }}
+        empty={
+          state.options.search === undefined
+            ? { icon: Wrench, title: t('maintenance.queueEmpty'), hint: t('maintenance.queueEmptyHint') }
+            : {
+                icon: Search,
+                title: t('maintenance.noMatches'),
+                action: state.options.status === 'all' ? undefined : searchAll,
+              }
+        }
         header={split ? <QueueHeader /> : undefined}
         renderItem={(request) =>
           split ? (
