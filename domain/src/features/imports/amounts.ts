@@ -1,7 +1,7 @@
 import { centsOf, decimalsOf, largestAmount } from '../../core/money';
 import { awaitingAnswer, Unreadable } from './findings';
 import { type Cell, quoted, textOf } from './sheet';
-import type { Reading } from './table';
+import type { Reading, Table } from './table';
 
 const marks = ['point', 'comma'] as const;
 type Mark = (typeof marks)[number];
@@ -26,6 +26,18 @@ function signsOf({ currency, locale }: Reading['building']): string[] {
     ),
   );
   return ['', currency, ...signs].map((sign) => sign.normalize('NFKC').toUpperCase());
+}
+
+/** "Rent (EUR)" is a problem in a building that counts dollars, as €1,500 is. */
+export function checkCurrency(
+  { headings, header }: Table,
+  index: number,
+  { building, findings }: Reading,
+): void {
+  const cell = headings[index] ?? '';
+  const [named = ''] = /\b(USD|EUR|GBP|CAD|AUD|CHF|MXN|JPY)\b/i.exec(cell) ?? /\p{Sc}/u.exec(cell) ?? [];
+  if (!signsOf(building).includes(named.normalize('NFKC').toUpperCase()))
+    findings.report(header.line, new Unreadable('currency', { cell, currency: building.currency }));
 }
 
 /**

@@ -1,13 +1,47 @@
 import { looksLikeAmount } from './amounts';
-import { holdsCharges, isRentHeading, isUsualHeading } from './columns';
+import { holdsCharges, isPaidHeading, isRentHeading, isTotalHeading, isUsualHeading } from './columns';
+import { Unreadable } from './findings';
 import type { DataRow } from './records';
-import { fold } from './sheet';
+import { type Cell, fold, isBlank } from './sheet';
 import type { Reading, Table } from './table';
 
 export interface ChargeColumn {
   index: number;
   /** What its charges are called, in a file with a column for each kind. */
   description?: string;
+}
+
+function isNothing(cell: Cell = ''): boolean {
+  return isBlank(cell) || /^(0*|no?|false|unpaid)$/.test(fold(cell).replaceAll(' ', ''));
+}
+
+/** Beside "Rent", an "Amount due" may hold arrears, and beside "Water" a "Total" is no rent. A person chooses. */
+function reportRival(table: Table, rows: DataRow[], { findings, t }: Reading): void {
+  const heading = table.heading('amount');
+  if (table.chosen.has('amount') || table.columns.has('description') || isRentHeading(heading)) return;
+  const rival = table.headings.find(
+    (other, index) =>
+      (isRentHeading(other) || (isTotalHeading(heading) && holdsCharges(other) === 'yes')) &&
+      rows.some((row) => !isNothing(row.cells[index]) && row.cells[index] !== table.cell(row, 'amount')),
+  );
+  if (rival === undefined) return;
+  const values = { field: t('imports.field.amount'), first: rival, second: heading };
+  findings.report(table.header.line, new Unreadable('twoColumns', values));
+}
+
+/** Payments are not imported, so whether to charge a row that shows one is asked. Gives the rows to leave out. */
+export function paidRows(table: Table, rows: DataRow[], { findings, t }: Reading): Set<DataRow> {
+  const index = table.headings.findIndex(
+    (heading, position) => isPaidHeading(heading) && position !== table.columns.get('amount'),
+  );
+  const paid = rows.filter(({ cells, status }) => status === undefined && !isNothing(cells[index]));
+  const answer =
+    paid[0] &&
+    findings.ask('paid', paid[0].line, 'paid', { column: table.headings[index] ?? '' }, () => [
+      { value: 'skip', label: t('imports.choice.skip') },
+      { value: 'charge', label: t('imports.choice.inFull') },
+    ]);
+  return new Set(answer === 'skip' ? paid : []);
 }
 
 /** The amount column, then any others that hold charges. Numbers that might be are asked about, never dropped. */
@@ -18,17 +52,20 @@ export function chargeColumns(table: Table, rows: DataRow[], reading: Reading): 
   const isKind = holdsCharges(heading) === 'yes';
   const perKind = isKind || isRentHeading(heading);
   const taken = [...table.columns.values()];
+  const total = table.headings.findIndex(isTotalHeading);
+  reportRival(table, rows, reading);
 
   const others = table.headings.flatMap((description, index) => {
     const verdict = holdsCharges(description);
-    if (taken.includes(index) || verdict === 'no' || isUsualHeading(description)) return [];
+    const hasOtherUse = isUsualHeading(description) && !(isKind && isRentHeading(description));
+    if (taken.includes(index) || verdict === 'no' || hasOtherUse) return [];
     if (verdict === 'unclear' && !perKind) return [];
-    const filled = rows
-      .map(({ cells }) => cells[index] ?? '')
-      .filter((cell) => !/^0*$/.test(fold(cell).replaceAll(' ', '')));
-    if (!filled.some(looksLikeAmount)) return [];
+    const filled = rows.filter(({ cells }) => !isNothing(cells[index]));
+    if (!filled.some(({ cells }) => looksLikeAmount(cells[index] ?? ''))) return [];
 
-    const isSure = verdict === 'yes' && perKind && !findings.isAnswered(`column:${description}`);
+    // "Parking" that the row's total leaves out is the number of a space.
+    const isInTotal = filled.every(({ cells }) => !cells[total] || cells[total] !== cells[main]);
+    const isSure = verdict === 'yes' && perKind && isInTotal && !findings.isAnswered(`column:${description}`);
     const answer = isSure
       ? 'charge'
       : findings.ask(`column:${description}`, table.header.line, 'column', { column: description }, () => [

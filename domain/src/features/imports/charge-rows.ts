@@ -1,8 +1,8 @@
 import { translator } from '../../core/text';
 import { longestDescription } from '../rent/rules';
 import { periodOf } from '../rent/schedule-rules';
-import { amountReader } from './amounts';
-import { chargeColumns } from './charge-columns';
+import { amountReader, checkCurrency } from './amounts';
+import { chargeColumns, paidRows } from './charge-columns';
 import type { Field } from './columns';
 import type { ChargeRow } from './contract';
 import { dateReader } from './dates';
@@ -42,6 +42,8 @@ export function readCharges(table: Table, portfolio: Portfolio, reading: Reading
 
   const rows = dataRows(table, unitFinder(portfolio.units, building.locale), portfolio, reading);
   const columns = chargeColumns(table, rows, reading);
+  const paid = paidRows(table, rows, reading);
+  for (const { index } of columns) checkCurrency(table, index, reading);
   const amounts = table.body.flatMap(({ cells }) => columns.map(({ index }) => cells[index] ?? ''));
   const readAmount = amountReader(amounts, reading);
   const dates = dateReader(table, reading);
@@ -122,7 +124,11 @@ export function readCharges(table: Table, portfolio: Portfolio, reading: Reading
     const onlyNamesUnit = next && continues(next, row) && table.cell(row, 'amount') === '';
     if (!isOwed(lead)) {
       if (lead.status === 'vacant') findings.skip(row.line, 'vacant', { unit: quoted(label) });
-      else findings.skip(row.line, 'status', { status: quoted(table.cell(lead, 'status')) });
+      else findings.skip(row.line, 'status', { status: lead.statusText });
+      return [];
+    }
+    if (paid.has(row)) {
+      findings.skip(row.line, 'paid');
       return [];
     }
     if (onlyNamesUnit && row === lead && columns.length === 1) return [];

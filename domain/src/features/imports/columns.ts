@@ -35,15 +35,17 @@ const rentNames = names(`actual rent, lease rent, contract rent, current rent, m
 const usualNames: Record<Field, string[]> = {
   unit: names(`unit, unit number, unit no, unit label, unit name, apt, apt number, apt no, apartment,
     apartment number, apartment no, bldg unit, unit apt, apt unit, flat, flat number, flat no, suite, unit id,
-    unit code, room, door, appartement, logement, wohnung, unidad, apartamento`),
+    unit code, room, door, appartement, logement, wohnung, unidad, apartamento, departamento`),
   amount: [
     ...names(`amount, amount due, charge amount, amt, amt due, amount charged, item amount, montant, betrag,
       importe, monto`),
     ...rentNames,
     ...names('scheduled charges, total due, total amount, total, price'),
   ],
-  dueDate: names(`due date, date due, due, due on, due by, payment due, payment due date, rent due date, date,
-    charge date, echeance, date d echeance, fallig, falligkeit, vencimiento, fecha de vencimiento`),
+  dueDate:
+    names(`due date, date due, due, due on, due by, payment due, payment due date, rent due date, pay by,
+    echeance, date d echeance, fallig, fallig am, falligkeit, vencimiento, fecha de vencimiento, date, charge date,
+    fecha`),
   description: names(`description, charge description, charge type, charge name, charge code, charge,
     item description, item, memo, desc, details, type, category, libelle, beschreibung, concepto, descripcion`),
   period: names(`period, month, billing period, rent period, billing month, for month, periode, monat,
@@ -68,15 +70,18 @@ const usualNames: Record<Field, string[]> = {
   movesOutOn: names(`move out, move out date, moved out, moved out on, vacate date, vacated,
     fecha de salida`),
   rent: rentNames,
-  status: names('status, unit status, lease status, unit lease status, occupancy, estado'),
+  status: names(
+    'status, unit status, lease status, unit lease status, tenant status, resident status, occupancy, active, estado',
+  ),
   building: names('building, building name, property, property name, edificio'),
   currency: names('currency, currency code, ccy, moneda'),
 };
 
 const aside = /\([^()]*\)|\[[^[\]]*\]|\b(USD|EUR|GBP|CAD|AUD)\b/gi;
-const changesMeaning = /\b(market|asking|paid|received|previous|prior|old|emergency|owner|guarantor)\b/i;
+const changesMeaning =
+  /\b(market|asking|paid|received|previous|prior|old|emergency|owner|guarantor|annual(ly)?|(year|quarter|week)(ly)?|cents|sq ?ft|sq|sf)\b/i;
 
-/** "Amount (USD)" is "amount" and "E-mail" is "email", but "Rent (Market)" is not "rent". */
+/** "Amount (USD)" is "amount" and "E-mail" is "email", but "Rent (Market)" and "Rent (annual)" are not "rent". */
 function headingKey(heading: Cell): string {
   const bare = String(heading)
     .normalize('NFKC')
@@ -105,14 +110,28 @@ export function isRentHeading(heading: string): boolean {
 
 const notCharged =
   /\b(market|asking|dep|deposits?|balance|totals?|past due|arrears|paid|prepaid|prepayments?|owed|owing|sq ?ft|sq|sf|area|size|bd|ba|beds?|baths?|bedrooms?|bathrooms?|floor|id|no|number|code|zip|phone|mobile|year|term|count|days|date|lease|move|type|occupants)\b/;
-const charged =
-  /\b(parking|garage|pets?|storage|water|sewer|trash|gas|electric|electricity|heat|heating|utility|utilities|internet|cable|laundry|amenity|insurance|fees?)\b/;
+const kinds =
+  names(`parking, garage, pet, storage, water, sewer, trash, gas, electric, electricity, heat, heating,
+  utility, utilities, internet, cable, laundry, amenity, insurance, late, admin, service, fee, fees`);
+const besideKinds = names('rent, charge, charges, amount, monthly, and, usd, eur, gbp, cad, aud');
 
-/** Whether a column of numbers is a kind of charge, as in a file with one column for each. */
+/**
+ * Whether a column of numbers is a kind of charge, as in a file with one column for each. Any other word leaves it
+ * unclear: "Parking discount", "Water reading" and "Storage #" are no charges.
+ */
 export function holdsCharges(heading: string): 'yes' | 'no' | 'unclear' {
-  const words = fold(heading);
-  if (notCharged.test(words)) return 'no';
-  return charged.test(words) && !/\b(spaces?|spots?|stalls?|lockers?|units?|pets)\b/.test(words)
-    ? 'yes'
-    : 'unclear';
+  const text = fold(heading.replace('#', ' number '));
+  if (notCharged.test(text)) return 'no';
+  const words = text.split(' ').filter((word) => !besideKinds.includes(word));
+  return words.length > 0 && words.every((word) => kinds.includes(word)) ? 'yes' : 'unclear';
+}
+
+export function isTotalHeading(heading: string): boolean {
+  return /^total(due|amount|charges|rent)?$/.test(headingKey(heading));
+}
+
+export function isPaidHeading(heading: string): boolean {
+  return /^(amount|date|total)?(paid|received|pagado)(amount|date|on)?$|^payments?$/.test(
+    headingKey(heading),
+  );
 }

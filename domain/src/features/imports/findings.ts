@@ -81,5 +81,5 @@ export class Findings {
 
 /** How a building's files are written holds for the next one too; whose a row is does not. */
 export function isWorthRemembering(name: string): boolean {
-  return /^(dates|decimal|column:.*)$/.test(name);
+  return /^(dates|decimal|(column|status):.*)$/.test(name);
 }

@@ -102,6 +102,7 @@ export const importsSpanish: typeof importsMessages = {
     nothingDue: 'La unidad {{unit}} no tiene nada que pagar',
     status: 'Su estado es “{{status}}”',
     type: 'Su tipo es “{{type}}”',
+    paid: 'Muestra un pago',
     nobody: 'No nombra ninguna unidad ni persona',
     columns: 'Columnas que no se usan: {{headings}}',
     moveOut: 'La fecha de salida de la unidad {{unit}}. Prográmala en la página de la unidad',
@@ -119,6 +120,8 @@ export const importsSpanish: typeof importsMessages = {
     noSuchColumn: 'No existe la columna “{{column}}”. El archivo tiene: {{headings}}.',
     twoColumns: 'Las columnas “{{first}}” y “{{second}}” podrían ser {{field}}. Elige una.',
     manyBuildings: 'La columna “{{column}}” nombra varios edificios y ninguno es {{building}}.',
+    secondTable:
+      'Aquí empieza otra tabla, con encabezados distintos a los de la línea {{other}}. Guarda cada tabla en su propio archivo.',
     spilled:
       'Esta fila tiene más celdas que encabezados y termina en “{{cell}}”. Pon entre comillas los valores que tengan comas.',
     noUnit: 'Esta fila no tiene unidad: “{{cell}}”.',
@@ -155,6 +158,8 @@ export const importsSpanish: typeof importsMessages = {
     dates: 'En “{{cell}}”, ¿va primero el mes o el día?',
     decimal: 'En “{{cell}}”, ¿qué signo va antes de los decimales?',
     column: '¿La columna “{{column}}” contiene cargos?',
+    paid: 'La columna “{{column}}” muestra pagos, que no se importan. ¿Cobrar las filas que tienen uno?',
+    status: '¿Son residentes las personas cuyo estado es “{{status}}”?',
     payer: 'En la unidad {{unit}} hay una mudanza que afecta a esta fila. ¿De quién es el cargo?',
     household: 'Ya vive alguien más en la unidad {{unit}}. ¿Quiénes son estas personas?',
     repeats_one:
@@ -172,6 +177,8 @@ export const importsSpanish: typeof importsMessages = {
     ignore: 'No, omitirla',
     skip: 'No, omitir',
     add: 'Sí, agregar igual',
+    inFull: 'Sí, cobrar completo',
+    residents: 'Sí, agregarlas',
     livesFrom: '{{names}}, desde el {{date}}',
     movedOut: '{{names}}, hasta el {{date}}',
     nobodyNamed: 'Sin nombres',

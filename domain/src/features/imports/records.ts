@@ -1,7 +1,7 @@
 import { looksLikeAmount } from './amounts';
 import { Unreadable } from './findings';
 import { fold, quoted, type SheetRow } from './sheet';
-import { isOtherType, type RowStatus, statusOf } from './statuses';
+import { isOtherType, type RowStatus, sectionOf, statusOf } from './statuses';
 import type { Reading, Table } from './table';
 import type { FindUnit, KnownUnit } from './units';
 
@@ -14,6 +14,8 @@ export interface Portfolio {
 export interface DataRow extends SheetRow {
   unit: ReturnType<FindUnit>;
   status: RowStatus | undefined;
+  /** Its status as the file words it, in its own cell or the title above it. */
+  statusText: string;
 }
 
 const total =
@@ -27,6 +29,13 @@ function isHeading(table: Table, row: SheetRow): boolean {
   if (others.length > 0) return row.cells.every((cell) => fold(cell) === '');
   if (only === table.cell(row, 'unit')) return !/^((apt|unit) )?\S*\d\S*( \S)?$|^\S{1,3}$/.test(fold(only));
   return !looksLikeAmount(only) && only !== table.cell(row, 'name') && only !== table.cell(row, 'email');
+}
+
+/** Whether a row is the headings again, or one of their two rows, as on each page of a printed report. */
+function repeatsHeadings({ header }: Table, { cells }: SheetRow): boolean {
+  return cells.every(
+    (cell, index) => cell === '' || ` ${fold(header.cells[index] ?? '')} `.includes(` ${fold(cell)} `),
+  );
 }
 
 /** The rows that are about this building's units. Each of the others is listed as skipped, with its reason. */
@@ -62,8 +71,24 @@ export function dataRows(
   );
 
   let unitAbove: DataRow['unit'];
+  let section: Pick<DataRow, 'status' | 'statusText'> | undefined;
+  const enterSection = ({ cells }: SheetRow): void => {
+    const title = cells.filter(Boolean).join(' ');
+    const { status } = sectionOf(title) ?? (buildingIn(title) ? {} : (section ?? {}));
+    if (status !== section?.status) section = status && { status, statusText: quoted(title) };
+  };
+  table.titles.slice(-1).forEach(enterSection);
 
-  return table.body.flatMap((row) => {
+  /** Some systems write a unit as "Alder House - 4B". */
+  function splitLabel(row: SheetRow): { row: SheetRow; prefix?: string } {
+    const [, before = '', label = ''] = /^(.+) [-–:>] (.+)$/.exec(table.text(row, 'unit')) ?? [];
+    const prefix = before && buildings.find(({ words }) => words === ` ${fold(before)} `)?.name;
+    if (!prefix || findUnit(table.cell(row, 'unit'))) return { row };
+    const cells = row.cells.map((cell, index) => (index === table.columns.get('unit') ? label : cell));
+    return isHeading(table, row) ? { row } : { row: { ...row, cells }, prefix };
+  }
+
+  return table.body.map(splitLabel).flatMap(({ row, prefix }) => {
     const { line, cells } = row;
     const label = table.cell(row, 'unit');
     const unit = findUnit(label);
@@ -81,15 +106,20 @@ export function dataRows(
     else {
       const first = fold(cells.find((cell) => cell !== '') ?? '');
       inSummary ||= /^summary\b/.test(first);
-      if (label !== '' && fold(label) === unitHeading) return skip(line, 'title');
+      if (repeatsHeadings(table, row)) return skip(line, 'title');
       if (inSummary || total.test(first) || total.test(fold(label))) return skip(line, 'total');
       if (isHeading(table, row)) {
         under = buildingIn(cells.join(' ')) ?? under;
+        enterSection(row);
         return skip(line, 'title');
+      }
+      if (label !== '' && fold(label) === unitHeading) {
+        findings.report(line, new Unreadable('secondTable', { other: table.header.line }));
+        return [];
       }
     }
     const own = table.text(row, 'building');
-    const place = named.get(own) ?? (own && namesOurs ? own : under);
+    const place = prefix ?? named.get(own) ?? (own && namesOurs ? own : under);
     if (place !== building.name) return skip(line, 'elsewhere', { building: quoted(place) });
     const type = typeColumns.map((index) => cells[index] ?? '').find(isOtherType);
     if (type !== undefined) return skip(line, 'type', { type: quoted(type) });
@@ -98,8 +128,8 @@ export function dataRows(
       findings.report(line, new Unreadable('spilled', { cell: quoted(cells.at(-1) ?? '') }));
       return [];
     }
-    const status =
-      statusOf(table.cell(row, 'name')) === 'vacant' ? 'vacant' : statusOf(table.cell(row, 'status'));
-    return [{ ...row, unit, status }];
+    const statusText = quoted(table.cell(row, 'status'));
+    const status = statusOf(table.cell(row, 'name')) === 'vacant' ? 'vacant' : statusOf(statusText);
+    return [{ ...row, unit, status, statusText, ...(!status && statusText === '' && section) }];
   });
 }

@@ -1,10 +1,11 @@
 import { email as emailField } from '../../core/fields';
-import { amountReader } from './amounts';
+import { amountReader, checkCurrency } from './amounts';
 import { columnsNamed, type Field, personFields } from './columns';
 import { dateReader } from './dates';
 import { Unreadable } from './findings';
 import { type DataRow, dataRows, type Portfolio } from './records';
 import { type Cell, fold, isBlank, quoted } from './sheet';
+import { isResiding } from './statuses';
 import { hasColumns, type Reading, Table } from './table';
 import { bareLabel, floorOf, type KnownUnit, unitFinder } from './units';
 
@@ -94,6 +95,17 @@ function listUnused(table: Table, used: number[], { findings, options }: Reading
   if (unused.length > 0) findings.skip(header.line, 'columns', { headings: unused.join(', ') });
 }
 
+/** An invite opens a household's ledger, so a status that is not known to mean a resident is asked about. */
+function isLeftOut({ line, status, statusText }: DataRow, { findings, t }: Reading): boolean {
+  if (status !== undefined) return status === 'past' || status === 'inactive';
+  if (isResiding(statusText)) return false;
+  const answer = findings.ask(`status:${fold(statusText)}`, line, 'status', { status: statusText }, () => [
+    { value: 'add', label: t('imports.choice.residents') },
+    { value: 'skip', label: t('imports.choice.skip') },
+  ]);
+  return answer === 'skip';
+}
+
 export function readEntries(table: Table, portfolio: Portfolio, reading: Reading): Entry[] {
   const { options, findings, building, today } = reading;
   const isUnitList = table.headings.length === table.columns.size;
@@ -112,6 +124,7 @@ export function readEntries(table: Table, portfolio: Portfolio, reading: Reading
       ? new Unreadable('negative', { cell: quoted(cell) })
       : cents || null;
   };
+  if (options.due !== null) checkCurrency(table, table.columns.get('rent') ?? -1, reading);
   const roommates = roommateColumns(table);
   const usedColumns = [table, ...roommates].flatMap(({ columns }) => [...columns.values()]);
   listUnused(table, usedColumns, reading);
@@ -127,8 +140,8 @@ export function readEntries(table: Table, portfolio: Portfolio, reading: Reading
   return rows.flatMap((row) => {
     const { line, unit, status } = row;
     const vacant = status === 'vacant';
-    if (status === 'past' || status === 'inactive') {
-      findings.skip(line, 'status', { status: quoted(table.cell(row, 'status')) });
+    if (isLeftOut(row, reading)) {
+      findings.skip(line, 'status', { status: row.statusText });
       return [];
     }
     // A rent roll gives a unit's further charges on rows of their own.

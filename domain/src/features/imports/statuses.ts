@@ -1,15 +1,21 @@
 import { type Cell, fold } from './sheet';
 
 /** What a row's status says of it. `inactive` is about nobody who lives here, or a charge that is not owed. */
-export type RowStatus = 'vacant' | 'past' | 'future' | 'inactive';
+export type RowStatus = 'vacant' | 'past' | 'future' | 'inactive' | 'paid';
 
 // Whole statuses only: "Past due" and "Partly paid" are still owed.
 const patterns: [RowStatus, RegExp][] = [
-  ['vacant', /^(vacant|vacancy|empty|unoccupied|vacante|desocupad[ao])\b|^(model|down|admin down)$/],
-  ['past', /^(past|former|previous|moved out|vacated|evicted|ended|terminated)( (resident|tenant|lease))?$/],
-  ['future', /^(future|upcoming|incoming)( (resident|tenant|lease))?$/],
-  ['inactive', /^(applicant|prospect|waitlist|denied|inactive|cancell?ed)$/],
-  ['inactive', /^(void|voided|paid|paid in full|anulado|pagado)$/],
+  [
+    'vacant',
+    /^(vacant|vacancy|empty|unoccupied|vacante|desocupad[ao])\b|^(model|down|admin down|available|office|tbd)$/,
+  ],
+  [
+    'past',
+    /^(past|former|previous|moved out|vacated|evicted|ended|terminated)( (resident|tenant|lease)s?)?$/,
+  ],
+  ['future', /^(future|upcoming|incoming)( (resident|tenant|lease)s?)?$/],
+  ['inactive', /^(applicant|prospect)s?\b|^(waitlist|denied|inactive|cancell?ed|void|voided|anulado)$/],
+  ['paid', /^(paid|paid in full|pagado)$/],
 ];
 
 /** Ledgers list payments among their charges, and directories guarantors among their residents. */
@@ -23,4 +29,19 @@ export function statusOf(cell: Cell): RowStatus | undefined {
   if (cell === '') return undefined;
   const words = fold(cell);
   return patterns.find(([, pattern]) => pattern.test(words))?.[0];
+}
+
+/** The status that a title such as "Future Residents/Applicants" gives the rows under it, if it is about people. */
+export function sectionOf(title: string): { status: RowStatus | undefined } | undefined {
+  const [group] = /^(.+? )?(resident|tenant|lease|applicant)s\b|^(current|active)\b/.exec(fold(title)) ?? [];
+  if (group === undefined) return undefined;
+  const status = statusOf(group);
+  return { status: status === 'vacant' ? undefined : status };
+}
+
+/** Whether a status says that someone lives there. A number is how many do. */
+export function isResiding(status: string): boolean {
+  return /^(\d*|yes|y|true|ok)$|^(current|active|occupied|leased|rented|let|notice|on notice|ntv|evict|eviction|renew(ed|al)|mtm|month to month|resident|tenant|primary|past due|overdue|due|unpaid|late|activ[oa]|ocupad[oa])\b/.test(
+    fold(status),
+  );
 }

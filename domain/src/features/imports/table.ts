@@ -18,6 +18,8 @@ export interface Reading {
 
 export class Table {
   readonly columns = new Map<Field, number>();
+  /** The fields whose column a person chose, now or for an earlier file. */
+  readonly chosen = new Set<Field>();
   readonly headings: string[];
 
   constructor(
@@ -112,6 +114,7 @@ function mapColumns(table: Table, remembered: ImportOptions['columns'], reading:
   );
 
   for (const [field, column] of chosen) {
+    table.chosen.add(field);
     if (column === '') continue;
     if (indexOf(column) >= 0) columns.set(field, indexOf(column));
     else
