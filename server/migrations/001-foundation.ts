@@ -57,12 +57,16 @@ create table idempotency_keys (
   primary key ("userId", key)
 );
 
--- Holds a key until the transaction ends, and gives what it was spent on, if anything. It waits for a twin
--- that is still running. Unlike a subquery, a volatile function then sees what the twin committed.
-create function claim_key(uuid, text) returns json language plpgsql volatile strict as $$ begin
-  perform pg_advisory_xact_lock(hashtextextended($1 || $2, 0));
-  return (select json_build_object('fingerprint', fingerprint, 'answer', answer)
-    from idempotency_keys where "userId" = $1 and key = $2);
+create function writer_lock(uuid) returns bigint language sql immutable return uuid_hash_extended($1, 0);
+
+-- A person's writes share one lock, which deleting the account takes alone. A key's lock queues its twins.
+-- Unlike a subquery, a volatile function sees what was committed while it waited.
+create function begin_write(uuid, text) returns json language plpgsql volatile as $$ begin
+  perform pg_advisory_xact_lock_shared(writer_lock($1)), pg_advisory_xact_lock(hashtextextended($1 || $2, 0));
+  return (select json_build_object('spent', (
+      select json_build_object('fingerprint', fingerprint, 'answer', answer)
+      from idempotency_keys where "userId" = $1 and key = $2))
+    where exists (select from sessions where "userId" = $1));
 end $$;
 
 create table buildings (

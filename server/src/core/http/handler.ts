@@ -4,11 +4,12 @@ import type { FastifyReply, FastifyRequest } from 'fastify';
 import { type Expression, sql } from 'kysely';
 import { type Actor, actorOf, identity, type Identity, resolveActor } from '../access/actor';
 import { type Ask, asking, type Claim, type Scope, statement, type Statement } from '../access/statement';
-import type { Caller } from '../access/tokens';
+import { type Caller, signedOut } from '../access/tokens';
+import { takeTurn, type Turn } from '../access/writes';
 import { type Db, queryOnce } from '../database/database';
 import type { Services } from '../services';
 import { inTransaction, type Work } from '../work';
-import { claimKey, idempotencyKeyOf, oncePerKey, type Spent } from './idempotency';
+import { idempotencyKeyOf, oncePerKey } from './idempotency';
 
 /** A request whose token and input have been checked, but not yet its access. */
 export interface Call<E extends Endpoint = Endpoint> {
@@ -77,14 +78,14 @@ export function quickRead<E extends Guarded & { access: Exclude<Claim['access'],
   );
 }
 
-type Admission<Read> = Statement<{ key: string | null }, { who: Identity; spent: Spent | null; read: Read }>;
+type Admission<Read> = Statement<{ key: string | null }, { who: Identity; turn: Turn; read: Read }>;
 
 /** A write's first statement. */
 function admissionWith<Read>(first: (eb: Scope) => Expression<Read>): Admission<Read> {
   return statement(
     { key: 'text' },
     (eb, { key }) =>
-      sql`json_build_object('who', ${identity(eb)}, 'spent', ${claimKey(key)}, 'read', ${first(eb)})`,
+      sql`json_build_object('who', ${identity(eb)}, 'turn', ${takeTurn(key)}, 'read', ${first(eb)})`,
   );
 }
 
@@ -99,7 +100,9 @@ function writing<E extends Guarded, Read>(
   const key = idempotencyKeyOf(call.request) ?? null;
   return inTransaction(call.services, async (work, query) => {
     const ask = asking(query, claim);
-    const { who, spent, read } = await ask(admission, { key });
+    const { who, turn, read } = await ask(admission, { key });
+    if (!turn) throw signedOut();
+    const { spent } = turn;
     const actor = actorOf(who, claim) as ActorOf<E>;
     const change = (): Answer<E> => run({ ask, actor, ...work }, read);
     return key === null ? change() : oncePerKey(work, { userId: actor.userId, key, spent }, call, change);

@@ -3,8 +3,9 @@ import { line } from '@resident/domain/core/fields';
 import { Refusal } from '@resident/domain/core/refusal';
 import { validate } from '@resident/domain/core/validation';
 import type { FastifyRequest } from 'fastify';
-import { type Expression, type RawBuilder, sql } from 'kysely';
+import { sql } from 'kysely';
 import * as z from 'zod';
+import type { Spent } from '../access/writes';
 import { deferred } from '../database/deferred';
 import type { Work } from '../work';
 import { uploadDigest } from './upload';
@@ -14,17 +15,6 @@ const header = z.object({ 'Idempotency-Key': line(1, 200) });
 export function idempotencyKeyOf(request: FastifyRequest): string | undefined {
   const given = request.headers['idempotency-key'];
   return given === undefined ? undefined : validate(header, { 'Idempotency-Key': given })['Idempotency-Key'];
-}
-
-export interface Spent {
-  fingerprint: string;
-  /** Null once it has been erased. */
-  answer: unknown;
-}
-
-/** In a write's statement: holds the actor's key, after any twin that is still running, and says what it was spent on. */
-export function claimKey(key: Expression<string>): RawBuilder<Spent | null> {
-  return sql`claim_key(actor."userId", ${key})`;
 }
 
 const spendKey = deferred<{ userId: string; key: string; fingerprint: string; answer: string }>(

@@ -1,5 +1,6 @@
 import { Refusal } from '@resident/domain/core/refusal';
 import { translator } from '@resident/domain/core/text';
+import { holdWrites } from '../../core/access/writes';
 import { discardFiles } from '../../core/files/discard';
 import { eraseAnswers } from '../../core/http/stored-answers';
 import { tellFeatures } from '../../core/lifecycle';
@@ -37,12 +38,14 @@ async function replacementName({ db }: Work, userId: string): Promise<string> {
 /** The features go first, while the name is still there for the records that keep it. */
 export async function deleteAccount(work: Work, email: string): Promise<void> {
   const { db } = work;
-  const user = await db
+  const account = db
     .selectFrom('users')
     .select(['id', 'language', 'name', 'phone'])
-    .where('email', '=', email)
-    .forNoKeyUpdate()
-    .executeTakeFirst();
+    .where('email', '=', email);
+  // Otherwise a write that is under way could put the name back. It may need the row, so that is locked second.
+  const known = await account.executeTakeFirst();
+  if (known) await holdWrites(db, known.id);
+  const user = known && (await account.where('id', '=', known.id).forNoKeyUpdate().executeTakeFirst());
   if (!user) throw new Refusal(404, 'accounts.errors.no_account');
   const userId = user.id;
   const t = translator(user.language);

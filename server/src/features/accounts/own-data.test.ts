@@ -1,12 +1,13 @@
 import { accountsApi as api } from '@resident/domain/features/accounts/contract';
 import { maintenanceApi } from '@resident/domain/features/maintenance/contract';
+import { sql } from 'kysely';
 import { afterAll, expect, test } from 'vitest';
 import { pdf } from '../../testing/images';
 import { addStep, submitStep } from '../../testing/move-in';
 import { sentTo } from '../../testing/notifications';
 import { addAdminPerson, addBuilding, addPerson } from '../../testing/people';
 import { tally } from '../../testing/races';
-import { report } from '../../testing/maintenance';
+import { leak, report } from '../../testing/maintenance';
 import { mailedCode, newEmail, signIn } from '../../testing/sign-in';
 import { tablesHolding } from '../../testing/stored';
 import { startWorld } from '../../testing/world';
@@ -25,6 +26,11 @@ async function changeCode(person, email) {
 async function deletionCode({ email }) {
   await anonymous.call(api.requestDeletion, { body: { email } });
   return { body: { email, code: lastCode(email) } };
+}
+
+async function untilBlocked(count) {
+  const blocked = sql`select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'`;
+  await expect.poll(async () => (await blocked.execute(world.services.db)).rows.length).toBe(count);
 }
 
 test('a new address counts once its code is entered, and the old one is told', async () => {
@@ -157,4 +163,30 @@ test('of the last two admins deleting at once, one stays, with everything intact
   expect(tally(answers)).toEqual({ 200: 1, 409: 1 });
   const { isAdmin, memberships } = await admins[answers.findIndex(({ ok }) => !ok)].call(api.me);
   expect(isAdmin && memberships.length > 0).toBe(true);
+});
+
+test.runIf(process.env.TEST_CLUSTER_URL)('writes that overlap a deletion leave nothing behind', async () => {
+  const name = 'Perpetua Oyelaran';
+  const resident = await (await addBuilding(world)).resident('4B', { name });
+  const code = await deletionCode(resident);
+  const keyed = (key, body) => ({ body, headers: { 'idempotency-key': key } });
+
+  const answers = await world.services.db.transaction().execute(async (holder) => {
+    await holder
+      .selectFrom('tenancies')
+      .select('id')
+      .where('id', '=', resident.tenancyId)
+      .forUpdate()
+      .execute();
+    const deletion = anonymous.send(api.deleteAccount, code);
+    await untilBlocked(1);
+    const writes = [
+      resident.send(maintenanceApi.create, keyed('one', leak)),
+      resident.send(api.saveProfile, keyed('two', { name })),
+    ];
+    await untilBlocked(3);
+    return [deletion, ...writes];
+  });
+  expect((await Promise.all(answers)).map(({ status }) => status)).toEqual([200, 401, 401]);
+  expect(await tablesHolding(world, name)).toEqual([]);
 });
