@@ -83,3 +83,20 @@ test('a section with no tab of its own has a way back @phone', async ({ building
   await expect(page).toHaveURL(/more$/);
   await expect(button(page, 'Back')).toBeHidden();
 });
+
+test('a tab keeps its place while another is open, and a second press leads back to its start', async ({
+  building,
+  openAs,
+}) => {
+  const page = await openAs(await building.resident('4B'));
+  await goTo(page, 'Requests');
+  await button(page, 'New request').click();
+  await expect(page).toHaveURL(/requests\/new$/);
+  await goTo(page, 'Updates');
+  await expect(page.getByRole('main')).toHaveCount(1);
+  await goTo(page, 'Requests');
+  await expect(page).toHaveURL(/requests\/new$/);
+  await goTo(page, 'Requests');
+  await expect(text(page, 'No requests yet')).toBeVisible();
+  await expect(page).toHaveURL(/requests$/);
+});

@@ -1,5 +1,7 @@
 import { expect } from '@playwright/test';
-import { goOffline, keptOnDevice, savedOnDevice } from './support/device';
+import { updatesApi } from '@resident/domain/features/updates/contract';
+import { deliver } from '@resident/server/testing/packages';
+import { goOffline, inList, keptOnDevice, savedOnDevice } from './support/device';
 import { test } from './support/fixtures';
 import { reportRepair } from './support/requests';
 import { button, goTo, text } from './support/steps';
@@ -10,7 +12,7 @@ test('the app starts offline, twice, with saved data @installed', async ({ build
   const page = await openAs(resident);
   await goTo(page, 'Requests');
   await expect(button(page, 'New request')).toBeEnabled();
-  await goOffline(page, 'pageParams', 'The tap drips all night');
+  await goOffline(page, inList('The tap drips all night'));
 
   for (const start of ['first start', 'second start'])
     await test.step(start, async () => {
@@ -25,6 +27,25 @@ test('the app starts offline, twice, with saved data @installed', async ({ build
   await page.context().setOffline(false);
   await expect(text(page, 'The sink drains slowly')).toBeVisible();
   await expect(button(page, 'New request')).toBeEnabled();
+});
+
+test('sections that were never opened can be read offline, and stay unread @installed', async ({
+  building,
+  openAs,
+}) => {
+  const [resident, manager] = [await building.resident('4B'), await building.staff('manager')];
+  const { pickupCode } = await deliver(manager, resident);
+  await manager.call(updatesApi.create, {
+    body: { category: 'notice', title: 'Water off', body: 'Until noon.', audience: 'building' },
+  });
+  const page = await openAs(resident);
+  await goOffline(page, inList('Until noon'), inList(pickupCode));
+
+  await goTo(page, 'Updates');
+  await expect(text(page, 'Until noon.')).toBeVisible();
+  await goTo(page, 'Packages');
+  await expect(text(page, pickupCode)).toBeVisible();
+  expect((await resident.call(updatesApi.list)).items).toMatchObject([{ read: false }]);
 });
 
 test("the cached app never answers for the server's own addresses @installed", async ({
@@ -44,7 +65,7 @@ test('a stalled database shows saved data with a retry @installed', async ({ wor
   await reportRepair(resident, 'The tap drips all night');
   const page = await openAs(resident);
   await goTo(page, 'Requests');
-  await savedOnDevice(page, 'pageParams', 'The tap drips all night');
+  await savedOnDevice(page, inList('The tap drips all night'));
 
   // The embedded database has one connection, so holding it stalls every query.
   const held = await world.services.database.patientPool.connect();

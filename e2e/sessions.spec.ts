@@ -3,7 +3,7 @@ import { expect, type Page } from '@playwright/test';
 import { MINUTE } from '@resident/domain/core/calendar';
 import { accountsApi } from '@resident/domain/features/accounts/contract';
 import { lifetimes } from '@resident/domain/features/accounts/rules';
-import { goOffline, keptOnDevice, savedOnDevice } from './support/device';
+import { goOffline, inList, keptOnDevice, savedOnDevice } from './support/device';
 import { test } from './support/fixtures';
 import { reportRepair } from './support/requests';
 import { button, field, goTo, openProfile, signIn, signOut, text } from './support/steps';
@@ -80,7 +80,7 @@ test('signing out leaves nothing for the next person @installed', async ({ world
   await signIn(page, world, next.email);
   await goTo(page, 'Requests');
   await expect(button(page, 'New request')).toBeVisible();
-  await goOffline(page, 'pageParams', 'The sink drains slowly');
+  await goOffline(page, inList('The sink drains slowly'));
   await page.reload();
   await expect(text(page, 'The sink drains slowly')).toBeVisible();
   expect(await page.content()).not.toMatch(traces);

@@ -1,7 +1,7 @@
 import { readFile } from 'node:fs/promises';
 import { expect } from '@playwright/test';
 import { updatesApi } from '@resident/domain/features/updates/contract';
-import { goOffline } from './support/device';
+import { goOffline, inList } from './support/device';
 import { test } from './support/fixtures';
 import { button, field, goTo, text } from './support/steps';
 
@@ -102,7 +102,7 @@ test('12. Offline: saved posts show, also after two restarts, and New request is
   const page = await openAs(resident);
   await goTo(page, 'Updates');
   await expect(text(page, 'Take the stairs.')).toBeVisible();
-  await goOffline(page, 'pageParams', 'Lift service');
+  await goOffline(page, inList('Lift service'));
 
   for (const restarts of [0, 1, 2])
     await test.step(`after ${restarts} restarts`, async () => {

@@ -1,10 +1,10 @@
+import { notifyManager } from '@tanstack/react-query';
 import { createRoot } from 'react-dom/client';
-import { enableScreens } from 'react-native-screens';
 import { useSession } from '../src/core/session';
 import { App } from '../src/shell/App';
 
-// Otherwise the tabs that are not shown stay in the page, within reach of the keyboard.
-enableScreens();
+// An answer is drawn in the task that brings it, not a timer later.
+notifyManager.setScheduler(queueMicrotask);
 
 // The next person to sign in starts at the beginning, not where the last one left off.
 useSession.subscribe(({ status, lapsed }, before) => {

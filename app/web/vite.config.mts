@@ -4,12 +4,20 @@ import { pageNames } from '../../domain/src/features/stores/rules';
 import settings from '../app.json' with { type: 'json' };
 import { icons } from './icon.mjs';
 import { precompress } from './precompress.mjs';
-import { pushWorker, pushWorkerFile } from './push-worker.mjs';
+import { plainScripts, pushWorkerFile } from './plain-scripts.mjs';
 
 // A web twin wins over the phone's file.
 const extensions = ['.web.tsx', '.web.ts', '.web.js', '.tsx', '.ts', '.mjs', '.js', '.json'];
 // React Native libraries publish JSX in .js files.
 const moduleTypes = { '.js': 'jsx' } as const;
+
+// A browser parses these side by side, and keeps them across releases that change only our code.
+const firstLoad = [
+  { name: 'react', test: /node_modules[\\/](react|react-dom|scheduler)[\\/]/ },
+  { name: 'react-native', test: /node_modules[\\/]@?react-na/ },
+  { name: 'libraries', test: /node_modules/ },
+  { name: 'app', test: /[\\/]src[\\/]/ },
+].map((group) => ({ ...group, tags: ['$initial' as const] }));
 
 const servedByServer = ['api', 'local', 'unsubscribe', 'healthz', '\\.well-known', ...pageNames];
 
@@ -31,7 +39,11 @@ export default defineConfig(({ mode }) => ({
     reportCompressedSize: false,
     chunkSizeWarningLimit: 1200,
     // Libraries mark files "use client", which means nothing without server rendering.
-    rolldownOptions: { moduleTypes, checks: { moduleLevelDirective: false } },
+    rolldownOptions: {
+      moduleTypes,
+      checks: { moduleLevelDirective: false },
+      output: { codeSplitting: { groups: firstLoad } },
+    },
   },
   server: {
     proxy: {
@@ -49,7 +61,7 @@ export default defineConfig(({ mode }) => ({
         ),
     },
     icons(),
-    pushWorker(),
+    plainScripts(),
     precompress(),
     VitePWA({
       injectRegister: 'script-defer',

@@ -11,13 +11,18 @@ export async function keptOnDevice(page: Page): Promise<string> {
   return JSON.stringify([stored, rest]);
 }
 
-/** Waits until the app itself and these words are saved. */
-export async function savedOnDevice(page: Page, ...saved: string[]): Promise<void> {
-  await expect.poll(() => page.evaluate(() => navigator.serviceWorker.controller?.state)).toBe('activated');
-  for (const words of saved) await expect.poll(() => keptOnDevice(page)).toContain(words);
+/** These words among a list's saved pages, and not only on Home. */
+export function inList(words: string): RegExp {
+  return new RegExp(`"pages((?!pageParams).)*${words}`);
 }
 
-export async function goOffline(page: Page, ...saved: string[]): Promise<void> {
+/** Waits until the app itself and these words are saved. */
+export async function savedOnDevice(page: Page, ...saved: (string | RegExp)[]): Promise<void> {
+  await expect.poll(() => page.evaluate(() => navigator.serviceWorker.controller?.state)).toBe('activated');
+  for (const words of saved) await expect.poll(() => keptOnDevice(page)).toMatch(words);
+}
+
+export async function goOffline(page: Page, ...saved: (string | RegExp)[]): Promise<void> {
   await savedOnDevice(page, ...saved);
   await page.context().setOffline(true);
 }

@@ -4,7 +4,7 @@ import { standingOf } from '@resident/domain/core/roles';
 import type { Me, Membership } from '@resident/domain/features/accounts/contract';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
 import { type InfiniteData, type Query, QueryCache, QueryClient } from '@tanstack/react-query';
-import type { PersistQueryClientProviderProps } from '@tanstack/react-query-persist-client';
+import type { PersistedClient, PersistQueryClientProviderProps } from '@tanstack/react-query-persist-client';
 import { savesStaffData, storage } from '../platform/storage';
 import type { ApiError } from './http';
 import { useSession } from './session';
@@ -63,23 +63,38 @@ function firstPagesOf(data: unknown): unknown {
   return { pages: pages.slice(0, savedPages), pageParams: pageParams.slice(0, savedPages) };
 }
 
+const persister = createAsyncStoragePersister({
+  key: 'resident.cache',
+  throttleTime: 0,
+  storage: {
+    getItem: async (key) => (useSession.getState().status === 'signedIn' ? storage.getItem(key) : null),
+    // A save that was waiting its turn must not land after a sign-out.
+    setItem: async (key, value) => useSession.getState().status === 'signedIn' && storage.setItem(key, value),
+    removeItem: (key) => storage.removeItem(key),
+  },
+  // Errors are not plain data, and the next start asks again anyway.
+  serialize: (client) =>
+    JSON.stringify(client, (key, value: unknown) =>
+      key === 'error' || key === 'fetchFailureReason' ? null : value,
+    ),
+});
+
+const saveAfterMs = 300;
+let unsaved: PersistedClient | undefined;
+
+/** The first of a run of changes is a screen starting to open, which a save at once would hold up. */
+function saveSoon(client: PersistedClient): void {
+  if (!unsaved) {
+    setTimeout(() => {
+      if (unsaved) void persister.persistClient(unsaved);
+      unsaved = undefined;
+    }, saveAfterMs);
+  }
+  unsaved = client;
+}
+
 export const savedCache: PersistQueryClientProviderProps['persistOptions'] = {
   maxAge: keptFor,
-  persister: createAsyncStoragePersister({
-    key: 'resident.cache',
-    throttleTime: 250,
-    storage: {
-      getItem: async (key) => (useSession.getState().status === 'signedIn' ? storage.getItem(key) : null),
-      // A save that was waiting its turn must not land after a sign-out.
-      setItem: async (key, value) =>
-        useSession.getState().status === 'signedIn' && storage.setItem(key, value),
-      removeItem: (key) => storage.removeItem(key),
-    },
-    // Errors are not plain data, and the next start asks again anyway.
-    serialize: (client) =>
-      JSON.stringify(client, (key, value: unknown) =>
-        key === 'error' || key === 'fetchFailureReason' ? null : value,
-      ),
-  }),
+  persister: { ...persister, persistClient: saveSoon },
   dehydrateOptions: { shouldDehydrateQuery: isSaved, serializeData: firstPagesOf },
 };

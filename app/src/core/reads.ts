@@ -2,17 +2,20 @@ import type { Arguments, Endpoint, OutputOf } from '@resident/domain/core/endpoi
 import type { Page } from '@resident/domain/core/page';
 import { accountsApi, type Me } from '@resident/domain/features/accounts/contract';
 import {
+  infiniteQueryOptions,
   keepPreviousData,
+  noop,
   type QueryMeta,
   useInfiniteQuery,
   type UseInfiniteQueryResult,
+  usePrefetchQuery,
   useQuery,
   type UseQueryResult,
 } from '@tanstack/react-query';
-import { use } from 'react';
+import { createContext, use } from 'react';
 import { savesStaffData } from '../platform/storage';
 import { call } from './api';
-import { meKey, scopeOf } from './cache';
+import { meKey, queryClient, scopeOf } from './cache';
 import type { Given } from './http';
 import { MembershipContext } from './membership';
 
@@ -41,6 +44,13 @@ export function useScoped<E extends Endpoint>(
   };
 }
 
+/** Set around a screen that is drawn ahead and out of sight, where no effect would start its reads. */
+export const Rehearsing = createContext(false);
+
+function useFetchesAhead(queryKey: unknown[], { enabled = true }: Options): boolean {
+  return use(Rehearsing) && enabled && !queryClient.getQueryState(queryKey);
+}
+
 /** A read as the current membership. It refetches when one of its endpoint's topics changes. */
 export function useRead<E extends Endpoint>(
   endpoint: E,
@@ -48,18 +58,25 @@ export function useRead<E extends Endpoint>(
   options: Options = {},
 ): UseQueryResult<OutputOf<E>> {
   const { given, ...identity } = useScoped(endpoint, asked);
-  return useQuery({ ...identity, ...options, queryFn: () => call(endpoint, given) });
+  const query = { ...identity, queryFn: () => call(endpoint, given) };
+  if (useFetchesAhead(query.queryKey, options)) queryClient.query(query).catch(noop);
+  return useQuery({ ...query, ...options });
 }
 
-/** The same for a paged list, as one array of the items loaded so far. */
+/** Starts a read that a part of the screen will make once other data is in, so that the two travel together. */
+export function useReadAhead<E extends Endpoint>(endpoint: E, asked: Given<E> = {}): void {
+  const { given, ...identity } = useScoped(endpoint, asked);
+  usePrefetchQuery({ ...identity, queryFn: () => call(endpoint, given) });
+}
+
+/** `useRead` for a paged list, as one array of the items loaded so far. */
 export function useList<E extends Endpoint>(
   endpoint: E,
   asked: Given<E> = {},
   options: Options = {},
 ): UseInfiniteQueryResult<ItemOf<E>[]> {
   const { given, queryKey, meta } = useScoped(endpoint, asked);
-  return useInfiniteQuery({
-    ...options,
+  const query = infiniteQueryOptions({
     meta,
     queryKey: [...queryKey, 'pages'],
     initialPageParam: null as string | null,
@@ -68,6 +85,11 @@ export function useList<E extends Endpoint>(
         Page<ItemOf<E>>
       >,
     getNextPageParam: ({ nextCursor }) => nextCursor,
+  });
+  if (useFetchesAhead(query.queryKey, options)) queryClient.infiniteQuery(query).catch(noop);
+  return useInfiniteQuery({
+    ...query,
+    ...options,
     select: ({ pages }) => pages.flatMap(({ items }) => items),
     placeholderData: (previous, last) =>
       last?.meta?.scope === meta.scope ? keepPreviousData(previous) : undefined,

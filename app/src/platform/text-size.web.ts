@@ -14,9 +14,8 @@ export function useTextScale(): number {
   return useScale();
 }
 
-/** What to add to a style so that its text has the size that the person wants, up to `most` times its own. */
-export function useEnlarged(style: StyleProp<TextStyle>, most = Infinity): TextStyle | undefined {
-  const scale = Math.min(useScale(), most);
+/** What to add to a style so that its text is `scale` times its own size. */
+export function enlarged(style: StyleProp<TextStyle>, scale: number): TextStyle | undefined {
   if (scale === 1) return undefined;
   const { fontSize, lineHeight } = StyleSheet.flatten(style) ?? {};
   return { fontSize: fontSize && fontSize * scale, lineHeight: lineHeight && lineHeight * scale };

@@ -1,3 +1,4 @@
+import { useIsRestoring } from '@tanstack/react-query';
 import { Component, type ReactNode } from 'react';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { DataProvider } from '../core/DataProvider';
@@ -12,6 +13,7 @@ import { UpToDate } from '../features/stores/UpToDate';
 import { PlatformProviders } from '../platform/Providers';
 import { Notice } from '../ui/Notice';
 import { Screen } from '../ui/Screen';
+import { Surroundings } from '../ui/Surroundings';
 import { t } from '../ui/translate';
 import { ToastHost } from '../ui/ToastHost';
 import { useOpenedLinks } from './opened-links';
@@ -37,8 +39,10 @@ class ErrorBoundary extends Component<{ children: ReactNode }, { failed: boolean
 
 function SignedIn(): ReactNode {
   const me = useMe();
+  const restoring = useIsRestoring();
   useChosenLanguage(me.data?.language);
-  if (me.data) return me.data.name === '' ? <NameScreen /> : <RootNavigator />;
+  if (me.data) return me.data.name === '' ? <NameScreen /> : <RootNavigator me={me.data} />;
+  if (restoring) return null;
   return (
     <Screen title={t('appName')} width="narrow">
       <QueryView query={me}>{() => null}</QueryView>
@@ -54,14 +58,16 @@ export function App(): ReactNode {
   if (!useStartingLanguage()) return null;
   return (
     <SafeAreaProvider>
-      <DataProvider>
-        <PlatformProviders>
-          <UpToDate>
-            <ErrorBoundary>{status === 'signedIn' ? <SignedIn /> : <SignInScreen />}</ErrorBoundary>
-          </UpToDate>
-          <ToastHost />
-        </PlatformProviders>
-      </DataProvider>
+      <Surroundings>
+        <DataProvider>
+          <PlatformProviders>
+            <UpToDate>
+              <ErrorBoundary>{status === 'signedIn' ? <SignedIn /> : <SignInScreen />}</ErrorBoundary>
+            </UpToDate>
+            <ToastHost />
+          </PlatformProviders>
+        </DataProvider>
+      </Surroundings>
     </SafeAreaProvider>
   );
 }

@@ -1,4 +1,3 @@
-import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { type NavigationProp, type ParamListBase, useNavigation } from '@react-navigation/native';
 import { type ReactNode, useCallback, useMemo } from 'react';
 import type { Membership } from '@resident/domain/features/accounts/contract';
@@ -8,16 +7,19 @@ import type { ScreenProps } from '../core/navigation';
 import { useMe } from '../core/reads';
 import type { ScreenEntry } from '../core/sections';
 import { ReadMarker } from '../features/notifications/ReadMarker';
+import { createTabs } from '../platform/navigators';
+import { WithinTabs } from '../ui/Screen';
 import { LeaveSection } from '../ui/ScreenHeader';
 import { useLayout } from '../ui/useLayout';
 import { menuFor, sectionsFor } from './all-sections';
 import { moreSection } from './MoreScreen';
 import { Redirect } from './Redirect';
+import { Rehearsal } from './Rehearsal';
 import { Stack, stackOptions, stackScreens } from './stack';
 import { TabBar } from './TabBar';
 import { usePreload } from './usePreload';
 
-const Tab = createBottomTabNavigator();
+const Tab = createTabs();
 
 function SectionStack({ screens, underMore }: { screens: ScreenEntry[]; underMore: boolean }): ReactNode {
   usePreload(screens);
@@ -38,22 +40,26 @@ function SectionStack({ screens, underMore }: { screens: ScreenEntry[]; underMor
 function Sections({ membership }: { membership: Membership }): ReactNode {
   const layout = useLayout();
   const { wide } = layout;
-  const underMore = menuFor(membership, layout).more.map(({ path }) => path);
+  const { bar, more } = menuFor(membership, layout);
+  const underMore = more.map(({ path }) => path);
   const sections = useMemo(() => [...sectionsFor(membership), moreSection], [membership]);
   usePreload(useMemo(() => sections.map(({ screens }) => screens[0]), [sections]));
 
   return (
-    <Tab.Navigator
-      backBehavior="history"
-      screenOptions={{ headerShown: false, tabBarPosition: wide ? 'left' : 'bottom' }}
-      tabBar={(bar) => <TabBar {...bar} />}
-    >
-      {sections.map(({ path, screens }) => (
-        <Tab.Screen key={path} name={path}>
-          {() => <SectionStack screens={screens} underMore={underMore.includes(path)} />}
-        </Tab.Screen>
-      ))}
-    </Tab.Navigator>
+    <>
+      <Tab.Navigator
+        backBehavior="history"
+        screenOptions={{ headerShown: false, tabBarPosition: wide ? 'left' : 'bottom' }}
+        tabBar={(bar) => <TabBar {...bar} />}
+      >
+        {sections.map(({ path, screens }) => (
+          <Tab.Screen key={path} name={path}>
+            {() => <SectionStack screens={screens} underMore={underMore.includes(path)} />}
+          </Tab.Screen>
+        ))}
+      </Tab.Navigator>
+      <Rehearsal screens={[...bar.slice(1), moreSection, ...more].map(({ screens }) => screens[0])} />
+    </>
   );
 }
 
@@ -65,7 +71,9 @@ export function PlaceNavigator({ route }: ScreenProps<'Place'>): ReactNode {
   if (!membership) return me.isFetching ? null : <Redirect name="Start" />;
   return (
     <MembershipContext key={`${membership.id} ${membership.status}`} value={membership}>
-      <Sections membership={membership} />
+      <WithinTabs value>
+        <Sections membership={membership} />
+      </WithinTabs>
       <ReadMarker />
     </MembershipContext>
   );

@@ -1,17 +1,16 @@
 import { CommonActions, useIsFocused, useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
-import type { Routes } from '../core/navigation';
+import type { Destination } from './start';
 
 /** Starts afresh at another screen, once the screen that holds it is in front. */
-export function Redirect({ name, membershipId }: { name: keyof Routes; membershipId?: string }): null {
+export function Redirect({ name, params }: Destination): null {
   const navigation = useNavigation();
   const focused = useIsFocused();
   useEffect(() => {
     if (!focused) return;
-    const params = membershipId === undefined ? undefined : { membershipId };
     // A navigator takes no action until it has finished mounting.
     const timer = setTimeout(() => navigation.dispatch(CommonActions.reset({ routes: [{ name, params }] })));
     return () => clearTimeout(timer);
-  }, [focused, navigation, name, membershipId]);
+  }, [focused, navigation, name, params]);
   return null;
 }

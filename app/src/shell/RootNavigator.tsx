@@ -1,5 +1,6 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
-import { type ReactNode, useState } from 'react';
+import type { Me } from '@resident/domain/features/accounts/contract';
+import { type ReactNode, useEffect, useMemo, useState } from 'react';
 import type { ScreenProps } from '../core/navigation';
 import { useMe } from '../core/reads';
 import { TapOpener } from '../features/notifications/TapOpener';
@@ -8,18 +9,17 @@ import { Screen } from '../ui/Screen';
 import { t } from '../ui/translate';
 import { useColors } from '../ui/theme';
 import { allSections, screensOutsidePlaces } from './all-sections';
-import { linking } from './links';
+import { linkingFrom, prepareLinks } from './links';
 import { PlaceNavigator } from './PlaceNavigator';
 import { Redirect } from './Redirect';
 import { Stack, stackOptions, stackScreens } from './stack';
+import { startOf } from './start';
+import { whenQuiet } from './when-quiet';
 
-/** Nobody is asked to choose among one. */
 function StartScreen(): ReactNode {
-  const { memberships = [], isAdmin } = useMe().data ?? {};
-  const active = memberships.filter(({ status }) => status === 'active');
-  const [only, another] = active.length > 0 ? active : memberships;
-  if (isAdmin || another) return <Redirect name="Picker" />;
-  return only ? <Redirect name="Place" membershipId={only.id} /> : <Redirect name="Join" />;
+  const me = useMe().data;
+  const start = useMemo(() => me && startOf(me), [me]);
+  return start && <Redirect {...start} />;
 }
 
 function NotFoundScreen({ navigation }: ScreenProps<'NotFound'>): ReactNode {
@@ -37,22 +37,32 @@ function pageTitle(screenName: string | undefined): string {
   return section ? `${t(section.label)} · ${t('appName')}` : t('appName');
 }
 
-export function RootNavigator(): ReactNode {
+const rootStack = (
+  <Stack.Navigator {...stackOptions}>
+    <Stack.Screen name="Start" component={StartScreen} />
+    <Stack.Screen name="Place" component={PlaceNavigator} />
+    {stackScreens(screensOutsidePlaces)}
+    <Stack.Screen name="NotFound" component={NotFoundScreen} />
+  </Stack.Navigator>
+);
+
+export function RootNavigator({ me }: { me: Me }): ReactNode {
+  const linking = useMemo(() => linkingFrom(startOf(me)), [me]);
   const { background } = useColors();
+  const theme = useMemo(
+    () => ({ ...DefaultTheme, colors: { ...DefaultTheme.colors, background } }),
+    [background],
+  );
   const [ready, setReady] = useState(false);
+  useEffect(() => whenQuiet(prepareLinks), []);
   return (
     <NavigationContainer
       linking={linking}
       onReady={() => setReady(true)}
-      theme={{ ...DefaultTheme, colors: { ...DefaultTheme.colors, background } }}
+      theme={theme}
       documentTitle={{ formatter: (_, route) => pageTitle(route?.name) }}
     >
-      <Stack.Navigator {...stackOptions}>
-        <Stack.Screen name="Start" component={StartScreen} />
-        <Stack.Screen name="Place" component={PlaceNavigator} />
-        {stackScreens(screensOutsidePlaces)}
-        <Stack.Screen name="NotFound" component={NotFoundScreen} />
-      </Stack.Navigator>
+      {rootStack}
       {ready && <TapOpener />}
     </NavigationContainer>
   );

@@ -2,6 +2,7 @@ import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import Building2 from 'lucide-react-native/icons/building';
 import { type ReactNode, useCallback, useEffect } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useCan, useMembership } from '../core/membership';
 import { SearchButton } from '../features/console/SearchButton';
 import { onSearchKeys } from '../platform/shortcut';
@@ -14,9 +15,10 @@ import { moreSection } from './MoreScreen';
 import { TabButton } from './TabButton';
 
 /** Tabs along the bottom of a phone, and a sidebar at a desk. */
-export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
+export function TabBar({ state, navigation }: Pick<BottomTabBarProps, 'state' | 'navigation'>): ReactNode {
   useLanguage();
   const colors = useColors();
+  const insets = useSafeAreaInsets();
   const layout = useLayout();
   const { wide } = layout;
   const membership = useMembership();

@@ -1,10 +1,11 @@
-import type { LinkingOptions } from '@react-navigation/native';
+import { getStateFromPath, type LinkingOptions } from '@react-navigation/native';
 import type { Routes } from '../core/navigation';
 import type { ScreenEntry } from '../core/sections';
 import { serverUrl } from '../platform/server';
 import { allSections, screensOutsidePlaces } from './all-sections';
 import { moreSection } from './MoreScreen';
 import { openedLinks } from './opened-links';
+import type { Destination } from './start';
 
 function pathsOf(entries: ScreenEntry[]): Record<string, string> {
   return Object.fromEntries(entries.map(({ name, path }) => [name, path]));
@@ -27,6 +28,20 @@ const config = {
     },
     NotFound: '*',
   },
-};
+} as LinkingOptions<Routes>['config'];
 
-export const linking = { prefixes: [serverUrl], config, ...openedLinks } as LinkingOptions<Routes>;
+/** The first link to be read builds a pattern for every URL, which is better done before anyone waits. */
+export function prepareLinks(): void {
+  getStateFromPath('/', config);
+}
+
+/** The bare address leads straight to `start`, with no screen drawn on the way. */
+export function linkingFrom(start: Destination): LinkingOptions<Routes> {
+  return {
+    ...openedLinks,
+    prefixes: [serverUrl],
+    config,
+    getStateFromPath: (path, options) =>
+      /^\/?$/.test(path) ? { routes: [start] } : getStateFromPath(path, options),
+  };
+}

@@ -1,5 +1,6 @@
 import { useEffect } from 'react';
 import { Linking } from 'react-native';
+import { serverUrl } from '../platform/server';
 
 // A browser keeps a link in its address bar. A phone tells of it once, perhaps before anyone is signed in.
 let waiting: ReturnType<typeof Linking.getInitialURL> | undefined;
@@ -19,10 +20,10 @@ export function useOpenedLinks(): void {
 
 /** Each link is followed once, so the next person to sign in is not sent there too. */
 export const openedLinks = {
-  getInitialURL(): ReturnType<typeof Linking.getInitialURL> | undefined {
+  async getInitialURL(): Promise<string> {
     const link = waiting;
     waiting = undefined;
-    return link;
+    return (await link) ?? serverUrl;
   },
   subscribe(listener: (url: string) => void): () => void {
     follow = listener;

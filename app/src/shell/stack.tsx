@@ -1,11 +1,11 @@
-import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ComponentType, ReactElement, ReactNode } from 'react';
 import type { Routes } from '../core/navigation';
 import type { ScreenEntry } from '../core/sections';
+import { createStack } from '../platform/navigators';
 import { useLanguage } from '../ui/translate';
 import { LeaveGuard } from './LeaveGuard';
 
-export const Stack = createNativeStackNavigator<Routes>();
+export const Stack = createStack<Routes>();
 
 export const stackOptions = { screenOptions: { headerShown: false } };
 

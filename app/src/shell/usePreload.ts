@@ -1,25 +1,19 @@
 import { useEffect } from 'react';
-import { queryClient } from '../core/cache';
 import type { ScreenEntry } from '../core/sections';
+import { whenQuiet } from './when-quiet';
 
-const lookEveryMs = 300;
-
-/** Fetches the code of screens that may be opened next, one at a time, once no data is being waited for. */
+/** Fetches the code of screens that may be opened next, one at a time. */
 export function usePreload(screens: ScreenEntry[]): void {
   useEffect(() => {
     let wanted = true;
     async function preloadEach(): Promise<void> {
       for (const { preload } of screens) if (wanted) await preload?.();
     }
-    const timer = setInterval(() => {
-      if (queryClient.isFetching() > 0) return;
-      clearInterval(timer);
-      // Opening the screen tries again, and reports a failure.
-      preloadEach().catch(() => undefined);
-    }, lookEveryMs);
+    // Opening the screen tries again, and reports a failure.
+    const cancel = whenQuiet(() => void preloadEach().catch(() => undefined));
     return () => {
       wanted = false;
-      clearInterval(timer);
+      cancel();
     };
   }, [screens]);
 }

@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
-import { useTextScale } from '../platform/text-size';
+import { useLayout } from './useLayout';
 
 interface Props {
   /** The width that it needs with ordinary text. */
@@ -12,6 +12,8 @@ interface Props {
 /** Takes the room that is left in a wrapping row. Rather than be squeezed, it sends its neighbours below. */
 export function Column({ least = 120, gap, children }: Props): ReactElement {
   return (
-    <View style={{ flexGrow: 1, flexShrink: 1, flexBasis: least * useTextScale(), gap }}>{children}</View>
+    <View style={{ flexGrow: 1, flexShrink: 1, flexBasis: least * useLayout().textScale, gap }}>
+      {children}
+    </View>
   );
 }

@@ -1,4 +1,4 @@
-import { find } from 'linkifyjs';
+import { find, init } from 'linkifyjs';
 import type { ComponentProps, ReactElement, ReactNode } from 'react';
 import { StyleSheet, Text as NativeText } from 'react-native';
 import { linkProps } from '../platform/link';
@@ -7,8 +7,10 @@ import { useColors } from './theme';
 
 // Other schemes could open the device's own files, or another app.
 const harmless = /^(https?|mailto):/i;
-// The finder's first call builds a machine of every top-level domain, which most texts can do without.
 const mayHoldLink = /[.:@]\S/;
+
+// This builds a machine of every top-level domain. The file is fetched ahead, so nobody waits for it here.
+init();
 
 /** Someone's words as plain text, with their line breaks. Web and email addresses in it can be followed. */
 export function LinkedText({

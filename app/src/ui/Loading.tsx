@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Card } from './Card';
 import { Stack } from './Stack';
@@ -7,10 +7,13 @@ import { radius, space, useColors } from './theme';
 
 const lineWidths = ['55%', '70%', '45%'] as const;
 
-export function Loading(): ReactElement {
+// A quick answer replaces nothing, so no placeholder flashes.
+const patienceMs = 200;
+
+function Placeholder(): ReactElement {
   const fill = { backgroundColor: useColors().neutralSoft };
   return (
-    <Card padded={false} accessible role="progressbar" aria-label={t('common.loading')}>
+    <Card padded={false}>
       {lineWidths.map((width) => (
         <Stack key={width} row style={styles.row}>
           <View style={[styles.tile, fill]} />
@@ -24,7 +27,22 @@ export function Loading(): ReactElement {
   );
 }
 
+export function Loading(): ReactElement {
+  const [slow, setSlow] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(() => setSlow(true), patienceMs);
+    return () => clearTimeout(timer);
+  }, []);
+  return (
+    <View accessible role="progressbar" aria-label={t('common.loading')} style={styles.room}>
+      {slow && <Placeholder />}
+    </View>
+  );
+}
+
 const styles = StyleSheet.create({
+  // The placeholder's height, so that what follows does not move when it comes.
+  room: { minHeight: 196 },
   row: { paddingHorizontal: space.lg, paddingVertical: space.md },
   tile: { width: 40, height: 40, borderRadius: radius.control },
   line: { width: '30%', height: 10, borderRadius: radius.pill },

@@ -3,6 +3,7 @@ import {
   Pressable as NativePressable,
   type PressableProps,
   type StyleProp,
+  StyleSheet,
   type ViewStyle,
 } from 'react-native';
 import { touchTarget, useColors } from './theme';
@@ -32,8 +33,9 @@ export function Pressable({ role = 'button', style, hoverStyle, ...rest }: Props
       }}
       {...rest}
       style={({ pressed }) => [
+        styles.target,
         // The browser draws the outline when the keyboard brings the focus here.
-        { minHeight: touchTarget, minWidth: touchTarget, outlineColor: colors.accent, outlineOffset: 2 },
+        { outlineColor: colors.accent },
         style,
         hovered && !rest.disabled && (hoverStyle ?? { backgroundColor: colors.hover }),
         pressed && { opacity: 0.65 },
@@ -41,3 +43,7 @@ export function Pressable({ role = 'button', style, hoverStyle, ...rest }: Props
     />
   );
 }
+
+const styles = StyleSheet.create({
+  target: { minHeight: touchTarget, minWidth: touchTarget, outlineOffset: 2 },
+});

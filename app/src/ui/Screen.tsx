@@ -1,5 +1,4 @@
-import { TabBarLayoutContext } from '@react-navigation/bottom-tabs';
-import { createContext, type ReactElement, type ReactNode, useContext, useState } from 'react';
+import { createContext, type ReactElement, type ReactNode, use, useState } from 'react';
 import { RefreshControl, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { KeyboardAvoiding } from '../platform/KeyboardAvoiding';
@@ -24,6 +23,8 @@ interface Props extends ScreenHeaderProps {
 /** Whether the screen scrolls as a whole, so that a list in it must not. */
 export const ScrollsWhole = createContext(false);
 
+export const WithinTabs = createContext(false);
+
 export function Screen({
   banner,
   footer,
@@ -38,7 +39,7 @@ export function Screen({
   const { wide, short } = useLayout();
   const scrolls = scroll === true || (scroll === false && short);
   const headingScrolls = scrolls && short;
-  const aboveTabBar = useContext(TabBarLayoutContext) !== undefined && !wide;
+  const aboveTabBar = use(WithinTabs) && !wide;
   const [refreshing, setRefreshing] = useState(false);
 
   async function refresh(): Promise<void> {

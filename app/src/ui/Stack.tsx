@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { View, type ViewProps, type ViewStyle } from 'react-native';
+import { StyleSheet, View, type ViewProps, type ViewStyle } from 'react-native';
 import { space } from './theme';
 
 interface Props extends ViewProps {
@@ -27,16 +27,20 @@ export function Stack({
     <View
       {...rest}
       style={[
-        {
-          gap,
-          flexDirection: row ? 'row' : 'column',
-          flexWrap: wrap ? 'wrap' : 'nowrap',
-          alignItems: align ?? (row ? 'center' : 'stretch'),
-          justifyContent: justify,
-        },
-        grow && { flex: 1 },
+        row && styles.row,
+        wrap && styles.wrap,
+        grow && styles.grow,
+        { gap },
+        align && { alignItems: align },
+        justify && { justifyContent: justify },
         style,
       ]}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center' },
+  wrap: { flexWrap: 'wrap' },
+  grow: { flex: 1 },
+});

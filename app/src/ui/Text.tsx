@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps } from 'react-native';
-import { useEnlarged } from '../platform/text-size';
+import { enlarged } from '../platform/text-size';
 import { type Tone, useColors } from './theme';
+import { useLayout } from './useLayout';
 
 interface Props extends TextProps {
   variant?: keyof typeof variants;
@@ -15,6 +16,7 @@ const headings = {
 
 export function Text({ variant = 'body', tone, style, ...rest }: Props): ReactElement {
   const colors = useColors();
+  const { textScale } = useLayout();
   const color = colors[tone ?? (variant === 'muted' ? 'muted' : 'text')];
   const look = [styles.text, variants[variant], { color }, style];
   // A title starts large, so like a phone's own it grows less than the text under it.
@@ -24,7 +26,7 @@ export function Text({ variant = 'body', tone, style, ...rest }: Props): ReactEl
       {...((variant === 'title' || variant === 'heading') && headings[variant])}
       {...rest}
       maxFontSizeMultiplier={most}
-      style={[look, useEnlarged(look, rest.allowFontScaling === false ? 1 : most)]}
+      style={[look, rest.allowFontScaling !== false && enlarged(look, Math.min(textScale, most ?? Infinity))]}
     />
   );
 }

@@ -1,7 +1,8 @@
 import { useId } from 'react';
 import type { TextStyle } from 'react-native';
-import { useEnlarged } from '../platform/text-size';
+import { enlarged } from '../platform/text-size';
 import { radius, space, touchTarget, useColors } from './theme';
+import { useLayout } from './useLayout';
 
 export interface FieldProps<Value> {
   label: string;
@@ -56,6 +57,6 @@ export function useInputStyle(error?: string): TextStyle {
     outlineColor: error ? colors.danger : colors.accent,
     backgroundColor: colors.surface,
     color: colors.text,
-    fontSize: (useEnlarged(type) ?? type).fontSize,
+    fontSize: (enlarged(type, useLayout().textScale) ?? type).fontSize,
   };
 }

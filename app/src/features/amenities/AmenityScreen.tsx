@@ -9,7 +9,7 @@ import { refetch } from '../../core/cache';
 import { useCan, useMembership, useNow } from '../../core/membership';
 import type { ScreenProps } from '../../core/navigation';
 import { QueryView } from '../../core/QueryView';
-import { useRead } from '../../core/reads';
+import { useRead, useReadAhead } from '../../core/reads';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { Detail } from '../../ui/Detail';
@@ -40,8 +40,14 @@ export function AmenityScreen({ route, navigation }: ScreenProps<'Amenity'>): Re
   const query = useRead(amenitiesApi.get, { params: { amenityId } });
   const shown = query.error?.refused ? undefined : query.data;
   const manages = useCan('amenities.manage');
-  const lastDay = dateIn(useMembership().building.timezone, later(useNow(), daysAhead * DAY));
+  const { timezone } = useMembership().building;
+  const now = useNow();
+  const lastDay = dateIn(timezone, later(now, daysAhead * DAY));
   const asked = calendarDate.safeParse(route.params.date).data ?? '';
+  useReadAhead(amenitiesApi.slots, {
+    params: { amenityId },
+    query: { date: asked || dateIn(timezone, now) },
+  });
   const edit = (): void => navigation.navigate('AmenityEditor', { amenityId });
 
   return (

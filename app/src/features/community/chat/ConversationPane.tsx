@@ -1,7 +1,5 @@
-import { communityApi } from '@resident/domain/features/community/contract';
 import type { ReactNode } from 'react';
 import { QueryView } from '../../../core/QueryView';
-import { useRead } from '../../../core/reads';
 import { Divider } from '../../../ui/Divider';
 import { Stack } from '../../../ui/Stack';
 import { Text } from '../../../ui/Text';
@@ -10,10 +8,11 @@ import { t } from '../../../ui/translate';
 import { nameOf } from '../describe';
 import { Chat } from './Chat';
 import { ConversationActions } from './ConversationActions';
+import { useConversation } from './useMessages';
 
 /** A private conversation beside its list. */
 export function ConversationPane({ conversationId }: { conversationId: string }): ReactNode {
-  const query = useRead(communityApi.conversation, { params: { conversationId } });
+  const query = useConversation(conversationId);
   const shown = query.error?.refused ? undefined : query.data;
   if (!shown) return <QueryView query={query}>{() => null}</QueryView>;
   return (

@@ -1,20 +1,17 @@
-import { communityApi } from '@resident/domain/features/community/contract';
 import type { ReactNode } from 'react';
 import { useMembership } from '../../../core/membership';
 import type { ScreenProps } from '../../../core/navigation';
 import { QueryView } from '../../../core/QueryView';
-import { useRead } from '../../../core/reads';
 import { Screen } from '../../../ui/Screen';
 import { t } from '../../../ui/translate';
 import { Chat } from './Chat';
 import { ConversationActions } from './ConversationActions';
 import { headingOf } from './heading';
+import { useConversation } from './useMessages';
 
 export function ConversationScreen({ route, navigation }: ScreenProps<'Conversation'>): ReactNode {
   const membershipId = useMembership().id;
-  const query = useRead(communityApi.conversation, {
-    params: { conversationId: route.params.conversationId },
-  });
+  const query = useConversation(route.params.conversationId);
   const shown = query.error?.refused ? undefined : query.data;
   const back = (): void => navigation.goBack();
   return (

@@ -2,13 +2,22 @@ import type { Page } from '@resident/domain/core/page';
 import { communityApi } from '@resident/domain/features/community/contract';
 import { mergeMessages, roomOf } from '@resident/domain/features/community/rules';
 import type { Conversation, Message } from '@resident/domain/features/community/shapes';
-import { type InfiniteData, useInfiniteQuery, type UseInfiniteQueryResult } from '@tanstack/react-query';
+import {
+  type InfiniteData,
+  type QueryKey,
+  useInfiniteQuery,
+  type UnusedSkipTokenInfiniteOptions,
+  type UseInfiniteQueryResult,
+  usePrefetchInfiniteQuery,
+  type UseQueryResult,
+} from '@tanstack/react-query';
 import { useEffect, useEffectEvent } from 'react';
 import { call } from '../../../core/api';
 import { queryClient, refetch } from '../../../core/cache';
+import type { ApiError } from '../../../core/http';
 import { catchUp } from '../../../core/live';
 import { useMembership } from '../../../core/membership';
-import { useScoped } from '../../../core/reads';
+import { useRead, useScoped } from '../../../core/reads';
 import { follow } from '../../../core/rooms';
 
 type Pages = InfiniteData<Page<Message>>;
@@ -28,6 +37,32 @@ function withMessage(held: Pages, message: Message): Pages {
   return { ...held, pages: [{ ...latest, items: mergeMessages([...latest.items, message]) }, ...earlier] };
 }
 
+type Options = UnusedSkipTokenInfiniteOptions<
+  Page<Message>,
+  ApiError,
+  Message[],
+  QueryKey,
+  string | undefined
+>;
+
+function useOptions(conversationId: string): Options {
+  const { given, ...identity } = useScoped(communityApi.messages, { params: { conversationId } });
+  return {
+    ...identity,
+    initialPageParam: undefined,
+    queryFn: ({ pageParam: cursor }) => call(communityApi.messages, { ...given, query: { cursor, limit } }),
+    getNextPageParam: ({ nextCursor }) => nextCursor ?? undefined,
+    select: flatten,
+  };
+}
+
+/** The conversation that a screen shows. Its messages are fetched beside it, not after it. */
+export function useConversation(conversationId: string): UseQueryResult<Conversation> {
+  const options = useOptions(conversationId);
+  usePrefetchInfiniteQuery(options);
+  return useRead(communityApi.conversation, { params: { conversationId } });
+}
+
 interface Messages {
   /** Newest first. */
   query: UseInfiniteQueryResult<Message[]>;
@@ -38,17 +73,9 @@ interface Messages {
 /** A conversation's messages, kept live while `listening`. Each join fetches what was missed before it. */
 export function useMessages(conversation: Conversation, listening: boolean): Messages {
   const membershipId = useMembership().id;
-  const { given, queryKey, meta } = useScoped(communityApi.messages, {
-    params: { conversationId: conversation.id },
-  });
-  const query = useInfiniteQuery({
-    queryKey,
-    meta,
-    initialPageParam: undefined as string | undefined,
-    queryFn: ({ pageParam: cursor }) => call(communityApi.messages, { ...given, query: { cursor, limit } }),
-    getNextPageParam: ({ nextCursor }) => nextCursor ?? undefined,
-    select: flatten,
-  });
+  const options = useOptions(conversation.id);
+  const { queryKey } = options;
+  const query = useInfiniteQuery(options);
 
   function hear(message: Message): void {
     const add = (): void =>

@@ -1,0 +1,35 @@
+import { useNavigation } from '@react-navigation/native';
+import { Activity, type ReactNode, useEffect, useState } from 'react';
+import { Rehearsing } from '../core/reads';
+import type { ScreenEntry } from '../core/sections';
+import { whenQuiet } from './when-quiet';
+
+// The first drawing asks for the data, and the second has it.
+const drawingsEach = 2;
+
+/**
+ * Draws each screen out of sight and drops it, so that its first opening finds its data saved and its code
+ * warm. A hidden `Activity` runs no effects: nothing is marked read, focused or kept live.
+ */
+export function Rehearsal({ screens }: { screens: ScreenEntry[] }): ReactNode {
+  const navigation = useNavigation();
+  const [begun, setBegun] = useState(0);
+  const finished = begun >= screens.length + drawingsEach;
+  const preloadNext = screens[begun]?.preload;
+
+  useEffect(() => {
+    if (finished) return;
+    const next = (): void => setBegun(begun + 1);
+    return whenQuiet(() => void Promise.resolve(preloadNext?.()).then(next, next));
+  }, [begun, finished, preloadNext]);
+
+  return (
+    <Activity mode="hidden">
+      <Rehearsing value>
+        {screens.slice(Math.max(0, begun - drawingsEach), begun).map(({ name, component: Screen }) => (
+          <Screen key={name} {...{ navigation, route: { key: name, name } }} />
+        ))}
+      </Rehearsing>
+    </Activity>
+  );
+}
