@@ -348,6 +348,7 @@ describe('the office', () => {
     const { maya, manager } = await house();
     const { items } = await manager.call(officeApi.residents, { query: { search: '4b' } });
     expect(items).toEqual([{ id: maya.membershipId, name: 'Maya Chen', unitLabel: '4B' }]);
+    expect((await manager.call(officeApi.residents, { query: { search: 'chén' } })).items).toEqual(items);
     const chat = await manager.call(officeApi.open, { body: { residentId: maya.membershipId } });
     await say(manager, chat, 'Your fob is ready.');
     expect(await pushes(maya)).toEqual(['Message from the office: Your fob is ready.']);

@@ -39,7 +39,7 @@ export const residentsMatching = statement({ search: 'text' }, (eb, { search }) 
       .whereRef('t.buildingId', '=', 'actor.buildingId')
       .where(sql<SqlBool>`t."movedOutOn" is null and m.status = 'active'`)
       .where(
-        sql<SqlBool>`(starts_with(lower(u.label), lower(${search})) or strpos(lower(who.name), lower(${search})) > 0)`,
+        sql<SqlBool>`(starts_with(lower(u.label), lower(${search})) or strpos(folded(who.name), folded(${search})) > 0)`,
       )
       .orderBy('u.floor')
       .orderBy('u.sortLabel')
