@@ -130,6 +130,8 @@ test('a manager removes one person, takes back a move-out, transfers the househo
     .getByRole('button', { name: 'Cancel move-out' })
     .click();
 
+  const hers = await openAs(ada);
+  await expect(text(hers, 'Report a repair')).toBeVisible();
   await button(page, 'Transfer').click();
   await field(page, 'New unit').fill('7C');
   await page
@@ -141,6 +143,8 @@ test('a manager removes one person, takes back a move-out, transfers the househo
   await expect(text(page, 'No monthly rent is set')).toBeVisible();
   await page.goto(`/m/${manager.membershipId}/residents/${ada.unitId}`);
   await expect(button(page, 'Transferred to unit 7C')).toBeVisible();
+  await button(hers, /^Go to .* 7C$/).click();
+  await expect(text(hers, 'Report a repair')).toBeVisible();
   await button(page, 'Edit unit').click();
   await field(page, 'Name').fill('7c');
   await inSheet(page, 'Save').click();

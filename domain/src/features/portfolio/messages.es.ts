@@ -11,6 +11,7 @@ export const portfolioSpanish: typeof portfolioMessages = {
   switch: 'Cambiar de residencia o rol',
   sample: 'Datos de ejemplo',
   movedOut: 'Ya no vives en {{place}}',
+  toNewHome: 'Ir a {{place}}',
   movedOutHint:
     'Gracias por vivir con nosotros. Si tienes una nueva vivienda aquí, únete con su código de invitación.',
   residents: 'Residentes',
@@ -106,11 +107,13 @@ export const portfolioSpanish: typeof portfolioMessages = {
   transfer: {
     title: 'Trasladar',
     hint: 'Todos reciben la nueva vivienda y salen de esta el día anterior. La nueva vivienda tiene su propio estado de cuenta, donde después fijas su alquiler.',
+    goesAlong:
+      'Los mensajes, las reservas, los paquetes pendientes y las invitaciones sin usar pasan a la nueva vivienda.',
     pending: 'Se traslada a la unidad {{label}}',
     past: 'Se trasladó a la unidad {{label}}',
     undo: 'Cancelar traslado',
     undoHint:
-      'Conserva esta vivienda sin último día y su arrendamiento en la unidad {{label}} termina ahora. Las reservas canceladas no se recuperan.',
+      'Conserva esta vivienda sin último día y su arrendamiento en la unidad {{label}} termina ahora.',
     unit: 'Nueva unidad',
     chooseUnit: 'Elige la nueva unidad',
     occupied: 'Esa unidad tiene un hogar. Este será el próximo y esperará a que aquel salga.',
@@ -160,6 +163,8 @@ export const portfolioSpanish: typeof portfolioMessages = {
     scheduled: 'Tu último día en esta vivienda es el {{date}}',
     scheduledBody:
       'Después solo conservarás su estado de cuenta, así que guarda los documentos que necesites.',
+    transferred: 'Tu nueva vivienda es la unidad {{label}}',
+    transferredBody: 'Es tuya desde el {{date}}. Conservas tus mensajes, reservas y paquetes pendientes.',
     cancelled: 'Tu salida se canceló',
     cancelledBody: 'Conservas tu acceso a esta vivienda.',
   },

@@ -9,6 +9,7 @@ export const portfolioMessages = {
   switch: 'Switch residence or role',
   sample: 'Sample data',
   movedOut: 'You have moved out of {{place}}',
+  toNewHome: 'Go to {{place}}',
   movedOutHint: 'Thank you for living with us. If you have a new home here, join it with its invite code.',
   residents: 'Residents',
   search: 'Search units and names',
@@ -101,11 +102,11 @@ export const portfolioMessages = {
   transfer: {
     title: 'Transfer',
     hint: 'Everyone gets the new home, and leaves this one the day before. The new home has a ledger of its own, where you set its rent next.',
+    goesAlong: 'Messages, bookings, waiting packages and unused invites go to the new home.',
     pending: 'Transferring to unit {{label}}',
     past: 'Transferred to unit {{label}}',
     undo: 'Cancel transfer',
-    undoHint:
-      'It has this home with no last day, and its tenancy in unit {{label}} ends now. Canceled bookings do not come back.',
+    undoHint: 'It has this home with no last day, and its tenancy in unit {{label}} ends now.',
     unit: 'New unit',
     chooseUnit: 'Choose the new unit',
     occupied: 'That unit has a household. This one will be its next, and waits until that one has moved out.',
@@ -154,6 +155,8 @@ export const portfolioMessages = {
   notice: {
     scheduled: 'Your last day in this home is {{date}}',
     scheduledBody: 'After that you keep only its rent record, so save any documents that you need.',
+    transferred: 'Your new home is unit {{label}}',
+    transferredBody: 'It is yours from {{date}}. Your messages, bookings and waiting packages go with you.',
     cancelled: 'Your move-out is canceled',
     cancelledBody: 'You keep your access to this home.',
   },

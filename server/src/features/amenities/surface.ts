@@ -7,6 +7,7 @@ import { bookings, confirmed, endsAfter, inHousehold } from './booking-queries';
 export { hasActiveAmenity } from './queries';
 export { cancelAllBookings } from './cancel';
 export { bookingPage, bookingsLeftOn } from './booking-list';
+export { carryBookings } from './transfer';
 
 export function nextBookingCard(eb: Scope, now: Expression<Date>): RawBuilder<Booking | null> {
   return jsonObjectFrom(

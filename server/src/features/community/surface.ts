@@ -6,3 +6,4 @@ export { personDetail, privateSummaries } from './queries';
 export { appendMessage } from './store';
 
 export { openReviews } from './moderation-queries';
+export { carryConversations } from './transfer';

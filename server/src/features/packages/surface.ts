@@ -6,6 +6,7 @@ import { waiting } from './rows';
 
 export { findParcels, parcelPage } from './desk-list';
 export { parcelFigures } from './queries';
+export { carryParcels } from './transfer';
 
 export function waitingPackagesCard(eb: Scope): RawBuilder<WaitingParcel[]> {
   return waitingPackagesOf(eb, eb.ref('actor.tenancyId').$notNull());

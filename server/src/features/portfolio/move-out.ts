@@ -6,6 +6,7 @@ import type { ActorWork } from '../../core/http/handler';
 import { tellFeatures } from '../../core/lifecycle';
 import type { Work } from '../../core/work';
 import { announceUnits, withdrawAccess } from './access-changes';
+import { handOver, successorOf } from './handover';
 import { tellHousehold } from './notices';
 import { type HeldTenancy, refuseRetired, type TenancyRow } from './tenancies';
 
@@ -17,6 +18,8 @@ export async function moveOut(
   by: { userId: string } | null,
 ): Promise<void> {
   const { db } = work;
+  const nextId = movedOutOn === null ? await successorOf(work, tenancyId) : null;
+  if (nextId !== null) await handOver(work, { buildingId, fromTenancyId: tenancyId, tenancyId: nextId });
   await db
     .updateTable('tenancies')
     .set({ lastDay, movedOutOn: lastDay })

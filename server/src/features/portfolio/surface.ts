@@ -5,4 +5,4 @@ export { announceBuildings, lockPortfolio, seatAdmins } from './admins';
 export { findPeople, findUnits, homeFigures, householdContacts, movesOn } from './directory';
 export { findPlace, heldHome, holdTenancy, type Home, placeToday } from './places';
 export { listUnits } from './queries';
-export { refuseEnded } from './tenancies';
+export { type Handover, refuseEnded } from './tenancies';

@@ -9,6 +9,14 @@ import { announceUnits } from './access-changes';
 export type TenancyRow = Selectable<Tables['tenancies']>;
 export type Terms = Pick<TenancyRow, 'unitId' | 'startsOn' | 'leaseEndsOn'>;
 
+/** A household on its way from one tenancy to another, with each person's membership in both. */
+export interface Handover {
+  buildingId: string;
+  fromTenancyId: string;
+  tenancyId: string;
+  people: { userId: string; fromId: string; id: string }[];
+}
+
 interface HeldUnit {
   label: string;
   isRetired: boolean;

@@ -6,7 +6,9 @@ import { lockName } from '../../core/database/sql';
 import type { ActorWork } from '../../core/http/handler';
 import { tellFeatures } from '../../core/lifecycle';
 import type { Work } from '../../core/work';
+import { handOver } from './handover';
 import { endNow, setLastDay } from './move-out';
+import { tellTransferred } from './notices';
 import { lockTenancy, refuseEnded, startTenancy, type TenancyRow, type Terms } from './tenancies';
 
 /** A transfer holds two units, so two households that swap homes at once would deadlock. */
@@ -62,17 +64,21 @@ export async function transfer(work: ActorWork, tenancyId: string, terms: Terms)
     subjectId: tenancyId,
     details: { ...terms, to: id },
   });
+  await tellTransferred(work, id, terms);
   await (begun ? setLastDay(work, held, addDays(terms.startsOn, -1)) : endNow(work, tenancy));
   return id;
 }
 
-/** For a household that stays after all: the unit that it was to get is free again. */
-export async function callOffTransfer(work: ActorWork, { id, transferredToId }: TenancyRow): Promise<void> {
+/** For a household that has its home `homeId` again: the unit that it was sent to is free. */
+export async function callOffTransfer(work: ActorWork, from: TenancyRow, homeId = from.id): Promise<void> {
+  const { id, buildingId, transferredToId } = from;
   if (transferredToId === null) return;
   const { tenancy: next } = await lockTenancy(work, transferredToId);
   await work.db.updateTable('tenancies').set({ transferredToId: null }).where('id', '=', id).execute();
   // It may have been sent on from there to a third unit.
-  await callOffTransfer(work, next);
-  await moveInvites(work, next.id, id);
-  if (next.movedOutOn === null) await endNow(work, next);
+  await callOffTransfer(work, next, homeId);
+  if (next.movedOutOn !== null) return;
+  await moveInvites(work, next.id, homeId);
+  await handOver(work, { buildingId, fromTenancyId: next.id, tenancyId: homeId });
+  await endNow(work, next);
 }

@@ -52,8 +52,8 @@ export const turnoverHandlers: Handler[] = [
     await lockTransfers(work);
     const held = await lockTenancy(work, tenancyId);
     if ((held.tenancy.movedOutOn ?? held.tenancy.lastDay) === null) return { ok: true };
-    await callOffTransfer(work, held.tenancy);
     await stayUntil(work, held, null);
+    await callOffTransfer(work, held.tenancy);
     await tellHousehold(work, tenancyId, null);
     return { ok: true };
   }),

@@ -4,6 +4,8 @@ import { jsonArrayFrom } from 'kysely/helpers/postgres';
 import type { Scope } from '../../core/access/statement';
 import { addressedToActor, summaries } from './queries';
 
+export { carryReadMarks } from './transfer';
+
 const pinStep = sql.lit(1_000_000_000_000);
 
 /** The newest three, pinned or not: pins must not keep news off Home. */

@@ -12,11 +12,11 @@ import { Text } from '../../../ui/Text';
 import { t } from '../../../ui/translate';
 
 const counted = ['people', 'invites', 'bookings', 'schedules', 'voidedCharges', 'parcels'] as const;
+const lostInTransfer = ['people', 'schedules', 'voidedCharges'] as const;
 
 interface Props {
   tenancyId: string;
   lastDay: string;
-  /** Unused invites go along to the new unit. */
   isTransfer?: boolean;
 }
 
@@ -27,8 +27,9 @@ export function MoveOutEffects({ tenancyId, lastDay, isTransfer }: Props): React
   const past = hasLeft(lastDay, dateIn(building.timezone, useNow()));
   const linesOf = (preview: MoveOutPreview): string[] => [
     t('portfolio.moveOut.ends'),
-    ...counted
-      .filter((name) => preview[name] > 0 && !(isTransfer && name === 'invites'))
+    ...(isTransfer ? [t('portfolio.transfer.goesAlong')] : []),
+    ...(isTransfer ? lostInTransfer : counted)
+      .filter((name) => preview[name] > 0)
       .map((name) => t(`portfolio.moveOut.${name}`, { count: preview[name] })),
     ...(preview.balanceCents > 0
       ? [t('portfolio.moveOut.owes', { amount: formatMoney(preview.balanceCents, building) })]

@@ -41,7 +41,9 @@ export function MoveOutForm({ tenancy, onDone }: { tenancy: Tenancy; onDone: () 
         hint={t('portfolio.moveOut.lastDayHint')}
         {...form.field('lastDay')}
       />
-      {lastDay !== undefined && !ended && <MoveOutEffects tenancyId={tenancy.id} lastDay={lastDay} />}
+      {lastDay !== undefined && !ended && (
+        <MoveOutEffects isTransfer={transfersTo !== null} tenancyId={tenancy.id} lastDay={lastDay} />
+      )}
       {lastDay !== undefined && ended && !past && (
         <Banner tone="warning" message={t('portfolio.moveOut.reopens')} />
       )}

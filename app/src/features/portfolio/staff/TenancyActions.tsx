@@ -65,7 +65,8 @@ export function TenancyActions({ tenancy }: { tenancy: Tenancy }): ReactNode {
   const ended = phase === 'ended';
   const today = dateIn(useMembership().building.timezone, useNow());
   const actions = {
-    invite: !ended && (
+    // Someone who joined the old home now would not go along to the new one.
+    invite: !ended && !tenancy.transfersTo && (
       <FormButton
         kind={members.length + invites.length === 0 ? 'primary' : 'secondary'}
         icon={UserPlus}
@@ -114,7 +115,7 @@ export function TenancyActions({ tenancy }: { tenancy: Tenancy }): ReactNode {
       {Object.entries(actions).map(
         ([name, action]) =>
           action && (
-            <View key={name} style={{ flexGrow: 1, flexShrink: 1, minWidth: '40%' }}>
+            <View key={name} style={{ flexGrow: 1, flexShrink: 1, minWidth: '48%' }}>
               {action}
             </View>
           ),
