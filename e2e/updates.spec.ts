@@ -67,6 +67,8 @@ test('4. Unit targeting: 4B sees its notice and gets a push, and 5A does not', a
   expect(await downloadBy('Add to calendar')).toContain('DTSTART:21900112T140000Z');
   await button(page, "I've seen this").click();
   await expect(text(office, '1 of 1 home has confirmed')).toBeVisible();
+  await office.goto(office.url().replace(/\/posts.*/, '/posts'));
+  await button(office, /^Leak above you.*Chosen units/).click();
 
   const pushesTo = ({ email }: { email: string }) => world.outbox.push.filter(({ to }) => to === email);
   await expect

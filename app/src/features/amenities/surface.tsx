@@ -10,12 +10,14 @@ import { joined } from '../../ui/joined';
 import { t } from '../../ui/translate';
 import { holderOf, timesOf } from './describe';
 
-export function BookingRow({ booking }: { booking: Booking }): ReactNode {
+/** `undated` is for a list whose heading names the day. */
+export function BookingRow({ booking, undated }: { booking: Booking; undated?: boolean }): ReactNode {
   const open = useOpenPath();
   const formats = useFormats();
+  const now = useNow();
   const cancelled = booking.status === 'cancelled';
   const facts = [
-    formats.day(booking.startsAt, useNow()),
+    !undated && formats.day(booking.startsAt, now),
     timesOf(booking, formats),
     isStaff(useStanding()) && holderOf(booking),
   ];

@@ -61,7 +61,7 @@ export function Agenda({ today: { visits, moves, bookings } }: { today: Today })
         >
           <Card padded={false}>
             {bookings.map((booking) => (
-              <BookingRow key={booking.id} booking={booking} />
+              <BookingRow key={booking.id} booking={booking} undated />
             ))}
           </Card>
         </Section>

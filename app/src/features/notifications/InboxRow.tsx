@@ -36,7 +36,7 @@ export function InboxRow({ item }: { item: InboxItem }): ReactNode {
         <Text variant={read ? 'body' : 'strong'}>{title}</Text>
         {body ? (
           <Text variant="muted" numberOfLines={3}>
-            {body}
+            {body.replace(/\s+/g, ' ')}
           </Text>
         ) : null}
         <Text variant="muted">{formats.dayAndTime(createdAt, now)}</Text>

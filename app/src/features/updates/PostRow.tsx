@@ -33,6 +33,7 @@ export function PostRow({ post, preview, selected, onPress }: Props): ReactNode 
       (awaitsAcknowledgement(post) ? t('updates.pleaseConfirm') : !post.read && t('updates.unread')),
   ].filter(Boolean);
   const facts = [
+    !receives && post.audience !== 'building' && t(`updates.audience.${post.audience}`),
     post.pinned && t('updates.pinned'),
     windowOf(post, formats, now) ?? formats.day(post.publishAt, now),
   ];

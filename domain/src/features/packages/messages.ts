@@ -33,7 +33,7 @@ export const packagesMessages = {
     releasedTo: 'Released to {{name}} without a code',
   },
   desk: {
-    search: 'Unit, name or tracking number',
+    search: 'Unit, name or tracking',
     select: 'Select a package to work on it',
     noMatch: 'No household matches that.',
     choose: 'Choose the household: tap it, or use the arrow keys and Enter.',

@@ -10,6 +10,7 @@ import { Badge } from '../../../ui/Badge';
 import { Banner } from '../../../ui/Banner';
 import { Button } from '../../../ui/Button';
 import { Filters } from '../../../ui/Filters';
+import { Card } from '../../../ui/Card';
 import { Notice } from '../../../ui/Notice';
 import { Row } from '../../../ui/Row';
 import { Screen } from '../../../ui/Screen';
@@ -63,7 +64,9 @@ export function MoveInsScreen({ route, navigation }: ScreenProps<'MoveIns'>): Re
   );
   const detail =
     chosenId === undefined ? (
-      <Notice icon={ClipboardCheck} title={t('moveIn.queue.select')} />
+      <Card>
+        <Notice icon={ClipboardCheck} title={t('moveIn.queue.select')} />
+      </Card>
     ) : (
       <ScrollView key={chosenId} contentContainerStyle={styles.pane}>
         <PersonSteps memberId={chosenId} />

@@ -12,6 +12,7 @@ import { useList } from '../../../core/reads';
 import { useListState } from '../../../core/useListState';
 import { Button } from '../../../ui/Button';
 import { Filters } from '../../../ui/Filters';
+import { Card } from '../../../ui/Card';
 import { Notice } from '../../../ui/Notice';
 import { Screen } from '../../../ui/Screen';
 import { SplitView } from '../../../ui/SplitView';
@@ -71,7 +72,9 @@ export function PackageDeskScreen({ route, navigation }: ScreenProps<'PackageDes
   );
   const detail =
     chosenId === undefined ? (
-      <Notice icon={Package} title={t('packages.desk.select')} />
+      <Card>
+        <Notice icon={Package} title={t('packages.desk.select')} />
+      </Card>
     ) : (
       <ScrollView
         keyboardShouldPersistTaps="handled"
