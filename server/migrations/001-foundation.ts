@@ -95,11 +95,11 @@ create table units (
   "isRetired" boolean not null default false,
   -- Padding puts 4B before 4AA and 99 before 100.
   "sortLabel" text collate "C" not null generated always as (lpad(upper(label), 24)) stored,
-  unique (id, "buildingId")
+  unique (id, "buildingId") include (label, floor)
 );
 create unique index units_label on units ("buildingId", lower(label));
 create index units_order on units ("buildingId", floor, "sortLabel");
-create index units_by_label on units ("buildingId", "sortLabel");
+create index units_by_label on units ("buildingId", "sortLabel") include (id, label, "isRetired");
 
 create table tenancies (
   id uuid primary key default gen_random_uuid(),
@@ -115,7 +115,8 @@ create table tenancies (
   unique (id, "unitId")
 );
 create index tenancies_unit on tenancies ("unitId") include (id, "startsOn", "movedOutOn");
-create index tenancies_building on tenancies ("buildingId") where "movedOutOn" is null;
+create index tenancies_building on tenancies ("buildingId") include (id, "unitId", "startsOn", "lastDay")
+  where "movedOutOn" is null;
 create index tenancies_leaving on tenancies ("buildingId", "lastDay") where "lastDay" is not null;
 create unique index tenancies_start on tenancies ("unitId", "startsOn") where "movedOutOn" is null;
 
@@ -133,7 +134,7 @@ create table memberships (
   "inviteSentAt" timestamptz,
   "createdAt" timestamptz not null,
   foreign key ("tenancyId", "buildingId") references tenancies (id, "buildingId"),
-  unique ("buildingId", id),
+  unique ("buildingId", id) include ("tenancyId", "userId", status, "inviteName"),
   check ((role = 'resident') = ("tenancyId" is not null)),
   check (role = 'resident' or status in ('active', 'ended')),
   check ((status = 'invited') = ("inviteCode" is not null)),

@@ -20,6 +20,7 @@ create table requests (
   "createdBy" uuid not null,
   "createdAt" timestamptz not null,
   "updatedAt" timestamptz not null,
+  "resolvedAt" timestamptz check (("resolvedAt" is not null) = (status = 'resolved')),
   -- Lists sort by this alone: urgent, then open, then closed, each newest first.
   position bigint not null generated always as (
     number + 10000000000 * case when status in ('resolved', 'cancelled') then 0 when urgent then 2 else 1 end
@@ -31,9 +32,9 @@ create table requests (
   unique ("buildingId", number)
 );
 create index requests_household on requests ("tenancyId", position);
-create index requests_queue on requests ("buildingId", position);
+create index requests_queue on requests ("buildingId", position) include (id, "unitId");
 create index requests_cancelled on requests ("buildingId", position) where status = 'cancelled';
-create index requests_resolved on requests ("buildingId", "updatedAt") include (id, "createdAt", rating, position)
+create index requests_resolved on requests ("buildingId", "resolvedAt") include ("createdAt", rating, position)
   where status = 'resolved';
 create unique index requests_follow_up on requests ("followsId")
   where "followsId" is not null and status <> 'cancelled';
@@ -59,5 +60,4 @@ create table request_events (
   at timestamptz not null
 );
 create index request_events_timeline on request_events ("requestId", sequence);
-create index request_events_resolved on request_events ("requestId", at) where "toStatus" = 'resolved';
 `;

@@ -56,5 +56,5 @@ create table post_reads (
   "acknowledgedAt" timestamptz,
   primary key ("membershipId", "postId")
 );
-create index post_reads_post on post_reads ("postId");
+create index post_reads_post on post_reads ("postId") include ("membershipId", "acknowledgedAt");
 `;

@@ -26,7 +26,7 @@ create table packages (
   foreign key ("tenancyId", "buildingId") references tenancies (id, "buildingId")
 );
 create index packages_household on packages ("tenancyId", position);
-create index packages_desk on packages ("buildingId", position);
+create index packages_desk on packages ("buildingId", position) include (id, "trackingRef");
 create index packages_returned on packages ("buildingId", position) where status = 'returned';
 create index packages_tracking on packages ("trackingRef") where "trackingRef" is not null;
 create index packages_reminders on packages ("remindAt") where "remindAt" is not null;

@@ -53,7 +53,7 @@ create table messages (
   check ((state = 'removed') = ("removalReason" is not null)),
   check (published or state in ('held', 'removed', 'deleted'))
 );
-create index messages_user on messages ("userId");
+create index messages_user on messages ("userId", "conversationId");
 create index messages_words on messages using gin (words) with (fastupdate = off) where words is not null;
 
 create table participants (

@@ -48,10 +48,14 @@ function withMany(node: object): object {
   );
 }
 
+/** Texts that take no values. An export asks for the same few in every row. */
+const plainTexts: Record<Language, Map<TextKey, string>> = { en: new Map(), es: new Map() };
+
 /** Until this resolves the language's text is English, so that a browser fetches only what it shows. */
 export async function loadLanguage(language: Language): Promise<void> {
   if (i18n.hasResourceBundle(language, 'translation')) return;
   i18n.addResourceBundle(language, 'translation', withMany(await catalogues[language]()));
+  plainTexts[language].clear();
 }
 
 /** The language of the first of these locales that has one of ours. */
@@ -63,12 +67,18 @@ export function languageAmong(locales: readonly string[]): Language | undefined 
 /** Text in the language of `locale`, or in English. */
 export function translator(locale: string): Translate {
   const language = languageAmong([locale]) ?? 'en';
-  const translate = (key: TextKey, values: TextValues = {}): string =>
+  const lookUp = (key: TextKey, values: TextValues): string =>
     i18n.t(key, {
       lng: language,
       replace: values,
       ...(typeof values.count === 'number' && { count: values.count }),
     });
+  const translate = (key: TextKey, values?: TextValues): string => {
+    if (values) return lookUp(key, values);
+    const text = plainTexts[language].get(key) ?? lookUp(key, {});
+    plainTexts[language].set(key, text);
+    return text;
+  };
   return Object.assign(translate, { language });
 }
 

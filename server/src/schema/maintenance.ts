@@ -24,6 +24,7 @@ export interface MaintenanceTables {
     createdBy: string;
     createdAt: Date;
     updatedAt: Date;
+    resolvedAt: Date | null;
     position: GeneratedAlways<number>;
   };
   request_events: {

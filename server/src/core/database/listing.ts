@@ -35,12 +35,24 @@ export function byHome(tenancyId: Expression<unknown>): RawBuilder<string> {
   return byUnit(sql`(select "unitId" from tenancies where tenancies.id = ${tenancyId})`);
 }
 
+function patternsOf(typed: string): RawBuilder<string[]> {
+  return sql`array(
+    select '%' || regexp_replace(word, '[%_\\\\]', '\\\\\\&', 'g') || '%'
+    from unnest(string_to_array(folded(${typed}), ' ')) word where word <> '')`;
+}
+
 /** Whether each typed word is somewhere in these texts. With nothing typed, it is true. */
 export function hasWords(typed: string | undefined, ...texts: Expression<unknown>[]): RawBuilder<SqlBool> {
   if (!typed) return sql`true`;
-  return sql`folded(concat_ws(' ', ${sql.join(texts)})) like all (array(
-    select '%' || regexp_replace(word, '[%_\\\\]', '\\\\\\&', 'g') || '%'
-    from unnest(string_to_array(folded(${typed}), ' ')) word))`;
+  return sql`folded(concat_ws(' ', ${sql.join(texts)})) like all (${patternsOf(typed)})`;
+}
+
+/**
+ * In a statement: the ids of the building's units whose label holds a typed word. No other label can help a row
+ * to match, so a search of many rows need not look those up.
+ */
+export function unitsMentioned(typed: string): RawBuilder<unknown> {
+  return sql`select id from units where "buildingId" = actor."buildingId" and folded(label) like any (${patternsOf(typed)})`;
 }
 
 const timezone = sql`(select timezone from buildings where buildings.id = actor."buildingId")`;

@@ -10,7 +10,7 @@ import { inTransaction, type Work } from '../../core/work';
 import { announcePerson } from '../portfolio/surface';
 import { consumeCode, type Errand, mailCode, spendGuess } from './codes';
 import { deleteAccount } from './deletion';
-import { personalDataOf } from './download';
+import { personalDataFile } from './download';
 
 async function changeEmail(work: Work, userId: string, email: string): Promise<void> {
   const { db } = work;
@@ -67,11 +67,10 @@ export const ownDataHandlers: Handler[] = [
 
   checked(accountsApi.downloadData, async ({ db, actor: { userId }, services, now }) => {
     await spendAttempt(db, ownDataLimits.downloads, userId, now);
-    const data = await personalDataOf(services, userId);
     return {
       name: 'resident-data.json',
       contentType: 'application/json',
-      bytes: JSON.stringify({ createdAt: now, ...data }, null, 2),
+      bytes: await personalDataFile(services, userId, now),
     };
   }),
 

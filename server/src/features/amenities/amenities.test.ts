@@ -14,7 +14,7 @@ import { addDevice, sentTo } from '../../testing/notifications';
 import { addAdminPerson, addBuilding } from '../../testing/people';
 import { atOnce, tally } from '../../testing/races';
 import { startWorld } from '../../testing/world';
-import { personalDataOf } from '../accounts/download';
+import { personalDataFile } from '../accounts/download';
 import { remindOfBookings } from './jobs';
 
 const world = await startWorld();
@@ -231,7 +231,9 @@ describe('cancelling', () => {
 
     await manager.call(portfolioApi.removeMember, { params: { memberId: removed.membershipId } });
     expect(await upcoming(maya)).toEqual([begun, at('10:00'), at('11:00')]);
-    expect(await personalDataOf(world.services, deleted.userId)).toMatchObject({
+    expect(
+      JSON.parse(await personalDataFile(world.services, deleted.userId, world.services.clock())),
+    ).toMatchObject({
       bookings: [{ amenityName: 'Rooftop' }],
     });
     await inTransaction(world.services, (work) => tellFeatures(work, 'accountDeleted', deleted));

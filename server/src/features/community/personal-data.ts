@@ -3,15 +3,21 @@ import { type Expression, sql } from 'kysely';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
 import type { Db } from '../../core/database/database';
 import type { PersonalData } from '../../core/lifecycle';
+import type { Tables } from '../../schema/tables';
 import { nameOf } from './fragments';
 
 export function messagesBy(db: Db, userId: Expression<string>, kind: ConversationKind): Expression<unknown> {
+  // Set apart, so that a conversation is looked up once and not for each of its messages.
+  const writtenIn = sql<Pick<Tables['conversations'], 'id' | 'title'> & { building: string }>`(
+    select id, title, "authorId", "otherId", (select name from buildings where id = "buildingId") as building
+    from conversations
+    where kind = ${sql.lit(kind)} and id = any(array(select distinct "conversationId" from messages where "userId" = ${userId}))
+    offset 0)`;
   return jsonArrayFrom(
     db
-      .selectFrom('messages as m')
-      .innerJoin('conversations as c', 'c.id', 'm.conversationId')
-      .innerJoin('buildings as b', 'b.id', 'c.buildingId')
-      .select(['b.name as building', 'm.body', 'm.state', 'm.removalReason', 'm.createdAt'])
+      .selectFrom(writtenIn.as('c'))
+      .innerJoin('messages as m', 'm.conversationId', 'c.id')
+      .select(['c.building', 'm.body', 'm.state', 'm.removalReason', 'm.createdAt'])
       .$if(kind === 'thread', (posts) => posts.select('c.title as thread'))
       .$if(kind === 'dm', (sent) =>
         sent.select(
@@ -22,7 +28,6 @@ export function messagesBy(db: Db, userId: Expression<string>, kind: Conversatio
       )
       .where('m.userId', '=', userId)
       .where('m.state', '<>', 'deleted')
-      .where('c.kind', '=', kind)
       .orderBy('m.createdAt'),
   );
 }

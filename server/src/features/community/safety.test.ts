@@ -20,7 +20,7 @@ import { addBuilding, type Member } from '../../testing/people';
 import { tally } from '../../testing/races';
 import { tablesHolding } from '../../testing/stored';
 import { startWorld } from '../../testing/world';
-import { personalDataOf } from '../accounts/download';
+import { personalDataFile } from '../accounts/download';
 import { lockRooms } from './conversations';
 import { tellAbsent } from './notices';
 import { changeMessages } from './states';
@@ -349,7 +349,9 @@ test("someone's words are in their download, and go with their account, but for 
   await say(maya, dm, 'Hers stays');
   await say(omar, dm, 'Erased in private');
   await say(omar, await omar.call(officeApi.open, { body: {} }), 'Erased at the office');
-  expect(await personalDataOf(world.services, omar.userId)).toMatchObject({
+  expect(
+    JSON.parse(await personalDataFile(world.services, omar.userId, world.services.clock())),
+  ).toMatchObject({
     boardPosts: [{ thread: 'Erased title', body: 'Erased opening' }, { body: 'Erased after review' }],
     directMessages: [{ to: 'Maya Chen', body: 'Erased in private' }],
     officeMessages: [{ body: 'Erased at the office' }],

@@ -1,6 +1,6 @@
 import type { QueryOf } from '@resident/domain/core/endpoint';
 import type { Page } from '@resident/domain/core/page';
-import { auditPrefixes } from '@resident/domain/features/console/audit';
+import { type AuditAction, auditPrefixes } from '@resident/domain/features/console/audit';
 import type { AuditEntry, consoleApi } from '@resident/domain/features/console/contract';
 import { type RawBuilder, sql } from 'kysely';
 import * as z from 'zod';
@@ -12,14 +12,21 @@ import { iso } from '../../core/database/sql';
 
 const entryId = z.int();
 
+type Group<Action = AuditAction> = Action extends `${infer Name}.${string}` ? Name : never;
+
+/** The subject of an entry in these groups, and otherwise null, which spares a search of a large table. */
+function subjectIn(...groups: Group[]): RawBuilder<string | null> {
+  return sql`case when split_part(e.action, '.', 1) in (${sql.join(groups.map((group) => sql.lit(group)))}) then e."subjectId" end`;
+}
+
 /** An entry names its subject by id alone, so that a deleted account's name is gone from the log too. */
 const subject = sql`
-  left join charges c on c.id = e."subjectId"
-  left join rent_schedules s on s.id = e."subjectId"
-  left join packages p on p.id = e."subjectId"
-  left join requests r on r.id = e."subjectId"
-  left join bookings b on b.id = e."subjectId"
-  left join amenities a on a.id = coalesce(b."amenityId", e."subjectId")
+  left join charges c on c.id = ${subjectIn('charge', 'ledger', 'attempt')}
+  left join rent_schedules s on s.id = ${subjectIn('schedule')}
+  left join packages p on p.id = ${subjectIn('package')}
+  left join requests r on r.id = ${subjectIn('request')}
+  left join bookings b on b.id = ${subjectIn('booking')}
+  left join amenities a on a.id = coalesce(b."amenityId", ${subjectIn('amenity')})
   left join memberships m on m.id = coalesce((e.details ->> 'personId')::uuid, e."subjectId")
   left join tenancies t on t.id = coalesce(c."tenancyId", s."tenancyId", p."tenancyId", b."tenancyId", m."tenancyId",
     (e.details ->> 'tenancyId')::uuid, e."subjectId")
@@ -29,7 +36,7 @@ const subjectName = sql`nullif(coalesce(
   c.description, s.description, p.carrier || coalesce(' ' || p."trackingRef", ''), '#' || r.number, a.name,
   nullif(${userName(sql`coalesce(m."userId", e."subjectId")`)}, ''), m."inviteName",
   e.details ->> 'title', e.details ->> 'fileName',
-  (select title from move_in_steps where id = e."subjectId")), '')`;
+  (select title from move_in_steps where id = ${subjectIn('move_in')})), '')`;
 
 /** An amount that the entry holds, else that of the charge, or the first of the schedule, which it is about. */
 const amount = sql`abs(coalesce((e.details ->> 'amountCents')::bigint, c."amountCents",

@@ -1,4 +1,4 @@
-import { dateIn, timeIn } from '@resident/domain/core/calendar';
+import { dateIn } from '@resident/domain/core/calendar';
 import { formatsFor } from '@resident/domain/core/format';
 import { plainMoney } from '@resident/domain/core/money';
 import type { Translate } from '@resident/domain/core/text';
@@ -7,6 +7,7 @@ import { consoleApi as api } from '@resident/domain/features/console/contract';
 import { particularsOf } from '@resident/domain/features/console/describe';
 import type { consoleMessages } from '@resident/domain/features/console/messages';
 import type { Actor } from '../../core/access/actor';
+import { variants } from '../../core/access/statement';
 import { allOf, type Cell, csvFile, whole } from '../../core/csv';
 import { checked, type FileAnswer, type Handler } from '../../core/http/handler';
 import { bookingPage } from '../amenities/surface';
@@ -31,9 +32,14 @@ function sheet<Item>(
   );
 }
 
+// Sweden writes 2027-01-04 09:40. A formatter that is kept is ten times quicker than a date library.
+const clockIn = variants(
+  (timeZone) => new Intl.DateTimeFormat('sv-SE', { timeZone, dateStyle: 'short', timeStyle: 'short' }),
+);
+
 /** On the building's clock, in the form that spreadsheets read as a time. */
 function clock({ timezone }: Actor, moment: string | null): string | null {
-  return moment && `${dateIn(timezone, new Date(moment))} ${timeIn(timezone, new Date(moment))}`;
+  return moment && clockIn(timezone).format(new Date(moment));
 }
 
 export const exportHandlers: Handler[] = [
@@ -114,10 +120,11 @@ export const exportHandlers: Handler[] = [
       .where('id', '=', actor.buildingId)
       .executeTakeFirstOrThrow();
     const formats = formatsFor(building, t);
+    const nameOfAction = variants((action) => actionName(action, t));
     return sheet(t, t('console.audit.title'), allOf(await auditPage(ask, { ...query, ...whole })), {
       when: (entry) => clock(actor, entry.at),
       who: (entry) => doerName(entry.byName, t),
-      what: (entry) => actionName(entry.action, t),
+      what: (entry) => nameOfAction(entry.action),
       unit: (entry) => entry.unitLabel,
       subject: (entry) => entry.subject,
       amount: ({ amountCents }) =>

@@ -5,7 +5,7 @@ import { jsonArrayFrom } from 'kysely/helpers/postgres';
 import type { Scope } from '../../core/access/statement';
 import { onDays } from '../../core/database/listing';
 import { filters, inBuilding, summaries } from './queries';
-import { requestHasWords, resolvedAt } from './queue';
+import { requestHasWords } from './queue';
 
 const counted = ['open', 'urgent', 'unassigned', 'mine'] as const;
 
@@ -38,12 +38,14 @@ export function findRequests(eb: Scope, typed: string, most: number): RawBuilder
   ): RawBuilder<string[]> =>
     sql`array(select id from ${among} r where ${inBuilding} and ${which} order by position desc limit ${sql.lit(most)})`;
   // Reading years of descriptions is too slow for each keystroke. The queue's own search reads them all.
-  const latest = sql`(select * from requests r where ${inBuilding} order by position desc limit 1000)`;
+  const latest = sql`(select id, "buildingId", "unitId", number, location, description, position
+    from requests r where ${inBuilding} order by position desc limit 1000)`;
   const number = /^\d{1,9}$/.test(typed) ? Number(typed) : null;
-  const best = sql<string[]>`${first(sql`r.number = ${number}`)}
-    || coalesce((select ${first(sql`r."unitId" = named.id`)} from units named
-      where named."buildingId" = actor."buildingId" and lower(named.label) = lower(${typed})), '{}')
-    || ${first(requestHasWords(typed), latest)}`;
+  const ofUnit = sql`(select ${first(sql`r."unitId" = named.id`)} from units named
+    where named."buildingId" = actor."buildingId" and lower(named.label) = lower(${typed}))`;
+  const best = sql<string[]>`(select ${first(sql`r.number = ${number}`)} || ids
+    || case when cardinality(ids) < ${sql.lit(most)} then ${first(requestHasWords(typed), latest)} end
+    from coalesce(${ofUnit}, '{}') ids)`;
   const ranked = sql<{ id: string; rank: number }>`(
     select id, min(rank) as rank from unnest(${best}) with ordinality found (id, rank) group by id)`;
   return jsonArrayFrom(
@@ -54,10 +56,10 @@ export function findRequests(eb: Scope, typed: string, most: number): RawBuilder
   );
 }
 
-/** The rows that `repairRecord` sums up. Resolving a request updates it, so older ones need no look at their events. */
+/** The rows that `repairRecord` sums up. */
 export function repairsSince(from: string | Expression<string>): RawBuilder<unknown> {
-  return sql`select ${resolvedAt} as "resolvedAt", r."createdAt", r.rating from requests r
-    where ${inBuilding} and ${filters.resolved} and ${onDays(sql`r."updatedAt"`, { from })}`;
+  return sql`select r."resolvedAt", r."createdAt", r.rating from requests r
+    where ${inBuilding} and ${filters.resolved} and ${onDays(sql`r."resolvedAt"`, { from })}`;
 }
 
 /** Of a table `repairs`, made with `repairsSince`. */

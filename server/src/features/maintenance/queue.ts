@@ -11,6 +11,7 @@ import {
   numeric,
   onDays,
   type Order,
+  unitsMentioned,
 } from '../../core/database/listing';
 import { toPage, windowOf } from '../../core/database/paging';
 import { assigneeName, filters, requestList, requestUnit, summaries, visibleRequest } from './queries';
@@ -26,11 +27,9 @@ const orders: Record<Asked['sort'], Order> = {
   assignee: { by: [alphabetical(assigneeName.expression), number] },
 };
 
-export const resolvedAt = sql<Date>`(
-  select max(at) from request_events where "requestId" = r.id and "toStatus" = 'resolved')`;
-
 export function requestHasWords(typed: string | undefined): RawBuilder<SqlBool> {
-  return hasWords(typed, sql`r.number`, requestUnit, sql`r.location`, sql`r.description`);
+  const label = sql`case when r."unitId" in (${unitsMentioned(typed ?? '')}) then ${requestUnit} end`;
+  return hasWords(typed, sql`r.number`, label, sql`r.location`, sql`r.description`);
 }
 
 export async function requestPage(ask: Ask, asked: Asked): Promise<Page<RequestSummary>> {
@@ -46,7 +45,7 @@ export async function requestPage(ask: Ask, asked: Asked): Promise<Page<RequestS
         .where(visibleRequest)
         .where(filters[status])
         .where(requestHasWords(search))
-        .where(onDays(status === 'resolved' ? resolvedAt : sql`r."createdAt"`, asked)),
+        .where(onDays(status === 'resolved' ? sql`r."resolvedAt"` : sql`r."createdAt"`, asked)),
     orders[sort],
     asked,
   );

@@ -51,6 +51,7 @@ function playSteps(
     const at = daytimeAgo(cast(step.by).timezone, now, hoursAgo - gap * events.length);
     const [change, entry] = effectOf(step, request, cast, now);
     Object.assign(request, change, step.type !== 'note' && { updatedAt: at });
+    if (change.status === 'resolved') request.resolvedAt = at;
     events.push({ ...entry, requestId, type: step.type, authorId: cast(step.by).membershipId, at });
   }
   return events;

@@ -88,7 +88,7 @@ export async function changeStatus(
   return changeRequest(
     work,
     request,
-    { status, ...(dropsVisit && { visitAt: null }) },
+    { status, resolvedAt: status === 'resolved' ? work.now : null, ...(dropsVisit && { visitAt: null }) },
     { type: 'status', fromStatus: request.status, toStatus: status, text },
   );
 }

@@ -28,21 +28,25 @@ export const inbox = variants((filter: InboxFilter) =>
 export const unanswered = sql<number>`(select count(*) from conversations where waiting and "buildingId" = actor."buildingId")`;
 export const waitingCount = statement({}, () => unanswered);
 
-export const residentsMatching = statement({ search: 'text' }, (eb, { search }) =>
-  jsonArrayFrom(
+export const residentsMatching = statement({ search: 'text' }, (eb, { search }) => {
+  const namedHomes = sql`select id from tenancies where "unitId" = any(array(
+    select id from units where "buildingId" = actor."buildingId" and starts_with(lower(label), lower(${search}))))`;
+  // Set apart, so that homes are looked up for these alone.
+  const matches = sql<{ id: string; name: string; tenancyId: string }>`(
+    select m.id, who.name, m."tenancyId" from memberships m join users who on who.id = m."userId"
+    where m."buildingId" = actor."buildingId" and m.status = 'active'
+      and (m."tenancyId" in (${namedHomes}) or strpos(folded(who.name), (select folded(${search}))) > 0)
+    offset 0)`;
+  return jsonArrayFrom(
     eb
-      .selectFrom('tenancies as t')
+      .selectFrom(matches.as('m'))
+      .innerJoin('tenancies as t', 't.id', 'm.tenancyId')
       .innerJoin('units as u', 'u.id', 't.unitId')
-      .innerJoin('memberships as m', 'm.tenancyId', 't.id')
-      .innerJoin('users as who', 'who.id', 'm.userId')
-      .select(['m.id', 'who.name', 'u.label as unitLabel'])
-      .whereRef('t.buildingId', '=', 'actor.buildingId')
-      .where(sql<SqlBool>`t."movedOutOn" is null and m.status = 'active'`)
-      .where(
-        sql<SqlBool>`(starts_with(lower(u.label), lower(${search})) or strpos(folded(who.name), folded(${search})) > 0)`,
-      )
+      .select(['m.id', 'm.name', 'u.label as unitLabel'])
+      .where('t.movedOutOn', 'is', null)
       .orderBy('u.floor')
       .orderBy('u.sortLabel')
+      .orderBy('m.name')
       .limit(sql.lit(8)),
-  ),
-);
+  );
+});

@@ -3,7 +3,7 @@ import type { Page } from '@resident/domain/core/page';
 import type { DeskParcel, packagesApi, Parcel } from '@resident/domain/features/packages/contract';
 import { staleSince } from '@resident/domain/features/packages/rules';
 import { tidyTracking } from '@resident/domain/features/packages/tracking';
-import { type RawBuilder, sql, type SqlBool } from 'kysely';
+import { type RawBuilder, sql } from 'kysely';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
 import type { Ask, Scope } from '../../core/access/statement';
 import {
@@ -18,7 +18,7 @@ import {
 } from '../../core/database/listing';
 import { toPage, windowOf } from '../../core/database/paging';
 import { filtered, parcelList } from './lists';
-import { deskParcels, namesIn } from './rows';
+import { deskParcels, namesIn, parcelsWithIds } from './rows';
 
 type Asked = QueryOf<typeof packagesApi.list>;
 
@@ -41,13 +41,13 @@ function tracked(typed: string): RawBuilder<unknown> {
 }
 
 /** Finds the households first, so that a search never walks the building's whole history. */
-function matching(typed: string): RawBuilder<SqlBool> {
-  return sql`p.id = any(array(${tracked(typed)}
+function matching(typed: string): RawBuilder<unknown> {
+  return sql`${tracked(typed)}
     union all select id from packages where "tenancyId" = any(array(
       select t.id from units u join tenancies t on t."unitId" = u.id
       where u."buildingId" = actor."buildingId" and (
         upper(replace(u.label, ' ', '')) = ${tidyTracking(typed)}
-        or ${hasWords(typed, sql`array_to_string(${namesIn(sql`t.id`)}, ' ')`)})))))`;
+        or ${hasWords(typed, sql`array_to_string(${namesIn(sql`t.id`)}, ' ')`)})))`;
 }
 
 /** Only staff can search and sort. */
@@ -60,9 +60,8 @@ export async function parcelPage(ask: Ask, now: Date, asked: Asked): Promise<Pag
   return askInOrder(
     ask,
     (eb) =>
-      deskParcels(eb, stale)
+      deskParcels(eb, stale, search ? parcelsWithIds(matching(search)) : undefined)
         .where(filtered(status, stale))
-        .where(search ? matching(search) : sql<SqlBool>`true`)
         .where(onDays(sql`p."arrivedAt"`, asked)),
     orders[sort],
     asked,
@@ -71,8 +70,7 @@ export async function parcelPage(ask: Ask, now: Date, asked: Asked): Promise<Pag
 
 export function findParcels(eb: Scope, typed: string, now: Date, most: number): RawBuilder<DeskParcel[]> {
   return jsonArrayFrom(
-    deskParcels(eb, sql.val(staleSince(now)))
-      .where(sql<SqlBool>`p.id = any(array(${tracked(typed)}))`)
+    deskParcels(eb, sql.val(staleSince(now)), parcelsWithIds(tracked(typed)))
       .orderBy('p.position', 'desc')
       .limit(sql.lit(most)),
   );

@@ -16,7 +16,7 @@ import { addBuilding } from '../../testing/people';
 import { atOnce, tally } from '../../testing/races';
 import { startWorld } from '../../testing/world';
 import { remindOfPackages } from './jobs';
-import { personalDataOf } from '../accounts/download';
+import { personalDataFile } from '../accounts/download';
 
 // The stand-in mailer logs what it sends, so it gets a log of its own.
 const logged: string[] = [];
@@ -295,7 +295,7 @@ test('a code never reaches staff, a push, the log, the audit log, a stored answe
   answers.push(
     await desk.call(api.list),
     await desk.call(api.get, { params }),
-    await personalDataOf(world.services, maya.userId),
+    await personalDataFile(world.services, maya.userId, world.services.clock()),
   );
   answers.push(
     await desk.refused(api.collect, { params, body: { pickupCode: mistaken }, ...keyed('wrong') }),

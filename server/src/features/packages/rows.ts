@@ -18,7 +18,8 @@ export const waiting = sql<SqlBool>`p.position > 1000000000000`;
 export function flagOf(staleSince: Expression<Date>): RawBuilder<DeskParcel['flag']> {
   return sql`case
     when p.status <> 'waiting' then null
-    when (select "movedOutOn" from tenancies where id = p."tenancyId") is not null then 'movedOut'
+    when p."tenancyId" not in (
+      select id from tenancies where "buildingId" = actor."buildingId" and "movedOutOn" is null) then 'movedOut'
     when p."arrivedAt" <= ${staleSince} then 'stale' end`;
 }
 
@@ -34,9 +35,15 @@ export function namesIn(tenancyId: Expression<string>): RawBuilder<string[]> {
 const unitLabel = sql<string>`(
   select (select label from units where id = t."unitId") from tenancies t where t.id = p."tenancyId")`;
 
-function facts(eb: Scope): Parcels<ParcelFacts> {
-  return eb
-    .selectFrom('packages as p')
+const allParcels = sql<Tables['packages']>`packages`;
+
+/** Set apart, or the planner would also walk the building's whole history to check whose they are. */
+export function parcelsWithIds(ids: Expression<unknown>): typeof allParcels {
+  return sql`(select * from packages where id = any(array(${ids})) offset 0)`;
+}
+
+function facts(eb: Scope, among = allParcels): Parcels<ParcelFacts> {
+  return (eb.selectFrom(among.as('p')) as unknown as Parcels<object>)
     .select(['p.id', 'p.carrier', 'p.trackingRef', 'p.location', 'p.addressee', 'p.photoKey', 'p.status'])
     .select(['p.releasedTo', 'p.reason'])
     .select((row) => [
@@ -51,8 +58,12 @@ export function householdParcels(eb: Scope): Parcels<Parcel> {
   return facts(eb).select('p.pickupCode').where(inHousehold);
 }
 
-export function deskParcels(eb: Scope, staleSince: Expression<Date>): Parcels<DeskParcel> {
-  return facts(eb)
+export function deskParcels(
+  eb: Scope,
+  staleSince: Expression<Date>,
+  among = allParcels,
+): Parcels<DeskParcel> {
+  return facts(eb, among)
     .select((row) => [
       'p.tenancyId',
       unitLabel.as('unitLabel'),

@@ -5,7 +5,8 @@ import type { Move, UnitOptions } from '@resident/domain/features/portfolio/cont
 import { type Expression, type RawBuilder, type Selectable, sql, type SqlBool } from 'kysely';
 import { actorCan } from '../../core/access/statement';
 import type { Db } from '../../core/database/database';
-import { alphabetical, hasWords, numeric, type Order } from '../../core/database/listing';
+import { alphabetical, hasWords, numeric, type Order, unitsMentioned } from '../../core/database/listing';
+import { unitLabelOf } from '../../core/database/names';
 import type { Tables } from '../../schema/tables';
 
 // Everything here is about a unit `u`.
@@ -15,14 +16,21 @@ const names = sql<string[]>`array(
   select name from tenancies t join memberships m on m."tenancyId" = t.id, ${personName} name
   where t."unitId" = u.id and m.status in ('active', 'invited') and name <> '' order by t."startsOn", m."createdAt")`;
 
-export const unitFilters: Record<UnitOptions['show'], RawBuilder<SqlBool>> = {
-  all: sql`true`,
-  occupied: sql`exists (select from ${stays})`,
-  vacant: sql`not u."isRetired" and not exists (select from ${stays})`,
-  notJoined: sql`exists (select from ${stays}
-    and not exists (select from memberships where "tenancyId" = t.id and status = 'active'))`,
-  leaving: sql`exists (select from ${stays} and t."lastDay" is not null)`,
-};
+/** Each reads the building's households once, which is far cheaper than asking about every unit. */
+export function unitFilters(
+  buildingId: string | Expression<string>,
+): Record<UnitOptions['show'], RawBuilder<SqlBool>> {
+  const lived = sql`select "unitId" from tenancies t where t."buildingId" = ${buildingId} and t."movedOutOn" is null`;
+  const joined = sql`select "tenancyId" from memberships
+    where "buildingId" = ${buildingId} and status = 'active' and "tenancyId" is not null`;
+  return {
+    all: sql`true`,
+    occupied: sql`u.id in (${lived})`,
+    vacant: sql`not u."isRetired" and u.id not in (${lived})`,
+    notJoined: sql`u.id in (${lived} and t.id not in (${joined}))`,
+    leaving: sql`u.id in (${lived} and t."lastDay" is not null)`,
+  };
+}
 
 const place = [numeric(sql`u.floor`), sql`u."sortLabel"`, sql`u.id`];
 export const unitOrders: Record<UnitOptions['sort'], Order> = {
@@ -59,7 +67,7 @@ export function unitHasWords(typed: string, standing: Standing): RawBuilder<SqlB
 export const homeFigures = sql<NonNullable<Figures['homes']>>`(
   select json_build_object(${sql.join(
     (['occupied', 'notJoined', 'vacant'] as const).map(
-      (name) => sql`${sql.lit(name)}, count(*) filter (where ${unitFilters[name]})`,
+      (name) => sql`${sql.lit(name)}, count(*) filter (where ${unitFilters(sql`actor."buildingId"`)[name]})`,
     ),
   )})
   from units u where u."buildingId" = actor."buildingId")`;
@@ -75,19 +83,24 @@ export function findUnits(typed: string, most: number): RawBuilder<Matches['unit
 /** As on the unit page, only managers find former residents, and an invite by its address. Names that begin so come first. */
 export function findPeople(typed: string, most: number): RawBuilder<Matches['people']> {
   const manages = actorCan('tenancies.manage');
+  const words = typed.replaceAll(',', ' ');
+  const label = sql`case when m."tenancyId" in (select id from tenancies where "unitId" = any(array(${unitsMentioned(words)})))
+    then ${unitLabelOf(sql`m."tenancyId"`)} end`;
   const name = sql`coalesce(nullif(p.name, ''), m."inviteName", '')`;
-  return sql`(select coalesce(json_agg(person), '[]') from (
-    select ${name} as name, p.phone, m.status, u.id as "unitId", u.label as "unitLabel"
-    from units u
-    join tenancies t on t."unitId" = u.id
-    join memberships m on m."tenancyId" = t.id
-    left join users p on p.id = m."userId"
-    where u."buildingId" = actor."buildingId"
+  // Set apart, so that homes and numbers are looked up for these alone.
+  const matches = sql`(
+    select m.id, m."tenancyId", m."userId", m.status, ${name} as name
+    from memberships m left join users p on p.id = m."userId"
+    where m."buildingId" = actor."buildingId" and m."tenancyId" is not null
       and (m.status in ('active', 'invited') or (m.status = 'former' and ${manages}))
-      and (${hasWords(typed.replaceAll(',', ' '), name, sql`u.label`)}
+      and (${hasWords(words, name, label)}
         or ${hasContact(typed, manages) ?? sql`false`})
+    offset 0)`;
+  return sql`(select coalesce(json_agg(person), '[]') from (
+    select m.name, (select phone from users where id = m."userId"), m.status, u.id as "unitId", u.label as "unitLabel"
+    from ${matches} m join tenancies t on t.id = m."tenancyId" join units u on u.id = t."unitId"
     order by m.status = 'former', lower(u.label) <> lower(${typed}),
-      strpos(' ' || folded(${name}), ' ' || folded(${typed})) = 0, folded(${name}), m.id
+      strpos(' ' || folded(m.name), ' ' || folded(${typed})) = 0, folded(m.name), m.id
     limit ${sql.lit(most)}) person)`;
 }
 

@@ -50,7 +50,7 @@ export async function listUnits(
       ).as('tenancies'),
     )
     .where('u.buildingId', '=', actor.buildingId)
-    .where(unitFilters[show])
+    .where(unitFilters(actor.buildingId)[show])
     .where(search ? unitHasWords(search, actor.standing) : sql<boolean>`not u."isRetired"`);
 
   const rows = await inOrder(query, unitOrders[sort], paging).execute();

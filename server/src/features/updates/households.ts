@@ -5,16 +5,24 @@ import { holdersOf } from '@resident/domain/core/roles';
 import { statement } from '../../core/access/statement';
 
 /**
- * Whether the tenancy `t` is its unit's present one. It is `phaseOf`'s `current`, for a whole building at once,
- * except that a household is gone when its last day is over, even if the job that moves it out is late.
+ * A table of the present tenancy of each unit. It is `phaseOf`'s `current`, for a whole building at once, except
+ * that a household is gone when its last day is over, even if the job that moves it out is late.
  */
-export function livesThere(now: Expression<Date> | Date): RawBuilder<SqlBool> {
-  const today = sql`(${now}::timestamptz at time zone (select timezone from buildings where id = t."buildingId"))::date`;
-  return sql`t."movedOutOn" is null and t."startsOn" <= ${today} and (t."lastDay" is null or t."lastDay" >= ${today})
-    and not exists (
-      select from tenancies earlier
-      where earlier."unitId" = t."unitId" and earlier."movedOutOn" is null and earlier."startsOn" < t."startsOn"
-        and (earlier."lastDay" is null or earlier."lastDay" >= ${today}))`;
+export function presentHomes(
+  buildingId: Expression<string> | string,
+  now: Expression<Date> | Date,
+): RawBuilder<{ id: string; unitId: string }> {
+  const today = sql`(select (${now}::timestamptz at time zone timezone)::date from buildings where id = ${buildingId})`;
+  return sql`(
+    select distinct on ("unitId") id, "unitId" from tenancies
+    where "buildingId" = ${buildingId} and "movedOutOn" is null
+      and "startsOn" <= ${today} and ("lastDay" is null or "lastDay" >= ${today})
+    order by "unitId", "startsOn")`;
+}
+
+/** In a statement: whether somebody lives in the building's unit `u`. */
+export function isOccupied(now: Expression<Date>): RawBuilder<SqlBool> {
+  return sql`u.id in (select "unitId" from ${presentHomes(sql`actor."buildingId"`, now)} t)`;
 }
 
 /** Whether the membership `m` may post in its building. */
@@ -30,8 +38,7 @@ export const reach = statement({ now: 'timestamptz' }, (eb, { now }): RawBuilder
     floors: jsonArrayFrom(
       eb
         .selectFrom('units as u')
-        .leftJoin('tenancies as t', (join) => join.onRef('t.unitId', '=', 'u.id').on(livesThere(now)))
-        .select(['u.floor', sql<number>`count(t.id)`.as('homes')])
+        .select(['u.floor', sql<number>`count(*) filter (where ${isOccupied(now)})`.as('homes')])
         .whereRef('u.buildingId', '=', 'actor.buildingId')
         .groupBy('u.floor')
         .orderBy('u.floor'),
@@ -41,11 +48,7 @@ export const reach = statement({ now: 'timestamptz' }, (eb, { now }): RawBuilder
         .selectFrom('memberships as m')
         .innerJoin('buildings as b', 'b.id', 'm.buildingId')
         .select(['b.id', 'b.name'])
-        .select(
-          sql<number>`(select count(*) from tenancies t where t."buildingId" = b.id and ${livesThere(now)})`.as(
-            'homes',
-          ),
-        )
+        .select(sql<number>`(select count(*) from ${presentHomes(sql`b.id`, now)} t)`.as('homes'))
         .whereRef('m.userId', '=', 'actor.userId')
         .whereRef('m.buildingId', '<>', 'actor.buildingId')
         .where(mayPost)

@@ -1,6 +1,6 @@
 import { type RawBuilder, sql } from 'kysely';
 import type { Work } from '../../core/work';
-import { livesThere } from './households';
+import { presentHomes } from './households';
 import { notifyReaders } from './notices';
 import type { Post } from './queries';
 
@@ -18,9 +18,8 @@ export async function address({ db, now }: Work, post: Post): Promise<Addressed>
   const { rows } = await sql<{ tenancyId: string }>`
     insert into post_homes ("postId", "tenancyId", position)
     select ${post.id}::uuid, t.id, ${post.position}::bigint
-    from units u join tenancies t on t."unitId" = u.id
-    where u."buildingId" = ${post.buildingId} and ${livesThere(now)}
-      and ${post.audience === 'floors' ? sql`u.floor = any(${post.floors})` : sql`u.id = any(${post.unitIds})`}
+    from ${presentHomes(post.buildingId, now)} t join units u on u.id = t."unitId"
+    where ${post.audience === 'floors' ? sql`u.floor = any(${post.floors})` : sql`u.id = any(${post.unitIds})`}
     returning "tenancyId"`.execute(db);
   return { ...post, tenancyIds: rows.map(({ tenancyId }) => tenancyId) };
 }

@@ -15,7 +15,7 @@ import { memberName } from '../../core/database/names';
 import { iso } from '../../core/database/sql';
 import { filesByKey } from '../../core/files/attachments';
 import type { Tables } from '../../schema/tables';
-import { buildingsOf, livesThere } from './households';
+import { buildingsOf, isOccupied } from './households';
 
 export type Post = Selectable<Tables['posts']>;
 type Posts<Row> = SelectQueryBuilder<Scoped & { p: Post }, 'actor' | 'p', Row>;
@@ -90,9 +90,8 @@ export const postDetail = statement({ postId: 'uuid', now: 'timestamptz' }, (eb,
         memberName(sql`p."authorId"`).as('authorName'),
         sql<number[]>`case when ${isManager} then p.floors else '{}' end`.as('floors'),
         sql<ChosenUnit[]>`(
-          select coalesce(json_agg(json_build_object('id', u.id, 'label', u.label, 'occupied',
-            exists (select from tenancies t where t."unitId" = u.id and ${livesThere(now)})
-          ) order by u.floor, u."sortLabel"), '[]')
+          select coalesce(json_agg(json_build_object('id', u.id, 'label', u.label, 'occupied', ${isOccupied(now)})
+            order by u.floor, u."sortLabel"), '[]')
           from units u where ${isManager} and u.id = any(p."unitIds"))`.as('units'),
         sql<number>`(
           select count(*) from posts other

@@ -8,7 +8,7 @@ import { readCursor, toPage } from '../../core/database/paging';
 import { checked, type Handler } from '../../core/http/handler';
 import type { Services } from '../../core/services';
 import { isReachable } from '../notifications/surface';
-import { livesThere } from './households';
+import { presentHomes } from './households';
 
 interface Asking {
   actor: Actor;
@@ -37,19 +37,22 @@ async function homesOf({ actor, services, now, params }: Asking): Promise<RawBui
   );
   const addressed =
     post.audience === 'building'
-      ? sql`t."buildingId" = ${actor.buildingId} and ${livesThere(now)}`
-      : sql`t."movedOutOn" is null and t.id in (select "tenancyId" from post_homes where "postId" = ${post.id})`;
+      ? presentHomes(actor.buildingId, now)
+      : sql`(select id, "unitId" from tenancies
+          where "movedOutOn" is null and id in (select "tenancyId" from post_homes where "postId" = ${post.id}))`;
   const member = { id: sql.ref<string>('m.id'), userId: sql.ref<string>('m.userId') };
   const reachable = isReachable(services, member, { ...post, category: 'updates' });
+  const reads = sql`select "membershipId" from post_reads where "postId" = ${post.id}`;
+  const someone = (which: RawBuilder<unknown>): RawBuilder<boolean> => sql`t.id in (
+    select m."tenancyId" from memberships m
+    where m."buildingId" = ${actor.buildingId} and m.status = 'active' and m."tenancyId" is not null and ${which})`;
+  // `is true` keeps each list a single pass, where a join would be planned as a lookup for every person.
+  const read = someone(sql`(m.id in (${reads})) is true`);
+  const acknowledged = someone(sql`(m.id in (${reads} and "acknowledgedAt" is not null)) is true`);
+  const canBeReached = sql`exists (select from memberships m where m."tenancyId" = t.id and m.status = 'active' and ${reachable})`;
   return sql`(
-    select t.id, t."unitId", count(r."readAt") > 0 as read, count(r."acknowledgedAt") > 0 as acknowledged,
-      count(${sql.ref(post.urgent ? 'r.acknowledgedAt' : 'r.readAt')}) > 0 as done,
-      bool_or(m.id is not null and ${reachable}) as reachable
-    from tenancies t
-    left join memberships m on m."tenancyId" = t.id and m.status = 'active'
-    left join post_reads r on r."membershipId" = m.id and r."postId" = ${post.id}
-    where ${addressed}
-    group by t.id) homes`;
+    select *, ${sql.ref(post.urgent ? 'acknowledged' : 'read')} as done, ${canBeReached} as reachable
+    from (select t.id, t."unitId", ${read} as read, ${acknowledged} as acknowledged from ${addressed} t offset 0) t) homes`;
 }
 
 export const readershipHandlers: Handler[] = [
