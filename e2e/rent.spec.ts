@@ -57,6 +57,7 @@ test('8. Payment abandoned: back to due once the page expires @phone', async ({
   await page.goBack();
   await expect(text(page, /^Processing$/)).toBeVisible();
   await expect(button(page, 'Continue paying')).toBeVisible();
+  await expect(text(page, 'If not, this is still to be paid.')).toBeVisible();
 
   world.travel(HOUR);
   await reconcile.run(world.services, {});
@@ -81,7 +82,7 @@ test('a manager keeps a ledger: a part payment, its reversal, a schedule, a hold
   await goTo(page, 'Rent');
   await text(page, 'Arrears').click();
   await button(page, /4B.*Maya Chen.*Over 90 days \$1,500\.00/).click();
-  await button(page, /^Rent.*Mar 1, 2020/).click();
+  await button(page, /^Rent.*Due Mar 1, 2020.*Overdue/).click();
   await fillIn('Record payment', { Amount: '500', 'Check number': '204' });
   await expect(text(page, 'left of $1,500.00')).toBeVisible();
   await fillIn('Reverse', { Reason: 'Bounced' });

@@ -139,7 +139,7 @@ test('from an empty server to the next tenant, who sees nothing of the last @des
     await goTo(page, 'Rent');
     await expect(text(page, '$1,475.00')).toBeVisible();
     await button(office, /^Balance \$1,475\.00/).click();
-    await button(office, /^Rent(?!.*Next due).*\$1,475\.00/).click();
+    await button(office, /^Rent.*\$1,475\.00.*(Due|Overdue)$/).click();
     await button(office, 'Record payment').click();
     await field(office, 'Check number').fill('204');
     await inSheet(office, 'Record payment').click();

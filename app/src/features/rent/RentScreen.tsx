@@ -38,7 +38,7 @@ function Owed({ account, onOpen }: { account: Account; onOpen: (chargeId: string
           due={charge}
           cents={charge.openCents}
           badge={<StatusBadge status={charge.status} />}
-          note={charge.pending && isDebiting(charge) ? t(`rent.notes.${charge.pending}`) : undefined}
+          note={charge.pending ? t(`rent.notes.${charge.pending}`) : undefined}
           action={
             <PayButton charge={charge} online={online} kind={charge === first ? 'primary' : 'secondary'} />
           }

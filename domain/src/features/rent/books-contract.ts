@@ -5,7 +5,7 @@ import { searchWords } from '../../core/list';
 import { amountCents } from '../../core/money';
 import { page, pageQuery } from '../../core/page';
 import { ages, entryKinds, longestDescription, officeMethods, paymentMethods } from './rules';
-import { chargeDetail, schedule } from './shapes';
+import { charge, chargeDetail, schedule } from './shapes';
 
 const description = line(1, longestDescription);
 const reason = line(1, 200);
@@ -20,6 +20,8 @@ const balanceCents = z.int();
 const ledger = household.extend({
   balanceCents,
   holdReason: z.string().nullable(),
+  /** The oldest first. */
+  open: z.array(charge),
   schedules: z.array(schedule),
 });
 export type Ledger = z.infer<typeof ledger>;

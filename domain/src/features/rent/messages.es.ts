@@ -47,7 +47,7 @@ export const rentSpanish: typeof rentMessages = {
   receiptNumber: 'Recibo {{number}}',
   movedOutReason: 'Vencía después de la salida',
   notes: {
-    page: 'Si ya pagaste, la confirmación llegará en un momento. Si no, puedes continuar o cancelar.',
+    page: 'Si ya pagaste, la confirmación llegará en un momento. Si no, sigue pendiente de pago.',
     staffPage: 'El hogar tiene abierta una página de pago. Cualquier cambio aquí la cierra.',
     debit:
       'El débito bancario está en proceso y tarda unos días hábiles. Se inició a tiempo, así que no hay atraso.',
@@ -92,6 +92,8 @@ export const rentSpanish: typeof rentMessages = {
   ledger: {
     title: 'Estado de cuenta',
     open: 'Abrir estado de cuenta',
+    owed: 'Por pagar',
+    owedHint: 'Elige un cargo para registrar un pago u otorgar un crédito.',
     lines: 'Cargos y pagos',
     export: 'Exportar estado de cuenta',
     inCredit: 'Saldo a favor',

@@ -45,7 +45,7 @@ export const rentMessages = {
   receiptNumber: 'Receipt {{number}}',
   movedOutReason: 'Due after the move-out',
   notes: {
-    page: 'If you have paid, the confirmation will be here in a moment. If not, you can continue or cancel.',
+    page: 'If you have paid, the confirmation will be here in a moment. If not, this is still to be paid.',
     staffPage: 'The household has a payment page open. Any change here closes it.',
     debit:
       'The bank debit is on its way, which takes a few business days. It was started on time, so it is not late.',
@@ -94,6 +94,8 @@ export const rentMessages = {
   ledger: {
     title: 'Ledger',
     open: 'Open ledger',
+    owed: 'To be paid',
+    owedHint: 'Choose a charge to record a payment or give a credit.',
     lines: 'Charges and payments',
     export: 'Export ledger',
     inCredit: 'Paid too much',

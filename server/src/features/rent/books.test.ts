@@ -40,6 +40,17 @@ function charge({ manager, resident }: Bill, dueDate: string, amountCents: numbe
 }
 
 describe('The ledger', () => {
+  test("lists the household's open charges, the oldest first", async () => {
+    const bill = await addBill(world);
+    await addBill(world);
+    const { manager, resident } = bill;
+    await charge(bill, '2026-12-01', 2000);
+    const settled = await charge(bill, '2026-11-01', cheque.amountCents);
+    await manager.call(api.record, { params: { chargeId: settled.id }, body: cheque });
+    const { open } = await manager.call(api.ledger, { params: { tenancyId: resident.tenancyId } });
+    expect(open).toMatchObject([{ openCents: 2000, status: 'overdue' }, { openCents: 150_000 }]);
+  });
+
   test('a cheque sent twice with one key is one payment; cheques at once never exceed what is open', async () => {
     const { manager, params, show } = await addBill(world);
     await atOnce(2, () =>

@@ -18,6 +18,7 @@ import {
   statement,
   variants,
 } from '../../core/access/statement';
+import type { Db } from '../../core/database/database';
 import { unitLabelOf } from '../../core/database/names';
 import { iso } from '../../core/database/sql';
 import type { Services } from '../../core/services';
@@ -38,11 +39,33 @@ const chargeFilters: Record<ChargeFilter, RawBuilder<SqlBool>> = {
   overpaid: sql`c."excessCents" > 0`,
 };
 
+const chargeColumns = [
+  'c.id',
+  'c.description',
+  'c.period',
+  'c.dueDate',
+  'c.amountCents',
+  'c.openCents',
+  'c.currency',
+  'c.status',
+  'c.pending',
+] as const;
+
 function charges(eb: Scope): Charges<Charge> {
-  return eb
-    .selectFrom('charges as c')
-    .select(['c.id', 'c.description', 'c.period', 'c.dueDate', 'c.amountCents', 'c.openCents', 'c.currency'])
-    .select(['c.status', 'c.pending']);
+  return eb.selectFrom('charges as c').select(chargeColumns);
+}
+
+export function openChargesOf(db: Db, tenancyId: string): RawBuilder<Charge[]> {
+  return jsonArrayFrom(
+    db
+      .selectFrom('charges as c')
+      .select(chargeColumns)
+      .where('c.tenancyId', '=', tenancyId)
+      .where(chargeFilters.open)
+      .orderBy('c.dueDate')
+      .orderBy('c.openCents', 'desc')
+      .limit(100),
+  );
 }
 
 function entries(eb: Scope): Entries {

@@ -7,7 +7,7 @@ import { hasWords } from '../../core/database/listing';
 import { readCursor, toPage, unitCursor } from '../../core/database/paging';
 import { checked, type Handler } from '../../core/http/handler';
 import { exportArrears, exportBooks, exportLedger } from './exports';
-import { runningSchedules } from './queries';
+import { openChargesOf, runningSchedules } from './queries';
 import {
   arrears,
   balanceOfTenancy,
@@ -50,6 +50,7 @@ export const reportHandlers: Handler[] = [
       .select([
         'h.reason as holdReason',
         balanceOfTenancy.as('balanceCents'),
+        openChargesOf(db, params.tenancyId).as('open'),
         runningSchedules('t.id').as('schedules'),
       ])
       .where('t.id', '=', params.tenancyId)

@@ -21,7 +21,7 @@ import { joined } from '../../../ui/joined';
 import { space } from '../../../ui/theme';
 import { t } from '../../../ui/translate';
 import { Money, useMoney } from '../Money';
-import { Rows, ScheduleRow } from '../rows';
+import { ChargeRow, Rows, ScheduleRow } from '../rows';
 import { ReasonForm } from './fields';
 import { householdName } from './household';
 import { ChargeForm, ScheduleChangeForm, ScheduleForm } from './ledger-forms';
@@ -138,6 +138,16 @@ export function LedgerView({
       {(ledger) => (
         <>
           <Summary ledger={ledger} />
+          {ledger.open.length > 0 && (
+            <Section title={t('rent.ledger.owed')}>
+              <Text variant="muted">{t('rent.ledger.owedHint')}</Text>
+              <Card padded={false}>
+                {ledger.open.map((charge) => (
+                  <ChargeRow key={charge.id} charge={charge} onPress={() => onOpen(charge.id)} />
+                ))}
+              </Card>
+            </Section>
+          )}
           {!ledger.movedOut && <Schedules ledger={ledger} />}
           <Section
             title={t('rent.ledger.lines')}
