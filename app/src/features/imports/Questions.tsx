@@ -18,8 +18,8 @@ export interface Adjusting {
 export function Questions({ preview, options, onChange }: Adjusting): ReactNode {
   const { kind, answers } = options;
   const [typedDue, setTypedDue] = useState(options.due ?? '');
-  const has = (field: string): boolean => preview.columns.some((column) => column.field === field);
-  const asksDue = kind === 'roster' ? has('rent') : has('amount') && !has('dueDate');
+  // A date that is in force stays in view.
+  const asksDue = preview.takesDue || options.due !== null;
   if (!asksDue && preview.questions.length === 0) return null;
 
   const changeDue = (typed: string): void => {

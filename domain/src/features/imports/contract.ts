@@ -65,6 +65,8 @@ const preview = z.object({
   fileName: z.string(),
   headings: z.array(z.string()),
   columns: z.array(z.object({ field: z.enum(fields), column: z.string() })),
+  /** Whether the option `due` bears on this file. */
+  takesDue: z.boolean(),
   /** Each list stops at a few hundred, flagged rows first; `counts` has their full lengths. */
   rows: z.array(z.union([chargeRow, rosterRow])),
   skipped: z.array(z.object({ line: z.int(), reason: z.string() })),

@@ -110,6 +110,7 @@ export const importsSpanish: typeof importsMessages = {
     twice: 'La misma persona que en la línea {{other}}',
     left: 'Esta persona dejó la unidad {{unit}} o su invitación se revocó',
     rentUnused: 'La columna “{{column}}” no se usa porque no se indicó un primer vencimiento',
+    noRent: 'El alquiler de la unidad {{unit}}, que no tiene monto en el archivo',
     rentKept: 'El alquiler de la unidad {{unit}}, que ya está cobrado o programado',
   },
   problems: {
@@ -136,11 +137,12 @@ export const importsSpanish: typeof importsMessages = {
     fraction: '“{{cell}}” tiene más decimales de los que permite {{currency}}.',
     tooLarge: '“{{cell}}” es un monto demasiado alto.',
     currency: '“{{cell}}” está en otra moneda. Este edificio usa {{currency}}.',
-    noDue: 'Esta fila no tiene fecha de vencimiento.',
+    noDue: 'Esta fila no tiene fecha de vencimiento. Escríbela o indica una para todas las filas sin fecha.',
     date: '“{{cell}}” no es una fecha con día, mes y año.',
     period: '“{{cell}}” no es un mes con su año, como mar 2027.',
     tooLong: '“{{cell}}” tiene más de {{limit}} caracteres.',
-    email: '“{{cell}}” no es una sola dirección de correo. Pon a cada persona en su propia fila.',
+    email: '“{{cell}}” no es una dirección de correo. Corrígela o déjala vacía.',
+    emails: '“{{cell}}” no es una sola dirección de correo. Pon a cada persona en su propia fila.',
     sharedEmail:
       '“{{cell}}” también está en la línea {{other}}. Cada persona necesita su propia dirección, o ninguna.',
     floor: '“{{cell}}” no es un número de piso.',

@@ -107,6 +107,7 @@ export const importsMessages = {
     twice: 'The same person as on line {{other}}',
     left: 'This person has left unit {{unit}}, or their invite was withdrawn',
     rentUnused: 'The column “{{column}}” is not used, because no first due date was given',
+    noRent: 'The rent of unit {{unit}}, for which the file has no amount',
     rentKept: 'The rent of unit {{unit}}, which is already charged or scheduled',
   },
   problems: {
@@ -132,11 +133,12 @@ export const importsMessages = {
     fraction: '“{{cell}}” has more decimals than {{currency}} allows.',
     tooLarge: '“{{cell}}” is too large an amount.',
     currency: '“{{cell}}” is in another currency. This building uses {{currency}}.',
-    noDue: 'This row has no due date.',
+    noDue: 'This row has no due date. Fill it in, or give one for all such rows.',
     date: '“{{cell}}” is not a date with a day, month and year.',
     period: '“{{cell}}” is not a month with its year, like Mar 2027.',
     tooLong: '“{{cell}}” is longer than {{limit}} characters.',
-    email: '“{{cell}}” is not one email address. Give each person a row of their own.',
+    email: '“{{cell}}” is not an email address. Correct it, or leave it empty.',
+    emails: '“{{cell}}” is not one email address. Give each person a row of their own.',
     sharedEmail: '“{{cell}}” is also on line {{other}}. Each person needs their own address, or none.',
     floor: '“{{cell}}” is not a floor number.',
     datesDiffer:

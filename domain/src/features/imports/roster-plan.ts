@@ -20,6 +20,8 @@ export interface RosterPlan {
 interface Planning extends Reading {
   plan: RosterPlan;
   rentName: string;
+  /** Whether any row gives a rent to be scheduled. */
+  hasRents: boolean;
   newId: () => string;
   /** The tenancies whose rent is charged or scheduled already. */
   paying: Set<string>;
@@ -145,6 +147,8 @@ function planHome(entries: [Entry, ...Entry[]], planning: Planning): Unreadable 
       firstDueDate,
     });
   } else if (rentCents !== null) planning.findings.skip(people[0].line, 'rentKept', { unit: label });
+  else if (planning.hasRents && !paying.has(tenancyId))
+    planning.findings.skip(people[0].line, 'noRent', { unit: label });
 
   for (const [index, person] of people.entries()) {
     const { line, name, email } = person;
@@ -164,7 +168,10 @@ function planHome(entries: [Entry, ...Entry[]], planning: Planning): Unreadable 
 }
 
 /** What a roster adds. Those who share a unit are one household, and what is there already stays as it is. */
-export function planRoster(entries: Entry[], given: Omit<Planning, 'plan' | 'rentName'>): RosterPlan {
+export function planRoster(
+  entries: Entry[],
+  given: Omit<Planning, 'plan' | 'rentName' | 'hasRents'>,
+): RosterPlan {
   const plan: RosterPlan = { rows: [], units: [], tenancies: [], invites: [], schedules: [] };
   const homes = new Map<string, [Entry, ...Entry[]]>();
   for (const entry of entries) {
@@ -173,7 +180,8 @@ export function planRoster(entries: Entry[], given: Omit<Planning, 'plan' | 'ren
     else homes.set(key, [entry]);
   }
 
-  const planning = { ...given, plan, rentName: translator(given.building.locale)('imports.rent') };
+  const hasRents = entries.some(({ rentCents }) => rentCents !== null);
+  const planning = { ...given, plan, hasRents, rentName: translator(given.building.locale)('imports.rent') };
   for (const home of homes.values()) {
     const problem = planHome(home, planning);
     if (problem) given.findings.report(home[0].line, problem);

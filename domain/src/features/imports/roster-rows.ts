@@ -34,7 +34,7 @@ const readEmail: Read<string> = (cell) =>
     String(cell)
       .normalize('NFKC')
       .replace(/^mailto:|^.*<(?=.*>$)|[>.]$/gi, ''),
-  ).data ?? new Unreadable('email', { cell: quoted(cell) });
+  ).data ?? new Unreadable(/@.*@/.test(String(cell)) ? 'emails' : 'email', { cell: quoted(cell) });
 
 const readFloor: Read<number> = (cell) => {
   const text = String(cell).normalize('NFKC').replace('−', '-');

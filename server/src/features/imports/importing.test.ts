@@ -281,7 +281,7 @@ describe('a roster', () => {
   });
 
   test.each([
-    ['9A,Al,al@example,,', '“al@example” is not one email address'],
+    ['9A,Al,al@example,,', '“al@example” is not an email address'],
     ['9A,Al,a@example.com,,\n9A,Bo,a@example.com,,', 'also on line 2'],
     ['9A,Al,,2027-01-01,\n9A,Bo,,2027-06-01,', 'differ in their dates'],
     ['9A,Al,,2027-01-01,2026-01-01', 'ends before'],

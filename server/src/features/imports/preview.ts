@@ -7,6 +7,15 @@ function inOrder<Item extends { line: number }>(items: Item[]): Item[] {
   return items.toSorted((a, b) => a.line - b.line);
 }
 
+function takesDue({ table, rows, findings }: Plan): boolean {
+  if (!table?.columns.has('amount')) return table?.columns.has('rent') ?? false;
+  const lines = new Set([...rows, ...findings.problems].map(({ line }) => line));
+  return (
+    !table.columns.has('dueDate') ||
+    table.body.some((row) => lines.has(row.line) && table.text(row, 'unit') && !table.text(row, 'dueDate'))
+  );
+}
+
 /** A plan in words. Each list is cut to `most`, keeping what needs a person's eye. */
 export function previewOf(plan: Plan, fileName: string, t: Translate, most = Infinity): Preview {
   const { table, findings } = plan;
@@ -25,6 +34,7 @@ export function previewOf(plan: Plan, fileName: string, t: Translate, most = Inf
       field,
       column: table?.heading(field) ?? '',
     })),
+    takesDue: takesDue(plan),
     rows: rows.map((row) => ({ ...row, tenancyId: undefined })),
     skipped: cut(skipped).map((note) => ({ line: note.line, reason: say(note) })),
     problems: cut(problems).map((note) => ({ line: note.line, message: say(note) })),

@@ -108,6 +108,16 @@ describe('a rent roll', () => {
   });
 });
 
+test.each([
+  ['charges', 'Unit,Amount\n4B,40', true],
+  ['charges', 'Unit,Amount,Due\n4B,40,2027-03-01\n5A,45,', true],
+  ['charges', 'Unit,Amount,Due\n4B,40,2027-03-01\nTotal,40,', false],
+  ['roster', 'Unit,Name,Rent\n9A,Al,900', true],
+  ['roster', 'Unit,Name\n9A,Al', false],
+])('a due date is offered only where it is of use: %s %j', async (kind, file, takesDue) => {
+  expect(await manager.call(api.preview, await draft(manager, file, { kind }))).toMatchObject({ takesDue });
+});
+
 describe('a roster', () => {
   const kind = 'roster';
 
@@ -132,6 +142,19 @@ describe('a roster', () => {
       rows: ['9A Al', '9A Bo', '9A Cy'],
       ...settled,
     });
+  });
+
+  test('says which households get no rent', async () => {
+    const { skipped } = await read('Unit,Name,Rent\n9A,Al,900\n9A,Bo,\n9B,Cy,n/a', { kind });
+    expect(skipped).toEqual(['The rent of unit 9B, for which the file has no amount']);
+  });
+
+  test('tells a mistyped address from two in one cell', async () => {
+    const file = 'Unit,Email\n9A,al@example\n9B,bo@example.com; cy@example.com';
+    expect((await read(file, { kind })).problems).toEqual([
+      expect.stringContaining('Correct it'),
+      expect.stringContaining('Give each person a row'),
+    ]);
   });
 
   test("does not make the building's name part of a unit's label", async () => {
