@@ -28,8 +28,10 @@ function names(list: string): string[] {
   return list.split(',').map((name) => name.replace(/\s/g, ''));
 }
 
-const rentNames = names(`actual rent, lease rent, contract rent, current rent, monthly rent, rent amount,
-  in place rent, rent due, rent, base rent, tenant rent, scheduled rent, rent charge, rent month, loyer, miete, alquiler, renta`);
+const rentNames =
+  names(`tenant rent, actual rent, lease rent, contract rent, current rent, monthly rent, rent amount,
+  in place rent, rent due, rent, base rent, scheduled rent, rent charge, rent month, loyer, miete,
+  alquiler, renta`);
 
 /** The usual headings of each field, the likeliest first. */
 const usualNames: Record<Field, string[]> = {
@@ -40,7 +42,7 @@ const usualNames: Record<Field, string[]> = {
     ...names(`amount, amount due, charge amount, amt, amt due, amount charged, item amount, montant, betrag,
       importe, monto`),
     ...rentNames,
-    ...names('scheduled charges, total due, total amount, total, price'),
+    ...names('scheduled charges, total due, total amount, total'),
   ],
   dueDate:
     names(`due date, date due, due, due on, due by, payment due, payment due date, rent due date, pay by,
@@ -112,7 +114,7 @@ const notCharged =
   /\b(market|asking|dep|deposits?|balance|totals?|past due|arrears|paid|prepaid|prepayments?|owed|owing|sq ?ft|sq|sf|area|size|bd|ba|beds?|baths?|bedrooms?|bathrooms?|floor|id|no|number|code|zip|phone|mobile|year|term|count|days|date|lease|move|type|occupants)\b/;
 const kinds =
   names(`parking, garage, pet, storage, water, sewer, trash, gas, electric, electricity, heat, heating,
-  utility, utilities, internet, cable, laundry, amenity, insurance, late, admin, service, fee, fees`);
+  utility, utilities, internet, cable, laundry, amenity, insurance, late, admin, service, tax, vat, fee, fees`);
 const besideKinds = names('rent, charge, charges, amount, monthly, and, usd, eur, gbp, cad, aud');
 
 /**

@@ -152,6 +152,7 @@ export const importsSpanish: typeof importsMessages = {
       'Las personas de la unidad {{unit}} tienen alquileres distintos. Indica el alquiler de todo el hogar.',
     leaseEndsEarly:
       'El contrato de la unidad {{unit}} termina antes de que llegue su hogar. Indica la fecha de mudanza.',
+    twoPlaces: 'La unidad {{unit}} aparece en más de un piso o bloque. Da a cada unidad su propio nombre.',
     crowded:
       'La unidad {{unit}} tiene más de {{limit}} filas. Revisa que la columna de unidad sea la correcta.',
   },

@@ -145,6 +145,8 @@ export const importsMessages = {
       'The people in unit {{unit}} differ in their dates or household. Import one household of a unit at a time.',
     rentsDiffer: 'The people in unit {{unit}} have different rents. Give the whole household’s rent.',
     leaseEndsEarly: 'The lease of unit {{unit}} ends before its household moves in. Give the move-in date.',
+    twoPlaces:
+      'Unit {{unit}} is on more than one floor or in more than one block. Give each unit its own label.',
     crowded: 'Unit {{unit}} has more than {{limit}} rows. Check that the right column is the unit.',
   },
   questions: {

@@ -111,11 +111,19 @@ function newcomers(entries: Entry[], { findings }: Reading): Entry[] {
   return people;
 }
 
+/** Door A of two floors, or flat 1 of two blocks, is two homes, whose people must not become one household. */
+function isOnePlace(entries: [Entry, ...Entry[]]): boolean {
+  return entries[0].place.every(
+    (_, index) => new Set(entries.map(({ place }) => place[index]).filter(Boolean)).size <= 1,
+  );
+}
+
 function planHome(entries: [Entry, ...Entry[]], planning: Planning): Unreadable | undefined {
   const { plan, newId, paying, options, today } = planning;
   const [{ known, label, floor }] = entries;
   if (entries.length > mostInHousehold)
     return new Unreadable('crowded', { unit: label, limit: mostInHousehold });
+  if (!isOnePlace(entries)) return new Unreadable('twoPlaces', { unit: label });
   const unitId = known?.id ?? newId();
   if (!known) plan.units.push({ id: unitId, label, floor });
   const people = newcomers(entries, planning);

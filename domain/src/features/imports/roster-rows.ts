@@ -10,6 +10,7 @@ import { hasColumns, type Reading, Table } from './table';
 import { bareLabel, floorOf, type KnownUnit, unitFinder } from './units';
 
 const longest = { label: 20, name: 80 };
+const partOfBuilding = /^(block|bldg|wing|tower|stair|staircase|entrance|bloque|torre|escalera|portal)$/;
 const floors = { lowest: -20, highest: 200 };
 
 /** One row of a roster: a person in a unit, or with neither name nor email, the unit alone. */
@@ -18,6 +19,8 @@ export interface Entry {
   known: KnownUnit | undefined;
   label: string;
   floor: number;
+  /** What the row says of where the unit is: its floor, block and so on. Blank where it does not say. */
+  place: string[];
   name: string | null;
   email: string | null;
   startsOn: string | null;
@@ -129,6 +132,13 @@ export function readEntries(table: Table, portfolio: Portfolio, reading: Reading
   const usedColumns = [table, ...roommates].flatMap(({ columns }) => [...columns.values()]);
   listUnused(table, usedColumns, reading);
 
+  const placeColumns = table.headings.flatMap((heading, index) =>
+    [table.heading('floor'), table.heading('building')].includes(heading) ||
+    partOfBuilding.test(fold(heading))
+      ? [index]
+      : [],
+  );
+
   function labelIn(row: DataRow): string | Unreadable {
     if (row.unit) return row.unit instanceof Unreadable ? row.unit : row.unit.label;
     const label = bareLabel(table.cell(row, 'unit'));
@@ -182,7 +192,8 @@ export function readEntries(table: Table, portfolio: Portfolio, reading: Reading
     if (movesOutOn !== null && !known?.households.some(({ lastDay }) => lastDay === movesOutOn))
       findings.skip(line, 'moveOut', { unit: entry.label });
     const floor = entry.floor ?? floorOf(entry.label);
-    const first = { ...entry, line, known, floor, isFuture: status === 'future' };
+    const place = placeColumns.map((index) => fold(row.cells[index] ?? ''));
+    const first = { ...entry, line, known, floor, place, isFuture: status === 'future' };
     return [first, ...others.map((person) => ({ ...first, ...person }))];
   });
 }

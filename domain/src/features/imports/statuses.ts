@@ -14,6 +14,7 @@ const patterns: [RowStatus, RegExp][] = [
     /^(past|former|previous|moved out|vacated|evicted|ended|terminated)( (resident|tenant|lease)s?)?$/,
   ],
   ['future', /^(future|upcoming|incoming)( (resident|tenant|lease)s?)?$/],
+  ['future', /^pending (resident|tenant|lease|renewal|move in)$/],
   ['inactive', /^(applicant|prospect)s?\b|^(waitlist|denied|inactive|cancell?ed|void|voided|anulado)$/],
   ['paid', /^(paid|paid in full|pagado)$/],
 ];
@@ -33,7 +34,8 @@ export function statusOf(cell: Cell): RowStatus | undefined {
 
 /** The status that a title such as "Future Residents/Applicants" gives the rows under it, if it is about people. */
 export function sectionOf(title: string): { status: RowStatus | undefined } | undefined {
-  const [group] = /^(.+? )?(resident|tenant|lease|applicant)s\b|^(current|active)\b/.exec(fold(title)) ?? [];
+  const words = fold(title.replace(/( [-–] |[(:]).*/, '')).replace(/s applicants$/, 's');
+  const [group] = /^(.+ )?(resident|tenant|lease|applicant)s$|^(current|active)\b/.exec(words) ?? [];
   if (group === undefined) return undefined;
   const status = statusOf(group);
   return { status: status === 'vacant' ? undefined : status };

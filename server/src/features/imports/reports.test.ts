@@ -83,6 +83,16 @@ describe('a rent roll', () => {
     expect((await answered('charge')).rows).toEqual(['4B Water 10000', '5A Water 9000']);
   });
 
+  test.each([
+    ['Unit,Contract Rent,Tenant Rent\n4B,1500,400', { rows: ['4B Rent 40000'], ...settled }],
+    ['Unit,Name,Status,Rent\n4B,Next Tenant,Pending resident,1700', { rows: [], ...settled }],
+    ['Unit,Rent\nPrevious tenants left a sofa\n4B,1500', { rows: ['4B Rent 150000'], ...settled }],
+    ['Unit,Item,Amount,VAT,Total\n4B,Parking,100,20,120', { asked: ['column:VAT'] }],
+    ['Unit,Item,Qty,Price\n4B,Key,3,15', { problems: [expect.stringContaining('recognized as Amount')] }],
+  ])('charges what the household owes, or stops: %j', async (file, expected) => {
+    expect(await read(file)).toMatchObject(expected);
+  });
+
   test('may repeat two rows of headings on each page', async () => {
     const page = (row) => `Unit,Name,Market,Actual\n,,Rent,Rent\n${row}\n`;
     expect(await read(page('4B,A,1600,1500') + page('5A,B,1200,1000'))).toMatchObject({
@@ -142,6 +152,19 @@ describe('a roster', () => {
       rows: ['9A Al', '9A Bo', '9A Cy'],
       ...settled,
     });
+  });
+
+  test.each([
+    'Floor,Unit,Name\n1,A,Al\n2,A,Bo',
+    'Block,Flat,Name\nEast,1,Al\nWest,1,Bo',
+    'Building,Unit,Name\nAlder House A,101,Al\nAlder House B,101,Bo',
+  ])('does not make one household of two homes with one label: %j', async (file) => {
+    expect((await read(file, { kind })).problems).toEqual([expect.stringContaining('its own label')]);
+  });
+
+  test('lets a roommate leave the floor blank', async () => {
+    const rows = ['A Al', 'A Bo'];
+    expect(await read('Floor,Unit,Name\n2,A,Al\n,A,Bo', { kind })).toMatchObject({ rows, ...settled });
   });
 
   test('says which households get no rent', async () => {
