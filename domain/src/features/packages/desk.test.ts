@@ -14,6 +14,7 @@ const households = [
   household('7D', 'Wei Chen'),
   household('7D', 'Ida Berg'),
   household('12A', '李明'),
+  household('9C', 'Søren Yılmaz', 'Łucja Weiß'),
 ];
 
 test.each([
@@ -27,6 +28,8 @@ test.each([
   ['jose oneil', '4B', 'José O’Neil'],
   ['ruiz', '4BB', null],
   ['ida', '7D', 'Ida Berg'],
+  ['soren yilmaz', '9C', 'Søren Yılmaz'],
+  ['LUCJA WEISS', '9C', 'Łucja Weiß'],
   ['李', '12A', '李明'],
 ])('"%s" surely means %s', (typed, unitLabel, addressee) => {
   expect(matchHouseholds(typed, households).sure).toMatchObject({ household: { unitLabel }, addressee });

@@ -15,10 +15,26 @@ export interface Matches {
 
 const unitWords = new Set(['apt', 'apto', 'apartment', 'apartamento', 'unit', 'unidad', 'flat']);
 
+// Letters that have no accent to take off, as a desk's keyboard spells them.
+const spellings: Record<string, string> = {
+  ø: 'o',
+  ł: 'l',
+  đ: 'd',
+  ð: 'd',
+  ı: 'i',
+  ß: 'ss',
+  æ: 'ae',
+  œ: 'oe',
+};
+
 /** Without the "Apt" of "Apt 4B". */
 function wordsOf(text: string): string[] {
-  const plain = text.normalize('NFD').replace(/[\u0300-\u036f'’]/g, '');
-  const words: string[] = plain.toLowerCase().match(/[\p{L}\p{N}]+/gu) ?? [];
+  const plain = text
+    .normalize('NFD')
+    .toLowerCase()
+    .replace(/[\u0300-\u036f'’ʼ]/g, '')
+    .replace(/[^ -~]/g, (letter) => spellings[letter] ?? letter);
+  const words: string[] = plain.match(/[\p{L}\p{N}]+/gu) ?? [];
   return words.length > 1 ? words.filter((word) => !unitWords.has(word)) : words;
 }
 
