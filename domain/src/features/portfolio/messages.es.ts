@@ -62,6 +62,8 @@ export const portfolioSpanish: typeof portfolioMessages = {
       'El hogar actual aún no tiene salida. Conserva su acceso y se le cobra el alquiler hasta que la programes.',
     callOff: 'Cancelar llegada',
     callOffTitle: '¿Cancelar este arrendamiento antes de que empiece?',
+    callOffHint:
+      'El hogar pierde esta vivienda y las invitaciones sin usar dejan de funcionar. Si se trasladó aquí, su salida de la unidad anterior sigue en pie: cancela allí el traslado para que se quede.',
     end: 'Dar salida ahora',
     endTitle: '¿Dar salida a este hogar ahora?',
     endHint:

@@ -59,6 +59,8 @@ export const portfolioMessages = {
       'The present household has no move-out yet. It keeps its access and is charged rent until you schedule one.',
     callOff: 'Call off tenancy',
     callOffTitle: 'Call off this tenancy before it begins?',
+    callOffHint:
+      'The household loses this home, and unused invites stop working. If it was transferred here, its move-out from the old unit still stands: cancel the transfer there to let it stay.',
     end: 'Move out now',
     endTitle: 'Move this household out now?',
     endHint: 'The household loses access to everything but its own rent record. Unused invites stop working.',

@@ -95,7 +95,7 @@ export function TenancyActions({ tenancy }: { tenancy: Tenancy }): ReactNode {
           params={{ tenancyId }}
           confirm={{
             title: t('portfolio.tenancy.callOffTitle'),
-            hint: t('portfolio.tenancy.endHint'),
+            hint: t('portfolio.tenancy.callOffHint'),
             cancel: t('common.back'),
           }}
         />
@@ -115,7 +115,7 @@ export function TenancyActions({ tenancy }: { tenancy: Tenancy }): ReactNode {
       {Object.entries(actions).map(
         ([name, action]) =>
           action && (
-            <View key={name} style={{ flexGrow: 1, flexShrink: 1, minWidth: '48%' }}>
+            <View key={name} style={{ flexGrow: 1, flexShrink: 1, minWidth: '40%' }}>
               {action}
             </View>
           ),
