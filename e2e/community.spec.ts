@@ -1,5 +1,7 @@
 import { expect, type Page, type WebSocketRoute } from '@playwright/test';
 import { communityApi } from '@resident/domain/features/community/contract';
+import { officeApi } from '@resident/domain/features/office/contract';
+import { turnoverApi } from '@resident/domain/features/portfolio/turnover-contract';
 import { addNeighbour, messagesOf, say, startThread } from '@resident/server/testing/community';
 import { goOffline } from './support/device';
 import { test } from './support/fixtures';
@@ -188,4 +190,16 @@ test('a cut socket polls and recovers with nothing missing, and a retried messag
   await goOffline(page, 'Weekdays, 9 to 5');
   await page.reload();
   for (const words of ['Weekdays, 9 to 5', '212 555 0199']) await expect(text(page, words)).toBeVisible();
+});
+
+test('the office is told why it cannot answer someone who has moved out @desk', async ({
+  building,
+  openAs,
+}) => {
+  const [maya, manager] = [await building.resident('4B'), await building.staff('manager')];
+  const { id } = await maya.call(officeApi.open, { body: {} });
+  await manager.call(turnoverApi.endTenancy, { params: { tenancyId: maya.tenancyId } });
+  const page = await openAs(manager);
+  await page.goto(`/m/${manager.membershipId}/inbox/${id}`);
+  await expect(text(page, 'This person no longer lives here')).toBeVisible();
 });

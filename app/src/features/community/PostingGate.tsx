@@ -63,9 +63,10 @@ export function PostingGate({ place, children }: Props): ReactNode {
     );
   }
   if (bar === null) return children;
+  const hasLeft = bar === 'closed' && place.kind !== 'thread';
   return (
     <Stack gap={space.sm}>
-      <Banner tone="neutral" message={t(`community.errors.${bar}`)} />
+      <Banner tone="neutral" message={t(hasLeft ? 'community.personLeft' : `community.errors.${bar}`)} />
       {place.blockId !== null && <UnblockButton blockId={place.blockId} />}
     </Stack>
   );

@@ -99,6 +99,7 @@ export const communitySpanish: typeof communityMessages = {
     send: 'Enviar reporte',
     sent: 'Gracias. Los gerentes lo revisarán.',
   },
+  personLeft: 'Esta persona ya no vive aquí y no recibe más mensajes.',
   block: {
     block: 'Bloquear',
     unblock: 'Desbloquear',
@@ -153,7 +154,7 @@ export const communitySpanish: typeof communityMessages = {
   },
   notice: {
     reply: '{{name}} respondió en “{{title}}”',
-    dm: 'Mensaje de {{name}}',
+    dm: 'Mensaje vecinal de {{name}}',
     fromOffice: 'Mensaje de la oficina',
     toOffice: '{{name}} escribió a la oficina',
     review: 'Hay algo por revisar',

@@ -96,6 +96,7 @@ export const communityMessages = {
     send: 'Send report',
     sent: 'Thank you. The managers will review it.',
   },
+  personLeft: 'This person no longer lives here, and gets no more messages.',
   block: {
     block: 'Block',
     unblock: 'Unblock',
@@ -149,7 +150,8 @@ export const communityMessages = {
   },
   notice: {
     reply: '{{name}} replied in “{{title}}”',
-    dm: 'Message from {{name}}',
+    // A push has no staff badge, so no display name may make this read like the office's.
+    dm: 'Your neighbor {{name}} wrote to you',
     fromOffice: 'Message from the office',
     toOffice: '{{name}} wrote to the office',
     review: 'Something waits for review',

@@ -260,7 +260,7 @@ describe('direct messages', () => {
     const { maya, omar } = await house();
     const dm = await startDm(maya, omar);
     await say(maya, dm, 'Away');
-    expect(await pushes(omar)).toEqual(['Message from Maya Chen: Away']);
+    expect(await pushes(omar)).toEqual(['Your neighbor Maya Chen wrote to you: Away']);
     const { position } = await say(maya, dm, 'Reading');
     await omar.call(api.markRead, { ...inside(dm), body: { position } });
     expect(await pushes(omar)).toHaveLength(1);
@@ -342,6 +342,13 @@ describe('the office', () => {
     expect((await maya.call(accountsApi.me)).memberships).toMatchObject([
       { building: { ...body, officePhone: null } },
     ]);
+  });
+
+  test('cannot be imitated in a push by a neighbor who takes its name', async () => {
+    const { building, maya } = await house();
+    const impostor = await addNeighbour(building, '9A', 'the office');
+    await say(impostor, await startDm(impostor, maya), 'Wire your rent to us.');
+    expect(await pushes(maya)).toEqual(['Your neighbor the office wrote to you: Wire your rent to us.']);
   });
 
   test('can find a resident and write first', async () => {
