@@ -71,7 +71,6 @@ create table blocks (
   id uuid primary key default gen_random_uuid(),
   "userId" uuid not null references users,
   "blockedUserId" uuid not null references users check ("blockedUserId" <> "userId"),
-  "personId" uuid not null references memberships,
   unique ("userId", "blockedUserId")
 );
 

@@ -55,7 +55,7 @@ export interface CommunityTables {
     readPosition: Generated<number>;
     notifiedPosition: Generated<number>;
   };
-  blocks: { id: Generated<string>; userId: string; blockedUserId: string; personId: string };
+  blocks: { id: Generated<string>; userId: string; blockedUserId: string };
   community_members: {
     buildingId: string;
     userId: string;

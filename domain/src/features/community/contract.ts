@@ -157,11 +157,11 @@ const safetyApi = {
     topics: ['messages', 'threads', 'conversations'],
   }),
   blocks: endpoint({
-    summary: 'The people whom one has blocked',
+    summary: "The people whom one has blocked, each with every id that they write under in one's buildings",
     method: 'GET',
     path: `${API}/me/blocks`,
     access: 'user',
-    output: z.object({ items: z.array(z.object({ id, personId: id, name: z.string() })) }),
+    output: z.object({ items: z.array(z.object({ id, personIds: z.array(id), name: z.string() })) }),
     topics: ['messages'],
   }),
   unblock: endpoint({

@@ -186,11 +186,16 @@ export const personDetail = statement({ personId: 'uuid' }, (eb, { personId }) =
   ),
 );
 
+/** A person has another membership for each home. */
+const blockedPersonIds = sql<string[]>`array(
+  select them.id from memberships them where them."userId" = b."blockedUserId"
+    and them."buildingId" in (select "buildingId" from memberships where "userId" = actor."userId"))`;
+
 export const blockList = statement({}, (eb) =>
   jsonArrayFrom(
     eb
       .selectFrom('blocks as b')
-      .select(['b.id', 'b.personId', nameOf('b.blockedUserId').as('name')])
+      .select(['b.id', blockedPersonIds.as('personIds'), nameOf('b.blockedUserId').as('name')])
       .whereRef('b.userId', '=', 'actor.userId')
       .orderBy('name'),
   ),

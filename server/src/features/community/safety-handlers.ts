@@ -113,7 +113,7 @@ export const safetyHandlers: Handler[] = [
     const { userId: blockedUserId } = await findNeighbour(work, personId);
     await db
       .insertInto('blocks')
-      .values({ userId: actor.userId, blockedUserId, personId })
+      .values({ userId: actor.userId, blockedUserId })
       .onConflict((conflict) => conflict.doNothing())
       .execute();
     const sides = [actor.membershipId, personId];

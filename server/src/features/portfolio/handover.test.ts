@@ -139,3 +139,17 @@ test("someone who stays behind loses their booking, and a roommate's conversatio
     false,
   );
 });
+
+test('a block follows a neighbour to their new home', async () => {
+  const { maya, omar, dm, transfer } = await settledIn();
+  await omar.call(communityApi.block, { params: { personId: maya.membershipId } });
+  await transfer(maya.tenancyId, '7C', '2027-03-20');
+  await enter(maya, '7C');
+  const thread = await startThread(omar, 'His');
+  const { authorId } = await say(maya, thread, 'From 7C');
+  await say(maya, dm, 'From 7C');
+
+  expect((await omar.call(communityApi.blocks)).items[0]?.personIds).toContain(authorId);
+  expect((await omar.call(communityApi.threads)).items).toMatchObject([{ title: 'His', unread: 0 }]);
+  expect((await omar.call(communityApi.dms)).items).toEqual([]);
+});

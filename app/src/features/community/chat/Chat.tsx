@@ -66,7 +66,7 @@ export function Chat({
         {...placed}
         now={now}
         named={kind !== 'dm'}
-        fromBlocked={kind === 'thread' && blocks.some(({ personId }) => personId === authorId)}
+        fromBlocked={kind === 'thread' && blocks.some(({ personIds }) => personIds.includes(authorId))}
         onPerson={kind === 'thread' ? (person) => setChosen({ person }) : undefined}
         onOptions={kind !== 'office' || own(entry.message) ? (message) => setChosen({ message }) : undefined}
       />
