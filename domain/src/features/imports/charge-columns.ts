@@ -2,7 +2,8 @@ import { looksLikeAmount } from './amounts';
 import { holdsCharges, isPaidHeading, isRentHeading, isTotalHeading, isUsualHeading } from './columns';
 import { Unreadable } from './findings';
 import type { DataRow } from './records';
-import { type Cell, fold, isBlank } from './sheet';
+import { type Cell, fold, isBlank, quoted } from './sheet';
+import { readsAsReceipt } from './statuses';
 import type { Reading, Table } from './table';
 
 export interface ChargeColumn {
@@ -29,8 +30,7 @@ function reportRival(table: Table, rows: DataRow[], { findings, t }: Reading): v
   findings.report(table.header.line, new Unreadable('twoColumns', values));
 }
 
-/** Payments are not imported, so whether to charge a row that shows one is asked. Gives the rows to leave out. */
-export function paidRows(table: Table, rows: DataRow[], { findings, t }: Reading): Set<DataRow> {
+function shownAsPaid(table: Table, rows: DataRow[], { findings, t }: Reading): DataRow[] {
   const index = table.headings.findIndex(
     (heading, position) => isPaidHeading(heading) && position !== table.columns.get('amount'),
   );
@@ -41,7 +41,30 @@ export function paidRows(table: Table, rows: DataRow[], { findings, t }: Reading
       { value: 'skip', label: t('imports.choice.skip') },
       { value: 'charge', label: t('imports.choice.inFull') },
     ]);
-  return new Set(answer === 'skip' ? paid : []);
+  return answer === 'skip' ? paid : [];
+}
+
+function describedAsPaid(table: Table, rows: DataRow[], { findings, t }: Reading): DataRow[] {
+  const receipts = rows.filter((row) => !row.status && readsAsReceipt(table.text(row, 'description')));
+  const [first] = receipts;
+  const answer =
+    first &&
+    findings.ask(
+      'receipts',
+      first.line,
+      'receipts',
+      { cell: quoted(table.cell(first, 'description')) },
+      () => [
+        { value: 'skip', label: t('imports.choice.skip') },
+        { value: 'charge', label: t('imports.choice.inFull') },
+      ],
+    );
+  return answer === 'charge' ? [] : receipts;
+}
+
+/** Payments are not imported, so whether to charge a row that shows one is asked. Gives the rows to leave out. */
+export function paidRows(table: Table, rows: DataRow[], reading: Reading): Set<DataRow> {
+  return new Set([shownAsPaid, describedAsPaid].flatMap((find) => find(table, rows, reading)));
 }
 
 /** The amount column, then any others that hold charges. Numbers that might be are asked about, never dropped. */

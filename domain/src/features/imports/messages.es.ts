@@ -150,6 +150,8 @@ export const importsSpanish: typeof importsMessages = {
       'Las personas de la unidad {{unit}} difieren en sus fechas o su hogar. Importa un solo hogar por unidad a la vez.',
     rentsDiffer:
       'Las personas de la unidad {{unit}} tienen alquileres distintos. Indica el alquiler de todo el hogar.',
+    notMonthly:
+      'Este alquiler vence “{{cell}}” y los cobros son mensuales. Indica el de un mes o no importes alquileres.',
     leaseEndsEarly:
       'El contrato de la unidad {{unit}} termina antes de que llegue su hogar. Indica la fecha de mudanza.',
     twoPlaces: 'La unidad {{unit}} aparece en más de un piso o bloque. Da a cada unidad su propio nombre.',
@@ -162,7 +164,8 @@ export const importsSpanish: typeof importsMessages = {
     decimal: 'En “{{cell}}”, ¿qué signo va antes de los decimales?',
     column: '¿La columna “{{column}}” contiene cargos?',
     paid: 'La columna “{{column}}” muestra pagos, que no se importan. ¿Cobrar las filas que tienen uno?',
-    status: '¿Son residentes las personas cuyo estado es “{{status}}”?',
+    receipts: 'Las filas como “{{cell}}” parecen dinero recibido, que no se importa. ¿Cobrarlas?',
+    status: '¿Quienes figuran como “{{status}}” son residentes que deben recibir una invitación?',
     payer: 'En la unidad {{unit}} hay una mudanza que afecta a esta fila. ¿De quién es el cargo?',
     household: 'Ya vive alguien más en la unidad {{unit}}. ¿Quiénes son estas personas?',
     repeats_one:

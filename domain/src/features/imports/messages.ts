@@ -144,6 +144,8 @@ export const importsMessages = {
     datesDiffer:
       'The people in unit {{unit}} differ in their dates or household. Import one household of a unit at a time.',
     rentsDiffer: 'The people in unit {{unit}} have different rents. Give the whole household’s rent.',
+    notMonthly:
+      'This rent is due “{{cell}}”, and schedules are monthly. Give a month’s rent, or import no rents.',
     leaseEndsEarly: 'The lease of unit {{unit}} ends before its household moves in. Give the move-in date.',
     twoPlaces:
       'Unit {{unit}} is on more than one floor or in more than one block. Give each unit its own label.',
@@ -155,7 +157,8 @@ export const importsMessages = {
     decimal: 'In “{{cell}}”, which mark comes before the decimals?',
     column: 'Does the column “{{column}}” hold charges?',
     paid: 'The column “{{column}}” shows payments, which are not imported. Charge the rows that have one?',
-    status: 'Are the people whose status is “{{status}}” residents?',
+    receipts: 'Rows such as “{{cell}}” look like money received, which is not imported. Charge them?',
+    status: 'Are those listed as “{{status}}” residents who should get an invite?',
     payer: 'Unit {{unit}} has a move-in or move-out that bears on this row. Whose charge is it?',
     household: 'Someone else already lives in unit {{unit}}. Who are these people?',
     repeats_one: 'One row looks like a charge that is already made, scheduled or in this file. Add it too?',

@@ -16,12 +16,15 @@ export interface DataRow extends SheetRow {
   status: RowStatus | undefined;
   /** Its status as the file words it, in its own cell or the title above it. */
   statusText: string;
+  /** What it holds in columns such as Type. */
+  types: string[];
 }
 
 const total =
   /^((grand|sub) ?)?(totals?|totaux|totales|sum|summe|gesamt)\b|\btotals?$|^\d+ (units|residents|rows)$/;
 const bareTotal = /^(grand |sub ?|unit |resident |tenant )?totals?$/;
-const rowType = /^((transaction|trans|txn|entry|tenant|resident|occupant|contact) )?type$/;
+const rowType =
+  /^((transaction|trans|txn|entry|tenant|resident|occupant|contact) )?(type|role|relationship)$/;
 
 /** A title or note has text in one place alone, and no more like a label than "Floor 2" is. */
 function isHeading(table: Table, row: SheetRow): boolean {
@@ -121,8 +124,9 @@ export function dataRows(
     const own = table.text(row, 'building');
     const place = prefix ?? named.get(own) ?? (own && namesOurs ? own : under);
     if (place !== building.name) return skip(line, 'elsewhere', { building: quoted(place) });
-    const type = typeColumns.map((index) => cells[index] ?? '').find(isOtherType);
-    if (type !== undefined) return skip(line, 'type', { type: quoted(type) });
+    const types = typeColumns.map((index) => quoted(cells[index] ?? ''));
+    const type = types.find(isOtherType);
+    if (type !== undefined) return skip(line, 'type', { type });
     // An unquoted 1,500.00 is two cells, and would be charged as 1.00.
     if (cells.findLastIndex((cell) => cell !== '') >= table.header.written) {
       findings.report(line, new Unreadable('spilled', { cell: quoted(cells.at(-1) ?? '') }));
@@ -130,6 +134,6 @@ export function dataRows(
     }
     const statusText = quoted(table.cell(row, 'status'));
     const status = statusOf(table.cell(row, 'name')) === 'vacant' ? 'vacant' : statusOf(statusText);
-    return [{ ...row, unit, status, statusText, ...(!status && statusText === '' && section) }];
+    return [{ ...row, unit, status, statusText, types, ...(!status && statusText === '' && section) }];
   });
 }

@@ -5,7 +5,7 @@ import { dateReader } from './dates';
 import { Unreadable } from './findings';
 import { type DataRow, dataRows, type Portfolio } from './records';
 import { type Cell, fold, isBlank, quoted } from './sheet';
-import { isResiding } from './statuses';
+import { isDoubtfulPerson, isResiding } from './statuses';
 import { hasColumns, type Reading, Table } from './table';
 import { bareLabel, floorOf, type KnownUnit, unitFinder } from './units';
 
@@ -98,15 +98,32 @@ function listUnused(table: Table, used: number[], { findings, options }: Reading
   if (unused.length > 0) findings.skip(header.line, 'columns', { headings: unused.join(', ') });
 }
 
-/** An invite opens a household's ledger, so a status that is not known to mean a resident is asked about. */
-function isLeftOut({ line, status, statusText }: DataRow, { findings, t }: Reading): boolean {
-  if (status !== undefined) return status === 'past' || status === 'inactive';
-  if (isResiding(statusText)) return false;
-  const answer = findings.ask(`status:${fold(statusText)}`, line, 'status', { status: statusText }, () => [
+/**
+ * The words for which a row is left out, if it is. An invite opens a household's ledger, so a status or type that
+ * may not be a resident's is asked about.
+ */
+function leftOutAs(
+  { line, status, statusText, types }: DataRow,
+  { findings, t }: Reading,
+): string | undefined {
+  if (status === 'past' || status === 'inactive') return statusText;
+  const doubt = status === undefined && !isResiding(statusText) ? statusText : types.find(isDoubtfulPerson);
+  if (doubt === undefined) return undefined;
+  const answer = findings.ask(`status:${fold(doubt)}`, line, 'status', { status: doubt }, () => [
     { value: 'add', label: t('imports.choice.residents') },
     { value: 'skip', label: t('imports.choice.skip') },
   ]);
-  return answer === 'skip';
+  return answer === 'skip' ? doubt : undefined;
+}
+
+/** A schedule is monthly, so it must not take a week's or a quarter's rent for a month's. */
+function checkMonthly(table: Table, rows: DataRow[], { findings }: Reading): void {
+  const index = table.headings.findIndex((heading) => /\b(cycle|frequency)$/.test(fold(heading)));
+  for (const { line, cells } of rows) {
+    const cell = cells[index] ?? '';
+    if (!isBlank(cell) && !/^(per |calendar |every )*(month(ly)?|m|pcm|mensual)$/.test(fold(cell)))
+      findings.report(line, new Unreadable('notMonthly', { cell: quoted(cell) }));
+  }
 }
 
 export function readEntries(table: Table, portfolio: Portfolio, reading: Reading): Entry[] {
@@ -127,7 +144,11 @@ export function readEntries(table: Table, portfolio: Portfolio, reading: Reading
       ? new Unreadable('negative', { cell: quoted(cell) })
       : cents || null;
   };
-  if (options.due !== null) checkCurrency(table, table.columns.get('rent') ?? -1, reading);
+  const rentColumn = table.columns.get('rent');
+  if (options.due !== null && rentColumn !== undefined) {
+    checkCurrency(table, rentColumn, reading);
+    checkMonthly(table, rows, reading);
+  }
   const roommates = roommateColumns(table);
   const usedColumns = [table, ...roommates].flatMap(({ columns }) => [...columns.values()]);
   listUnused(table, usedColumns, reading);
@@ -150,8 +171,9 @@ export function readEntries(table: Table, portfolio: Portfolio, reading: Reading
   return rows.flatMap((row) => {
     const { line, unit, status } = row;
     const vacant = status === 'vacant';
-    if (isLeftOut(row, reading)) {
-      findings.skip(line, 'status', { status: row.statusText });
+    const leftOut = leftOutAs(row, reading);
+    if (leftOut !== undefined) {
+      findings.skip(line, 'status', { status: leftOut });
       return [];
     }
     // A rent roll gives a unit's further charges on rows of their own.

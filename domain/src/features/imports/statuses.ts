@@ -26,6 +26,18 @@ export function isOtherType(cell: Cell): boolean {
   );
 }
 
+/** A directory also lists those who may not live there, or should have no account. */
+export function isDoubtfulPerson(type: string): boolean {
+  return /^(pet|dog|cat|vehicle|vendor|agent|owner|landlord|minor|child|dependent)s?\b/.test(fold(type));
+}
+
+/** "Rent payment" and "Credit check" are charges. */
+export function readsAsReceipt(description: string): boolean {
+  return /^((ach|bank|card|cash|check|cheque|online) )?(payment|pmt|prepayment|receipt|refund|pago|credit(?! (card|check|report)))\b|\breceived\b/.test(
+    fold(description),
+  );
+}
+
 export function statusOf(cell: Cell): RowStatus | undefined {
   if (cell === '') return undefined;
   const words = fold(cell);

@@ -93,6 +93,18 @@ describe('a rent roll', () => {
     expect(await read(file)).toMatchObject(expected);
   });
 
+  test.each(['Payment - thank you', 'ACH Payment', 'Rent received', 'Credit'])(
+    'asks before charging a row that is called %s',
+    async (words) => {
+      const file = `Unit,Memo,Amount\n4B,Rent payment,1500\n4B,Credit check,30\n4B,${words},900`;
+      expect((await read(file)).asked).toEqual(['receipts']);
+      expect(await read(file, { answers: [{ key: 'receipts', value: 'skip' }] })).toMatchObject({
+        rows: ['4B Rent payment 150000', '4B Credit check 3000'],
+        ...settled,
+      });
+    },
+  );
+
   test('may repeat two rows of headings on each page', async () => {
     const page = (row) => `Unit,Name,Market,Actual\n,,Rent,Rent\n${row}\n`;
     expect(await read(page('4B,A,1600,1500') + page('5A,B,1200,1000'))).toMatchObject({
@@ -160,6 +172,22 @@ describe('a roster', () => {
     'Building,Unit,Name\nAlder House A,101,Al\nAlder House B,101,Bo',
   ])('does not make one household of two homes with one label: %j', async (file) => {
     expect((await read(file, { kind })).problems).toEqual([expect.stringContaining('its own label')]);
+  });
+
+  test('asks before inviting a pet or an owner', async () => {
+    const file = 'Unit,Name,Status,Type\n9A,Al,Current,Primary\n9A,Rex,Current,Pet\n9A,Bo,Current,Owner';
+    expect((await read(file, { kind })).asked).toEqual(['status:pet', 'status:owner']);
+    const answers = [
+      { key: 'status:pet', value: 'skip' },
+      { key: 'status:owner', value: 'add' },
+    ];
+    expect(await read(file, { kind, answers })).toMatchObject({ rows: ['9A Al', '9A Bo'], ...settled });
+  });
+
+  test('does not take another period’s rent for a month’s', async () => {
+    const file = 'Unit,Name,Rent,Rent cycle\n9A,Al,900,Monthly\n9B,Bo,250,Weekly';
+    expect((await read(file, { kind })).problems).toEqual([expect.stringContaining('“Weekly”')]);
+    expect(await read(file, { kind, due: null })).toMatchObject({ rows: ['9A Al', '9B Bo'], ...settled });
   });
 
   test('lets a roommate leave the floor blank', async () => {
