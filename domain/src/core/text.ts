@@ -64,9 +64,7 @@ export function languageAmong(locales: readonly string[]): Language | undefined 
   return wanted.flatMap((each) => languages.filter((language) => language === each))[0];
 }
 
-/** Text in the language of `locale`, or in English. */
-export function translator(locale: string): Translate {
-  const language = languageAmong([locale]) ?? 'en';
+function translatorInto(language: Language): Translate {
   const lookUp = (key: TextKey, values: TextValues): string =>
     i18n.t(key, {
       lng: language,
@@ -80,6 +78,13 @@ export function translator(locale: string): Translate {
     return text;
   };
   return Object.assign(translate, { language });
+}
+
+const translators = new Map<string, Translate>(languages.map((each) => [each, translatorInto(each)]));
+
+/** Text in the language of `locale`, or in English. */
+export function translator(locale: string): Translate {
+  return translators.get(locale) ?? translatorInto(languageAmong([locale]) ?? 'en');
 }
 
 export function isTextKey(candidate: string): candidate is TextKey {

@@ -64,10 +64,10 @@ export async function notifyOfEvent(
 
   if (tenancyId !== null && event.type !== 'note') {
     notifications.push({
-      ...common,
       to: { tenancyIds: [tenancyId] },
       path: `requests/${id}`,
       say: (t) => ({ title: title(t), body }),
+      ...common,
     });
   }
   const staff = staffToTell(work, request, event);
@@ -75,7 +75,6 @@ export async function notifyOfEvent(
     const calls = isNew(request, event) || event.type === 'comment' || event.type === 'assignment';
     const urgent = calls && request.urgent && isOpen(request.status);
     notifications.push({
-      ...common,
       to: staff,
       path: `maintenance/${id}`,
       urgent,
@@ -83,6 +82,7 @@ export async function notifyOfEvent(
         title: urgent ? t('maintenance.notice.urgentTitle', { number, what: what(t) }) : title(t),
         body: `${request.unitLabel ?? t('maintenance.commonArea')} · ${body}`,
       }),
+      ...common,
     });
   }
   await notifyAll(work, notifications);

@@ -64,7 +64,7 @@ const insertNotifications = deferred<object>(
     "buildingId" uuid, "tenancyIds" uuid[], "membershipIds" uuid[], "staffRoles" text[],
     "allResidents" boolean, "reachesFormer" boolean, "except" uuid, category text, type text, id text,
     path text, texts jsonb, urgent boolean, once text)
-  on conflict do nothing`,
+  on conflict (once) where once is not null do nothing`,
 );
 
 /** No statement of its own, however many notifications and recipients. Jobs do the rest once the caller commits. */

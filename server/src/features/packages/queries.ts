@@ -65,11 +65,13 @@ export const deskDirectory = statement({}, (eb) =>
         .select(['t.unitId', 't.id as tenancyId', 'u.label as unitLabel', 't.startsOn', 't.movedOutOn'])
         .select((stay) => [
           namesIn(stay.ref('t.id')).as('names'),
-          sql<boolean>`exists (select from memberships where "tenancyId" = t.id and status = 'active')`.as(
+          sql<boolean>`t.id in (select "tenancyId" from memberships
+            where "buildingId" = actor."buildingId" and status = 'active' and "tenancyId" is not null)`.as(
             'reachable',
           ),
         ])
         .whereRef('t.buildingId', '=', 'actor.buildingId')
+        .whereRef('u.buildingId', '=', 'actor.buildingId')
         .where('t.movedOutOn', 'is', null)
         .orderBy('u.floor')
         .orderBy('u.sortLabel')

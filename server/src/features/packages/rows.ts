@@ -26,9 +26,8 @@ export function flagOf(staleSince: Expression<Date>): RawBuilder<DeskParcel['fla
 /** Members, and those invited by name. */
 export function namesIn(tenancyId: Expression<string>): RawBuilder<string[]> {
   return sql`array(
-    select name from memberships m,
-      coalesce((select name from users where id = m."userId"), m."inviteName") name
-    where m."tenancyId" = ${tenancyId} and m.status <> 'ended' and name <> ''
+    select coalesce(who.name, m."inviteName") from memberships m left join users who on who.id = m."userId"
+    where m."tenancyId" = ${tenancyId} and m.status <> 'ended' and coalesce(who.name, m."inviteName") <> ''
     order by m."createdAt")`;
 }
 

@@ -11,10 +11,11 @@ import type { Tables } from '../../schema/tables';
 
 // Everything here is about a unit `u`.
 const stays = sql`tenancies t where t."unitId" = u.id and t."movedOutOn" is null`;
-const personName = sql`coalesce((select nullif(name, '') from users where id = m."userId"), m."inviteName")`;
+const personName = sql`coalesce(nullif(p.name, ''), m."inviteName", '')`;
 const names = sql<string[]>`array(
-  select name from tenancies t join memberships m on m."tenancyId" = t.id, ${personName} name
-  where t."unitId" = u.id and m.status in ('active', 'invited') and name <> '' order by t."startsOn", m."createdAt")`;
+  select ${personName} from tenancies t join memberships m on m."tenancyId" = t.id left join users p on p.id = m."userId"
+  where t."unitId" = u.id and m.status in ('active', 'invited') and ${personName} <> ''
+  order by t."startsOn", m."createdAt")`;
 
 /** Each reads the building's households once, which is far cheaper than asking about every unit. */
 export function unitFilters(
@@ -86,14 +87,13 @@ export function findPeople(typed: string, most: number): RawBuilder<Matches['peo
   const words = typed.replaceAll(',', ' ');
   const label = sql`case when m."tenancyId" in (select id from tenancies where "unitId" = any(array(${unitsMentioned(words)})))
     then ${unitLabelOf(sql`m."tenancyId"`)} end`;
-  const name = sql`coalesce(nullif(p.name, ''), m."inviteName", '')`;
   // Set apart, so that homes and numbers are looked up for these alone.
   const matches = sql`(
-    select m.id, m."tenancyId", m."userId", m.status, ${name} as name
+    select m.id, m."tenancyId", m."userId", m.status, ${personName} as name
     from memberships m left join users p on p.id = m."userId"
     where m."buildingId" = actor."buildingId" and m."tenancyId" is not null
       and (m.status in ('active', 'invited') or (m.status = 'former' and ${manages}))
-      and (${hasWords(words, name, label)}
+      and (${hasWords(words, personName, label)}
         or ${hasContact(typed, manages) ?? sql`false`})
     offset 0)`;
   return sql`(select coalesce(json_agg(person), '[]') from (
