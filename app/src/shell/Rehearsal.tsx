@@ -1,7 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
-import { Activity, type ReactNode, useEffect, useState } from 'react';
+import { type ReactNode, useEffect, useState } from 'react';
 import { Rehearsing } from '../core/reads';
 import type { ScreenEntry } from '../core/sections';
+import { Offstage } from '../platform/Offstage';
 import { whenQuiet } from './when-quiet';
 
 // The first drawing asks for the data, and the second has it.
@@ -9,7 +10,7 @@ const drawingsEach = 2;
 
 /**
  * Draws each screen out of sight and drops it, so that its first opening finds its data saved and its code
- * warm. A hidden `Activity` runs no effects: nothing is marked read, focused or kept live.
+ * warm. No effects run, so nothing is marked read, focused or kept live.
  */
 export function Rehearsal({ screens }: { screens: ScreenEntry[] }): ReactNode {
   const navigation = useNavigation();
@@ -24,12 +25,12 @@ export function Rehearsal({ screens }: { screens: ScreenEntry[] }): ReactNode {
   }, [begun, finished, preloadNext]);
 
   return (
-    <Activity mode="hidden">
+    <Offstage>
       <Rehearsing value>
         {screens.slice(Math.max(0, begun - drawingsEach), begun).map(({ name, component: Screen }) => (
           <Screen key={name} {...{ navigation, route: { key: name, name } }} />
         ))}
       </Rehearsing>
-    </Activity>
+    </Offstage>
   );
 }
