@@ -1,5 +1,6 @@
 import { notifyManager } from '@tanstack/react-query';
 import { createRoot } from 'react-dom/client';
+import { readMeAhead } from '../src/core/reads';
 import { useSession } from '../src/core/session';
 import { App } from '../src/shell/App';
 
@@ -10,6 +11,8 @@ notifyManager.setScheduler(queueMicrotask);
 useSession.subscribe(({ status, lapsed }, before) => {
   if (before.status === 'signedIn' && status === 'signedOut' && !lapsed) history.replaceState(null, '', '/');
 });
+
+void readMeAhead();
 
 const root = document.getElementById('root');
 if (!root) throw new Error('index.html has no #root');

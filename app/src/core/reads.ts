@@ -18,6 +18,7 @@ import { call } from './api';
 import { meKey, queryClient, scopeOf } from './cache';
 import type { Given } from './http';
 import { MembershipContext } from './membership';
+import { restoreSession, useSession } from './session';
 
 interface Options {
   enabled?: boolean;
@@ -96,10 +97,18 @@ export function useList<E extends Endpoint>(
   });
 }
 
+const meQuery = {
+  queryKey: meKey,
+  meta: { topics: accountsApi.me.topics },
+  queryFn: () => call(accountsApi.me),
+};
+
 export function useMe(): UseQueryResult<Me> {
-  return useQuery({
-    queryKey: meKey,
-    meta: { topics: accountsApi.me.topics },
-    queryFn: () => call(accountsApi.me),
-  });
+  return useQuery(meQuery);
+}
+
+/** Every other read waits for a token and the memberships, so these can travel before anything is drawn. */
+export async function readMeAhead(): Promise<void> {
+  await restoreSession();
+  if (useSession.getState().status === 'signedIn') await queryClient.query(meQuery).catch(noop);
 }
