@@ -102,6 +102,8 @@ test('a manager adds an amenity, books it for a resident, changes it and cancels
   await button(page, 'Save closure').click();
   await button(page, 'Save and cancel them').click();
   await expect(text(page, /^Closed .*: Painting$/)).toBeVisible();
+  // The live hint can bring the closure before the answer closes its sheet.
+  await expect(page.getByRole('dialog')).toBeHidden();
 
   await button(page, 'Back').click();
   for (let day = 0; day < 2; day++) await button(page, 'Next day').click();

@@ -1,6 +1,6 @@
 import { looksLikeAmount } from './amounts';
 import { holdsCharges, isPaidHeading, isRentHeading, isTotalHeading, isUsualHeading } from './columns';
-import { Unreadable } from './findings';
+import { type Asked, Unreadable } from './findings';
 import type { DataRow } from './records';
 import { type Cell, fold, isBlank, quoted } from './sheet';
 import { readsAsReceipt } from './statuses';
@@ -30,6 +30,13 @@ function reportRival(table: Table, rows: DataRow[], { findings, t }: Reading): v
   findings.report(table.header.line, new Unreadable('twoColumns', values));
 }
 
+function paidChoices(t: Reading['t']): Asked['choices'] {
+  return [
+    { value: 'skip', label: t('imports.choice.skip') },
+    { value: 'charge', label: t('imports.choice.inFull') },
+  ];
+}
+
 function shownAsPaid(table: Table, rows: DataRow[], { findings, t }: Reading): DataRow[] {
   const index = table.headings.findIndex(
     (heading, position) => isPaidHeading(heading) && position !== table.columns.get('amount'),
@@ -37,34 +44,33 @@ function shownAsPaid(table: Table, rows: DataRow[], { findings, t }: Reading): D
   const paid = rows.filter(({ cells, status }) => status === undefined && !isNothing(cells[index]));
   const answer =
     paid[0] &&
-    findings.ask('paid', paid[0].line, 'paid', { column: table.headings[index] ?? '' }, () => [
-      { value: 'skip', label: t('imports.choice.skip') },
-      { value: 'charge', label: t('imports.choice.inFull') },
-    ]);
+    findings.ask('paid', paid[0].line, 'paid', { column: table.headings[index] ?? '' }, () => paidChoices(t));
   return answer === 'skip' ? paid : [];
 }
 
-function describedAsPaid(table: Table, rows: DataRow[], { findings, t }: Reading): DataRow[] {
-  const receipts = rows.filter((row) => !row.status && readsAsReceipt(table.text(row, 'description')));
-  const [first] = receipts;
-  const answer =
-    first &&
-    findings.ask(
-      'receipts',
-      first.line,
-      'receipts',
-      { cell: quoted(table.cell(first, 'description')) },
-      () => [
-        { value: 'skip', label: t('imports.choice.skip') },
-        { value: 'charge', label: t('imports.choice.inFull') },
-      ],
-    );
+function describedAsPaid(
+  table: Table,
+  rows: DataRow[],
+  isCharge: (row: DataRow) => boolean,
+  { findings, t }: Reading,
+): DataRow[] {
+  const receipts = rows.filter(
+    (row) => !row.status && readsAsReceipt(table.text(row, 'description')) && isCharge(row),
+  );
+  if (!receipts[0]) return [];
+  const cell = quoted(table.cell(receipts[0], 'description'));
+  const answer = findings.ask('receipts', receipts[0].line, 'receipts', { cell }, () => paidChoices(t));
   return answer === 'charge' ? [] : receipts;
 }
 
 /** Payments are not imported, so whether to charge a row that shows one is asked. Gives the rows to leave out. */
-export function paidRows(table: Table, rows: DataRow[], reading: Reading): Set<DataRow> {
-  return new Set([shownAsPaid, describedAsPaid].flatMap((find) => find(table, rows, reading)));
+export function paidRows(
+  table: Table,
+  rows: DataRow[],
+  isCharge: (row: DataRow) => boolean,
+  reading: Reading,
+): Set<DataRow> {
+  return new Set([...shownAsPaid(table, rows, reading), ...describedAsPaid(table, rows, isCharge, reading)]);
 }
 
 /** The amount column, then any others that hold charges. Numbers that might be are asked about, never dropped. */

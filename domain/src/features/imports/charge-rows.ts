@@ -42,10 +42,14 @@ export function readCharges(table: Table, portfolio: Portfolio, reading: Reading
 
   const rows = dataRows(table, unitFinder(portfolio.units, building.locale), portfolio, reading);
   const columns = chargeColumns(table, rows, reading);
-  const paid = paidRows(table, rows, reading);
   for (const { index } of columns) checkCurrency(table, index, reading);
   const amounts = table.body.flatMap(({ cells }) => columns.map(({ index }) => cells[index] ?? ''));
   const readAmount = amountReader(amounts, reading);
+  const isCharge = (row: DataRow): boolean => {
+    const cents = readAmount(table.cell(row, 'amount'), row.line);
+    return typeof cents === 'number' && cents > 0;
+  };
+  const paid = paidRows(table, rows, isCharge, reading);
   const dates = dateReader(table, reading);
   // A repeat is known by its description, so that must not depend on who imports.
   const rent = translator(building.locale)('imports.rent');
