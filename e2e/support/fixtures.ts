@@ -1,6 +1,7 @@
 import { type BrowserContext, test as base, expect, type Page } from '@playwright/test';
 import { addBuilding, type TestBuilding } from '@resident/server/testing/people';
 import { startWorld, type World } from '@resident/server/testing/world';
+import { savedOnDevice } from './device';
 import { signIn } from './steps';
 
 interface Fixtures {
@@ -43,7 +44,7 @@ export const test = base.extend<Fixtures, { world: World }>({
     await provide(await addBuilding(world));
     world.travel(new Date());
   },
-  async openAs({ browser, world }, provide) {
+  async openAs({ browser, serviceWorkers, world }, provide) {
     const contexts: BrowserContext[] = [];
     const faults: string[] = [];
     await provide(async ({ email }) => {
@@ -53,6 +54,8 @@ export const test = base.extend<Fixtures, { world: World }>({
       const page = await context.newPage();
       await page.goto('/');
       await signIn(page, world, email);
+      // A page that is still loading when the service worker takes over is never claimed by it.
+      if (serviceWorkers === 'allow') await savedOnDevice(page);
       return page;
     });
     for (const context of contexts) await context.close();
